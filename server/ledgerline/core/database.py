@@ -1,0 +1,97 @@
+"""The declarative base, column types and engine, portable across MySQL and MariaDB."""
+
+import enum
+import uuid
+from datetime import UTC, datetime
+from typing import Annotated, Any, ClassVar
+
+from sqlalchemy import (
+    Dialect,
+    Engine,
+    Enum,
+    MetaData,
+    String,
+    TypeDecorator,
+    Uuid,
+    create_engine,
+    make_url,
+    text,
+)
+from sqlalchemy.dialects.mysql import DATETIME, MEDIUMTEXT
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+# The collation ignores case and accents, which search relies on.
+TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_unicode_520_ci"}
+
+UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
+PhoneColumn = Annotated[str, mapped_column(String(16))]
+TextColumn = Annotated[str, mapped_column(MEDIUMTEXT)]
+
+
+class UtcDateTime(TypeDecorator[datetime]):
+    """Stores timezone-aware datetimes as UTC, with microseconds."""
+
+    impl = DATETIME(fsp=6)
+    cache_ok = True
+
+    @property
+    def python_type(self) -> type[datetime]:
+        return datetime
+
+    def process_bind_param(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        if value is None:
+            return None
+        if value.tzinfo is None:
+            raise ValueError(f"value={value} has no timezone")
+        return value.astimezone(UTC).replace(tzinfo=None)
+
+    def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return None if value is None else value.replace(tzinfo=UTC)
+
+
+class Base(DeclarativeBase):
+    """A model with indexes ends its own `__table_args__` tuple with TABLE_OPTIONS."""
+
+    __table_args__: Any = TABLE_OPTIONS
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        str: String(255),
+        datetime: UtcDateTime(),
+        uuid.UUID: Uuid(native_uuid=False),
+        enum.Enum: Enum(
+            enum.Enum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        make_url(database_url).set(drivername="mysql+pymysql"),
+        # Under REPEATABLE READ, locking reads of missing rows deadlock.
+        isolation_level="READ COMMITTED",
+        connect_args={"charset": "utf8mb4"},
+        pool_size=10,
+        max_overflow=20,
+        pool_pre_ping=True,
+        # Keeps message bodies and secrets out of exception text, and so out of logs.
+        hide_parameters=True,
+    )
+
+
+def execute_on_server(database_url: str, statement: str) -> None:
+    """Execute `statement`, with `{database}` replaced by the quoted name in `database_url`."""
+    url = make_url(database_url)
+    engine = create_database_engine(url.set(database="").render_as_string(hide_password=False))
+    database_name = engine.dialect.identifier_preparer.quote_identifier(url.database or "")
+    with engine.begin() as connection:
+        connection.execute(text(statement.format(database=database_name)))
+    engine.dispose()

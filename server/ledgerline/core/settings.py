@@ -1,0 +1,42 @@
+"""Settings that every process needs. A provider declares its own beside its adapter."""
+
+import os
+from typing import TypeVar
+
+from pydantic import Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+class Settings(BaseSettings):
+    database_url: str
+    redis_url: str
+    # Prefix of every Redis key and channel, so that deployments can share one Redis.
+    redis_namespace: str = "ledgerline"
+    # Root of the keys that sign tokens and encrypt stored secrets.
+    secret_key: SecretStr = Field(min_length=32)
+    # Address at which phones and providers reach the API.
+    public_url: str
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read `settings_class` from the environment, or exit with a line per invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config.get("env_prefix", "")
+        lines = [
+            f"{prefix}{'_'.join(map(str, detail['loc'])).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        raise SystemExit("\n".join(lines)) from None
+
+
+def load_optional_settings(settings_class: type[SettingsT]) -> SettingsT | None:
+    """Return None if none of the class's variables is set. A partial configuration is an error."""
+    prefix = settings_class.model_config.get("env_prefix", "")
+    is_configured = any(
+        f"{prefix}{name}".upper() in os.environ for name in settings_class.model_fields
+    )
+    return load_settings(settings_class) if is_configured else None

@@ -1,0 +1,19 @@
+from dataclasses import dataclass
+
+from ledgerline.providers.archiver.protocol import Archiver
+from ledgerline.providers.email.protocol import EmailSender
+from ledgerline.providers.sms.protocol import SmsGateway
+from ledgerline.providers.storage.protocol import FileStorage
+
+
+@dataclass(frozen=True, kw_only=True)
+class Providers:
+    """Every outside system. None means that the operator has not configured it."""
+
+    archiver: Archiver
+
+    email: EmailSender
+
+    sms: SmsGateway | None
+
+    storage: FileStorage
