@@ -1,0 +1,33 @@
+"""The production entry point: real providers, configured by the environment."""
+
+from fastapi import FastAPI
+
+from ledgerline.application import create_application
+from ledgerline.cli import create_cli
+from ledgerline.core.clock import SystemClock
+from ledgerline.core.runtime import Runtime
+from ledgerline.core.settings import Settings, load_optional_settings, load_settings
+from ledgerline.providers.archiver.smtp import SmtpArchiver
+from ledgerline.providers.container import Providers
+from ledgerline.providers.email.smtp import SmtpEmailSender, SmtpSettings
+from ledgerline.providers.sms.kannel import KannelGateway, KannelSettings
+from ledgerline.providers.storage.factory import create_storage
+
+
+def create_runtime() -> Runtime:
+    settings = load_settings(Settings)
+    kannel_settings = load_optional_settings(KannelSettings)
+    providers = Providers(
+        archiver=SmtpArchiver(),
+        email=SmtpEmailSender(load_settings(SmtpSettings)),
+        sms=KannelGateway(kannel_settings, settings.public_url) if kannel_settings else None,
+        storage=create_storage(),
+    )
+    return Runtime(settings, providers, SystemClock())
+
+
+def create_app() -> FastAPI:
+    return create_application(create_runtime())
+
+
+cli = create_cli(create_runtime, "ledgerline.main:create_app")

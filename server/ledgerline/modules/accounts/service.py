@@ -1,0 +1,94 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from ledgerline.core.errors import ConflictError, NotFoundError
+from ledgerline.core.events import EventCounter
+from ledgerline.core.pagination import Page, PageRequest, fetch_page
+from ledgerline.core.phone_numbers import normalize_phone_number
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.accounts.models import Team, User
+from ledgerline.modules.accounts.schemas import (
+    NewUser,
+    PresenceChangedEvent,
+    TeammateResponse,
+    UserResponse,
+    UserUpdatedEvent,
+)
+
+
+def create_team(transaction: Transaction, *, name: str, timezone: str) -> Team:
+    team = transaction.insert(Team(name=name, timezone=timezone, created_at=transaction.now))
+    transaction.insert(EventCounter(team_id=team.id))
+    return team
+
+
+def create_user(transaction: Transaction, team: Team, new_user: NewUser) -> User:
+    business_number = normalize_phone_number(new_user.business_number)
+    if transaction.session.scalar(select(User.id).where(User.email == new_user.email)):
+        raise ConflictError("email_taken", "This email already has an account.", field="email")
+    if find_user_by_business_number(transaction, business_number):
+        raise ConflictError(
+            "number_taken", "This number is already assigned.", field="businessNumber"
+        )
+    user = User(
+        team_id=team.id,
+        role=new_user.role,
+        name=new_user.name,
+        email=new_user.email,
+        business_number=business_number,
+        timezone=team.timezone,
+        created_at=transaction.now,
+    )
+    publish_user(transaction, transaction.insert(user))
+    return user
+
+
+def get_team(transaction: Transaction, team_id: UUID) -> Team:
+    return transaction.session.get_one(Team, team_id)
+
+
+def get_user(transaction: Transaction, user_id: UUID) -> User:
+    return transaction.session.get_one(User, user_id)
+
+
+def lock_user(transaction: Transaction, user_id: UUID) -> User:
+    return transaction.session.get_one(User, user_id, with_for_update=True, populate_existing=True)
+
+
+def get_active_teammate(transaction: Transaction, team_id: UUID, user_id: UUID) -> User:
+    user = transaction.session.get(User, user_id)
+    if user is None or user.team_id != team_id or not user.is_active:
+        raise NotFoundError("This teammate was not found.")
+    return user
+
+
+def find_active_user_by_email(transaction: Transaction, email: str) -> User | None:
+    return transaction.session.scalar(
+        select(User).where(User.email == email, User.deactivated_at.is_(None))
+    )
+
+
+def find_user_by_business_number(transaction: Transaction, business_number: str) -> User | None:
+    return transaction.session.scalar(select(User).where(User.business_number == business_number))
+
+
+def list_teammates(
+    transaction: Transaction, team_id: UUID, page: PageRequest
+) -> Page[TeammateResponse]:
+    """List the team by name, with deactivated members, whose authorship stays visible."""
+    return fetch_page(
+        transaction.session,
+        select(User).where(User.team_id == team_id),
+        page,
+        sort_columns=(User.name, User.id),
+        descending=False,
+        serialize=TeammateResponse.model_validate,
+    )
+
+
+def publish_user(transaction: Transaction, user: User) -> None:
+    user_event = UserUpdatedEvent(user=UserResponse.model_validate(user))
+    transaction.publish(user.team_id, user_event, audience=[user.id])
+    team_event = PresenceChangedEvent(teammate=TeammateResponse.model_validate(user))
+    transaction.publish(user.team_id, team_event, audience=None)

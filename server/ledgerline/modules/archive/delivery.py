@@ -1,0 +1,115 @@
+"""At-least-once delivery of archive records. The records table is its own queue."""
+
+import time
+from datetime import timedelta
+from uuid import UUID
+
+import structlog
+from sqlalchemy import ColumnElement, and_, exists, select
+
+from ledgerline.core.encryption import decrypt_secret
+from ledgerline.core.jobs import POLL_DURATION_SECONDS, get_retry_delay
+from ledgerline.core.runtime import Runtime
+from ledgerline.core.settings import Settings
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.archive.journal import render_record
+from ledgerline.modules.archive.models import ArchiverConnection, ArchiveRecord, RecordStatus
+from ledgerline.modules.archive.service import acknowledgement_handlers
+from ledgerline.providers.archiver.protocol import JournalTarget
+from ledgerline.providers.errors import ProviderError
+from ledgerline.providers.smtp import SmtpServer
+
+LEASE = timedelta(minutes=2)
+RETRY_PERIOD = timedelta(hours=24)
+
+logger = structlog.get_logger()
+
+
+def deliver_due_records(runtime: Runtime) -> None:
+    """Deliver one record per team in turn, so that one team's backlog delays no other."""
+    deadline = time.monotonic() + POLL_DURATION_SECONDS
+    with runtime.begin() as transaction:
+        has_due_record = exists().where(
+            ArchiveRecord.team_id == ArchiverConnection.team_id, _is_due(transaction)
+        )
+        connections = list(
+            transaction.session.scalars(select(ArchiverConnection).where(has_due_record))
+        )
+    while connections and time.monotonic() < deadline:
+        connections = [
+            connection for connection in connections if _deliver_next_record(runtime, connection)
+        ]
+
+
+def build_journal_target(settings: Settings, connection: ArchiverConnection) -> JournalTarget:
+    password = connection.encrypted_password and decrypt_secret(
+        settings, connection.encrypted_password
+    )
+    server = SmtpServer(
+        connection.host, connection.port, connection.security, connection.username, password
+    )
+    return JournalTarget(server, connection.from_address, connection.journal_address)
+
+
+def _deliver_next_record(runtime: Runtime, connection: ArchiverConnection) -> bool:
+    """Return whether a record was claimed."""
+    record = _claim_record(runtime, connection.team_id)
+    if record is None:
+        return False
+    try:
+        message = render_record(record, runtime.providers.storage)
+        target = build_journal_target(runtime.settings, connection)
+        runtime.providers.archiver.deliver_record(target, message)
+    except ProviderError as error:
+        logger.warning("archive_delivery_failed", record_id=str(record.id), error=str(error))
+        with runtime.begin() as transaction:
+            _record_failure(transaction, record.id, str(error))
+    else:
+        with runtime.begin() as transaction:
+            _record_acknowledgement(transaction, record.id)
+    return True
+
+
+def _is_due(transaction: Transaction) -> ColumnElement[bool]:
+    return and_(
+        ArchiveRecord.status == RecordStatus.PENDING,
+        ArchiveRecord.next_attempt_at <= transaction.now,
+    )
+
+
+def _claim_record(runtime: Runtime, team_id: UUID) -> ArchiveRecord | None:
+    with runtime.begin() as transaction:
+        record = transaction.session.scalar(
+            select(ArchiveRecord)
+            .where(ArchiveRecord.team_id == team_id, _is_due(transaction))
+            .order_by(ArchiveRecord.next_attempt_at)
+            .limit(1)
+            .with_for_update(skip_locked=True)
+        )
+        if record is not None:
+            record.next_attempt_at = transaction.now + LEASE
+            record.attempt_count += 1
+        return record
+
+
+def _record_acknowledgement(transaction: Transaction, record_id: UUID) -> None:
+    record = transaction.session.get_one(ArchiveRecord, record_id, with_for_update=True)
+    record.status = RecordStatus.ARCHIVED
+    record.archived_at = transaction.now
+    if handler := acknowledgement_handlers.get(record.source_type):
+        handler(transaction, record.source_id)
+    if connection := transaction.session.get(ArchiverConnection, record.team_id):
+        connection.last_success_at = transaction.now
+        connection.last_error = None
+
+
+def _record_failure(transaction: Transaction, record_id: UUID, error_text: str) -> None:
+    record = transaction.session.get_one(ArchiveRecord, record_id, with_for_update=True)
+    if record.status is not RecordStatus.PENDING:
+        return
+    record.first_failed_at = record.first_failed_at or transaction.now
+    record.next_attempt_at = transaction.now + get_retry_delay(record.attempt_count)
+    if transaction.now - record.first_failed_at >= RETRY_PERIOD:
+        record.status = RecordStatus.FAILED
+    if connection := transaction.session.get(ArchiverConnection, record.team_id):
+        connection.last_error = error_text

@@ -1,0 +1,28 @@
+from typing import Literal
+
+from pydantic import Field
+
+from ledgerline.core.events import EventPayload
+from ledgerline.core.schemas import ApiModel, DisplayName
+from ledgerline.modules.accounts.schemas import EmailAddress, UserResponse
+
+
+class RequestCodeRequest(ApiModel):
+    email: EmailAddress
+
+
+class VerifyCodeRequest(ApiModel):
+    email: EmailAddress
+    code: str = Field(pattern=r"^[0-9]{6}$", examples=["123456"])
+    device_name: DisplayName | None = None
+
+
+class SignInResponse(ApiModel):
+    token: str
+    user: UserResponse
+
+
+class SessionRevokedEvent(EventPayload):
+    """Makes each of the user's sockets check its own session again."""
+
+    type: Literal["session.revoked"] = "session.revoked"

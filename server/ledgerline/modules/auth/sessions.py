@@ -1,0 +1,70 @@
+"""Sessions and their bearer tokens. A token names a session row, so revocation is immediate."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import select, update
+
+from ledgerline.core.actor import Actor
+from ledgerline.core.encryption import derive_key
+from ledgerline.core.errors import UnauthorizedError
+from ledgerline.core.settings import Settings
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.accounts.models import Role, User
+from ledgerline.modules.accounts.schemas import UserResponse
+from ledgerline.modules.auth.models import UserSession
+from ledgerline.modules.auth.schemas import SessionRevokedEvent, SignInResponse
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+
+def create_session(transaction: Transaction, user: User, device_name: str | None) -> SignInResponse:
+    session = transaction.insert(
+        UserSession(
+            user_id=user.id,
+            device_name=device_name,
+            created_at=transaction.now,
+            expires_at=transaction.now + SESSION_LIFETIME,
+        )
+    )
+    claims = {"sub": str(user.id), "sid": str(session.id)}
+    token = jwt.encode(claims, _get_signing_key(transaction.settings), TOKEN_ALGORITHM)
+    return SignInResponse(token=token, user=UserResponse.model_validate(user))
+
+
+def authenticate_token(transaction: Transaction, token: str) -> Actor:
+    try:
+        claims = jwt.decode(token, _get_signing_key(transaction.settings), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError from error
+    session_id = UUID(claims["sid"])
+    row = transaction.session.execute(
+        select(User.id, User.team_id, User.role)
+        .join(UserSession, UserSession.user_id == User.id)
+        .where(
+            UserSession.id == session_id,
+            UserSession.revoked_at.is_(None),
+            UserSession.expires_at > transaction.now,
+            User.deactivated_at.is_(None),
+        )
+    ).first()
+    if row is None:
+        raise UnauthorizedError
+    return Actor(row.id, row.team_id, session_id, is_admin=row.role is Role.ADMIN)
+
+
+def revoke_sessions(transaction: Transaction, user: User, session_id: UUID | None = None) -> None:
+    """Revoke the session `session_id`, or all of the user's, and close their sockets."""
+    statement = update(UserSession).where(
+        UserSession.user_id == user.id, UserSession.revoked_at.is_(None)
+    )
+    if session_id is not None:
+        statement = statement.where(UserSession.id == session_id)
+    transaction.session.execute(statement.values(revoked_at=transaction.now))
+    transaction.publish(user.team_id, SessionRevokedEvent(), audience=[user.id])
+
+
+def _get_signing_key(settings: Settings) -> bytes:
+    return derive_key(settings, "session-tokens")

@@ -1,0 +1,109 @@
+"""Changes of consent. Each one is recorded, and cancels unsent messages in its own transaction."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, insert
+
+from ledgerline.core.actor import Actor
+from ledgerline.core.errors import InvalidInputError
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.consent.models import ConsentAction, ConsentChange, ConsentSource
+from ledgerline.modules.contacts import service as contacts
+from ledgerline.modules.contacts.models import ClientOptOut, Contact
+from ledgerline.modules.messaging import conversations, outbound
+from ledgerline.modules.messaging.models import Conversation
+
+
+def record_client_stop(transaction: Transaction, team_id: UUID, phone: str, text: str) -> None:
+    team_contacts = _lock_team_contacts(transaction, team_id, phone)
+    transaction.session.execute(
+        insert(ClientOptOut).prefix_with("IGNORE").values(team_id=team_id, phone=phone)
+    )
+    _record_client_change(transaction, team_id, phone, ConsentAction.OPTED_OUT, text)
+    for contact in team_contacts:
+        _apply_consent(transaction, contact)
+
+
+def record_client_start(transaction: Transaction, team_id: UUID, phone: str, text: str) -> None:
+    """Clear the client's and the advisors' opt-outs. A block stays."""
+    team_contacts = _lock_team_contacts(transaction, team_id, phone)
+    transaction.session.execute(delete(ClientOptOut).filter_by(team_id=team_id, phone=phone))
+    _record_client_change(transaction, team_id, phone, ConsentAction.OPTED_IN, text)
+    for contact in team_contacts:
+        contact.opted_out_by_advisor = False
+        _apply_consent(transaction, contact)
+
+
+def stop_block_delete(
+    transaction: Transaction, actor: Actor, conversation_id: UUID, contact_ids: list[UUID] | None
+) -> Conversation:
+    conversation = conversations.lock_own_conversation(transaction, actor, conversation_id)
+    participant_ids = conversation.participant_contact_ids
+    if contact_ids is None and len(participant_ids) == 1:
+        contact_ids = participant_ids
+    if not contact_ids or not set(contact_ids) <= set(participant_ids):
+        raise InvalidInputError(
+            "participants_required", "Choose who to stop and block.", field="contactIds"
+        )
+    conversation.deleted_at = conversation.deleted_at or transaction.now
+    conversation.unread_count = 0
+    for contact in [contact for contact in conversation.contacts if contact.id in contact_ids]:
+        if not contact.opted_out_by_advisor:
+            _record_advisor_change(transaction, actor, contact, ConsentAction.OPTED_OUT)
+        if not contact.blocked:
+            _record_advisor_change(transaction, actor, contact, ConsentAction.BLOCKED)
+        contact.opted_out_by_advisor = contact.blocked = True
+        _apply_consent(transaction, contact)
+    return conversation
+
+
+def _lock_team_contacts(transaction: Transaction, team_id: UUID, phone: str) -> list[Contact]:
+    return contacts.lock_contacts(transaction, Contact.team_id == team_id, Contact.phone == phone)
+
+
+def _apply_consent(transaction: Transaction, contact: Contact) -> None:
+    """Publish the locked contact's new consent, and cancel what it no longer allows."""
+    transaction.session.flush()
+    transaction.session.refresh(contact)
+    contacts.publish_contact(transaction, contact)
+    for conversation in conversations.lock_conversations_of_contact(transaction, contact):
+        if contact.can_be_messaged:
+            conversations.publish_conversation(transaction, conversation)
+        else:
+            outbound.cancel_unsent_messages(transaction, conversation)
+
+
+def _record_client_change(
+    transaction: Transaction, team_id: UUID, phone: str, action: ConsentAction, text: str
+) -> None:
+    transaction.insert(
+        ConsentChange(
+            team_id=team_id,
+            phone=phone,
+            action=action,
+            source=ConsentSource.CLIENT,
+            note=text,
+            created_at=transaction.now,
+        )
+    )
+
+
+def _record_advisor_change(
+    transaction: Transaction,
+    actor: Actor,
+    contact: Contact,
+    action: ConsentAction,
+    reason: str | None = None,
+) -> None:
+    transaction.insert(
+        ConsentChange(
+            team_id=contact.team_id,
+            phone=contact.phone,
+            action=action,
+            source=ConsentSource.ADVISOR,
+            contact_id=contact.id,
+            advisor_id=actor.user_id,
+            note=reason,
+            created_at=transaction.now,
+        )
+    )

@@ -1,0 +1,101 @@
+import re
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy.dialects.mysql import insert
+
+from ledgerline.core.actor import Actor
+from ledgerline.core.errors import NotFoundError
+from ledgerline.core.pagination import Page, PageRequest, fetch_page
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.accounts.models import User
+from ledgerline.modules.contacts.models import Contact
+from ledgerline.modules.contacts.schemas import ContactResponse, ContactUpdatedEvent
+
+_PARTIAL_PHONE_NUMBER = re.compile(r"[\s().+-]*\d[\d\s().+-]*")
+
+
+def get_contact(transaction: Transaction, actor: Actor, contact_id: UUID) -> Contact:
+    contact = transaction.session.get(Contact, contact_id)
+    if contact is None or contact.owner_id != actor.user_id:
+        raise NotFoundError("This contact was not found.")
+    return contact
+
+
+def lock_contacts(transaction: Transaction, *conditions: ColumnElement[bool]) -> list[Contact]:
+    """Lock the matching contacts in id order, and read their current consent."""
+    contact_ids = transaction.session.scalars(select(Contact.id).where(*conditions)).all()
+    by_id = Contact.id.in_(contact_ids)
+    # Two statements, because a subquery of a locking read predates the wait for the lock.
+    transaction.session.execute(
+        select(Contact.id).where(by_id).order_by(Contact.id).with_for_update()
+    )
+    statement = select(Contact).where(by_id).order_by(Contact.id)
+    return list(transaction.session.scalars(statement.execution_options(populate_existing=True)))
+
+
+def lock_contact(transaction: Transaction, contact_id: UUID) -> Contact:
+    return lock_contacts(transaction, Contact.id == contact_id)[0]
+
+
+def get_or_create_contact(transaction: Transaction, owner: User, phone: str) -> Contact:
+    """Return the owner's contact for the E.164 number `phone`, creating an unnamed one."""
+    statement = select(Contact).where(Contact.owner_id == owner.id, Contact.phone == phone)
+    if contact := transaction.session.scalar(statement):
+        return contact
+    transaction.session.execute(
+        insert(Contact)
+        .values(
+            id=uuid4(),
+            team_id=owner.team_id,
+            owner_id=owner.id,
+            phone=phone,
+            sort_name=phone,
+            created_at=transaction.now,
+        )
+        .on_duplicate_key_update(phone=phone)
+    )
+    contact = transaction.session.scalars(statement).one()
+    publish_contact(transaction, contact)
+    return contact
+
+
+def set_name(contact: Contact, name: str | None, first_name: str | None = None) -> None:
+    contact.name = name
+    contact.first_name = first_name or (name.split()[0] if name else None)
+    contact.sort_name = name or contact.phone
+
+
+def record_contact_time(transaction: Transaction, contact: Contact) -> None:
+    contact.last_contact_at = transaction.now
+    publish_contact(transaction, contact)
+
+
+def build_search_filter(search: str) -> ColumnElement[bool]:
+    """Match a literal part of the name, or a part of the number however it is punctuated."""
+    name_filter = Contact.name.contains(search, autoescape=True)
+    if not _PARTIAL_PHONE_NUMBER.fullmatch(search):
+        return name_filter
+    return or_(name_filter, Contact.phone.contains(re.sub(r"\D", "", search)))
+
+
+def list_contacts(
+    transaction: Transaction, actor: Actor, page: PageRequest, *, search: str, blocked: bool
+) -> Page[ContactResponse]:
+    statement = select(Contact).where(Contact.owner_id == actor.user_id, Contact.blocked == blocked)
+    if search:
+        statement = statement.where(build_search_filter(search))
+    return fetch_page(
+        transaction.session,
+        statement,
+        page,
+        sort_columns=(Contact.sort_name, Contact.id),
+        descending=False,
+        serialize=ContactResponse.model_validate,
+    )
+
+
+def publish_contact(transaction: Transaction, contact: Contact) -> None:
+    contact.version += 1
+    event = ContactUpdatedEvent(contact=ContactResponse.model_validate(contact))
+    transaction.publish(contact.team_id, event, audience=[contact.owner_id])

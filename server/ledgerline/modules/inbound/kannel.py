@@ -1,0 +1,67 @@
+"""Kannel's callbacks. Kannel does not sign them, so each URL carries a shared secret."""
+
+from typing import Annotated
+from urllib.parse import parse_qs
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query, Request, Response
+
+from ledgerline.core.dependencies import CurrentRuntime
+from ledgerline.core.errors import UnauthorizedError
+from ledgerline.modules.inbound.service import InboundMessage, receive_message
+from ledgerline.modules.messaging import reports
+from ledgerline.modules.messaging.models import AttemptStatus, StatusReason
+
+# Type 4, "queued on the SMSC", adds nothing to type 8.
+OUTCOME_BY_REPORT_TYPE = {
+    1: (AttemptStatus.DELIVERED, None),
+    2: (AttemptStatus.FAILED, StatusReason.CARRIER_REJECTED),
+    8: (AttemptStatus.SENT, None),
+    16: (AttemptStatus.FAILED, StatusReason.CARRIER_REJECTED),
+}
+UCS2_CODING = 2
+
+
+async def verify_callback_secret(runtime: CurrentRuntime, secret: str = "") -> None:
+    gateway = runtime.providers.sms
+    if gateway is None or not gateway.is_callback_authentic(secret):
+        raise UnauthorizedError
+
+
+# The responses are empty because Kannel would text a response body back to the client.
+router = APIRouter(
+    prefix="/webhooks/kannel",
+    dependencies=[Depends(verify_callback_secret)],
+    default_response_class=Response,
+)
+
+
+@router.get("/messages")
+def receive_kannel_message(
+    runtime: CurrentRuntime,
+    request: Request,
+    provider_message_id: Annotated[str, Query(alias="id", min_length=1, max_length=100)],
+    sender: Annotated[str, Query(alias="from", max_length=100)],
+    recipient: Annotated[str, Query(alias="to", max_length=100)],
+    coding: int = 0,
+) -> None:
+    # Kannel percent-encodes the text's own bytes, while FastAPI's parser assumes UTF-8.
+    encoding = "utf-16-be" if coding == UCS2_CODING else "utf-8"
+    raw_body = parse_qs(request.url.query, encoding="latin-1").get("body", [""])[0]
+    body = raw_body.encode("latin-1", "replace").decode(encoding, "replace")
+    inbound = InboundMessage(
+        provider_message_id=provider_message_id, sender=sender, recipient=recipient, body=body
+    )
+    with runtime.begin() as transaction:
+        receive_message(transaction, inbound)
+
+
+@router.get("/reports")
+def receive_kannel_report(
+    runtime: CurrentRuntime,
+    attempt_id: Annotated[UUID, Query(alias="attemptId")],
+    report_type: Annotated[int, Query(alias="type")],
+) -> None:
+    if outcome := OUTCOME_BY_REPORT_TYPE.get(report_type):
+        with runtime.begin() as transaction:
+            reports.record_attempt_status(transaction, attempt_id, *outcome)

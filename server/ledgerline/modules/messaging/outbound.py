@@ -1,0 +1,243 @@
+"""Creating, scheduling, retrying and canceling outbound messages. `dispatch` sends them."""
+
+from collections.abc import Iterable
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from dateutil.relativedelta import relativedelta
+from sqlalchemy import func, select
+
+from ledgerline.core.actor import Actor
+from ledgerline.core.errors import ConflictError, InvalidInputError
+from ledgerline.core.idempotency import is_repeated_write
+from ledgerline.core.jobs import JobType, enqueue_job
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.contacts import service as contacts
+from ledgerline.modules.messaging import archiving, conversations, delivery_state, messages
+from ledgerline.modules.messaging.models import (
+    AttemptStatus,
+    Conversation,
+    DeliveryAttempt,
+    Message,
+    MessageDirection,
+    MessageKind,
+    MessageStatus,
+    StatusReason,
+)
+from ledgerline.modules.messaging.schemas import EditScheduledMessageRequest, SendMessageRequest
+
+MIN_SCHEDULE_DELAY = timedelta(minutes=2)
+MAX_SCHEDULE_DELAY = relativedelta(years=1)
+
+DISPATCH_JOB = JobType("dispatch_conversation")
+QUEUE_SCHEDULED_JOB = JobType("queue_scheduled_message")
+
+
+def send_message(
+    transaction: Transaction, actor: Actor, conversation_id: UUID, request: SendMessageRequest
+) -> Message:
+    conversation = conversations.lock_own_conversation(transaction, actor, conversation_id)
+    if is_repeated_write(transaction, request.id, actor.user_id, conversation_id, request):
+        return transaction.session.get_one(Message, request.id)
+    _validate_body(request.body)
+    return add_outbound_message(
+        transaction,
+        conversation,
+        request.body,
+        message_id=request.id,
+        template_id=request.template_id,
+        scheduled_for=request.scheduled_for,
+    )
+
+
+def add_outbound_message(
+    transaction: Transaction,
+    conversation: Conversation,
+    body: str,
+    *,
+    kind: MessageKind = MessageKind.TEXT,
+    message_id: UUID | None = None,
+    template_id: UUID | None = None,
+    scheduled_for: datetime | None = None,
+) -> Message:
+    """Queue or schedule a message in the locked `conversation`. Every origin calls this.
+
+    Without consent the message is stored as canceled, so that its author sees what happened.
+    """
+    message = Message(
+        id=message_id or uuid4(),
+        conversation_id=conversation.id,
+        direction=MessageDirection.OUT,
+        author_id=conversation.owner_id,
+        body=body,
+        kind=kind,
+        status=MessageStatus.SCHEDULED,
+        template_id=template_id,
+        occurred_at=transaction.now,
+        attempts=[],
+    )
+    transaction.insert(message)
+    if not conversation.can_be_messaged:
+        _mark_canceled(transaction, message, StatusReason.OPTED_OUT)
+    elif scheduled_for:
+        _schedule_message(transaction, message, scheduled_for)
+    else:
+        _queue_message(transaction, conversation, message)
+    if conversation.last_message_at is None:
+        messages.set_last_message(transaction, conversation, message)
+    messages.publish_new_message(transaction, conversation, message)
+    _publish_conversation(transaction, conversation)
+    return message
+
+
+def edit_scheduled_message(
+    transaction: Transaction, actor: Actor, message_id: UUID, request: EditScheduledMessageRequest
+) -> Message:
+    conversation, message = messages.lock_own_message(transaction, actor, message_id)
+    _require_scheduled(message)
+    _validate_body(request.body)
+    message.body = request.body
+    if request.scheduled_for != message.scheduled_for:
+        _schedule_message(transaction, message, request.scheduled_for)
+    _publish_change(transaction, conversation, message)
+    return message
+
+
+def cancel_scheduled_message(transaction: Transaction, actor: Actor, message_id: UUID) -> Message:
+    conversation, message = messages.lock_own_message(transaction, actor, message_id)
+    if message.status is not MessageStatus.CANCELED:
+        _require_scheduled(message)
+        _mark_canceled(transaction, message, StatusReason.CANCELED_BY_ADVISOR)
+        _publish_change(transaction, conversation, message)
+    return message
+
+
+def queue_scheduled_message(transaction: Transaction, message_id: UUID) -> None:
+    """Do nothing if the message was canceled, or moved to a later time that has its own job."""
+    conversation, message = messages.lock_message(transaction, message_id)
+    if message.status is not MessageStatus.SCHEDULED or message.occurred_at > transaction.now:
+        return
+    if conversation.can_be_messaged:
+        _queue_message(transaction, conversation, message)
+    else:
+        _mark_canceled(transaction, message, StatusReason.OPTED_OUT)
+    _publish_change(transaction, conversation, message)
+
+
+def retry_message(
+    transaction: Transaction, actor: Actor, message_id: UUID, retry_id: UUID
+) -> Message:
+    """Add an attempt for each recipient whose last one failed."""
+    conversation, message = messages.lock_own_message(transaction, actor, message_id)
+    is_repeat = is_repeated_write(transaction, retry_id, actor.user_id, message_id)
+    if is_repeat or message.status is not MessageStatus.FAILED:
+        return message
+    if not conversation.can_be_messaged:
+        raise ConflictError("contact_opted_out", "Contact opted out.")
+    failed_contact_ids = [
+        delivery.contact_id
+        for delivery in delivery_state.get_recipient_deliveries(message)
+        if delivery.status is MessageStatus.FAILED
+    ]
+    _add_attempts(transaction, message, failed_contact_ids)
+    messages.update_delivery_status(transaction, conversation, message)
+    return message
+
+
+def cancel_unsent_messages(transaction: Transaction, conversation: Conversation) -> None:
+    """Cancel everything in the locked `conversation` that no provider has been given yet."""
+    has_queued_attempt = Message.attempts.any(DeliveryAttempt.status == AttemptStatus.QUEUED)
+    unsent_messages = transaction.session.scalars(
+        select(Message).where(
+            Message.conversation_id == conversation.id,
+            Message.status.in_(
+                [MessageStatus.SCHEDULED, MessageStatus.QUEUED, MessageStatus.FAILED]
+            ),
+            (Message.status == MessageStatus.SCHEDULED) | has_queued_attempt,
+        )
+    )
+    for message in unsent_messages.all():
+        if message.status is MessageStatus.SCHEDULED:
+            _mark_canceled(transaction, message, StatusReason.OPTED_OUT)
+            messages.publish_message_change(transaction, conversation, message)
+        else:
+            _cancel_queued_attempts(transaction, conversation, message)
+    _publish_conversation(transaction, conversation)
+
+
+def _cancel_queued_attempts(
+    transaction: Transaction, conversation: Conversation, message: Message
+) -> None:
+    for attempt in message.attempts:
+        if attempt.status is AttemptStatus.QUEUED:
+            attempt.status, attempt.status_reason = AttemptStatus.CANCELED, StatusReason.OPTED_OUT
+    archiving.archive_cancellation(transaction, conversation, message)
+    messages.update_delivery_status(transaction, conversation, message)
+
+
+def _schedule_message(transaction: Transaction, message: Message, send_time: datetime) -> None:
+    if (
+        not transaction.now + MIN_SCHEDULE_DELAY
+        <= send_time
+        <= transaction.now + MAX_SCHEDULE_DELAY
+    ):
+        raise InvalidInputError(
+            "invalid_send_time",
+            "Choose a time at least 2 minutes from now and at most 1 year ahead.",
+            field="scheduledFor",
+        )
+    message.scheduled_for = message.occurred_at = send_time.astimezone(transaction.now.tzinfo)
+    enqueue_job(transaction, QUEUE_SCHEDULED_JOB, message.id, run_at=send_time)
+
+
+def _queue_message(transaction: Transaction, conversation: Conversation, message: Message) -> None:
+    message.status = MessageStatus.QUEUED
+    message.occurred_at = transaction.now
+    _add_attempts(transaction, message, conversation.participant_contact_ids)
+    archiving.archive_message(transaction, conversation, message)
+    messages.set_last_message(transaction, conversation, message)
+    if message.kind is not MessageKind.AUTO_REPLY:
+        for contact in conversation.contacts:
+            contacts.record_contact_time(transaction, contact)
+
+
+def _add_attempts(transaction: Transaction, message: Message, contact_ids: Iterable[UUID]) -> None:
+    for contact_id in contact_ids:
+        attempt = DeliveryAttempt(
+            conversation_id=message.conversation_id,
+            contact_id=contact_id,
+            attempt_index=len(message.attempts),
+            status=AttemptStatus.QUEUED,
+            created_at=transaction.now,
+        )
+        message.attempts.append(attempt)
+    enqueue_job(transaction, DISPATCH_JOB, message.conversation_id)
+
+
+def _mark_canceled(transaction: Transaction, message: Message, reason: StatusReason) -> None:
+    message.status, message.status_reason = MessageStatus.CANCELED, reason
+    message.occurred_at = transaction.now
+
+
+def _validate_body(body: str) -> None:
+    if not body.strip():
+        raise InvalidInputError("empty_message", "Write a message first.", field="body")
+
+
+def _require_scheduled(message: Message) -> None:
+    if message.status is not MessageStatus.SCHEDULED:
+        raise ConflictError("not_scheduled", "This message is no longer scheduled.")
+
+
+def _publish_change(transaction: Transaction, conversation: Conversation, message: Message) -> None:
+    messages.publish_message_change(transaction, conversation, message)
+    _publish_conversation(transaction, conversation)
+
+
+def _publish_conversation(transaction: Transaction, conversation: Conversation) -> None:
+    conversation.next_scheduled_for = transaction.session.scalar(
+        select(func.min(Message.scheduled_for)).where(
+            Message.conversation_id == conversation.id, Message.status == MessageStatus.SCHEDULED
+        )
+    )
+    conversations.publish_conversation(transaction, conversation)

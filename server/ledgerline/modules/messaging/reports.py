@@ -1,0 +1,69 @@
+"""Outcomes of delivery attempts, which can arrive repeated, late and out of order."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from ledgerline.core.jobs import enqueue_job
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.messaging import messages, outbound
+from ledgerline.modules.messaging.models import AttemptStatus, DeliveryAttempt, StatusReason
+
+# Longer than a text's validity in the gateway's queue.
+REPORT_TIMEOUT = timedelta(minutes=5)
+
+_AWAITING_REPORT = (AttemptStatus.SENDING, AttemptStatus.SUBMITTED)
+
+
+def record_attempt_status(
+    transaction: Transaction,
+    attempt_id: UUID,
+    status: AttemptStatus,
+    reason: StatusReason | None = None,
+) -> None:
+    """Advance the attempt to `status`. An unknown `attempt_id` or an older status is ignored."""
+    message_id = transaction.session.scalar(
+        select(DeliveryAttempt.message_id).where(DeliveryAttempt.id == attempt_id)
+    )
+    if message_id is None:
+        return
+    conversation, message = messages.lock_message(transaction, message_id)
+    attempt = next(attempt for attempt in message.attempts if attempt.id == attempt_id)
+    if _get_progress(status, reason) <= _get_progress(attempt.status, attempt.status_reason):
+        return
+    attempt.status, attempt.status_reason = status, reason
+    if status is not AttemptStatus.SUBMITTED:
+        messages.update_delivery_status(transaction, conversation, message)
+
+
+def list_overdue_attempts(transaction: Transaction) -> list[DeliveryAttempt]:
+    return list(
+        transaction.session.scalars(
+            select(DeliveryAttempt).where(
+                DeliveryAttempt.status.in_(_AWAITING_REPORT),
+                DeliveryAttempt.started_at <= transaction.now - REPORT_TIMEOUT,
+            )
+        )
+    )
+
+
+def mark_unconfirmed(transaction: Transaction, attempt: DeliveryAttempt) -> None:
+    record_attempt_status(transaction, attempt.id, AttemptStatus.FAILED, StatusReason.UNCONFIRMED)
+    # If its worker crashed, later messages of the conversation may still be queued.
+    enqueue_job(transaction, outbound.DISPATCH_JOB, attempt.conversation_id)
+
+
+def _get_progress(status: AttemptStatus, reason: StatusReason | None) -> int:
+    """Rank outcomes so that any report overrides "unconfirmed" and nothing overrides delivery."""
+    if reason is StatusReason.UNCONFIRMED:
+        return 2
+    return {
+        AttemptStatus.QUEUED: 0,
+        AttemptStatus.SENDING: 0,
+        AttemptStatus.SUBMITTED: 1,
+        AttemptStatus.SENT: 3,
+        AttemptStatus.FAILED: 4,
+        AttemptStatus.CANCELED: 4,
+        AttemptStatus.DELIVERED: 5,
+    }[status]

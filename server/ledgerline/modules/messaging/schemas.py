@@ -1,0 +1,117 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from ledgerline.core.events import EventPayload
+from ledgerline.core.schemas import ApiModel
+from ledgerline.modules.contacts.schemas import ContactResponse
+from ledgerline.modules.messaging.models import (
+    Channel,
+    MessageDirection,
+    MessageKind,
+    MessageStatus,
+    StatusReason,
+)
+
+MAX_BODY_LENGTH = 1600
+MAX_GROUP_SIZE = 10
+
+MessageBody = Annotated[str, Field(max_length=MAX_BODY_LENGTH)]
+TypedPhoneNumber = Annotated[str, Field(max_length=40, examples=["+12125550134"])]
+
+
+class InboxFilter(StrEnum):
+    ALL = "all"
+    UNREAD = "unread"
+    SCHEDULED = "scheduled"
+    OPTED_OUT = "opted_out"
+
+
+class StartConversationRequest(ApiModel):
+    id: UUID
+    channel: Channel = Channel.SMS
+    phones: list[TypedPhoneNumber] = Field(min_length=1, max_length=MAX_GROUP_SIZE)
+
+
+class MarkReadRequest(ApiModel):
+    # `occurredAt` of the newest message that the user saw; later ones stay unread.
+    read_through: AwareDatetime
+
+
+class ConversationResponse(ApiModel):
+    id: UUID
+    team_id: UUID
+    owner_id: UUID
+    channel: Channel
+    participant_contact_ids: list[UUID]
+    contacts: list[ContactResponse]
+    last_message_at: datetime | None
+    last_message_preview: str
+    last_message_direction: MessageDirection | None
+    last_inbound_at: datetime | None
+    next_scheduled_for: datetime | None
+    unread_count: int
+    deleted_at: datetime | None
+    version: int
+
+
+class UnreadCountResponse(ApiModel):
+    unread_count: int
+
+
+class SendMessageRequest(ApiModel):
+    id: UUID
+    body: MessageBody
+    template_id: UUID | None = None
+    scheduled_for: AwareDatetime | None = None
+
+
+class EditScheduledMessageRequest(ApiModel):
+    body: MessageBody
+    scheduled_for: AwareDatetime
+
+
+class RetryMessageRequest(ApiModel):
+    id: UUID
+
+
+class RecipientDelivery(ApiModel):
+    contact_id: UUID
+    status: MessageStatus
+    status_reason: StatusReason | None
+
+
+class MessageResponse(ApiModel):
+    id: UUID
+    conversation_id: UUID
+    direction: MessageDirection
+    sender_contact_id: UUID | None
+    body: str
+    kind: MessageKind
+    status: MessageStatus
+    status_reason: StatusReason | None
+    deliveries: list[RecipientDelivery] = Field(default_factory=list)
+    template_id: UUID | None
+    occurred_at: datetime
+    scheduled_for: datetime | None
+    sent_at: datetime | None
+    archived_at: datetime | None
+    version: int
+
+
+class ConversationUpdatedEvent(EventPayload):
+    type: Literal["conversation.updated"] = "conversation.updated"
+    conversation: ConversationResponse
+
+
+class MessageNewEvent(EventPayload):
+    type: Literal["message.new"] = "message.new"
+    message: MessageResponse
+
+
+class MessageStatusEvent(EventPayload):
+    type: Literal["message.status"] = "message.status"
+    message: MessageResponse

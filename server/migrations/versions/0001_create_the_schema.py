@@ -1,0 +1,507 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "archive_records",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("source_type", sa.String(length=32), nullable=False),
+        sa.Column("source_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("content", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "archived", "failed", name="recordstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("first_failed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("archived_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_archive_records_source_id"), "archive_records", ["source_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_archive_records_team_id_created_at"),
+        "archive_records",
+        ["team_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_archive_records_team_id_status_next_attempt_at"),
+        "archive_records",
+        ["team_id", "status", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "event_counters",
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("last_sequence", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("team_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "events",
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("audience", mysql.MEDIUMTEXT(), nullable=True),
+        sa.Column("payload", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("team_id", "sequence"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_events_created_at"), "events", ["created_at"], unique=False)
+    op.create_table(
+        "idempotency_keys",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("content_hash", sa.String(length=64), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("name", sa.String(length=255), nullable=False),
+        sa.Column("subject_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("run_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_jobs_run_at"), "jobs", ["run_at"], unique=False)
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.String(length=64), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("name", sa.String(length=255), nullable=False),
+        sa.Column("timezone", sa.String(length=255), nullable=False),
+        sa.Column("business_hours", sa.JSON(), nullable=False),
+        sa.Column("region_default", sa.String(length=255), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "archiver_connections",
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("host", sa.String(length=255), nullable=False),
+        sa.Column("port", sa.Integer(), nullable=False),
+        sa.Column(
+            "security",
+            sa.Enum("starttls", "tls", name="smtpsecurity", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("username", sa.String(length=255), nullable=True),
+        sa.Column("encrypted_password", mysql.MEDIUMTEXT(), nullable=True),
+        sa.Column("from_address", sa.String(length=255), nullable=False),
+        sa.Column("journal_address", sa.String(length=255), nullable=False),
+        sa.Column("last_success_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("last_error", mysql.MEDIUMTEXT(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_archiver_connections_team_id")
+        ),
+        sa.PrimaryKeyConstraint("team_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "client_opt_outs",
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("phone", sa.String(length=16), nullable=False),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_client_opt_outs_team_id")),
+        sa.PrimaryKeyConstraint("team_id", "phone"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("member", "admin", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(length=255), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("business_number", sa.String(length=16), nullable=True),
+        sa.Column("cell_number", sa.String(length=16), nullable=True),
+        sa.Column("timezone", sa.String(length=255), nullable=False),
+        sa.Column("business_hours", sa.JSON(), nullable=True),
+        sa.Column("booking_link", sa.String(length=500), nullable=True),
+        sa.Column(
+            "chosen_presence",
+            sa.Enum(
+                "available",
+                "on_call",
+                "busy",
+                "away",
+                name="presence",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_on_call", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("deactivated_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_users_team_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("business_number", name=op.f("uq_users_business_number")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_users_team_id"), "users", ["team_id"], unique=False)
+    op.create_table(
+        "contacts",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("name", sa.String(length=255), nullable=True),
+        sa.Column("first_name", sa.String(length=255), nullable=True),
+        sa.Column("sort_name", sa.String(length=255), nullable=False),
+        sa.Column("phone", sa.String(length=16), nullable=False),
+        sa.Column("chat_network_id", sa.String(length=255), nullable=True),
+        sa.Column("birthday", sa.Date(), nullable=True),
+        sa.Column("anniversary", sa.Date(), nullable=True),
+        sa.Column("last_contact_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("opted_out_by_advisor", sa.Boolean(), nullable=False),
+        sa.Column("blocked", sa.Boolean(), nullable=False),
+        sa.Column("crm_external_id", sa.String(length=255), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_contacts_owner_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_contacts_team_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("owner_id", "phone", name=op.f("uq_contacts_owner_id_phone")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_contacts_owner_id_sort_name_id"),
+        "contacts",
+        ["owner_id", "sort_name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_contacts_team_id_phone"), "contacts", ["team_id", "phone"], unique=False
+    )
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "chat_network", name="channel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("participant_key", sa.String(length=64), nullable=False),
+        sa.Column("last_message_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("last_message_preview", sa.String(length=160), nullable=False),
+        sa.Column(
+            "last_message_direction",
+            sa.Enum("in", "out", name="messagedirection", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("last_inbound_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("next_scheduled_for", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_conversations_owner_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_conversations_team_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "owner_id",
+            "channel",
+            "participant_key",
+            name=op.f("uq_conversations_owner_id_channel_participant_key"),
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_conversations_owner_id_last_message_at_id"),
+        "conversations",
+        ["owner_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sign_in_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("device_name", sa.String(length=255), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("revoked_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "consent_changes",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("phone", sa.String(length=16), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "opted_out",
+                "opted_in",
+                "blocked",
+                "unblocked",
+                name="consentaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("client", "advisor", name="consentsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("advisor_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("note", mysql.MEDIUMTEXT(), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["advisor_id"], ["users.id"], name=op.f("fk_consent_changes_advisor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_consent_changes_contact_id")
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_consent_changes_team_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_consent_changes_team_id_phone_created_at"),
+        "consent_changes",
+        ["team_id", "phone", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "conversation_participants",
+        sa.Column("conversation_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_conversation_participants_contact_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_participants_conversation_id"),
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "contact_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_conversation_participants_contact_id"),
+        "conversation_participants",
+        ["contact_id"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("in", "out", name="messagedirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("sender_contact_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text",
+                "video",
+                "audio",
+                "auto_reply",
+                "automation",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "queued",
+                "sent",
+                "delivered",
+                "failed",
+                "received",
+                "canceled",
+                name="messagestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status_reason",
+            sa.Enum(
+                "carrier_rejected",
+                "gateway_unavailable",
+                "not_connected",
+                "unconfirmed",
+                "opted_out",
+                "canceled_by_advisor",
+                name="statusreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("template_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("scheduled_for", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("archived_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_contact_id"], ["contacts.id"], name=op.f("fk_messages_sender_contact_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_occurred_at_id"),
+        "messages",
+        ["conversation_id", "occurred_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_status"),
+        "messages",
+        ["conversation_id", "status"],
+        unique=False,
+    )
+    op.create_table(
+        "delivery_attempts",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("message_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("attempt_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "sending",
+                "submitted",
+                "sent",
+                "delivered",
+                "failed",
+                "canceled",
+                name="attemptstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status_reason",
+            sa.Enum(
+                "carrier_rejected",
+                "gateway_unavailable",
+                "not_connected",
+                "unconfirmed",
+                "opted_out",
+                "canceled_by_advisor",
+                name="statusreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_delivery_attempts_contact_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_delivery_attempts_message_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_delivery_attempts_conversation_id_status"),
+        "delivery_attempts",
+        ["conversation_id", "status"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_delivery_attempts_message_id"), "delivery_attempts", ["message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_delivery_attempts_status_started_at"),
+        "delivery_attempts",
+        ["status", "started_at"],
+        unique=False,
+    )
