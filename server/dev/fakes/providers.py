@@ -1,0 +1,18 @@
+from pathlib import Path
+
+from dev.fakes.archiver import FakeArchiver
+from dev.fakes.carrier import FakeCarrier
+from dev.fakes.email import FakeEmailSender
+from dev.fakes.store import FakeStore
+from ledgerline.providers.container import Providers
+from ledgerline.providers.storage.directory import DirectoryStorage
+
+
+def create_fake_providers(store: FakeStore, storage_directory: Path) -> Providers:
+    """A fake holds no state of its own, so any instance on the same `store` is equivalent."""
+    return Providers(
+        archiver=FakeArchiver(store),
+        email=FakeEmailSender(store),
+        sms=FakeCarrier(store),
+        storage=DirectoryStorage(storage_directory),
+    )

@@ -1,0 +1,16 @@
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.accounts.models import Team
+from ledgerline.modules.archive import service as archive
+from ledgerline.modules.archive.schemas import SaveArchiverConnectionRequest
+from ledgerline.providers.smtp import SmtpSecurity
+
+
+def connect_archiver(transaction: Transaction, team: Team) -> None:
+    request = SaveArchiverConnectionRequest(
+        host="journal.example.com",
+        port=587,
+        security=SmtpSecurity.STARTTLS,
+        from_address="ledgerline@example.com",
+        journal_address="journal@example.com",
+    )
+    archive.save_connection(transaction, team.id, request)
