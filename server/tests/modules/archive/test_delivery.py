@@ -1,0 +1,114 @@
+import pytest
+from sqlalchemy import select
+
+from dev.fakes.archiver import ArchiverBehavior
+from dev.seed.firms import connect_archiver
+from ledgerline.modules.archive.models import ArchiverConnection
+from ledgerline.providers.errors import ProviderError
+from tests.support.accounts import create_member, create_team
+from tests.support.messaging import (
+    create_contact,
+    get_message,
+    receive_text,
+    send_message,
+    start_conversation,
+)
+
+
+@pytest.fixture
+def refused_message(advisor, archiver, run_workers):
+    archiver.set_behavior(ArchiverBehavior(is_refusing=True))
+    message = send_message(advisor, start_conversation(advisor))
+    run_workers()
+    return message
+
+
+def test_acknowledgement_sets_archived_at(advisor, run_workers):
+    message = send_message(advisor, start_conversation(advisor))
+
+    run_workers()
+
+    assert get_message(advisor, message)["archivedAt"] is not None
+
+
+def test_refused_message_is_not_marked_archived(advisor, refused_message):
+    assert get_message(advisor, refused_message)["archivedAt"] is None
+
+
+def test_refused_record_is_delivered_after_recovery(refused_message, archiver, clock, run_workers):
+    archiver.set_behavior(ArchiverBehavior())
+    clock.advance(seconds=2)
+
+    run_workers()
+
+    assert len(archiver.list_records()) == 1
+
+
+def test_every_attempt_has_the_same_message_id(advisor, archiver, clock, run_workers):
+    message_ids = []
+
+    def refuse_record(target, message):
+        message_ids.append(message["Message-ID"])
+        raise ProviderError
+
+    archiver.deliver_record = refuse_record
+    receive_text(advisor, "Hello")
+    for _ in range(2):
+        run_workers()
+        clock.advance(minutes=1)
+
+    assert message_ids == [message_ids[0]] * 2
+
+
+def test_record_pending_for_over_an_hour_is_overdue(admin, refused_message, clock):
+    clock.advance(minutes=61)
+
+    assert admin.get("/admin/archive/health").json()["overdueCount"] == 1
+
+
+def test_record_is_kept_as_failed_after_24_hours(admin, refused_message, clock, run_workers):
+    clock.advance(hours=24)
+    run_workers()
+
+    health = admin.get("/admin/archive/health").json()
+    assert (health["pendingCount"], health["failedCount"]) == (0, 1)
+
+
+def test_record_made_before_connecting_is_delivered_afterwards(
+    client, runtime, archiver, clock, run_workers
+):
+    team = create_team(runtime, is_archiver_connected=False)
+    receive_text(create_member(client, team), "Hello")
+    clock.advance(days=3)
+    run_workers()
+
+    with runtime.begin() as transaction:
+        connect_archiver(transaction, team)
+    run_workers()
+
+    assert [record.body for record in archiver.list_records()] == ["Hello"]
+
+
+def test_line_break_in_a_name_adds_no_header(advisor, archiver, run_workers):
+    delivered_messages = []
+    archiver.deliver_record = lambda target, message: delivered_messages.append(message)
+    create_contact(advisor, name="Eve\r\nBcc: eve@example.com")
+    receive_text(advisor, "Hello")
+
+    run_workers()
+
+    assert b"\r\nBcc:" not in delivered_messages[0].as_bytes()
+
+
+def test_password_is_encrypted_at_rest(admin, runtime):
+    connection = {"host": "journal.example.com", "port": 465, "security": "tls"}
+    addresses = {"fromAddress": "app@example.com", "journalAddress": "journal@example.com"}
+
+    admin.put(
+        "/admin/archive/connection", json=connection | addresses | {"password": "s3cret-value"}
+    )
+
+    with runtime.begin() as transaction:
+        assert "s3cret-value" not in transaction.session.scalar(
+            select(ArchiverConnection.encrypted_password)
+        )
