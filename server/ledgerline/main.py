@@ -22,6 +22,7 @@ def create_runtime() -> Runtime:
         email=SmtpEmailSender(load_settings(SmtpSettings)),
         sms=KannelGateway(kannel_settings, settings.public_url) if kannel_settings else None,
         storage=create_storage(),
+        voice=None,
     )
     return Runtime(settings, providers, SystemClock())
 

@@ -4,6 +4,7 @@ from dev.fakes.archiver import FakeArchiver
 from dev.fakes.carrier import FakeCarrier
 from dev.fakes.email import FakeEmailSender
 from dev.fakes.store import FakeStore
+from dev.fakes.voice import FakeVoiceEngine
 from ledgerline.providers.container import Providers
 from ledgerline.providers.storage.directory import DirectoryStorage
 
@@ -15,4 +16,5 @@ def create_fake_providers(store: FakeStore, storage_directory: Path) -> Provider
         email=FakeEmailSender(store),
         sms=FakeCarrier(store),
         storage=DirectoryStorage(storage_directory),
+        voice=FakeVoiceEngine(store),
     )

@@ -4,6 +4,7 @@ from ledgerline.providers.archiver.protocol import Archiver
 from ledgerline.providers.email.protocol import EmailSender
 from ledgerline.providers.sms.protocol import SmsGateway
 from ledgerline.providers.storage.protocol import FileStorage
+from ledgerline.providers.voice.protocol import VoiceEngine
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -17,3 +18,5 @@ class Providers:
     sms: SmsGateway | None
 
     storage: FileStorage
+
+    voice: VoiceEngine | None

@@ -105,6 +105,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "recording_segments",
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.PrimaryKeyConstraint("call_id", "sequence"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("name", sa.String(length=255), nullable=False),
@@ -188,6 +196,20 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_users_team_id"), "users", ["team_id"], unique=False)
+    op.create_table(
+        "cell_verifications",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("phone", sa.String(length=16), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cell_verifications_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
     op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
@@ -288,6 +310,93 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("business_number", sa.String(length=16), nullable=False),
+        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("remote_number", sa.String(length=16), nullable=True),
+        sa.Column("callee_user_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "direction",
+            sa.Enum("in", "out", "internal", name="calldirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ringing",
+                "active",
+                "on_hold",
+                "transferring",
+                "receptionist",
+                "ended",
+                "missed",
+                name="callstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("region", sa.String(length=255), nullable=False),
+        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("receptionist_answered_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("ended_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "hung_up",
+                "declined",
+                "busy",
+                "no_answer",
+                "connection_lost",
+                "time_limit",
+                "failed",
+                "transferred",
+                "moved_to_cell",
+                name="endreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "held_side",
+            sa.Enum("advisor", "remote", name="side", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "recording_mode",
+            sa.Enum(
+                "off",
+                "announced",
+                "receptionist",
+                name="recordingmode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("transferred_to_user_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("moved_to_cell", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("engine_checked_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["contact_id"], ["contacts.id"], name=op.f("fk_calls_contact_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_calls_team_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_calls_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_calls_engine_checked_at"), "calls", ["engine_checked_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_calls_team_id_started_at"), "calls", ["team_id", "started_at"], unique=False
+    )
     op.create_table(
         "consent_changes",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
@@ -441,6 +550,121 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "call_legs",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("app", "phone", name="legkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "side",
+            sa.Enum("advisor", "remote", name="side", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "party", "transfer_target", "cell", name="legrole", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "ringing",
+                "connected",
+                "reconnecting",
+                "ended",
+                name="legstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("session_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("dialed_number", sa.String(length=16), nullable=True),
+        sa.Column(
+            "transfer_kind",
+            sa.Enum("warm", "cold", name="transferkind", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("transferred_by_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "hung_up",
+                "declined",
+                "busy",
+                "no_answer",
+                "connection_lost",
+                "time_limit",
+                "failed",
+                "transferred",
+                "moved_to_cell",
+                name="endreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_call_legs_call_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_call_legs_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_call_legs_user_id_status"), "call_legs", ["user_id", "status"], unique=False
+    )
+    op.create_table(
+        "call_participants",
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("is_missed", sa.Boolean(), nullable=False),
+        sa.Column("is_unseen", sa.Boolean(), nullable=False),
+        sa.Column("has_recorded", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_participants_call_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_call_participants_user_id")
+        ),
+        sa.PrimaryKeyConstraint("call_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_call_participants_user_id_is_unseen"),
+        "call_participants",
+        ["user_id", "is_unseen"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_call_participants_user_id_started_at_call_id"),
+        "call_participants",
+        ["user_id", "started_at", "call_id"],
+        unique=False,
+    )
+    op.create_table(
+        "call_prompts",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("finished_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reply_storage_key", sa.String(length=255), nullable=True),
+        sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_call_prompts_call_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "delivery_attempts",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("conversation_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -504,4 +728,17 @@ def upgrade() -> None:
         "delivery_attempts",
         ["status", "started_at"],
         unique=False,
+    )
+    op.create_table(
+        "recordings",
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("stored_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("waveform", sa.JSON(), nullable=False),
+        sa.Column("archived_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_recordings_call_id")),
+        sa.PrimaryKeyConstraint("call_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
     )

@@ -1,0 +1,134 @@
+from uuid import uuid4
+
+from dev.fakes import speech
+from ledgerline.core.business_hours import WEEKDAYS
+from ledgerline.modules.calls import prompts
+from ledgerline.modules.calls.models import CallPrompt
+from ledgerline.modules.contacts import service as contacts
+from ledgerline.providers.voice.protocol import Prompt
+from tests.support.accounts import get_json
+from tests.support.calls import CLIENT_NUMBER, receive_call, start_active_call
+
+
+def get_missed_count(member):
+    return get_json(member.get("/calls/missed-count"))["missedCount"]
+
+
+def test_incoming_call_rings_the_owner_of_the_number(advisor):
+    receive_call(advisor, "12125550134")
+
+    call = advisor.list_events("call.state")[-1]["call"]
+    assert (call["remoteNumber"], call["ownLeg"]["status"]) == (CLIENT_NUMBER, "ringing")
+
+
+def test_caller_is_connected_only_once_the_advisor_answers(advisor):
+    call = receive_call(advisor)
+    assert not call.get_client_leg().is_connected
+
+    get_json(call.answer())
+
+    assert call.get_client_leg().is_connected
+
+
+def test_withheld_number_rings_without_a_contact(advisor):
+    call = receive_call(advisor, "anonymous").fetch()
+
+    assert (call["state"], call["contactId"]) == ("ringing", None)
+
+
+def test_blocked_caller_is_rejected_without_a_trace(advisor, runtime):
+    with runtime.begin() as transaction:
+        contacts.get_or_create_contact(transaction, advisor.user, CLIENT_NUMBER).blocked = True
+
+    call = receive_call(advisor)
+
+    assert call.get_plan().legs == ()
+    assert advisor.list_all("/calls") == advisor.list_events("call.state") == []
+
+
+def test_call_that_the_caller_abandons_counts_as_missed(advisor):
+    call = receive_call(advisor)
+
+    call.hang_up_as_client()
+
+    assert (call.fetch()["state"], get_missed_count(advisor)) == ("missed", 1)
+
+
+def test_marking_calls_seen_leaves_later_ones_unseen(advisor, clock):
+    first_call = receive_call(advisor)
+    first_call.hang_up_as_client()
+    clock.advance(minutes=1)
+    receive_call(advisor).hang_up_as_client()
+
+    advisor.post("/calls/seen", json={"upTo": first_call.fetch()["startedAt"]})
+
+    assert get_missed_count(advisor) == 1
+
+
+def test_receptionist_answers_after_20_seconds_and_not_before(advisor, clock, run_workers):
+    call = receive_call(advisor)
+    clock.advance(seconds=19)
+    run_workers()
+    assert call.fetch()["state"] == "ringing"
+
+    clock.advance(seconds=1)
+    run_workers()
+
+    assert call.fetch()["state"] == "receptionist"
+
+
+def test_declined_call_goes_to_the_receptionist(advisor):
+    assert get_json(receive_call(advisor).post("decline"))["state"] == "receptionist"
+
+
+def test_receptionist_answers_at_once_for_a_user_who_is_away(advisor):
+    advisor.patch("/me", json={"chosenPresence": "away"})
+
+    assert receive_call(advisor).fetch()["state"] == "receptionist"
+
+
+def test_receptionist_answers_at_once_outside_the_team_hours(advisor, clock):
+    clock.advance(hours=10)
+
+    assert receive_call(advisor).fetch()["state"] == "receptionist"
+
+
+def test_own_hours_replace_the_team_hours(advisor, clock):
+    evenings = {day: [{"start": "18:00", "end": "22:00"}] for day in WEEKDAYS}
+    advisor.patch("/me", json={"businessHours": evenings})
+    clock.advance(hours=10)
+
+    assert receive_call(advisor).fetch()["state"] == "ringing"
+
+
+def test_second_call_goes_to_the_receptionist_and_leaves_the_first_alone(advisor):
+    first_call = start_active_call(advisor)
+
+    second_call = receive_call(advisor, "+12125550199")
+
+    assert (first_call.fetch()["state"], second_call.fetch()["state"]) == ("active", "receptionist")
+
+
+def test_receptionist_ends_the_call_after_3_minutes(advisor, clock, run_workers):
+    call = receive_call(advisor)
+    call.post("decline")
+
+    clock.advance(minutes=3)
+    run_workers()
+
+    assert call.get_plan().legs == ()
+
+
+def test_reply_to_a_prompt_is_stored(advisor, runtime, store):
+    call = receive_call(advisor)
+    call.post("decline")
+    audio = speech.create_speech_audio(store, "Who is calling?")
+    prompt = Prompt(id=uuid4(), audio=audio, captures_reply=True)
+
+    prompts.play_prompt(runtime, call.id, prompt)
+    call.engine.queue_reply(call.id, "Margaret")
+    call.engine.deliver_events(runtime)
+
+    with runtime.begin() as transaction:
+        reply = prompts.read_reply(runtime, transaction.session.get(CallPrompt, prompt.id))
+    assert [line.text for line in speech.list_spoken_lines(store, reply)] == ["Margaret"]

@@ -1,0 +1,123 @@
+import numpy as np
+from sqlalchemy import select
+
+from dev.fakes import speech
+from ledgerline.modules.archive.models import ArchiveRecord
+from ledgerline.modules.archive.schemas import RecordContent
+from ledgerline.modules.calls import recordings
+from ledgerline.providers.voice.audio import SAMPLE_RATE, decode_audio
+from ledgerline.providers.voice.protocol import Side
+from tests.support.accounts import get_json
+from tests.support.calls import make_recorded_call, receive_call, start_active_call
+
+
+def fetch_recording(call):
+    return get_json(call.owner.get(f"{call.path}/recording"))
+
+
+def test_link_serves_audio_of_the_stated_duration(advisor, client, run_workers):
+    call = make_recorded_call(advisor)
+    run_workers()
+    recording = fetch_recording(call)
+
+    samples = decode_audio(client.get(recording["url"]).content)
+
+    assert abs(len(samples) * 1000 / SAMPLE_RATE - recording["durationMs"]) < 200
+
+
+def test_link_serves_a_byte_range(advisor, client, run_workers):
+    call = make_recorded_call(advisor)
+    run_workers()
+    url = fetch_recording(call)["url"]
+
+    response = client.get(url, headers={"Range": "bytes=10-19"})
+
+    assert (response.status_code, response.content) == (206, client.get(url).content[10:20])
+
+
+def test_link_expires(advisor, client, clock, run_workers):
+    call = make_recorded_call(advisor)
+    run_workers()
+    url = fetch_recording(call)["url"]
+
+    clock.advance(days=2)
+
+    assert client.get(url).is_client_error
+
+
+def test_each_side_has_its_own_track(advisor, runtime, run_workers):
+    call = make_recorded_call(advisor, [(Side.REMOTE, "Only the client speaks")])
+    run_workers()
+
+    tracks = [decode_audio(recordings.read_track(runtime, call.id, side)) for side in Side]
+
+    assert [bool(np.abs(track).max() > 500) for track in tracks] == [False, True]
+
+
+def test_fake_track_keeps_what_was_said(advisor, runtime, store, run_workers):
+    call = make_recorded_call(advisor, [(Side.ADVISOR, "Good morning"), (Side.REMOTE, "Hello")])
+    run_workers()
+
+    lines = speech.list_spoken_lines(store, recordings.read_track(runtime, call.id, Side.REMOTE))
+
+    assert [line.text for line in lines] == ["Hello"]
+
+
+def test_recording_is_archived_once_with_its_tracks(advisor, runtime, clock, run_workers):
+    make_recorded_call(advisor)
+    run_workers()
+    clock.advance(minutes=5)
+    run_workers()
+
+    with runtime.begin() as transaction:
+        statement = select(ArchiveRecord.content).filter_by(source_type="call_recording")
+        content = RecordContent.model_validate_json(transaction.session.scalars(statement).one())
+    file_names = [attachment.file_name for attachment in content.attachments]
+    assert file_names == ["mixed.mp3", "advisor.mp3", "remote.mp3"]
+
+
+def test_audio_captured_before_an_engine_failure_is_kept(advisor, clock, run_workers):
+    call = start_active_call(advisor)
+    call.toggle("record")
+    call.speak(Side.REMOTE, "Hello")
+    call.engine.set_reachable(False)
+
+    for _ in range(2):
+        clock.advance(minutes=2)
+        run_workers()
+
+    assert call.fetch()["recordingStatus"] == "ready"
+
+
+def test_transfer_target_cannot_play_the_owners_recording(advisor, teammate, run_workers):
+    call = start_active_call(advisor)
+    call.toggle("record")
+    call.transfer(teammate, "cold")
+    call.answer(teammate)
+    call.hang_up_as_client()
+    run_workers()
+
+    assert teammate.get(f"{call.path}/recording").status_code == 404
+
+
+def test_history_filters_select_their_calls(advisor, clock):
+    recorded_id = str(make_recorded_call(advisor).id)
+    clock.advance(minutes=1)
+    missed_call = receive_call(advisor)
+    missed_call.hang_up_as_client()
+    missed_id = str(missed_call.id)
+    expected_ids = {
+        "all": [missed_id, recorded_id],
+        "missed": [missed_id],
+        "incoming": [missed_id],
+        "outgoing": [recorded_id],
+        "recorded": [recorded_id],
+        "receptionist": [],
+    }
+
+    listed_ids = {
+        name: [call["id"] for call in advisor.list_all("/calls", filter=name, limit=1)]
+        for name in expected_ids
+    }
+
+    assert listed_ids == expected_ids
