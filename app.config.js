@@ -1,0 +1,38 @@
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Ledgerline',
+  slug: 'ledgerline',
+  scheme: 'ledgerline',
+  version: require('./package.json').version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'app.ledgerline.mobile' },
+  android: {
+    package: 'app.ledgerline.mobile',
+    // Backups would copy cached client messages out of the firm's control.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#141414',
+    },
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: '#ffffff',
+        dark: { image: './assets/adaptive-icon.png', backgroundColor: '#141414' },
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+  extra: { apiUrl: process.env.LEDGERLINE_API_URL },
+};

@@ -1,0 +1,45 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { getErrorMessage } from '@/api/errors';
+import { EmptyState, SkeletonRows } from '@/components/ui/placeholders';
+
+type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
+  refetch(): unknown;
+};
+
+/** The offline, error or loading state of a query that has no data. */
+export function QueryPlaceholder({ query }: { query: QueryStatus }) {
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        title="Not saved on this phone"
+        description="It will load when you’re back online."
+      />
+    );
+  }
+  if (query.error && !query.isFetching) {
+    return (
+      <EmptyState
+        icon={TriangleAlert}
+        title="Couldn’t load this"
+        description={getErrorMessage(query.error)}
+        action={{ label: 'Retry', onPress: () => query.refetch() }}
+      />
+    );
+  }
+  return <SkeletonRows />;
+}
+
+interface QueryContentProps<Data> {
+  query: QueryStatus & { data: Data | undefined };
+  children(data: Data): ReactNode;
+}
+
+/** Cached data wins over an error. */
+export function QueryContent<Data>({ query, children }: QueryContentProps<Data>) {
+  return query.data === undefined ? <QueryPlaceholder query={query} /> : children(query.data);
+}

@@ -1,0 +1,90 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Layout';
+import { FieldError } from '@/components/ui/TextField';
+import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
+import { playHaptic } from '@/lib/haptics';
+import { countCharacters, formatCount } from '@/lib/text';
+import { spacing } from '@/theme/tokens';
+
+interface ComposerProps extends Pick<TextInputProps, 'ref' | 'onSelectionChange'> {
+  text: string;
+  placeholder: string;
+  maxCharacterCount: number;
+  isDisabled?: boolean;
+  /** Lets a message without text be sent. */
+  hasAttachments?: boolean;
+  /** Above the text: attachments, suggestions and notices. */
+  header?: ReactNode;
+  /** IconButtons at the left of the toolbar. */
+  tools?: ReactNode;
+  /** IconButtons beside Send. */
+  sendOptions?: ReactNode;
+  onChangeText(text: string): void;
+  onSend(): void;
+}
+
+export function Composer({
+  text,
+  maxCharacterCount,
+  isDisabled,
+  hasAttachments,
+  header,
+  tools,
+  sendOptions,
+  onSend,
+  ...inputProps
+}: ComposerProps) {
+  // Counted instead of limited with maxLength, which would silently cut pasted text.
+  const excessCount = countCharacters(text) - maxCharacterCount;
+  const hasContent = text.trim() !== '' || hasAttachments;
+  return (
+    <Card style={styles.card}>
+      {header}
+      <TextInput
+        {...inputProps}
+        aria-label="Message"
+        multiline
+        value={text}
+        readOnly={isDisabled}
+        style={styles.input}
+      />
+      {excessCount > 0 && (
+        <View style={styles.error}>
+          <FieldError message={`Too long by ${formatCount(excessCount, 'character')}.`} />
+        </View>
+      )}
+      <View style={styles.toolbar}>
+        <View style={styles.tools}>{!isDisabled && tools}</View>
+        {!isDisabled && sendOptions}
+        <IconButton
+          icon={ArrowUp}
+          label="Send"
+          variant="primary"
+          disabled={isDisabled || !hasContent || excessCount > 0}
+          onPress={() => {
+            playHaptic('send');
+            onSend();
+          }}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: spacing.xs, marginHorizontal: spacing.md },
+  input: {
+    maxHeight: 160,
+    paddingHorizontal: spacing.md,
+    paddingTop: 10,
+    paddingBottom: spacing.xs,
+    textAlignVertical: 'top',
+  },
+  error: { paddingHorizontal: spacing.md },
+  toolbar: { flexDirection: 'row', alignItems: 'flex-end' },
+  tools: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+});

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
+  title: string;
+  leading?: ReactNode;
+  timestamp?: string;
+  description?: string;
+  /** Shows the title and description stronger, as for unread content. */
+  isEmphasized?: boolean;
+  /** Badges and status labels, below the description. */
+  footer?: ReactNode;
+  /** Not a control, because the row itself is one. */
+  trailing?: ReactNode;
+}
+
+/** A row of a full-width list such as the Inbox. */
+export function ListRow({
+  title,
+  leading,
+  timestamp,
+  description,
+  isEmphasized,
+  footer,
+  trailing,
+  ...props
+}: ListRowProps) {
+  const colors = useColors();
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [
+        styles.row,
+        { backgroundColor: pressed ? colors.controlFill : colors.contentBackground },
+      ]}
+    >
+      {leading && <View style={styles.leading}>{leading}</View>}
+      <View style={[styles.body, { borderBottomColor: colors.separator }]}>
+        <View style={styles.content}>
+          <Row justify="space-between" style={styles.titleLine}>
+            <Text
+              font={isEmphasized ? 'semibold' : 'medium'}
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {timestamp ? (
+              <Text variant="caption" font="mono" color="textSecondary">
+                {timestamp}
+              </Text>
+            ) : null}
+          </Row>
+          {description ? (
+            <Text
+              variant="secondary"
+              color={isEmphasized ? 'textPrimary' : 'textSecondary'}
+              numberOfLines={1}
+            >
+              {description}
+            </Text>
+          ) : null}
+          {footer && <Row style={styles.footer}>{footer}</Row>}
+        </View>
+        {trailing}
+      </View>
+    </Pressable>
+  );
+}
+
+/** The heading above a group of ListRows. */
+export function ListHeading({ title }: { title: string }) {
+  return (
+    <Text
+      role="heading"
+      variant="secondary"
+      font="medium"
+      color="textSecondary"
+      style={styles.heading}
+    >
+      {title}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingLeft: spacing.lg },
+  leading: { paddingVertical: spacing.md },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 56,
+    paddingVertical: 10,
+    paddingRight: spacing.lg,
+    borderBottomWidth: 1,
+  },
+  content: { flex: 1, gap: 2 },
+  titleLine: { rowGap: 0 },
+  title: { flexShrink: 1 },
+  footer: { minHeight: 20, marginTop: 2 },
+  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+});

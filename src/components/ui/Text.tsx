@@ -1,0 +1,34 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { fontFamilies, textStyles, type ColorName } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof textStyles;
+  color?: ColorName;
+  font?: keyof typeof fontFamilies;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  font,
+  align,
+  style,
+  ...props
+}: TextProps) {
+  const colors = useColors();
+  const fontFamily = font ? fontFamilies[font] : textStyles[variant].fontFamily;
+  return (
+    <NativeText
+      {...props}
+      style={[textStyles[variant], { color: colors[color], fontFamily, textAlign: align }, style]}
+    />
+  );
+}
+
+/** Text in a space that cannot grow, such as the tab bar or an avatar. It scales up to 120%. */
+export function CompactText(props: TextProps) {
+  return <Text numberOfLines={1} maxFontSizeMultiplier={1.2} testID="compact-text" {...props} />;
+}

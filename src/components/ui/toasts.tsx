@@ -1,0 +1,75 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { radius, spacing } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const DURATION_MS = { success: 2500, error: 6000 };
+
+interface Toast {
+  message: string;
+  kind: keyof typeof DURATION_MS;
+}
+
+const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string, kind: Toast['kind'] = 'success'): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  useToastStore.setState({ toast: { message, kind } });
+}
+
+export function ToastHost() {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { toast } = useToastStore();
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      () => useToastStore.setState({ toast: null }),
+      DURATION_MS[toast.kind],
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+  if (!toast) return null;
+  return (
+    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+      <View role="status" style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
+        <Icon
+          icon={toast.kind === 'error' ? CircleAlert : CircleCheck}
+          size={18}
+          color="textInverse"
+        />
+        <Text variant="secondary" font="medium" color="textInverse" style={styles.message}>
+          {toast.message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+    maxWidth: '100%',
+  },
+  message: { flexShrink: 1 },
+});

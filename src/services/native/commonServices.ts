@@ -1,0 +1,19 @@
+import * as Device from 'expo-device';
+
+import type { Services } from '../types';
+import { createConnectivity } from './connectivity';
+import { secureStorage } from './secureStorage';
+import { openSocket } from './socket';
+
+/** The services that need no custom native code, and so also run in Expo Go. */
+export function createCommonNativeServices() {
+  return {
+    connectivity: createConnectivity(),
+
+    deviceName: Device.modelName,
+
+    openSocket,
+
+    secureStorage,
+  } satisfies Partial<Services>;
+}

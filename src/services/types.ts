@@ -1,0 +1,23 @@
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+export interface Connectivity {
+  /** Calls `listener` with the current state and each change. Returns the unsubscribe function. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+/** Everything that depends on the device. An entry point passes an implementation to `Root`. */
+export interface Services {
+  apiUrl: string;
+
+  connectivity: Connectivity;
+
+  deviceName: string | null;
+
+  openSocket(url: string, token: string): WebSocket;
+
+  secureStorage: SecureStorage;
+}
