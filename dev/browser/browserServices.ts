@@ -1,0 +1,38 @@
+import type { Services } from '@/services/types';
+
+/** End-to-end tests set this key to the address of their own server. */
+const API_URL_KEY = 'ledgerline-dev.apiUrl';
+
+// Makes inputs behave as on a phone: multiline ones grow, and none draws a focus ring.
+const PHONE_INPUT_STYLES = 'textarea { field-sizing: content } input, textarea { outline: none }';
+
+/** Browser equivalents of the phone's services, for the preview. */
+export function createBrowserServices(): Services {
+  document.head.append(
+    Object.assign(document.createElement('style'), { textContent: PHONE_INPUT_STYLES }),
+  );
+  return {
+    apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:8000`,
+
+    connectivity: {
+      subscribe(listener) {
+        const notifyListener = () => listener(navigator.onLine);
+        const subscription = new AbortController();
+        window.addEventListener('online', notifyListener, { signal: subscription.signal });
+        window.addEventListener('offline', notifyListener, { signal: subscription.signal });
+        notifyListener();
+        return () => subscription.abort();
+      },
+    },
+
+    deviceName: 'Browser preview',
+
+    openSocket: (url, token) => new WebSocket(url, ['bearer', token]),
+
+    secureStorage: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      deleteItem: async (key) => localStorage.removeItem(key),
+    },
+  };
+}

@@ -1,0 +1,6 @@
+import { accountSync } from '@/features/account/sync';
+import { contactSync } from '@/features/contacts/sync';
+import { conversationSync } from '@/features/conversations/sync';
+import type { SyncModule } from '@/sync/syncEngine';
+
+export const syncModules: readonly SyncModule[] = [accountSync, contactSync, conversationSync];

@@ -1,0 +1,37 @@
+import type { MessageResponse } from '@/api/generated';
+import type { TimelineItem } from '@/components/common/messages/timelineRows';
+import type { OutboxEntry } from '@/sync/outbox';
+
+import type { ClientMessagePayload } from '../outbox';
+
+export type HistoryItem = TimelineItem &
+  (
+    | { type: 'message'; message: MessageResponse }
+    | { type: 'unsent'; entry: OutboxEntry<ClientMessagePayload> }
+  );
+
+/** Orders the history oldest first, then the outbox, then scheduled messages. */
+export function buildHistoryItems(
+  newestFirstMessages: readonly MessageResponse[],
+  entries: readonly OutboxEntry<ClientMessagePayload>[],
+): HistoryItem[] {
+  const messages = [...newestFirstMessages].reverse();
+  const confirmedIds = new Set(messages.map(({ id }) => id));
+  return [
+    ...messages.filter(({ status }) => status !== 'scheduled').map(createMessageItem),
+    ...entries.filter(({ id }) => !confirmedIds.has(id)).map(createUnsentItem),
+    ...messages.filter(({ status }) => status === 'scheduled').map(createMessageItem),
+  ];
+}
+
+function createMessageItem(message: MessageResponse): HistoryItem {
+  // Only the last message of a group shows a state, so a group shares one.
+  const isSettled = message.status === 'received' || message.status === 'delivered';
+  const sharedState = [message.senderContactId, message.kind, message.archivedAt !== null].join();
+  const groupKey = isSettled ? sharedState : message.id;
+  return { type: 'message', id: message.id, occurredAt: message.occurredAt, groupKey, message };
+}
+
+function createUnsentItem(entry: OutboxEntry<ClientMessagePayload>): HistoryItem {
+  return { type: 'unsent', id: entry.id, occurredAt: entry.createdAt, groupKey: entry.id, entry };
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Users from 'lucide-react-native/icons/users';
+
+import type { ConversationResponse } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge, StatusLabel } from '@/components/ui/Badge';
+import { showMenu } from '@/components/ui/dialogs';
+import { ListRow } from '@/components/ui/ListRow';
+import { SwipeAction } from '@/components/ui/SwipeAction';
+import { OptedOutBadge } from '@/features/contacts/ContactRow';
+import { getScheduledStatus } from '@/features/conversations/history/deliveryStatus';
+import { CHANNEL_LABELS, getConversationTitle } from '@/features/conversations/labels';
+import { getConversationHref } from '@/features/conversations/navigation';
+import { clientMessageKind } from '@/features/conversations/outbox';
+import { STOP_BLOCK_DELETE_LABEL } from '@/features/conversations/useStopBlockDelete';
+import { formatListTime } from '@/lib/dates';
+import { useDraft } from '@/sync/drafts';
+import { useOutboxEntries } from '@/sync/outbox';
+
+interface InboxRowProps {
+  conversation: ConversationResponse;
+  onStopBlockDelete(conversation: ConversationResponse): void;
+}
+
+export function InboxRow({ conversation, onStopBlockDelete }: InboxRowProps) {
+  const { id, contacts, lastMessageAt, lastMessageDirection, lastMessagePreview } = conversation;
+  const draft = useDraft(id).trim();
+  const title = getConversationTitle(conversation);
+  const preview =
+    lastMessageDirection === 'out' ? `You: ${lastMessagePreview}` : lastMessagePreview;
+  const stopBlockDelete = {
+    label: STOP_BLOCK_DELETE_LABEL,
+    icon: Ban,
+    onPress: () => onStopBlockDelete(conversation),
+  };
+  const openMenu = () => showMenu(title, [{ ...stopBlockDelete, isDestructive: true }]);
+  return (
+    // Keyed, because the list recycles rows and would carry an open swipe to another one.
+    <SwipeAction key={id} {...stopBlockDelete}>
+      <ListRow
+        leading={
+          contacts.length > 1 ? <Avatar icon={Users} /> : <Avatar name={contacts[0]?.name} />
+        }
+        title={title}
+        timestamp={lastMessageAt ? formatListTime(lastMessageAt) : undefined}
+        description={draft ? `Draft: ${draft}` : preview}
+        isEmphasized={conversation.unreadCount > 0}
+        footer={<ConversationBadges conversation={conversation} />}
+        onPress={() => router.push(getConversationHref(id))}
+        onLongPress={openMenu}
+        accessibilityActions={[{ name: 'longpress', label: 'Conversation actions' }]}
+        onAccessibilityAction={openMenu}
+      />
+    </SwipeAction>
+  );
+}
+
+function ConversationBadges({ conversation }: { conversation: ConversationResponse }) {
+  const entries = useOutboxEntries(clientMessageKind, conversation.id);
+  const hasFailedEntry = entries.some((entry) => entry.errorMessage);
+  return (
+    <>
+      <StatusLabel {...CHANNEL_LABELS[conversation.channel]} />
+      {conversation.unreadCount > 0 && <Badge color="accentInfo" label="Unread" />}
+      {conversation.nextScheduledFor && (
+        <Badge {...getScheduledStatus(conversation.nextScheduledFor)} />
+      )}
+      {conversation.contacts.some((contact) => contact.optedOut) && <OptedOutBadge />}
+      {hasFailedEntry && <Badge icon={CircleAlert} color="accentDanger" label="Not sent" />}
+      {!hasFailedEntry && entries.length > 0 && <Badge icon={Hourglass} label="Waiting to send" />}
+    </>
+  );
+}

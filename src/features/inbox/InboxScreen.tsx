@@ -1,0 +1,89 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+
+import type { InboxFilter } from '@/api/generated';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { IconButton } from '@/components/ui/Button';
+import { FilterChips } from '@/components/ui/Chips';
+import { TabHeader } from '@/components/ui/headers';
+import { EmptyState } from '@/components/ui/placeholders';
+import { SearchField } from '@/components/ui/SearchField';
+import { createInboxQuery } from '@/features/conversations/queries';
+import { useStopBlockDelete } from '@/features/conversations/useStopBlockDelete';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+import { InboxRow } from './InboxRow';
+
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'unread', label: 'Unread' },
+  { value: 'scheduled', label: 'Scheduled' },
+  { value: 'opted_out', label: 'Opted out' },
+] as const;
+
+const EMPTY_FILTER_TITLES = {
+  unread: 'You’re all caught up',
+  scheduled: 'Nothing is scheduled',
+  opted_out: 'No one has opted out',
+};
+
+const openNewConversation = () => router.push('/conversations/new');
+
+export function InboxScreen() {
+  const [filter, setFilter] = useState<InboxFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const inboxQuery = useInfiniteQuery(createInboxQuery(filter, search));
+  const stopBlockDelete = useStopBlockDelete();
+  const actions = (
+    <IconButton
+      icon={Plus}
+      label="New conversation"
+      variant="primary"
+      onPress={openNewConversation}
+    />
+  );
+  return (
+    <Screen header={<TabHeader title="Inbox" actions={actions} />}>
+      <SearchField
+        placeholder="Search clients and messages"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <FilterChips options={FILTERS} value={filter} onChange={setFilter} />
+      <PagedList
+        query={inboxQuery}
+        items={inboxQuery.data}
+        renderItem={({ item }) => (
+          <InboxRow conversation={item} onStopBlockDelete={stopBlockDelete} />
+        )}
+        emptyState={<EmptyInbox filter={filter} search={search} />}
+      />
+    </Screen>
+  );
+}
+
+function EmptyInbox({ filter, search }: { filter: InboxFilter; search: string }) {
+  if (search) {
+    return (
+      <EmptyState
+        icon={Search}
+        title={`No results for “${search}”`}
+        description="Try a name, a number or a word from a message."
+      />
+    );
+  }
+  if (filter !== 'all') return <EmptyState icon={Inbox} title={EMPTY_FILTER_TITLES[filter]} />;
+  return (
+    <EmptyState
+      icon={Inbox}
+      title="No conversations yet — start one with +"
+      action={{ label: 'Text a client', onPress: openNewConversation }}
+    />
+  );
+}
