@@ -1,0 +1,89 @@
+import AxeBuilder from '@axe-core/playwright';
+import path from 'node:path';
+
+import { signInMember } from '../support/api';
+import { expect, openApp } from '../support/fixtures';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const PHONE = { width: 390, height: 844 };
+const VARIANTS = [
+  { name: 'light', colorScheme: 'light', viewport: PHONE, fontScale: 1 },
+  { name: 'dark', colorScheme: 'dark', viewport: PHONE, fontScale: 1 },
+  { name: 'large-text', colorScheme: 'light', viewport: PHONE, fontScale: 2 },
+  { name: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 }, fontScale: 1 },
+];
+// These describe a web page's keyboard use, which has no counterpart on a phone.
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
+
+export async function openSeededApp(page, appPath = '/', email = 'alex@example.com') {
+  const member = await signInMember(email);
+  await openApp(page, member, appPath);
+  return member;
+}
+
+/** Saves the current screen in every variant, and checks its accessibility. */
+export async function captureScreen(page, name) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .disableRules(BROWSER_ONLY_RULES)
+    .setLegacyMode()
+    .analyze();
+  const findings = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`),
+  );
+  expect.soft(findings, `accessibility of ${name}`).toEqual([]);
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`) });
+  }
+  await applyVariant(page, VARIANTS[0]);
+}
+
+async function applyVariant(page, { colorScheme, viewport, fontScale }) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  // Twice, because a list mounts other rows once the first ones have grown.
+  for (let pass = 0; pass < 2; pass += 1) {
+    await page.evaluate(scaleText, fontScale);
+    await page.evaluate(waitUntilLayoutIsStable);
+  }
+}
+
+/** Approximates the system text size, which the browser fixes at 100%. */
+function scaleText(fontScale) {
+  for (const element of document.querySelectorAll('[data-unscaled-style]')) {
+    Object.assign(element.style, JSON.parse(element.dataset.unscaledStyle));
+    delete element.dataset.unscaledStyle;
+  }
+  if (fontScale === 1) return;
+  const sizes = [
+    ...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea'),
+  ].map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+  });
+  for (const { element, fontSize, lineHeight } of sizes) {
+    const scale = element.dataset.testid === 'compact-text' ? 1.2 : fontScale;
+    const { style } = element;
+    element.dataset.unscaledStyle = JSON.stringify({
+      fontSize: style.fontSize,
+      lineHeight: style.lineHeight,
+    });
+    style.fontSize = `${fontSize * scale}px`;
+    if (lineHeight) style.lineHeight = `${lineHeight * scale}px`;
+  }
+}
+
+/** Resolves after several frames without a change, or after 2 s on a screen that keeps moving. */
+async function waitUntilLayoutIsStable() {
+  const deadline = performance.now() + 2000;
+  let stableFrameCount = 0;
+  const resetCount = () => (stableFrameCount = 0);
+  const observer = new MutationObserver(resetCount);
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  addEventListener('scroll', resetCount, true);
+  while (stableFrameCount++ < 8 && performance.now() < deadline)
+    await new Promise(requestAnimationFrame);
+  observer.disconnect();
+  removeEventListener('scroll', resetCount, true);
+}

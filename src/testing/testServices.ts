@@ -1,0 +1,32 @@
+import { API_URL } from './FakeServer';
+
+export function createTestServices(server) {
+  const secureItems = new Map();
+  const connectivityListeners = new Set();
+  let hasNetwork = true;
+  return {
+    apiUrl: API_URL,
+
+    connectivity: {
+      subscribe(listener) {
+        connectivityListeners.add(listener);
+        listener(hasNetwork);
+        return () => connectivityListeners.delete(listener);
+      },
+      setHasNetwork(value) {
+        hasNetwork = server.isReachable = value;
+        connectivityListeners.forEach((listener) => listener(value));
+      },
+    },
+
+    deviceName: 'Test phone',
+
+    openSocket: server.openSocket,
+
+    secureStorage: {
+      getItem: async (key) => secureItems.get(key) ?? null,
+      setItem: async (key, value) => void secureItems.set(key, value),
+      deleteItem: async (key) => void secureItems.delete(key),
+    },
+  };
+}
