@@ -15,7 +15,8 @@ interface SwipeActionProps {
   label: string;
   icon: LucideIcon;
   onPress(): void;
-  children: ReactNode;
+  /** The row ignores presses while the action shows, so that a tap closes it instead. */
+  children(isRevealed: boolean): ReactNode;
 }
 
 /** Swiping `children` left reveals a destructive action. The row must also offer it in a menu. */
@@ -56,8 +57,7 @@ export function SwipeAction({ label, icon, onPress, children }: SwipeActionProps
         </View>
       )}
     >
-      {/* While the action shows, a tap on the row closes it instead of opening the row. */}
-      <View style={isRevealed && styles.inert}>{children}</View>
+      {children(isRevealed)}
     </ReanimatedSwipeable>
   );
 }
@@ -71,5 +71,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.sm,
   },
-  inert: { pointerEvents: 'none' },
 });

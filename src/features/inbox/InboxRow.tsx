@@ -40,20 +40,23 @@ export function InboxRow({ conversation, onStopBlockDelete }: InboxRowProps) {
   return (
     // Keyed, because the list recycles rows and would carry an open swipe to another one.
     <SwipeAction key={id} {...stopBlockDelete}>
-      <ListRow
-        leading={
-          contacts.length > 1 ? <Avatar icon={Users} /> : <Avatar name={contacts[0]?.name} />
-        }
-        title={title}
-        timestamp={lastMessageAt ? formatListTime(lastMessageAt) : undefined}
-        description={draft ? `Draft: ${draft}` : preview}
-        isEmphasized={conversation.unreadCount > 0}
-        footer={<ConversationBadges conversation={conversation} />}
-        onPress={() => router.push(getConversationHref(id))}
-        onLongPress={openMenu}
-        accessibilityActions={[{ name: 'longpress', label: 'Conversation actions' }]}
-        onAccessibilityAction={openMenu}
-      />
+      {(isRevealed) => (
+        <ListRow
+          disabled={isRevealed}
+          leading={
+            contacts.length > 1 ? <Avatar icon={Users} /> : <Avatar name={contacts[0]?.name} />
+          }
+          title={title}
+          timestamp={lastMessageAt ? formatListTime(lastMessageAt) : undefined}
+          description={draft ? `Draft: ${draft}` : preview}
+          isEmphasized={conversation.unreadCount > 0}
+          footer={<ConversationBadges conversation={conversation} />}
+          onPress={() => router.push(getConversationHref(id))}
+          onLongPress={openMenu}
+          accessibilityActions={[{ name: 'longpress', label: 'Conversation actions' }]}
+          onAccessibilityAction={openMenu}
+        />
+      )}
     </SwipeAction>
   );
 }
