@@ -17,7 +17,7 @@ from ledgerline.providers.voice.events import EndReason
 # Janus keeps a session's calls for this long without the voice process.
 ENGINE_OUTAGE_LIMIT = timedelta(seconds=60)
 
-LegEvent = events.PhoneAnswered | events.PhoneEnded | events.KeyPressed | events.AppDisconnected
+LegEvent = events.PhoneAnswered | events.PhoneEnded | events.KeyPressed | events.AppDisconnected | events.AppReconnected
 
 
 def handle_event(runtime: Runtime, event: events.EngineEvent) -> None:
@@ -73,3 +73,5 @@ def _apply_leg_event(transaction: Transaction, call: Call, event: LegEvent) -> N
             state_machine.end_leg(transaction, call, leg, event.reason)
         case events.AppDisconnected():
             state_machine.mark_disconnected(transaction, leg)
+        case events.AppReconnected():
+            state_machine.mark_reconnected(transaction, leg)

@@ -23,7 +23,7 @@ class AudioFormat:
 
 
 WAV = AudioFormat("wav", "pcm_s16le", "wav", "audio/wav")
-OGG_OPUS = AudioFormat("ogg", "libopus", "opus", "audio/ogg", bit_rate=24_000)
+OGG_OPUS = AudioFormat("ogg", "libopus", "opus", "audio/ogg", bit_rate=48_000)
 # Both phone platforms, browsers and mail clients play it, and it seeks without an index.
 MP3 = AudioFormat("mp3", "libmp3lame", "mp3", "audio/mpeg", bit_rate=16_000)
 

@@ -56,6 +56,13 @@ class AppDisconnected(EngineEvent):
 
 
 @dataclass(frozen=True)
+class AppReconnected(EngineEvent):
+    """Audio from the app is arriving again."""
+
+    leg_id: UUID
+
+
+@dataclass(frozen=True)
 class PromptFinished(EngineEvent):
     prompt_id: UUID
     # A WAV file, or None if the prompt captures no reply or the caller said nothing.
