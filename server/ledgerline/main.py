@@ -12,17 +12,21 @@ from ledgerline.providers.container import Providers
 from ledgerline.providers.email.smtp import SmtpEmailSender, SmtpSettings
 from ledgerline.providers.sms.kannel import KannelGateway, KannelSettings
 from ledgerline.providers.storage.factory import create_storage
+from ledgerline.providers.voice.janus.engine import JanusVoiceEngine
+from ledgerline.providers.voice.janus.settings import VoiceSettings
+from ledgerline.voice import run_voice_process
 
 
 def create_runtime() -> Runtime:
     settings = load_settings(Settings)
     kannel_settings = load_optional_settings(KannelSettings)
+    voice_settings = load_optional_settings(VoiceSettings)
     providers = Providers(
         archiver=SmtpArchiver(),
         email=SmtpEmailSender(load_settings(SmtpSettings)),
         sms=KannelGateway(kannel_settings, settings.public_url) if kannel_settings else None,
         storage=create_storage(),
-        voice=None,
+        voice=JanusVoiceEngine(voice_settings) if voice_settings else None,
     )
     return Runtime(settings, providers, SystemClock())
 
@@ -32,3 +36,9 @@ def create_app() -> FastAPI:
 
 
 cli = create_cli(create_runtime, "ledgerline.main:create_app")
+
+
+@cli.command("voice")
+def run_voice(host: str = "127.0.0.1", port: int = 8100) -> None:
+    """Connect one region's Janus to its calls. Run one beside each Janus."""
+    run_voice_process(create_runtime(), host, port)

@@ -17,7 +17,13 @@ from ledgerline.providers.voice.events import EndReason
 # Janus keeps a session's calls for this long without the voice process.
 ENGINE_OUTAGE_LIMIT = timedelta(seconds=60)
 
-LegEvent = events.PhoneAnswered | events.PhoneEnded | events.KeyPressed | events.AppDisconnected | events.AppReconnected
+LegEvent = (
+    events.PhoneAnswered
+    | events.PhoneEnded
+    | events.KeyPressed
+    | events.AppDisconnected
+    | events.AppReconnected
+)
 
 
 def handle_event(runtime: Runtime, event: events.EngineEvent) -> None:

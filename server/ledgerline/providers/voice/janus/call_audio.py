@@ -80,6 +80,8 @@ class CallAudio:
         self.stop_capturing()
         while self._call.pending_prompts:
             self._finish_prompt()
+        for prompt_id in self._call.accepted_prompt_ids:
+            self._sounds.get_path(str(prompt_id)).unlink(missing_ok=True)
 
     def _list_listeners(self, room: Room) -> list[LegState]:
         return [leg for leg in self._call.legs.values() if leg.room is room and leg.is_listening]
@@ -114,7 +116,6 @@ class CallAudio:
         prompt = self._call.pending_prompts.pop(0)
         speech = self._reply_detector.get_speech() if self._reply_detector else None
         self._prompt_file_id = self._reply_detector = None
-        self._sounds.get_path(str(prompt.id)).unlink(missing_ok=True)
         reply_audio = None if speech is None else encode_audio([speech], WAV)
         self._report(events.PromptFinished(self._call.id, prompt.id, reply_audio))
 
