@@ -7,9 +7,11 @@ from ledgerline.cli import create_cli
 from ledgerline.core.clock import SystemClock
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.settings import Settings, load_optional_settings, load_settings
+from ledgerline.providers.address_guard import AddressGuard, AddressGuardSettings
 from ledgerline.providers.archiver.smtp import SmtpArchiver
 from ledgerline.providers.container import Providers
 from ledgerline.providers.email.smtp import SmtpEmailSender, SmtpSettings
+from ledgerline.providers.push.gorush import GorushGateway, GorushSettings
 from ledgerline.providers.sms.kannel import KannelGateway, KannelSettings
 from ledgerline.providers.storage.factory import create_storage
 from ledgerline.providers.voice.janus.engine import JanusVoiceEngine
@@ -19,11 +21,14 @@ from ledgerline.voice import run_voice_process
 
 def create_runtime() -> Runtime:
     settings = load_settings(Settings)
+    address_guard = AddressGuard(load_settings(AddressGuardSettings))
+    gorush_settings = load_optional_settings(GorushSettings)
     kannel_settings = load_optional_settings(KannelSettings)
     voice_settings = load_optional_settings(VoiceSettings)
     providers = Providers(
-        archiver=SmtpArchiver(),
+        archiver=SmtpArchiver(address_guard),
         email=SmtpEmailSender(load_settings(SmtpSettings)),
+        push=GorushGateway(gorush_settings) if gorush_settings else None,
         sms=KannelGateway(kannel_settings, settings.public_url) if kannel_settings else None,
         storage=create_storage(),
         voice=JanusVoiceEngine(voice_settings) if voice_settings else None,

@@ -3,6 +3,7 @@ from pathlib import Path
 from dev.fakes.archiver import FakeArchiver
 from dev.fakes.carrier import FakeCarrier
 from dev.fakes.email import FakeEmailSender
+from dev.fakes.push import FakePushGateway
 from dev.fakes.store import FakeStore
 from dev.fakes.voice import FakeVoiceEngine
 from ledgerline.providers.container import Providers
@@ -14,6 +15,7 @@ def create_fake_providers(store: FakeStore, storage_directory: Path) -> Provider
     return Providers(
         archiver=FakeArchiver(store),
         email=FakeEmailSender(store),
+        push=FakePushGateway(store),
         sms=FakeCarrier(store),
         storage=DirectoryStorage(storage_directory),
         voice=FakeVoiceEngine(store),

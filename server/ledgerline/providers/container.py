@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from ledgerline.providers.archiver.protocol import Archiver
 from ledgerline.providers.email.protocol import EmailSender
+from ledgerline.providers.push.protocol import PushGateway
 from ledgerline.providers.sms.protocol import SmsGateway
 from ledgerline.providers.storage.protocol import FileStorage
 from ledgerline.providers.voice.protocol import VoiceEngine
@@ -14,6 +15,8 @@ class Providers:
     archiver: Archiver
 
     email: EmailSender
+
+    push: PushGateway | None
 
     sms: SmsGateway | None
 

@@ -49,6 +49,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("actor_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("action", sa.String(length=64), nullable=False),
+        sa.Column("subject_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("description", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_audit_entries_team_id_created_at_id"),
+        "audit_entries",
+        ["team_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "event_counters",
         sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("last_sequence", sa.BigInteger(), nullable=False),
@@ -89,6 +108,16 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_jobs_run_at"), "jobs", ["run_at"], unique=False)
+    op.create_table(
+        "pending_pushes",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("push_token_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("payload", sa.JSON(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
     op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.String(length=64), nullable=False),
@@ -284,6 +313,18 @@ def upgrade() -> None:
         "conversations",
         ["owner_id", "last_message_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("muted_kinds", sa.JSON(), nullable=False),
+        sa.Column("shows_message_text", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_preferences_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
         "sign_in_codes",
@@ -548,6 +589,30 @@ def upgrade() -> None:
         "messages",
         ["conversation_id", "status"],
         unique=False,
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("session_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("alert", "voip", name="pushtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("token", sa.String(length=512, collation="utf8mb4_bin"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["user_sessions.id"], name=op.f("fk_push_tokens_session_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("session_id", "type", name=op.f("uq_push_tokens_session_id_type")),
+        sa.UniqueConstraint("token", "type", name=op.f("uq_push_tokens_token_type")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
         "call_legs",

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, and_, select, update
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.encryption import derive_key
@@ -45,14 +45,17 @@ def authenticate_token(transaction: Transaction, token: str) -> Actor:
         .join(UserSession, UserSession.user_id == User.id)
         .where(
             UserSession.id == session_id,
-            UserSession.revoked_at.is_(None),
-            UserSession.expires_at > transaction.now,
+            is_session_valid(transaction),
             User.deactivated_at.is_(None),
         )
     ).first()
     if row is None:
         raise UnauthorizedError
     return Actor(row.id, row.team_id, session_id, is_admin=row.role is Role.ADMIN)
+
+
+def is_session_valid(transaction: Transaction) -> ColumnElement[bool]:
+    return and_(UserSession.revoked_at.is_(None), UserSession.expires_at > transaction.now)
 
 
 def revoke_sessions(transaction: Transaction, user: User, session_id: UUID | None = None) -> None:

@@ -36,6 +36,7 @@ class Deployment:
             "SMTP_HOST": "127.0.0.1",
             "SMTP_PORT": str(mailpit.smtp_port),
             "SMTP_FROM_ADDRESS": "ledgerline@example.com",
+            "ALLOWED_INTERNAL_NETWORKS": '["127.0.0.1/32"]',
             "SSL_CERT_FILE": str(mailpit.certificate_path),
         }
 
