@@ -37,3 +37,8 @@ class ConsentChange(Base):
     # The client's text, or the advisor's reason.
     note: Mapped[TextColumn | None]
     created_at: Mapped[datetime]
+
+    @property
+    def reason(self) -> str | None:
+        """Omits a client's text, which can belong to a teammate's conversation."""
+        return self.note if self.source is ConsentSource.ADVISOR else None

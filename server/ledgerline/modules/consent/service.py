@@ -2,14 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, insert
+from sqlalchemy import and_, delete, insert, or_, select
 
 from ledgerline.core.actor import Actor
-from ledgerline.core.errors import InvalidInputError
+from ledgerline.core.errors import ConflictError, InvalidInputError
+from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.consent.models import ConsentAction, ConsentChange, ConsentSource
+from ledgerline.modules.consent.schemas import ConsentChangeResponse
+from ledgerline.modules.contacts import editing
 from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import ClientOptOut, Contact
+from ledgerline.modules.contacts.schemas import ContactDetails
 from ledgerline.modules.messaging import conversations, outbound
 from ledgerline.modules.messaging.models import Conversation
 
@@ -45,8 +49,7 @@ def stop_block_delete(
         raise InvalidInputError(
             "participants_required", "Choose who to stop and block.", field="contactIds"
         )
-    conversation.deleted_at = conversation.deleted_at or transaction.now
-    conversation.unread_count = 0
+    _delete_conversation(transaction, conversation)
     for contact in [contact for contact in conversation.contacts if contact.id in contact_ids]:
         if not contact.opted_out_by_advisor:
             _record_advisor_change(transaction, actor, contact, ConsentAction.OPTED_OUT)
@@ -55,6 +58,87 @@ def stop_block_delete(
         contact.opted_out_by_advisor = contact.blocked = True
         _apply_consent(transaction, contact)
     return conversation
+
+
+def opt_out_contact(transaction: Transaction, actor: Actor, contact_id: UUID) -> Contact:
+    contact = contacts.lock_own_contact(transaction, actor, contact_id)
+    if not contact.opted_out_by_advisor:
+        contact.opted_out_by_advisor = True
+        _record_advisor_change(transaction, actor, contact, ConsentAction.OPTED_OUT)
+        _apply_consent(transaction, contact)
+    return contact
+
+
+def opt_in_contact(
+    transaction: Transaction, actor: Actor, contact_id: UUID, reason: str
+) -> Contact:
+    contact = contacts.lock_own_contact(transaction, actor, contact_id)
+    if contact.opted_out_by_client:
+        raise ConflictError(
+            "client_opted_out", "This client texted STOP. Only they can opt back in, with START."
+        )
+    if contact.opted_out_by_advisor:
+        contact.opted_out_by_advisor = False
+        _record_advisor_change(transaction, actor, contact, ConsentAction.OPTED_IN, reason)
+        _apply_consent(transaction, contact)
+    return contact
+
+
+def block_contact(transaction: Transaction, actor: Actor, contact_id: UUID) -> Contact:
+    """Block the contact and remove their one-to-one conversations from the Inbox."""
+    contact = contacts.lock_own_contact(transaction, actor, contact_id)
+    if not contact.blocked:
+        for conversation in conversations.lock_conversations_of_contact(transaction, contact):
+            if len(conversation.contacts) == 1:
+                _delete_conversation(transaction, conversation)
+        contact.blocked = True
+        _record_advisor_change(transaction, actor, contact, ConsentAction.BLOCKED)
+        _apply_consent(transaction, contact)
+    return contact
+
+
+def unblock_contact(transaction: Transaction, actor: Actor, contact_id: UUID) -> Contact:
+    """Restore each conversation that has no other blocked participant. An opt-out stays."""
+    contact = contacts.lock_own_contact(transaction, actor, contact_id)
+    if contact.blocked:
+        contact.blocked = False
+        _record_advisor_change(transaction, actor, contact, ConsentAction.UNBLOCKED)
+        for conversation in conversations.lock_conversations_of_contact(transaction, contact):
+            if not any(participant.blocked for participant in conversation.contacts):
+                conversation.deleted_at = None
+        _apply_consent(transaction, contact)
+    return contact
+
+
+def edit_contact(transaction: Transaction, contact: Contact, details: ContactDetails) -> None:
+    """Update the locked `contact`, and apply the consent of its new number if that changed."""
+    previous_phone = contact.phone
+    editing.update_contact(transaction, contact, details)
+    if contact.phone != previous_phone:
+        _apply_consent(transaction, contact)
+
+
+def list_consent_changes(
+    transaction: Transaction, contact: Contact, page: PageRequest
+) -> Page[ConsentChangeResponse]:
+    is_client_change = and_(
+        ConsentChange.team_id == contact.team_id,
+        ConsentChange.phone == contact.phone,
+        ConsentChange.source == ConsentSource.CLIENT,
+    )
+    return fetch_page(
+        transaction.session,
+        select(ConsentChange).where(or_(ConsentChange.contact_id == contact.id, is_client_change)),
+        page,
+        sort_columns=(ConsentChange.created_at, ConsentChange.id),
+        descending=True,
+        serialize=ConsentChangeResponse.model_validate,
+    )
+
+
+def _delete_conversation(transaction: Transaction, conversation: Conversation) -> None:
+    conversation.deleted_at = conversation.deleted_at or transaction.now
+    conversation.unread_count = 0
 
 
 def _lock_team_contacts(transaction: Transaction, team_id: UUID, phone: str) -> list[Contact]:

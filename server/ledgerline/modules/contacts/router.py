@@ -3,10 +3,17 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from ledgerline.core.dependencies import CurrentRuntime, PageQuery, SearchQuery
+from ledgerline.core.idempotency import is_repeated_write
 from ledgerline.core.pagination import Page
+from ledgerline.core.phone_numbers import normalize_phone_number
+from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.auth.dependencies import CurrentActor
-from ledgerline.modules.contacts import service
-from ledgerline.modules.contacts.schemas import ContactResponse
+from ledgerline.modules.contacts import editing, service
+from ledgerline.modules.contacts.schemas import (
+    ContactCountResponse,
+    ContactResponse,
+    CreateContactRequest,
+)
 
 router = APIRouter(prefix="/contacts", tags=["contacts"])
 
@@ -23,6 +30,26 @@ def list_contacts(
         return service.list_contacts(
             transaction, actor, page, search=search.strip(), blocked=blocked
         )
+
+
+@router.post("")
+def create_contact(
+    runtime: CurrentRuntime, actor: CurrentActor, request: CreateContactRequest
+) -> ContactResponse:
+    with runtime.begin() as transaction:
+        owner = accounts.get_user(transaction, actor.user_id)
+        if is_repeated_write(transaction, request.id, actor.user_id, request):
+            phone = normalize_phone_number(request.phone)
+            contact = service.get_or_create_contact(transaction, owner, phone)
+        else:
+            contact = editing.create_contact(transaction, owner, request, new_id=request.id)
+        return ContactResponse.model_validate(contact)
+
+
+@router.get("/count")
+def get_contact_count(runtime: CurrentRuntime, actor: CurrentActor) -> ContactCountResponse:
+    with runtime.begin() as transaction:
+        return service.count_contacts(transaction, actor)
 
 
 @router.get("/{contact_id}")

@@ -1,7 +1,7 @@
 import re
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.dialects.mysql import insert
 
 from ledgerline.core.actor import Actor
@@ -10,7 +10,12 @@ from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts.models import User
 from ledgerline.modules.contacts.models import Contact
-from ledgerline.modules.contacts.schemas import ContactResponse, ContactUpdatedEvent
+from ledgerline.modules.contacts.names import derive_first_name
+from ledgerline.modules.contacts.schemas import (
+    ContactCountResponse,
+    ContactResponse,
+    ContactUpdatedEvent,
+)
 
 _PARTIAL_PHONE_NUMBER = re.compile(r"[\s().+-]*\d[\d\s().+-]*")
 
@@ -38,7 +43,16 @@ def lock_contact(transaction: Transaction, contact_id: UUID) -> Contact:
     return lock_contacts(transaction, Contact.id == contact_id)[0]
 
 
-def get_or_create_contact(transaction: Transaction, owner: User, phone: str) -> Contact:
+def lock_own_contact(transaction: Transaction, actor: Actor, contact_id: UUID) -> Contact:
+    get_contact(transaction, actor, contact_id)
+    lock_contact(transaction, contact_id)
+    # Checked again, because the contact can be reassigned during the wait for the lock.
+    return get_contact(transaction, actor, contact_id)
+
+
+def get_or_create_contact(
+    transaction: Transaction, owner: User, phone: str, *, new_id: UUID | None = None
+) -> Contact:
     """Return the owner's contact for the E.164 number `phone`, creating an unnamed one."""
     statement = select(Contact).where(Contact.owner_id == owner.id, Contact.phone == phone)
     if contact := transaction.session.scalar(statement):
@@ -46,7 +60,7 @@ def get_or_create_contact(transaction: Transaction, owner: User, phone: str) -> 
     transaction.session.execute(
         insert(Contact)
         .values(
-            id=uuid4(),
+            id=new_id or uuid4(),
             team_id=owner.team_id,
             owner_id=owner.id,
             phone=phone,
@@ -62,7 +76,7 @@ def get_or_create_contact(transaction: Transaction, owner: User, phone: str) -> 
 
 def set_name(contact: Contact, name: str | None, first_name: str | None = None) -> None:
     contact.name = name
-    contact.first_name = first_name or (name.split()[0] if name else None)
+    contact.first_name = first_name or derive_first_name(name)
     contact.sort_name = name or contact.phone
 
 
@@ -92,6 +106,14 @@ def list_contacts(
         sort_columns=(Contact.sort_name, Contact.id),
         descending=False,
         serialize=ContactResponse.model_validate,
+    )
+
+
+def count_contacts(transaction: Transaction, actor: Actor) -> ContactCountResponse:
+    statement = select(func.count()).where(Contact.owner_id == actor.user_id)
+    return ContactCountResponse(
+        contact_count=transaction.session.scalars(statement.where(~Contact.blocked)).one(),
+        blocked_count=transaction.session.scalars(statement.where(Contact.blocked)).one(),
     )
 
 
