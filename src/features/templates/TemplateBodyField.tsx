@@ -1,0 +1,57 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { Chip } from '@/components/ui/Chips';
+import { Column, Row } from '@/components/ui/Layout';
+import { TextField } from '@/components/ui/TextField';
+import { countCharacters, formatCount } from '@/lib/text';
+import { replaceSelection, type TextSelection } from '@/lib/textSelection';
+
+import { MAX_BODY_LENGTH, VARIABLE_LABELS, VARIABLES } from './variables';
+
+interface TemplateBodyFieldProps {
+  value: string;
+  error?: string;
+  onChange(value: string): void;
+}
+
+export function TemplateBodyField({ value, error, onChange }: TemplateBodyFieldProps) {
+  const [selection, setSelection] = useState<TextSelection>();
+  const characterCount = countCharacters(value);
+  const excessCount = characterCount - MAX_BODY_LENGTH;
+
+  function insertVariable(variable: string) {
+    const result = replaceSelection(value, selection, variable);
+    setSelection(result.selection);
+    onChange(result.text);
+  }
+
+  return (
+    <Column gap="xs">
+      <TextField
+        label="Message"
+        multiline
+        value={value}
+        hint={`${characterCount.toLocaleString('en-US')} of ${formatCount(MAX_BODY_LENGTH, 'character')}`}
+        error={excessCount > 0 ? `Too long by ${formatCount(excessCount, 'character')}.` : error}
+        onChangeText={(text) => {
+          // The input reports its new selection next.
+          setSelection(undefined);
+          onChange(text);
+        }}
+        onSelectionChange={(event) => setSelection(event.nativeEvent.selection)}
+      />
+      <Row>
+        {VARIABLES.map((variable) => (
+          <Chip
+            key={variable}
+            icon={Plus}
+            label={VARIABLE_LABELS[variable]}
+            aria-label={`Insert ${VARIABLE_LABELS[variable].toLowerCase()}`}
+            onPress={() => insertVariable(variable)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import FileText from 'lucide-react-native/icons/file-text';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+
+import type { TemplateResponse } from '@/api/generated';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
+import { ScrollScreen } from '@/components/common/Screen';
+import { Banner } from '@/components/ui/Banner';
+import { StackHeader } from '@/components/ui/headers';
+import { EmptyState } from '@/components/ui/placeholders';
+import { currentUserQuery } from '@/features/account/queries';
+
+import { templatesQuery } from './queries';
+import { TemplateForm } from './TemplateForm';
+import { TemplatePreview } from './TemplatePreview';
+
+export function NewTemplateScreen() {
+  const isAdmin = useQuery(currentUserQuery).data?.role === 'admin';
+  return (
+    <ScrollScreen header={<StackHeader title="New template" />}>
+      <TemplateForm isAdmin={isAdmin} />
+    </ScrollScreen>
+  );
+}
+
+export function TemplateScreen({ templateId }: { templateId: string }) {
+  const query = useQuery(templatesQuery);
+  const isAdmin = useQuery(currentUserQuery).data?.role === 'admin';
+  // Kept once loaded, so that a deletion does not unmount the form with its edits.
+  const [template, setTemplate] = useState<TemplateResponse>();
+  const cachedTemplate = query.data?.find(({ id }) => id === templateId);
+  if (cachedTemplate && cachedTemplate !== template) setTemplate(cachedTemplate);
+
+  if (!template) {
+    return (
+      <ScrollScreen header={<StackHeader title="Template" />}>
+        {query.data ? (
+          <EmptyState icon={FileText} title="This template was deleted" />
+        ) : (
+          <QueryPlaceholder query={query} />
+        )}
+      </ScrollScreen>
+    );
+  }
+  if (template.scope === 'team' && !isAdmin) {
+    return (
+      <ScrollScreen header={<StackHeader title={template.name} />}>
+        <Banner icon={Lock} color="textSecondary" title="Only admins can edit team templates." />
+        <TemplatePreview body={template.body} />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen header={<StackHeader title="Edit template" />}>
+      <TemplateForm template={template} isAdmin={isAdmin} />
+    </ScrollScreen>
+  );
+}
