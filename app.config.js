@@ -23,6 +23,7 @@ module.exports = {
     'expo-router',
     'expo-font',
     'expo-secure-store',
+    '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
       {

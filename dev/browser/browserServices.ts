@@ -1,5 +1,7 @@
 import type { Services } from '@/services/types';
 
+import { dateTimePicker } from './dateTimePicker';
+
 /** End-to-end tests set this key to the address of their own server. */
 const API_URL_KEY = 'ledgerline-dev.apiUrl';
 
@@ -24,6 +26,8 @@ export function createBrowserServices(): Services {
         return () => subscription.abort();
       },
     },
+
+    dateTimePicker,
 
     deviceName: 'Browser preview',
 

@@ -1,3 +1,5 @@
+import type { DateTimePickerService } from './dateTimePicker';
+
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -14,6 +16,8 @@ export interface Services {
   apiUrl: string;
 
   connectivity: Connectivity;
+
+  dateTimePicker: DateTimePickerService;
 
   deviceName: string | null;
 

@@ -1,3 +1,4 @@
+import { dateTimePicker } from './dateTimePicker';
 import { API_URL } from './FakeServer';
 
 export function createTestServices(server) {
@@ -18,6 +19,8 @@ export function createTestServices(server) {
         connectivityListeners.forEach((listener) => listener(value));
       },
     },
+
+    dateTimePicker,
 
     deviceName: 'Test phone',
 

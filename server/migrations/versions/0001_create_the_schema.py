@@ -338,6 +338,22 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
+        "templates",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("name", sa.String(length=255), nullable=False),
+        sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("approved_name", sa.String(length=255), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_templates_owner_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_templates_team_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_templates_team_id"), "templates", ["team_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),

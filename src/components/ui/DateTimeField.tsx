@@ -87,7 +87,12 @@ export function DateTimeField({
           />
         ))}
         {value && onClear && (
-          <IconButton icon={X} label={`Clear ${label}`} color="textSecondary" onPress={clearValue} />
+          <IconButton
+            icon={X}
+            label={`Clear ${label}`}
+            color="textSecondary"
+            onPress={clearValue}
+          />
         )}
       </Row>
       {openPart && (

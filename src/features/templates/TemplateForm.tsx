@@ -65,7 +65,9 @@ export function TemplateForm({ template, isAdmin }: TemplateFormProps) {
       const content = { ...values, approvedName: (isShared && approvedName) || null };
       return template
         ? updateTemplate({ path: { template_id: template.id }, body: content })
-        : createTemplate({ body: { ...content, id: newId, scope: isShared ? 'team' : 'personal' } });
+        : createTemplate({
+            body: { ...content, id: newId, scope: isShared ? 'team' : 'personal' },
+          });
     },
     onSuccess(savedTemplate) {
       cacheTemplate(queryClient, savedTemplate);

@@ -2,6 +2,7 @@ import * as Device from 'expo-device';
 
 import type { Services } from '../types';
 import { createConnectivity } from './connectivity';
+import { createDateTimePicker } from './dateTimePicker';
 import { secureStorage } from './secureStorage';
 import { openSocket } from './socket';
 
@@ -9,6 +10,8 @@ import { openSocket } from './socket';
 export function createCommonNativeServices() {
   return {
     connectivity: createConnectivity(),
+
+    dateTimePicker: createDateTimePicker(),
 
     deviceName: Device.modelName,
 
