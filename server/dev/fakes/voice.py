@@ -11,10 +11,16 @@ from dev.fakes.store import FakeStore
 from ledgerline.core.jobs import run_periodically
 from ledgerline.core.runtime import Runtime
 from ledgerline.modules.calls.engine_events import handle_event
-from ledgerline.providers.errors import ProviderError
 from ledgerline.providers.voice import events
 from ledgerline.providers.voice.audio import SAMPLE_RATE, Samples
-from ledgerline.providers.voice.protocol import CallPlan, Prompt, RecordingMode, Region, Side
+from ledgerline.providers.voice.protocol import (
+    CallPlan,
+    Prompt,
+    RecordingMode,
+    Region,
+    RegionUnreachableError,
+    Side,
+)
 
 REGION_NAMES = {"us-east": "US East", "us-west": "US West", "eu-west": "Europe West"}
 ANSWER_SDP = "v=0\r\no=- 0 0 IN IP4 127.0.0.1\r\ns=Fake voice engine\r\nt=0 0\r\n"
@@ -150,7 +156,7 @@ class FakeVoiceEngine:
 
     def _require_reachable(self) -> None:
         if not self._store.get_value("voice-reachable", True):
-            raise ProviderError("the voice engine is unreachable")
+            raise RegionUnreachableError("the voice engine is unreachable")
 
 
 @run_periodically(timedelta(seconds=0.5))

@@ -1,6 +1,7 @@
 """Makes calls in the past through the real state machine and the fake engine."""
 
 from datetime import timedelta
+from pathlib import Path
 from uuid import UUID, uuid4
 
 from dev.fakes.voice import FakeVoiceEngine
@@ -10,9 +11,12 @@ from ledgerline.modules.calls.changes import change_call
 from ledgerline.modules.calls.engine_events import handle_event
 from ledgerline.modules.calls.schemas import PlaceCallRequest
 from ledgerline.providers.voice import events
+from ledgerline.providers.voice.audio import decode_audio
 from ledgerline.providers.voice.protocol import Side
 
 OFFER_SDP = "v=0"
+# Synthesized with CMU Flite, from the lines in the seed step.
+AUDIO_DIRECTORY = Path(__file__).with_name("call_audio")
 
 
 class SeededCall:
@@ -46,11 +50,14 @@ class SeededCall:
         self.context.clock.advance(seconds=9)
         handle_event(self.runtime, events.PhoneAnswered(self.id, self._get_remote_leg_id()))
 
-    def record(self, dialogue: list[tuple[Side, str]]) -> None:
+    def record(self, dialogue: list[tuple[Side, str]], audio_name: str | None = None) -> None:
+        """`audio_name` names the spoken lines in AUDIO_DIRECTORY; without it, they are hummed."""
         with change_call(self.runtime, self.id) as (_, call):
             controls.set_recording(call, self.user.id, True)
-        for side, text in dialogue:
-            self.engine.speak(self.runtime, self.id, side, text)
+        for index, (side, text) in enumerate(dialogue):
+            audio_path = AUDIO_DIRECTORY / f"{audio_name}-{index}.opus"
+            samples = decode_audio(audio_path.read_bytes()) if audio_name else None
+            self.engine.speak(self.runtime, self.id, side, text, samples)
 
     def end_after(self, duration: timedelta) -> None:
         """The remote party hangs up."""

@@ -137,6 +137,7 @@ def upgrade() -> None:
         "recording_segments",
         sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("sequence", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("is_assembled", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("call_id", "sequence"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",

@@ -56,7 +56,7 @@ def seed(context: SeedContext) -> None:
     call = start_call(3, "10:30")
     call.receive(get_phone("Daniel Reyes"))
     call.answer_in_app("Alex")
-    call.record(COLLEGE_SAVINGS)
+    call.record(COLLEGE_SAVINGS, "college-savings")
     call.end_after(timedelta(seconds=34))
 
     call = start_call(2, "16:12")
@@ -72,7 +72,7 @@ def seed(context: SeedContext) -> None:
     call = start_call(0, "09:05")
     call.place(phone=get_phone("Margaret Okafor"))
     call.answer_as_client()
-    call.record(ROTH_CONVERSION)
+    call.record(ROTH_CONVERSION, "roth-conversion")
     call.end_after(timedelta(seconds=41))
 
     call = start_call(0, "09:40")

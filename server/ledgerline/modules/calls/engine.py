@@ -54,14 +54,14 @@ def build_plan(call: Call) -> CallPlan:
     )
 
 
-def send_plan(runtime: Runtime, plan: CallPlan) -> bool:
-    """Return whether the engine accepted `plan`. The periodic check sends it again if not."""
+def send_plan(runtime: Runtime, plan: CallPlan) -> ProviderError | None:
+    """Return the error instead of raising it, since the periodic check sends the plan again."""
     try:
         get_engine(runtime).apply_plan(plan)
     except ProviderError as error:
         logger.warning("call_plan_failed", call_id=str(plan.call_id), error=str(error))
-        return False
-    return True
+        return error
+    return None
 
 
 def _build_leg_plan(call: Call, leg: CallLeg) -> LegPlan:

@@ -1,21 +1,15 @@
-"""Applies what the voice engine reports, and notices when it reports nothing."""
+"""Applies what the voice engine reports."""
 
 from contextlib import suppress
-from datetime import timedelta
-
-from sqlalchemy import select, update
 
 from ledgerline.core.jobs import enqueue_job
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.calls import engine, prompts, recordings, starting, state_machine
+from ledgerline.modules.calls import prompts, recordings, starting, state_machine
 from ledgerline.modules.calls.changes import CallNotFoundError, change_call
 from ledgerline.modules.calls.models import Call, LegRole
 from ledgerline.providers.voice import events
 from ledgerline.providers.voice.events import EndReason
-
-# Janus keeps a session's calls for this long without the voice process.
-ENGINE_OUTAGE_LIMIT = timedelta(seconds=60)
 
 LegEvent = (
     events.PhoneAnswered
@@ -44,25 +38,6 @@ def handle_event(runtime: Runtime, event: events.EngineEvent) -> None:
             case _ if isinstance(event, LegEvent):
                 with change_call(runtime, event.call_id) as (transaction, call):
                     _apply_leg_event(transaction, call, event)
-
-
-def check_open_calls(runtime: Runtime) -> None:
-    """Send each open call's plan again, and end a call that the engine has lost."""
-    with runtime.begin() as transaction:
-        statement = select(Call).where(Call.engine_checked_at.is_not(None))
-        calls = transaction.session.scalars(statement).all()
-    for call in calls:
-        if engine.send_plan(runtime, engine.build_plan(call)):
-            with runtime.begin() as transaction:
-                checked_at = transaction.now if call.is_live else None
-                transaction.session.execute(
-                    update(Call).where(Call.id == call.id).values(engine_checked_at=checked_at)
-                )
-        elif call.is_live:
-            with change_call(runtime, call.id, sends_plan=False) as (transaction, current_call):
-                checked_at = current_call.engine_checked_at
-                if checked_at and transaction.now - checked_at > ENGINE_OUTAGE_LIMIT:
-                    state_machine.end_call(transaction, current_call, EndReason.FAILED)
 
 
 def _apply_leg_event(transaction: Transaction, call: Call, event: LegEvent) -> None:

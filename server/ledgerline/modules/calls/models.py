@@ -121,12 +121,14 @@ class Recording(Base):
 
 
 class RecordingSegment(Base):
-    """A stored piece of a recording that has not been assembled yet."""
+    """A few seconds of a recording, stored while the call goes on."""
 
     __tablename__ = "recording_segments"
 
     call_id: Mapped[UUID] = mapped_column(primary_key=True)
     sequence: Mapped[int] = mapped_column(BigInteger, primary_key=True, autoincrement=False)
+    # Only such a segment is deleted. One that arrives after the assembly stays in storage.
+    is_assembled: Mapped[bool] = mapped_column(default=False)
 
 
 class Call(Base):

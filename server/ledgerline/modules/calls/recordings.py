@@ -1,10 +1,11 @@
 """Stores a recording in segments during the call; then compresses and archives it."""
 
 import io
+from collections.abc import Iterator
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
@@ -22,6 +23,7 @@ RECORDING_FORMAT = MP3
 RECORDING_SOURCE_TYPE = "call_recording"
 MIXED_TRACK = "mixed"
 WAVEFORM_LENGTH = 64
+WINDOW_LENGTH = SAMPLE_RATE // 50
 
 
 def get_track_key(call_id: UUID, track: str) -> str:
@@ -61,15 +63,29 @@ def assemble_recording(runtime: Runtime, call_id: UUID) -> None:
             return
         recording.stored_at = transaction.now
         transaction.session.merge(recording)
-        transaction.session.execute(
-            delete(RecordingSegment).where(RecordingSegment.call_id == call_id)
-        )
         if segment_keys:
+            transaction.session.execute(
+                update(RecordingSegment)
+                .where(
+                    RecordingSegment.call_id == call_id, RecordingSegment.sequence.in_(sequences)
+                )
+                .values(is_assembled=True)
+            )
             _archive_recording(transaction, call)
             report_milestone(transaction, Milestone.RECORDING_STORED, call_id)
         views.publish_call(transaction, call)
-    for key in segment_keys:
-        runtime.providers.storage.delete_file(key)
+
+
+def delete_assembled_segments(runtime: Runtime, call_id: UUID) -> None:
+    conditions = (RecordingSegment.call_id == call_id, RecordingSegment.is_assembled.is_(True))
+    with runtime.begin() as transaction:
+        sequences = transaction.session.scalars(
+            select(RecordingSegment.sequence).where(*conditions)
+        ).all()
+    for sequence in sequences:
+        runtime.providers.storage.delete_file(_get_segment_key(call_id, sequence))
+    with runtime.begin() as transaction:
+        transaction.session.execute(delete(RecordingSegment).where(*conditions))
 
 
 def describe_parties(call: Call) -> tuple[RecordParticipant, list[RecordParticipant]]:
@@ -94,24 +110,29 @@ def _get_segment_key(call_id: UUID, sequence: int) -> str:
     return f"calls/{call_id}/segments/{sequence}.pcm"
 
 
+def _read_segments(runtime: Runtime, segment_keys: list[str], track: str) -> Iterator[Samples]:
+    """One segment at a time, since an hour of both sides is 115 MB before compression."""
+    for key in segment_keys:
+        content = b"".join(runtime.providers.storage.read_file(key))
+        sides = np.frombuffer(content, np.int16).reshape(len(Side), -1)
+        yield mix_tracks(sides) if track == MIXED_TRACK else sides[list(Side).index(Side(track))]
+
+
 def _write_tracks(runtime: Runtime, recording: Recording, segment_keys: list[str]) -> None:
-    storage = runtime.providers.storage
-    segments = [
-        np.frombuffer(b"".join(storage.read_file(key)), np.int16).reshape(len(Side), -1)
-        for key in segment_keys
-    ]
-    mixed_chunks = [mix_tracks(segment) for segment in segments]
-    tracks: dict[str, list[Samples]] = {
-        side: [segment[index] for segment in segments] for index, side in enumerate(Side)
-    }
-    for track, chunks in (tracks | {MIXED_TRACK: mixed_chunks}).items():
+    for track in (*Side, MIXED_TRACK):
+        chunks = _read_segments(runtime, segment_keys, track)
         audio = encode_audio(chunks, RECORDING_FORMAT, title=f"{recording.call_id} {track}")
-        storage.write_file(get_track_key(recording.call_id, track), io.BytesIO(audio))
+        key = get_track_key(recording.call_id, track)
+        runtime.providers.storage.write_file(key, io.BytesIO(audio))
         if track == MIXED_TRACK:
             recording.size_bytes = len(audio)
-    mixed = np.concatenate(mixed_chunks)
-    recording.duration_ms = len(mixed) * 1000 // SAMPLE_RATE
-    peaks = [int(part.max(initial=0)) for part in np.array_split(mixed, WAVEFORM_LENGTH)]
+    sample_count = 0
+    window_peaks: list[int] = []
+    for chunk in _read_segments(runtime, segment_keys, MIXED_TRACK):
+        sample_count += len(chunk)
+        window_peaks += np.maximum.reduceat(chunk, range(0, len(chunk), WINDOW_LENGTH)).tolist()
+    recording.duration_ms = sample_count * 1000 // SAMPLE_RATE
+    peaks = [int(part.max(initial=0)) for part in np.array_split(window_peaks, WAVEFORM_LENGTH)]
     recording.waveform = [round(peak / max(*peaks, 1), 2) for peak in peaks]
 
 

@@ -45,7 +45,7 @@ EXPIRY_REASONS = {
 }
 
 ASSEMBLE_RECORDING_JOB = JobType("calls.assemble_recording", lease=timedelta(minutes=15))
-LAST_SEGMENT_TIMEOUT = timedelta(minutes=2)
+LAST_SEGMENT_TIMEOUT = timedelta(minutes=15)
 
 
 def answer_leg(transaction: Transaction, call: Call, leg: CallLeg) -> None:

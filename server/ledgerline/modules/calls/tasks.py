@@ -6,7 +6,7 @@ from ledgerline.core.jobs import handle_job, run_periodically
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.archive import service as archive
-from ledgerline.modules.calls import engine_events, legs, milestones, recordings, state_machine
+from ledgerline.modules.calls import legs, milestones, monitoring, recordings, state_machine
 from ledgerline.modules.calls.changes import change_call
 from ledgerline.modules.calls.milestones import Milestone
 from ledgerline.modules.calls.models import Call, Recording
@@ -25,12 +25,13 @@ def expire_legs(runtime: Runtime, call_id: UUID) -> None:
 @handle_job(state_machine.ASSEMBLE_RECORDING_JOB)
 def assemble_recording(runtime: Runtime, call_id: UUID) -> None:
     recordings.assemble_recording(runtime, call_id)
+    recordings.delete_assembled_segments(runtime, call_id)
 
 
 @run_periodically(timedelta(seconds=5))
 def check_open_calls(runtime: Runtime) -> None:
     if runtime.providers.voice:
-        engine_events.check_open_calls(runtime)
+        monitoring.check_open_calls(runtime)
 
 
 @milestones.subscribe(Milestone.CALL_ENDED)

@@ -42,7 +42,7 @@ def build_response(call: Call, user_id: UUID) -> CallResponse:
         answered_at=call.answered_at,
         ended_at=call.ended_at,
         end_reason=call.end_reason,
-        contact_id=call.contact_id if is_owner else None,
+        contact_id=call.contact.id if call.contact and call.contact.owner_id == user_id else None,
         teammate_id=teammate.id if teammate else None,
         remote_name=teammate.name if teammate else call.contact.name if call.contact else None,
         remote_number=call.remote_number,

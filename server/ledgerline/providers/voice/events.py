@@ -1,4 +1,7 @@
-"""What a voice engine reports. The events of one call arrive in order, at least once each."""
+"""What a voice engine reports.
+
+A call's events arrive in order and can be repeated. Only AudioRecorded can lag behind the others.
+"""
 
 from dataclasses import dataclass
 from enum import StrEnum

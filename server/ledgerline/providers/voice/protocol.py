@@ -10,6 +10,12 @@ from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
 
+from ledgerline.providers.errors import ProviderError
+
+
+class RegionUnreachableError(ProviderError):
+    """The region did not respond at all, so its other calls would fail too."""
+
 
 class Side(StrEnum):
     """A track of the recording. In a call between teammates, REMOTE is the one who was called."""

@@ -57,7 +57,10 @@ class Chromium:
 
 class Page(Listener):
     def __init__(self, socket_url):
-        self._socket = connect(socket_url, max_size=None, proxy=None, ping_interval=None)
+        self._exit_stack = contextlib.ExitStack()
+        self._socket = self._exit_stack.enter_context(
+            connect(socket_url, max_size=None, proxy=None, ping_interval=None)
+        )
         self._request_id = 0
         self._heard = b""
 
@@ -87,4 +90,4 @@ class Page(Listener):
 
     def close(self):
         self.send("Page.close")
-        self._socket.close()
+        self._exit_stack.close()

@@ -1,3 +1,4 @@
+from ledgerline.modules.accounts import service as accounts
 from ledgerline.providers.voice import events
 from ledgerline.providers.voice.events import EndReason
 from ledgerline.providers.voice.protocol import Room
@@ -102,6 +103,16 @@ def test_hang_up_during_an_engine_outage_reaches_the_engine_later(advisor, run_w
     call.post("hang-up")
 
     call.engine.set_reachable(True)
+    run_workers()
+
+    assert call.get_plan().legs == ()
+
+
+def test_deactivating_a_member_ends_their_call(advisor, runtime, run_workers):
+    call = start_active_call(advisor)
+
+    with runtime.begin() as transaction:
+        accounts.lock_user(transaction, advisor.user.id).deactivated_at = transaction.now
     run_workers()
 
     assert call.get_plan().legs == ()

@@ -10,7 +10,13 @@ from pydantic import BaseModel, ConfigDict
 
 from ledgerline.providers.errors import ProviderError
 from ledgerline.providers.voice.janus.settings import RegionSettings, VoiceSettings
-from ledgerline.providers.voice.protocol import CallPlan, IceServer, Prompt, Region
+from ledgerline.providers.voice.protocol import (
+    CallPlan,
+    IceServer,
+    Prompt,
+    Region,
+    RegionUnreachableError,
+)
 
 TIMEOUT = httpx.Timeout(10, connect=2)
 TURN_CREDENTIAL_LIFETIME_SECONDS = 24 * 3600
@@ -79,7 +85,7 @@ class JanusVoiceEngine:
                 self._control_urls[region] + path, content=request.model_dump_json()
             )
         except httpx.HTTPError as error:
-            raise ProviderError(f"region={region} is unreachable: {error!r}") from None
+            raise RegionUnreachableError(f"region={region}: {error!r}") from None
         if not response.is_success:
             raise ProviderError(
                 f"region={region} responded with status_code={response.status_code}: "

@@ -1,6 +1,7 @@
 """The voice process's core: it owns one region's Janus session and the calls in it."""
 
 import asyncio
+from collections import deque
 from collections.abc import Coroutine
 from uuid import UUID, uuid4
 
@@ -35,6 +36,8 @@ class Gateway:
         self._reporter = EventReporter(handle_event)
         self._session = JanusSession(settings, self._route_message)
         self._calls: dict[UUID, JanusCall] = {}
+        # So that a request that was overtaken by the call's end does not open it and dial.
+        self._ended_call_ids: deque[UUID] = deque(maxlen=10_000)
         self._tasks: set[asyncio.Task[None]] = set()
         self._is_ready = False
         self._use_session(self._store.load_session())
@@ -74,10 +77,13 @@ class Gateway:
     async def apply_plan(self, plan: CallPlan) -> None:
         if plan.legs or plan.call_id in self._calls:
             await self.get_call(plan.call_id).apply_plan(plan)
+        else:
+            self._ended_call_ids.append(plan.call_id)
 
     async def connect_app_leg(self, plan: CallPlan, leg_id: UUID, offer_sdp: str) -> str:
         self.require_ready()
-        if plan.version == 1 and plan.call_id not in self._calls:
+        is_known = plan.call_id in self._calls or plan.call_id in self._ended_call_ids
+        if plan.version == 1 and not is_known:
             self._add_call(CallState(id=plan.call_id))
         return await self.get_call(plan.call_id).connect_app_leg(plan, leg_id, offer_sdp)
 
@@ -126,6 +132,7 @@ class Gateway:
     def _report(self, event: events.EngineEvent) -> None:
         if isinstance(event, events.CallClosed):
             del self._calls[event.call_id]
+            self._ended_call_ids.append(event.call_id)
         self._reporter.report(event)
 
     def _route_message(self, message: Message) -> None:
