@@ -316,6 +316,38 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("parent_type", sa.String(length=32), nullable=True),
+        sa.Column("parent_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("attachment_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "image", "video", "audio", "file", name="mediakind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.String(length=255), nullable=False),
+        sa.Column("content_type", sa.String(length=255), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sa.String(length=255), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_ms", sa.Integer(), nullable=True),
+        sa.Column("waveform", sa.JSON(), nullable=False),
+        sa.Column("thumbnail_size_bytes", sa.Integer(), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_media_uploader_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_media_parent_id_created_at"), "media", ["parent_id", "created_at"], unique=False
+    )
+    op.create_table(
         "notification_preferences",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("muted_kinds", sa.JSON(), nullable=False),
@@ -521,6 +553,20 @@ def upgrade() -> None:
         ["contact_id"],
         unique=False,
     )
+    op.create_table(
+        "media_links",
+        sa.Column("token_hash", sa.String(length=64), nullable=False),
+        sa.Column("media_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("session_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_media_links_media_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_media_links_expires_at"), "media_links", ["expires_at"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),

@@ -39,7 +39,10 @@ def authenticate_token(transaction: Transaction, token: str) -> Actor:
         claims = jwt.decode(token, _get_signing_key(transaction.settings), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
-    session_id = UUID(claims["sid"])
+    return authenticate_session(transaction, UUID(claims["sid"]))
+
+
+def authenticate_session(transaction: Transaction, session_id: UUID) -> Actor:
     row = transaction.session.execute(
         select(User.id, User.team_id, User.role)
         .join(UserSession, UserSession.user_id == User.id)

@@ -1,12 +1,10 @@
 """Expiring links to recordings, since a media player cannot be relied on to send a token."""
 
-import re
 from datetime import timedelta
-from http import HTTPStatus
 from uuid import UUID
 
 import jwt
-from fastapi.responses import StreamingResponse
+from fastapi.responses import Response
 
 from ledgerline.core.encryption import derive_key
 from ledgerline.core.errors import NotFoundError
@@ -15,6 +13,7 @@ from ledgerline.core.transaction import Transaction
 from ledgerline.modules.calls import recordings
 from ledgerline.modules.calls.models import Call, Recording
 from ledgerline.modules.calls.schemas import RecordingResponse
+from ledgerline.modules.media.streaming import stream_stored_file
 
 LINK_LIFETIME = timedelta(hours=6)
 KEY_PURPOSE = "recording-links"
@@ -35,7 +34,7 @@ def describe_recording(transaction: Transaction, call: Call) -> RecordingRespons
     )
 
 
-def stream_recording(runtime: Runtime, token: str, range_header: str) -> StreamingResponse:
+def stream_recording(runtime: Runtime, token: str, range_header: str) -> Response:
     key = derive_key(runtime.settings, KEY_PURPOSE)
     try:
         claims = jwt.decode(token, key, ["HS256"], options={"verify_exp": False})
@@ -45,16 +44,11 @@ def stream_recording(runtime: Runtime, token: str, range_header: str) -> Streami
         if claims["exp"] < transaction.now.timestamp():
             raise NotFoundError("This link has expired.")
         recording = transaction.session.get_one(Recording, UUID(claims["sub"]))
-    size, start, end = recording.size_bytes, 0, recording.size_bytes
-    headers = {"Accept-Ranges": "bytes"}
-    match = re.fullmatch(r"bytes=(\d+)-(\d*)", range_header)
-    if match and int(match[1]) < size:
-        start, end = int(match[1]), min(int(match[2] or size) + 1, size)
-        headers["Content-Range"] = f"bytes {start}-{end - 1}/{size}"
-    storage_key = recordings.get_track_key(recording.call_id, recordings.MIXED_TRACK)
-    return StreamingResponse(
-        runtime.providers.storage.read_file(storage_key, start=start, end=end),
-        HTTPStatus.PARTIAL_CONTENT if "Content-Range" in headers else HTTPStatus.OK,
-        headers | {"Content-Length": str(end - start)},
-        recordings.RECORDING_FORMAT.content_type,
+    return stream_stored_file(
+        runtime.providers.storage,
+        recordings.get_track_key(recording.call_id, recordings.MIXED_TRACK),
+        size_bytes=recording.size_bytes,
+        content_type=recordings.RECORDING_FORMAT.content_type,
+        file_name=f"Call recording.{recordings.RECORDING_FORMAT.extension}",
+        range_header=range_header,
     )

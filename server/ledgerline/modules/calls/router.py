@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Header, Query
-from fastapi.responses import StreamingResponse
+from fastapi.responses import Response, StreamingResponse
 
 from ledgerline.core.dependencies import CurrentRuntime, PageQuery
 from ledgerline.core.errors import NotFoundError, UnavailableError
@@ -223,5 +223,5 @@ def get_call_recording(
 @router.get("/recordings/{token}", response_class=StreamingResponse)
 def stream_call_recording(
     runtime: CurrentRuntime, token: str, range_header: Annotated[str, Header(alias="range")] = ""
-) -> StreamingResponse:
+) -> Response:
     return playback.stream_recording(runtime, token, range_header)
