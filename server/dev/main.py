@@ -10,6 +10,7 @@ from dev.fakes.store import FakeStore
 from dev.settings import DevelopmentSettings
 from dev.simulator.application import create_simulator
 from ledgerline.application import create_application
+from ledgerline.core.logging import configure_logging
 from ledgerline.core.runtime import Runtime
 
 LOOPBACK_ORIGINS = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
@@ -17,6 +18,7 @@ LOOPBACK_ORIGINS = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 def create_runtime() -> Runtime:
     settings = DevelopmentSettings()
+    configure_logging(settings.log_level)
     store = FakeStore(settings)
     providers = create_fake_providers(store, settings.storage_directory)
     return Runtime(settings, providers, AdjustableClock(store))

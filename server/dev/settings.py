@@ -1,4 +1,5 @@
 from pathlib import Path
+from typing import Literal
 
 from pydantic import SecretStr
 
@@ -11,4 +12,5 @@ class DevelopmentSettings(Settings):
     redis_namespace: str = "ledgerline-dev"
     secret_key: SecretStr = SecretStr("development-only-key-development-only-key")
     public_url: str = "http://127.0.0.1:8000"
+    log_level: Literal["info", "warning", "error"] = "warning"
     storage_directory: Path = Path(__file__).parents[1] / ".data"

@@ -16,6 +16,7 @@ from pydantic.json_schema import models_json_schema
 from ledgerline.core.discovery import import_from_each_module
 from ledgerline.core.error_handlers import install_error_handlers
 from ledgerline.core.events import EventPayload
+from ledgerline.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.schemas import ApiModel, ErrorResponse
 from ledgerline.modules.realtime.hub import EventHub
@@ -62,6 +63,8 @@ def _create_routed_application() -> FastAPI:
         lifespan=_run_event_hub,
     )
     install_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     for module in import_from_each_module("router"):
         app.include_router(module.router)
     return app

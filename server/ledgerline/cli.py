@@ -36,7 +36,7 @@ def create_cli(create_runtime: Callable[[], Runtime], application_factory: str) 
             workers=processes,
             # Query strings can hold callback secrets and message text.
             access_log=False,
-            log_level="warning",
+            log_config=None,
             ws_per_message_deflate=False,
             ws_max_size=4096,
             timeout_graceful_shutdown=20,

@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from ledgerline.application import create_application
 from ledgerline.cli import create_cli
 from ledgerline.core.clock import SystemClock
+from ledgerline.core.logging import configure_logging
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.settings import Settings, load_optional_settings, load_settings
 from ledgerline.providers.address_guard import AddressGuard, AddressGuardSettings
@@ -23,6 +24,7 @@ def create_runtime() -> Runtime:
     settings = load_settings(Settings)
     address_guard = AddressGuard(load_settings(AddressGuardSettings))
     gorush_settings = load_optional_settings(GorushSettings)
+    configure_logging(settings.log_level)
     kannel_settings = load_optional_settings(KannelSettings)
     voice_settings = load_optional_settings(VoiceSettings)
     providers = Providers(

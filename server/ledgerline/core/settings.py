@@ -1,7 +1,7 @@
 """Settings that every process needs. A provider declares its own beside its adapter."""
 
 import os
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
@@ -18,6 +18,9 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     # Address at which phones and providers reach the API.
     public_url: str
+    log_level: Literal["info", "warning", "error"] = "info"
+    # Bearer token for /metrics, which is closed without one.
+    metrics_token: SecretStr | None = Field(default=None, min_length=32)
     # Limits on outbound calls, against toll fraud. The codes are a JSON array, such as ["1","44"].
     call_country_codes: list[Annotated[str, Field(pattern=r"^[1-9]\d{0,3}$")]] = ["1"]
     max_calls_per_hour: int = Field(default=60, ge=1)
