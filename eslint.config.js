@@ -53,6 +53,6 @@ module.exports = defineConfig([
   },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
-  // Playwright's fixtures call a function named `use`.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures call a function named `use`, and must destructure their first parameter.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);

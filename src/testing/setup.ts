@@ -30,6 +30,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Node's own ignores fake timers. On the phone it is built on setTimeout, as here.
+AbortSignal.timeout = (delayMs) => {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), delayMs);
+  return controller.signal;
+};
+
 // Fake time, so that waiting costs nothing and a slow machine causes no timeout.
 configure({ asyncUtilTimeout: 3000 });
 
