@@ -178,6 +178,32 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
+        "chats",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("dm", "group", "channel", name="chattype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(length=255), nullable=True),
+        sa.Column("unique_key", sa.String(length=255), nullable=True),
+        sa.Column("member_count", sa.Integer(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("last_author_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("last_parent_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("last_preview", sa.String(length=80), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_chats_team_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "team_id", "type", "unique_key", name=op.f("uq_chats_team_id_type_unique_key")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "client_opt_outs",
         sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("phone", sa.String(length=16), nullable=False),
@@ -237,6 +263,37 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_cell_verifications_user_id")
         ),
         sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "chat_members",
+        sa.Column("chat_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("is_pinned", sa.Boolean(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("read_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["chat_id"], ["chats.id"], name=op.f("fk_chat_members_chat_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_chat_members_user_id")),
+        sa.PrimaryKeyConstraint("chat_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_chat_members_user_id"), "chat_members", ["user_id"], unique=False)
+    op.create_table(
+        "chat_messages",
+        sa.Column("chat_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("root_sequence", sa.Integer(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("request_hash", sa.String(length=64), nullable=False),
+        sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("document", mysql.MEDIUMTEXT(), nullable=False),
+        sa.ForeignKeyConstraint(["chat_id"], ["chats.id"], name=op.f("fk_chat_messages_chat_id")),
+        sa.PrimaryKeyConstraint("chat_id", "root_sequence", "sequence"),
+        sa.UniqueConstraint("id", name=op.f("uq_chat_messages_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )

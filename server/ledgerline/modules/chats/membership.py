@@ -1,0 +1,165 @@
+"""Who is in a chat, and each member's pin and read position."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from ledgerline.core.actor import Actor
+from ledgerline.core.errors import ConflictError, InvalidInputError, NotFoundError
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.accounts.models import User
+from ledgerline.modules.chats.models import Chat, ChatMember, ChatMessage, ChatType
+from ledgerline.modules.chats.schemas import (
+    ChatMembershipEvent,
+    ChatRemovedEvent,
+    ChatResponse,
+    ChatUpdatedEvent,
+)
+from ledgerline.modules.chats.views import serialize_chat, summarize_chat
+
+
+class ChatNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("You’re not in this chat.")
+
+
+def get_member(transaction: Transaction, actor: Actor, chat_id: UUID) -> ChatMember:
+    member = transaction.session.get(ChatMember, (chat_id, actor.user_id), populate_existing=True)
+    if member is None:
+        raise ChatNotFoundError
+    return member
+
+
+def lock_team_chat(transaction: Transaction, actor: Actor, chat_id: UUID) -> Chat:
+    chat = transaction.session.get(Chat, chat_id, with_for_update=True, populate_existing=True)
+    if chat is None or chat.team_id != actor.team_id:
+        raise ChatNotFoundError
+    return chat
+
+
+def lock_own_chat(transaction: Transaction, actor: Actor, chat_id: UUID) -> tuple[Chat, ChatMember]:
+    return lock_team_chat(transaction, actor, chat_id), get_member(transaction, actor, chat_id)
+
+
+def list_member_ids(transaction: Transaction, chat_id: UUID) -> list[UUID]:
+    statement = select(ChatMember.user_id).filter_by(chat_id=chat_id).order_by(ChatMember.user_id)
+    return list(transaction.session.scalars(statement))
+
+
+def publish_chat_change(transaction: Transaction, chat: Chat, audience: Collection[UUID]) -> None:
+    chat.version += 1
+    event = ChatUpdatedEvent(chat=summarize_chat(chat))
+    transaction.publish(chat.team_id, event, audience=audience)
+
+
+def require_group_or_channel(chat: Chat) -> None:
+    if chat.type is ChatType.DM:
+        raise ConflictError("direct_message", "A direct message can’t be changed. Start a group.")
+
+
+def require_active_teammates(
+    transaction: Transaction, team_id: UUID, user_ids: Collection[UUID]
+) -> None:
+    teammate_count = transaction.session.scalar(
+        select(func.count()).where(
+            User.id.in_(user_ids), User.team_id == team_id, User.deactivated_at.is_(None)
+        )
+    )
+    if teammate_count != len(user_ids):
+        raise InvalidInputError(
+            "unknown_teammate", "Choose people who are on your team.", field="memberIds"
+        )
+
+
+def insert_members(transaction: Transaction, chat: Chat, user_ids: Collection[UUID]) -> None:
+    """Add the users who are not members yet. They can read earlier messages, none as unread."""
+    member_ids = list_member_ids(transaction, chat.id)
+    new_member_ids = set(user_ids).difference(member_ids)
+    if not new_member_ids:
+        return
+    require_active_teammates(transaction, chat.team_id, new_member_ids)
+    new_members = [
+        ChatMember(
+            chat_id=chat.id,
+            user_id=user_id,
+            is_pinned=False,
+            read_sequence=chat.last_sequence,
+            read_count=chat.last_sequence,
+        )
+        for user_id in new_member_ids
+    ]
+    transaction.session.add_all(new_members)
+    chat.member_count += len(new_members)
+    publish_chat_change(transaction, chat, member_ids)
+    event = ChatMembershipEvent(chat=serialize_chat(chat, new_members[0]))
+    transaction.publish(chat.team_id, event, audience=new_member_ids)
+
+
+def add_members(
+    transaction: Transaction, actor: Actor, chat_id: UUID, user_ids: Collection[UUID]
+) -> ChatResponse:
+    chat, member = lock_own_chat(transaction, actor, chat_id)
+    require_group_or_channel(chat)
+    insert_members(transaction, chat, user_ids)
+    return serialize_chat(chat, member)
+
+
+def join_channel(transaction: Transaction, actor: Actor, chat_id: UUID) -> ChatResponse:
+    chat = lock_team_chat(transaction, actor, chat_id)
+    if chat.type is not ChatType.CHANNEL:
+        raise ChatNotFoundError
+    insert_members(transaction, chat, [actor.user_id])
+    return serialize_chat(chat, get_member(transaction, actor, chat_id))
+
+
+def remove_member(transaction: Transaction, actor: Actor, chat_id: UUID, user_id: UUID) -> None:
+    chat, _ = lock_own_chat(transaction, actor, chat_id)
+    require_group_or_channel(chat)
+    member = transaction.session.get(ChatMember, (chat_id, user_id))
+    if member is None:
+        return
+    transaction.session.delete(member)
+    chat.member_count -= 1
+    publish_chat_change(transaction, chat, list_member_ids(transaction, chat_id))
+    event = ChatRemovedEvent(chat_id=chat_id, version=chat.version)
+    transaction.publish(chat.team_id, event, audience=[user_id])
+
+
+def set_pinned(
+    transaction: Transaction, actor: Actor, chat_id: UUID, *, is_pinned: bool
+) -> ChatResponse:
+    chat, member = lock_own_chat(transaction, actor, chat_id)
+    member.is_pinned = is_pinned
+    return _publish_member_change(transaction, chat, member)
+
+
+def mark_read(transaction: Transaction, actor: Actor, chat_id: UUID, sequence: int) -> ChatResponse:
+    chat, member = lock_own_chat(transaction, actor, chat_id)
+    sequence = min(sequence, chat.last_sequence)
+    if sequence <= member.read_sequence:
+        return serialize_chat(chat, member)
+    member.read_sequence = sequence
+    member.read_count = sequence + _count_own_messages_after(transaction, chat, member)
+    return _publish_member_change(transaction, chat, member)
+
+
+def _count_own_messages_after(transaction: Transaction, chat: Chat, member: ChatMember) -> int:
+    if member.read_sequence == chat.last_sequence:
+        return 0
+    return transaction.session.scalars(
+        select(func.count()).where(
+            ChatMessage.chat_id == chat.id,
+            ChatMessage.sequence > member.read_sequence,
+            ChatMessage.author_id == member.user_id,
+        )
+    ).one()
+
+
+def _publish_member_change(
+    transaction: Transaction, chat: Chat, member: ChatMember
+) -> ChatResponse:
+    chat.version += 1
+    response = serialize_chat(chat, member)
+    transaction.publish(chat.team_id, ChatMembershipEvent(chat=response), audience=[member.user_id])
+    return response

@@ -1,0 +1,18 @@
+from contextlib import contextmanager
+
+from sqlalchemy import event
+
+
+@contextmanager
+def record_statements(runtime):
+    """Yield a list that collects the SQL statements executed inside the block."""
+    statements = []
+
+    def add_statement(connection, cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(runtime.engine, "before_cursor_execute", add_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(runtime.engine, "before_cursor_execute", add_statement)
