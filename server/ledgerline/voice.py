@@ -12,6 +12,9 @@ from ledgerline.providers.voice.janus.control import create_control_application
 from ledgerline.providers.voice.janus.gateway import Gateway
 from ledgerline.providers.voice.janus.settings import JanusSettings, SipSettings, VoiceSettings
 
+# Longer than httpx keeps an idle connection, so that no request races this side's close.
+KEEP_ALIVE_SECONDS = 30
+
 
 def run_voice_process(runtime: Runtime, host: str, port: int) -> None:
     voice_settings = load_settings(VoiceSettings)
@@ -21,4 +24,11 @@ def run_voice_process(runtime: Runtime, host: str, port: int) -> None:
     import_all_models()
     gateway = Gateway(janus_settings, load_settings(SipSettings), partial(handle_event, runtime))
     app = create_control_application(gateway, voice_settings.control_secret.get_secret_value())
-    uvicorn.run(app, host=host, port=port, access_log=False, log_level="warning")
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        access_log=False,
+        log_level="warning",
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+    )

@@ -6,7 +6,7 @@ from ledgerline.core.jobs import handle_job, run_periodically
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.archive import service as archive
-from ledgerline.modules.calls import legs, milestones, monitoring, recordings, state_machine
+from ledgerline.modules.calls import legs, milestones, monitoring, pushes, recordings, state_machine
 from ledgerline.modules.calls.changes import change_call
 from ledgerline.modules.calls.milestones import Milestone
 from ledgerline.modules.calls.models import Call, Recording
@@ -32,6 +32,18 @@ def assemble_recording(runtime: Runtime, call_id: UUID) -> None:
 def check_open_calls(runtime: Runtime) -> None:
     if runtime.providers.voice:
         monitoring.check_open_calls(runtime)
+
+
+@milestones.subscribe(Milestone.APP_RINGING)
+def send_incoming_call_push(runtime: Runtime, leg_id: UUID) -> None:
+    with runtime.begin() as transaction:
+        pushes.send_incoming_call_push(transaction, leg_id)
+
+
+@milestones.subscribe(Milestone.CALL_ENDED)
+def notify_of_missed_call(runtime: Runtime, call_id: UUID) -> None:
+    with runtime.begin() as transaction:
+        pushes.notify_of_missed_call(transaction, call_id)
 
 
 @milestones.subscribe(Milestone.CALL_ENDED)

@@ -25,7 +25,7 @@
   window.RTCPeerConnection = class extends RTCPeerConnection {
     constructor(configuration) {
       super(configuration);
-      this.addEventListener("track", ({ track }) => {
+      this.addEventListener('track', ({ track }) => {
         const stream = new MediaStream([track]);
         // Chromium decodes a remote track only while a media element plays it.
         this.player = Object.assign(new Audio(), { srcObject: stream, autoplay: true });
@@ -36,7 +36,7 @@
   };
 
   window.takeHeardAudio = () => {
-    const audio = btoa(heardBytes.join(""));
+    const audio = btoa(heardBytes.join(''));
     heardBytes = [];
     return audio;
   };
