@@ -14,6 +14,7 @@ from ledgerline.providers.container import Providers
 from ledgerline.providers.email.smtp import SmtpEmailSender, SmtpSettings
 from ledgerline.providers.push.gorush import GorushGateway, GorushSettings
 from ledgerline.providers.sms.kannel import KannelGateway, KannelSettings
+from ledgerline.providers.sso.oidc import OidcProvider, OidcSettings
 from ledgerline.providers.storage.factory import create_storage
 from ledgerline.providers.voice.janus.engine import JanusVoiceEngine
 from ledgerline.providers.voice.janus.settings import VoiceSettings
@@ -26,12 +27,14 @@ def create_runtime() -> Runtime:
     gorush_settings = load_optional_settings(GorushSettings)
     configure_logging(settings.log_level)
     kannel_settings = load_optional_settings(KannelSettings)
+    oidc_settings = load_optional_settings(OidcSettings)
     voice_settings = load_optional_settings(VoiceSettings)
     providers = Providers(
         archiver=SmtpArchiver(address_guard),
         email=SmtpEmailSender(load_settings(SmtpSettings)),
         push=GorushGateway(gorush_settings) if gorush_settings else None,
         sms=KannelGateway(kannel_settings, settings.public_url) if kannel_settings else None,
+        sso=OidcProvider(oidc_settings) if oidc_settings else None,
         storage=create_storage(),
         voice=JanusVoiceEngine(voice_settings) if voice_settings else None,
     )

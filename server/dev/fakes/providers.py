@@ -4,6 +4,7 @@ from dev.fakes.archiver import FakeArchiver
 from dev.fakes.carrier import FakeCarrier
 from dev.fakes.email import FakeEmailSender
 from dev.fakes.push import FakePushGateway
+from dev.fakes.sso import FakeIdentityProvider
 from dev.fakes.store import FakeStore
 from dev.fakes.voice import FakeVoiceEngine
 from ledgerline.providers.container import Providers
@@ -17,6 +18,7 @@ def create_fake_providers(store: FakeStore, storage_directory: Path) -> Provider
         email=FakeEmailSender(store),
         push=FakePushGateway(store),
         sms=FakeCarrier(store),
+        sso=FakeIdentityProvider(store),
         storage=DirectoryStorage(storage_directory),
         voice=FakeVoiceEngine(store),
     )

@@ -1,6 +1,6 @@
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts.models import Team
-from ledgerline.modules.archive import service as archive
+from ledgerline.modules.archive import connections
 from ledgerline.modules.archive.schemas import SaveArchiverConnectionRequest
 from ledgerline.providers.smtp import SmtpSecurity
 
@@ -13,4 +13,4 @@ def connect_archiver(transaction: Transaction, team: Team) -> None:
         from_address="ledgerline@example.com",
         journal_address="journal@example.com",
     )
-    archive.save_connection(transaction, team.id, request)
+    connections.save_connection(transaction, team.id, request)

@@ -4,6 +4,7 @@ from ledgerline.providers.archiver.protocol import Archiver
 from ledgerline.providers.email.protocol import EmailSender
 from ledgerline.providers.push.protocol import PushGateway
 from ledgerline.providers.sms.protocol import SmsGateway
+from ledgerline.providers.sso.protocol import IdentityProvider
 from ledgerline.providers.storage.protocol import FileStorage
 from ledgerline.providers.voice.protocol import VoiceEngine
 
@@ -19,6 +20,8 @@ class Providers:
     push: PushGateway | None
 
     sms: SmsGateway | None
+
+    sso: IdentityProvider | None
 
     storage: FileStorage
 

@@ -168,6 +168,7 @@ def upgrade() -> None:
         sa.Column("encrypted_password", mysql.MEDIUMTEXT(), nullable=True),
         sa.Column("from_address", sa.String(length=255), nullable=False),
         sa.Column("journal_address", sa.String(length=255), nullable=False),
+        sa.Column("max_message_megabytes", sa.Integer(), nullable=False),
         sa.Column("last_success_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("last_error", mysql.MEDIUMTEXT(), nullable=True),
         sa.ForeignKeyConstraint(

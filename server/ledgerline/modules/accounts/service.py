@@ -69,6 +69,13 @@ def find_active_user_by_email(transaction: Transaction, email: str) -> User | No
     )
 
 
+def get_active_user_by_email(transaction: Transaction, email: str) -> User:
+    user = find_active_user_by_email(transaction, email)
+    if user is None:
+        raise NotFoundError("No account found; ask your administrator.", code="account_not_found")
+    return user
+
+
 def find_user_by_business_number(transaction: Transaction, business_number: str) -> User | None:
     return transaction.session.scalar(select(User).where(User.business_number == business_number))
 

@@ -7,17 +7,14 @@ from uuid import UUID
 import structlog
 from sqlalchemy import ColumnElement, and_, exists, select
 
-from ledgerline.core.encryption import decrypt_secret
 from ledgerline.core.jobs import POLL_DURATION_SECONDS, get_retry_delay
 from ledgerline.core.runtime import Runtime
-from ledgerline.core.settings import Settings
 from ledgerline.core.transaction import Transaction
+from ledgerline.modules.archive.connections import build_journal_target
 from ledgerline.modules.archive.journal import render_record
 from ledgerline.modules.archive.models import ArchiverConnection, ArchiveRecord, RecordStatus
 from ledgerline.modules.archive.service import acknowledgement_handlers
-from ledgerline.providers.archiver.protocol import JournalTarget
 from ledgerline.providers.errors import ProviderError
-from ledgerline.providers.smtp import SmtpServer
 
 LEASE = timedelta(minutes=2)
 RETRY_PERIOD = timedelta(hours=24)
@@ -41,25 +38,16 @@ def deliver_due_records(runtime: Runtime) -> None:
         ]
 
 
-def build_journal_target(settings: Settings, connection: ArchiverConnection) -> JournalTarget:
-    password = connection.encrypted_password and decrypt_secret(
-        settings, connection.encrypted_password
-    )
-    server = SmtpServer(
-        connection.host, connection.port, connection.security, connection.username, password
-    )
-    return JournalTarget(server, connection.from_address, connection.journal_address)
-
-
 def _deliver_next_record(runtime: Runtime, connection: ArchiverConnection) -> bool:
     """Return whether a record was claimed."""
     record = _claim_record(runtime, connection.team_id)
     if record is None:
         return False
     try:
-        message = render_record(record, runtime.providers.storage)
+        max_message_bytes = connection.max_message_megabytes * 1_000_000
         target = build_journal_target(runtime.settings, connection)
-        runtime.providers.archiver.deliver_record(target, message)
+        for message in render_record(record, runtime.providers.storage, max_message_bytes):
+            runtime.providers.archiver.deliver_record(target, message)
     except ProviderError as error:
         logger.warning("archive_delivery_failed", record_id=str(record.id), error=str(error))
         with runtime.begin() as transaction:

@@ -1,39 +1,65 @@
-"""Renders an archive record as an RFC 5322 message."""
+"""Renders an archive record as RFC 5322 messages: one, or numbered parts if it is too large."""
 
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import SMTP
 
 from ledgerline.modules.archive.models import ArchiveRecord
+from ledgerline.modules.archive.parts import RecordFile, split_into_parts
 from ledgerline.modules.archive.schemas import RecordContent, RecordParticipant
 from ledgerline.providers.storage.protocol import FileStorage
 
 # Reserved by RFC 2606, so a reply to a record can never reach anyone.
 RECORD_DOMAIN = "ledgerline.invalid"
+# For the headers that numbering and relaying servers add.
+HEADER_MARGIN_BYTES = 10_000
 
 
-def render_record(record: ArchiveRecord, storage: FileStorage) -> EmailMessage:
+def render_record(
+    record: ArchiveRecord, storage: FileStorage, max_message_bytes: int
+) -> list[EmailMessage]:
     content = RecordContent.model_validate_json(record.content)
+    files = [
+        RecordFile(
+            _collapse_whitespace(attachment.file_name),
+            attachment.content_type,
+            b"".join(storage.read_file(attachment.storage_key)),
+        )
+        for attachment in content.attachments
+    ]
+    header_bytes = len(_create_message(record, content).as_bytes()) + HEADER_MARGIN_BYTES
+    parts = split_into_parts(content.body.encode(), files, max_message_bytes - header_bytes)
+    messages = []
+    for part_number, part in enumerate(parts, start=1):
+        message = _create_message(record, content, part_number, len(parts))
+        # Bytes, because set_content(str) normalizes line endings and appends one.
+        message.set_content(part.body, "text", "plain", params={"charset": "utf-8"})
+        for file in part.files:
+            maintype, _, subtype = file.content_type.partition("/")
+            message.add_attachment(file.content, maintype, subtype, filename=file.name)
+        messages.append(message)
+    return messages
+
+
+def _create_message(
+    record: ArchiveRecord, content: RecordContent, part_number: int = 1, part_count: int = 1
+) -> EmailMessage:
     message = EmailMessage(policy=SMTP)
     # Derived from the record, so that the archiver can drop a repeated delivery.
-    message["Message-ID"] = f"<{record.id}@{RECORD_DOMAIN}>"
+    message_id = str(record.id)
+    subject = _collapse_whitespace(content.subject)
+    if part_count > 1:
+        message_id += f".{part_number}-{part_count}"
+        subject += f" (part {part_number} of {part_count})"
+        message["X-Ledgerline-Part"] = f"{part_number}/{part_count}"
+    message["Message-ID"] = f"<{message_id}@{RECORD_DOMAIN}>"
     message["References"] = f"<{content.thread_id}@{RECORD_DOMAIN}>"
     message["Date"] = record.created_at
     message["From"] = _format_address(content.sender)
     message["To"] = [_format_address(recipient) for recipient in content.recipients]
-    message["Subject"] = _collapse_whitespace(content.subject)
+    message["Subject"] = subject
     message["X-Ledgerline-Record-Type"] = record.source_type
     message["X-Ledgerline-Source-Id"] = str(record.source_id)
-    # Bytes, because set_content(str) normalizes line endings and appends one.
-    message.set_content(content.body.encode(), "text", "plain", params={"charset": "utf-8"})
-    for attachment in content.attachments:
-        maintype, _, subtype = attachment.content_type.partition("/")
-        message.add_attachment(
-            b"".join(storage.read_file(attachment.storage_key)),
-            maintype,
-            subtype,
-            filename=_collapse_whitespace(attachment.file_name),
-        )
     return message
 
 

@@ -26,6 +26,8 @@ class ArchiverConnection(Base):
     encrypted_password: Mapped[TextColumn | None]
     from_address: Mapped[str]
     journal_address: Mapped[str]
+    # A larger record is delivered in numbered parts.
+    max_message_megabytes: Mapped[int]
     last_success_at: Mapped[datetime | None]
     last_error: Mapped[TextColumn | None]
 

@@ -31,14 +31,28 @@ class RecordContent(ApiModel):
     attachments: list[RecordAttachment] = Field(default_factory=list)
 
 
-class SaveArchiverConnectionRequest(ApiModel):
-    host: str = Field(min_length=1, max_length=253, examples=["journal.example.com"])
+class ArchiverSettings(ApiModel):
+    host: str = Field(
+        max_length=253, pattern=r"^[A-Za-z0-9._:-]+$", examples=["journal.example.com"]
+    )
     port: int = Field(ge=1, le=65535)
     security: SmtpSecurity
     username: str | None = Field(default=None, max_length=255)
-    password: str | None = Field(default=None, max_length=1000)
     from_address: EmailAddress
     journal_address: EmailAddress
+    max_message_megabytes: int = Field(default=20, ge=1, le=150)
+
+
+class SaveArchiverConnectionRequest(ArchiverSettings):
+    password: str | None = Field(
+        default=None,
+        max_length=1000,
+        description="Omit it to keep the stored one for the same host, port and username.",
+    )
+
+
+class ArchiverStatusResponse(ApiModel):
+    connection: ArchiverSettings | None
 
 
 class ArchiveHealthResponse(ApiModel):
@@ -48,3 +62,5 @@ class ArchiveHealthResponse(ApiModel):
     # Records, pending or failed, that were created over an hour ago.
     overdue_count: int
     last_success_at: datetime | None
+    # Set while the latest delivery attempt is a failure.
+    last_error: str | None

@@ -4,15 +4,13 @@ from collections.abc import Callable
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import case, func, insert, select
+from sqlalchemy import case, func, insert, select, update
 
-from ledgerline.core.encryption import encrypt_secret
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.archive.models import ArchiverConnection, ArchiveRecord, RecordStatus
 from ledgerline.modules.archive.schemas import (
     ArchiveHealthResponse,
     RecordContent,
-    SaveArchiverConnectionRequest,
 )
 
 AcknowledgementHandler = Callable[[Transaction, UUID], None]
@@ -59,15 +57,20 @@ def handle_acknowledgement(
     return register_handler
 
 
-def save_connection(
-    transaction: Transaction, team_id: UUID, request: SaveArchiverConnectionRequest
-) -> None:
-    encrypted_password = request.password and encrypt_secret(transaction.settings, request.password)
-    transaction.session.merge(
-        ArchiverConnection(
-            team_id=team_id,
-            encrypted_password=encrypted_password,
-            **request.model_dump(exclude={"password"}, by_alias=False),
+def retry_records(transaction: Transaction, team_id: UUID) -> None:
+    """Make every record whose delivery has failed due now, with a new retry period."""
+    transaction.session.execute(
+        update(ArchiveRecord)
+        .where(
+            ArchiveRecord.team_id == team_id,
+            ArchiveRecord.status.in_([RecordStatus.PENDING, RecordStatus.FAILED]),
+            ArchiveRecord.first_failed_at.is_not(None),
+        )
+        .values(
+            status=RecordStatus.PENDING,
+            attempt_count=0,
+            next_attempt_at=transaction.now,
+            first_failed_at=None,
         )
     )
 
@@ -90,4 +93,5 @@ def get_health(transaction: Transaction, team_id: UUID) -> ArchiveHealthResponse
         failed_count=failed_count,
         overdue_count=overdue_count,
         last_success_at=connection.last_success_at if connection else None,
+        last_error=connection.last_error if connection else None,
     )

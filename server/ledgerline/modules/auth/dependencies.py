@@ -1,16 +1,26 @@
+from datetime import timedelta
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.dependencies import CurrentRuntime
 from ledgerline.core.errors import ForbiddenError, UnauthorizedError
+from ledgerline.core.rate_limits import RateLimit, enforce_rate_limit
 from ledgerline.modules.auth.sessions import authenticate_token
+
+# A whole office can share one address.
+REQUESTS_PER_ADDRESS = RateLimit("sign_in_requests_per_address", 300, timedelta(minutes=15))
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
+
+
+def limit_sign_in_requests(runtime: CurrentRuntime, request: Request) -> None:
+    client_address = request.client.host if request.client else "unknown"
+    enforce_rate_limit(runtime, REQUESTS_PER_ADDRESS, client_address)
 
 
 def get_actor(runtime: CurrentRuntime, credentials: BearerCredentials) -> Actor:

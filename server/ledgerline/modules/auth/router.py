@@ -1,37 +1,43 @@
 from datetime import timedelta
 from http import HTTPStatus
+from uuid import UUID
 
 import structlog
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, Depends
 
-from ledgerline.core.dependencies import CurrentRuntime
-from ledgerline.core.errors import InvalidInputError, NotFoundError, UnavailableError
+from ledgerline.core.dependencies import CurrentRuntime, PageQuery
+from ledgerline.core.errors import InvalidInputError, UnavailableError
+from ledgerline.core.pagination import Page
 from ledgerline.core.rate_limits import RateLimit, enforce_rate_limit
-from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
-from ledgerline.modules.accounts.models import User
-from ledgerline.modules.auth import codes, sessions
+from ledgerline.modules.auth import codes, devices, sessions
 from ledgerline.modules.auth.codes import CodeCheck
-from ledgerline.modules.auth.dependencies import CurrentActor
-from ledgerline.modules.auth.schemas import RequestCodeRequest, SignInResponse, VerifyCodeRequest
+from ledgerline.modules.auth.dependencies import CurrentActor, limit_sign_in_requests
+from ledgerline.modules.auth.schemas import (
+    DeviceResponse,
+    RequestCodeRequest,
+    SignInResponse,
+    VerifyCodeRequest,
+)
 from ledgerline.providers.errors import ProviderError
 
 CODES_PER_EMAIL = RateLimit("codes_per_email", 5, timedelta(minutes=15))
-# A whole office can share one address.
-REQUESTS_PER_ADDRESS = RateLimit("sign_in_requests_per_address", 300, timedelta(minutes=15))
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 logger = structlog.get_logger()
 
 
-@router.post("/request-code", status_code=HTTPStatus.NO_CONTENT)
-def request_code(
-    runtime: CurrentRuntime, http_request: Request, request: RequestCodeRequest
-) -> None:
-    enforce_rate_limit(runtime, REQUESTS_PER_ADDRESS, _get_client_address(http_request))
+@router.post(
+    "/request-code",
+    status_code=HTTPStatus.NO_CONTENT,
+    dependencies=[Depends(limit_sign_in_requests)],
+)
+def request_code(runtime: CurrentRuntime, request: RequestCodeRequest) -> None:
     enforce_rate_limit(runtime, CODES_PER_EMAIL, request.email)
     with runtime.begin() as transaction:
-        code = codes.issue_code(transaction, _get_user_by_email(transaction, request.email))
+        code = codes.issue_code(
+            transaction, accounts.get_active_user_by_email(transaction, request.email)
+        )
     try:
         runtime.providers.email.send_email(
             to=request.email,
@@ -44,13 +50,10 @@ def request_code(
         raise UnavailableError("email_failed", "We couldn’t send the email. Try again.") from error
 
 
-@router.post("/verify")
-def verify_code(
-    runtime: CurrentRuntime, http_request: Request, request: VerifyCodeRequest
-) -> SignInResponse:
-    enforce_rate_limit(runtime, REQUESTS_PER_ADDRESS, _get_client_address(http_request))
+@router.post("/verify", dependencies=[Depends(limit_sign_in_requests)])
+def verify_code(runtime: CurrentRuntime, request: VerifyCodeRequest) -> SignInResponse:
     with runtime.begin() as transaction:
-        user = _get_user_by_email(transaction, request.email)
+        user = accounts.get_active_user_by_email(transaction, request.email)
         code_check = codes.consume_code(transaction, user, request.code)
         if code_check is CodeCheck.VALID:
             return sessions.create_session(transaction, user, request.device_name)
@@ -66,12 +69,15 @@ def sign_out(runtime: CurrentRuntime, actor: CurrentActor) -> None:
         sessions.revoke_sessions(transaction, user, actor.session_id)
 
 
-def _get_user_by_email(transaction: Transaction, email: str) -> User:
-    user = accounts.find_active_user_by_email(transaction, email)
-    if user is None:
-        raise NotFoundError("No account found; ask your administrator.", code="account_not_found")
-    return user
+@router.get("/sessions")
+def list_devices(
+    runtime: CurrentRuntime, actor: CurrentActor, page: PageQuery
+) -> Page[DeviceResponse]:
+    with runtime.begin() as transaction:
+        return devices.list_devices(transaction, actor, page)
 
 
-def _get_client_address(http_request: Request) -> str:
-    return http_request.client.host if http_request.client else "unknown"
+@router.delete("/sessions/{session_id}", status_code=HTTPStatus.NO_CONTENT)
+def revoke_device(runtime: CurrentRuntime, actor: CurrentActor, session_id: UUID) -> None:
+    with runtime.begin() as transaction:
+        devices.revoke_device(transaction, actor, session_id)

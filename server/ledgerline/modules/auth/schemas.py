@@ -1,4 +1,6 @@
+from datetime import datetime
 from typing import Literal
+from uuid import UUID
 
 from pydantic import Field
 
@@ -20,6 +22,13 @@ class VerifyCodeRequest(ApiModel):
 class SignInResponse(ApiModel):
     token: str
     user: UserResponse
+
+
+class DeviceResponse(ApiModel):
+    id: UUID
+    name: str | None
+    signed_in_at: datetime
+    is_current: bool
 
 
 class SessionRevokedEvent(EventPayload):

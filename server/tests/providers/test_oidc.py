@@ -1,0 +1,57 @@
+import time
+
+import jwt
+import pytest
+from cryptography.hazmat.primitives.asymmetric import ec
+
+from ledgerline.providers.errors import ProviderError
+from ledgerline.providers.sso.oidc import OidcProvider, OidcSettings
+from ledgerline.providers.sso.protocol import AuthorizationRequest, Identity
+
+ISSUER = "https://127.0.0.1:8443"
+SIGNING_KEY = ec.generate_private_key(ec.SECP256R1())
+REQUEST = AuthorizationRequest("https://127.0.0.1/callback", "state", "nonce", "verifier")
+
+
+@pytest.fixture
+def exchange_code(respx_mock):
+    """Returns a function that redeems a code at a mocked provider with the given ID token."""
+    endpoints = {"authorization_endpoint": "auth", "token_endpoint": "token", "jwks_uri": "keys"}
+    metadata = {name: f"{ISSUER}/{path}" for name, path in endpoints.items()} | {"issuer": ISSUER}
+    public_key = jwt.algorithms.ECAlgorithm.to_jwk(SIGNING_KEY.public_key(), as_dict=True)
+    respx_mock.get(f"{ISSUER}/.well-known/openid-configuration").respond(json=metadata)
+    respx_mock.get(f"{ISSUER}/keys").respond(json={"keys": [public_key]})
+    settings = OidcSettings(
+        issuer=ISSUER, client_id="app", client_secret="secret", email_domains=["example.com"]
+    )
+
+    def redeem_code(signing_key=SIGNING_KEY, **overrides):
+        claims = {"iss": ISSUER, "aud": "app", "sub": "1", "nonce": "nonce", "iat": 0}
+        claims |= {"exp": time.time() + 60, "email": "alex@example.com", "email_verified": True}
+        id_token = jwt.encode(claims | overrides, signing_key, "ES256")
+        tokens = {"access_token": "access", "token_type": "Bearer", "id_token": id_token}
+        respx_mock.post(f"{ISSUER}/token").respond(json=tokens)
+        return OidcProvider(settings).exchange_code(REQUEST, "code")
+
+    return redeem_code
+
+
+def test_valid_id_token_yields_its_email(exchange_code):
+    assert exchange_code() == Identity("alex@example.com", is_email_verified=True)
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"nonce": "other"},
+        {"aud": "other"},
+        {"azp": "other"},
+        {"iss": "https://127.0.0.1:9443"},
+        {"exp": 1},
+        {"signing_key": ec.generate_private_key(ec.SECP256R1())},
+    ],
+    ids=lambda overrides: next(iter(overrides)),
+)
+def test_invalid_id_token_is_refused(exchange_code, overrides):
+    with pytest.raises(ProviderError):
+        exchange_code(**overrides)
