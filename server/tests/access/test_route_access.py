@@ -3,67 +3,12 @@
 A route with a new path parameter fails here until a file in `resources` registers it.
 """
 
-import re
-from dataclasses import dataclass
 from uuid import uuid4
 
-import pytest
-
-from ledgerline.application import build_openapi_document
 from tests.access import registry
-from tests.access.examples import generate_example
+from tests.access.routes import ALL_ROUTES, parametrize_routes
 
-registry.load_resources()
-DOCUMENT = build_openapi_document()
-COMPONENTS = DOCUMENT["components"]["schemas"]
-
-
-@dataclass
-class Route:
-    method: str
-    path: str
-    operation: dict
-
-    @property
-    def id(self):
-        return self.operation["operationId"]
-
-    @property
-    def resource_names(self):
-        return re.findall(r"\{(\w+_id)\}", self.path)
-
-    @property
-    def is_for_admins(self):
-        return self.path.startswith("/admin")
-
-    def generate_parameters(self, location):
-        return {
-            parameter["name"]: generate_example(parameter["schema"], COMPONENTS)
-            for parameter in self.operation.get("parameters", [])
-            if parameter["in"] == location and parameter["required"]
-        }
-
-    def send_request(self, caller, owner=None, resource_ids=None):
-        path_parameters = self.generate_parameters("path") | (resource_ids or {})
-        content = self.operation.get("requestBody", {}).get("content", {}).get("application/json")
-        body = content and generate_example(content["schema"], COMPONENTS)
-        if owner and self.id in registry.body_builders:
-            body = registry.body_builders[self.id](owner, path_parameters)
-        path = self.path.format(**path_parameters)
-        return caller.request(
-            self.method, path, params=self.generate_parameters("query"), json=body
-        )
-
-    def create_resources(self, owner):
-        return {name: registry.resources[name].create(owner) for name in self.resource_names}
-
-
-ROUTES = [
-    Route(method.upper(), path, operation)
-    for path, operations in DOCUMENT["paths"].items()
-    for method, operation in operations.items()
-    if operation["operationId"] not in registry.public_operations
-]
+ROUTES = [route for route in ALL_ROUTES if route.id not in registry.public_operations]
 RESOURCE_ROUTES = [route for route in ROUTES if route.resource_names]
 PRIVATE_RESOURCE_ROUTES = [
     route
@@ -75,10 +20,6 @@ LIST_ROUTES = [
     for route in ROUTES
     if route.method == "GET" and not route.resource_names and "security" in route.operation
 ]
-
-
-def parametrize_routes(routes):
-    return pytest.mark.parametrize("route", routes, ids=lambda route: route.id)
 
 
 def create_every_resource(owner):
