@@ -3,10 +3,10 @@ from enum import StrEnum
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, model_validator
+from pydantic import Field, model_validator
 
 from ledgerline.core.events import EventPayload
-from ledgerline.core.schemas import ApiModel
+from ledgerline.core.schemas import ApiModel, Instant
 from ledgerline.modules.calls.models import CallDirection, CallState, LegStatus, TransferKind
 from ledgerline.providers.voice.events import EndReason
 from ledgerline.providers.voice.protocol import LegKind
@@ -119,7 +119,7 @@ class MissedCallCountResponse(ApiModel):
 
 class MarkCallsSeenRequest(ApiModel):
     # The start of the newest call on screen, so that a later call stays unseen.
-    up_to: AwareDatetime | None = None
+    up_to: Instant | None = None
 
 
 class PlaceCallRequest(ApiModel):

@@ -3,10 +3,10 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from ledgerline.core.events import EventPayload
-from ledgerline.core.schemas import ApiModel
+from ledgerline.core.schemas import ApiModel, Instant
 from ledgerline.modules.contacts.schemas import ContactResponse
 from ledgerline.modules.messaging.models import (
     Channel,
@@ -38,7 +38,7 @@ class StartConversationRequest(ApiModel):
 
 class MarkReadRequest(ApiModel):
     # `occurredAt` of the newest message that the user saw; later ones stay unread.
-    read_through: AwareDatetime
+    read_through: Instant
 
 
 class ConversationResponse(ApiModel):
@@ -66,12 +66,12 @@ class SendMessageRequest(ApiModel):
     id: UUID
     body: MessageBody
     template_id: UUID | None = None
-    scheduled_for: AwareDatetime | None = None
+    scheduled_for: Instant | None = None
 
 
 class EditScheduledMessageRequest(ApiModel):
     body: MessageBody
-    scheduled_for: AwareDatetime
+    scheduled_for: Instant
 
 
 class RetryMessageRequest(ApiModel):
