@@ -1,11 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ContactResponse } from '@/api/generated';
-import { refetchCachedQueries, updateCachedQueries } from '@/sync/cacheUpdates';
-import { flattenPages, mapPagedItems, type PagedData } from '@/sync/pagedQuery';
+import { refetchCachedQueries, setVersionedItem, updateCachedQueries } from '@/sync/cacheUpdates';
+import { mapPagedItems, type PagedData } from '@/sync/pagedQuery';
 import type { SyncModule } from '@/sync/syncEngine';
 
-import { contactKeys } from './queries';
+import { contactCountQuery, contactKeys, findListedContact } from './queries';
 
 export const contactSync: SyncModule = {
   handleEvent(event, queryClient) {
@@ -21,16 +21,27 @@ export function getLatestContact(
   return contact.id === update.id && contact.version <= update.version ? update : contact;
 }
 
-function cacheContact(queryClient: QueryClient, contact: ContactResponse): void {
-  const previous = queryClient
-    .getQueriesData<PagedData<ContactResponse>>({ queryKey: contactKeys.lists })
-    .flatMap(([, data]) => (data ? flattenPages(data) : []))
-    .find(({ id }) => id === contact.id);
+export function cacheContact(queryClient: QueryClient, contact: ContactResponse): void {
+  const detailsKey = [...contactKeys.details, contact.id];
+  const previous =
+    queryClient.getQueryData<ContactResponse>(detailsKey) ??
+    findListedContact(queryClient, contact.id);
+  if (!setVersionedItem(queryClient, detailsKey, contact)) return;
   updateCachedQueries<PagedData<ContactResponse>>(queryClient, contactKeys.lists, (data) =>
     mapPagedItems(data, (item) => getLatestContact(item, contact)),
   );
+  refetchCachedQueries(queryClient, [...contactKeys.consentChanges, contact.id]);
   // Only the server's collation knows where a new or renamed contact sorts.
-  if (previous?.name !== contact.name || previous.blocked !== contact.blocked) {
-    refetchCachedQueries(queryClient, contactKeys.lists);
+  if (
+    previous?.name !== contact.name ||
+    previous.phone !== contact.phone ||
+    previous.blocked !== contact.blocked
+  ) {
+    refetchContactLists(queryClient);
   }
+}
+
+export function refetchContactLists(queryClient: QueryClient): void {
+  refetchCachedQueries(queryClient, contactKeys.lists);
+  refetchCachedQueries(queryClient, contactCountQuery.queryKey);
 }

@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import Contact from 'lucide-react-native/icons/contact';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -41,12 +42,20 @@ export function InboxScreen() {
   const inboxQuery = useInfiniteQuery(createInboxQuery(filter, search));
   const stopBlockDelete = useStopBlockDelete();
   const actions = (
-    <IconButton
-      icon={Plus}
-      label="New conversation"
-      variant="primary"
-      onPress={openNewConversation}
-    />
+    <>
+      <IconButton
+        icon={Contact}
+        label="Contacts"
+        variant="secondary"
+        onPress={() => router.push('/contacts')}
+      />
+      <IconButton
+        icon={Plus}
+        label="New conversation"
+        variant="primary"
+        onPress={openNewConversation}
+      />
+    </>
   );
   return (
     <Screen header={<TabHeader title="Inbox" actions={actions} />}>

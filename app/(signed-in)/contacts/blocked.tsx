@@ -1,0 +1,1 @@
+export { BlockedContactsScreen as default } from '@/features/contacts/BlockedContactsScreen';

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { ContactResponse } from '@/api/generated';
+import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/TextField';
+
+import { ContactDateField } from './ContactDateField';
+import {
+  contactSchema,
+  getContactValues,
+  MAX_TEXT_LENGTH,
+  type ContactValues,
+} from './contactSchema';
+import { cacheContact } from './sync';
+
+interface ContactFormProps {
+  contact?: ContactResponse;
+  saveContact(values: ContactValues): Promise<ContactResponse>;
+  onSaved(contact: ContactResponse): void;
+}
+
+export function ContactForm({ contact, saveContact, onSaved }: ContactFormProps) {
+  const queryClient = useQueryClient();
+  const form = useForm({
+    resolver: zodResolver(contactSchema),
+    defaultValues: getContactValues(contact),
+  });
+  const save = useMutation({
+    mutationFn: saveContact,
+    onSuccess: (savedContact) => cacheContact(queryClient, savedContact),
+    onError: (error) => showFormError(form, error),
+  });
+  useDiscardConfirmation(form.formState.isDirty && !save.isSuccess);
+  // An effect, so that the discard confirmation is off before the screen closes.
+  const handleSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (save.data) handleSaved(save.data);
+  }, [save.data]);
+
+  const lockHint = contact && getLockHint(contact);
+  const isChatNetworkIdLocked = Boolean(lockHint && contact?.chatNetworkId);
+  const textProps = { control: form.control, maxLength: MAX_TEXT_LENGTH, autoCorrect: false };
+  return (
+    <>
+      <FormTextField {...textProps} name="name" label="Full name" autoCapitalize="words" />
+      <FormTextField
+        {...textProps}
+        name="firstName"
+        label="First name"
+        hint="How templates greet them. Leave it empty to take it from the full name."
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label="Mobile number"
+        hint={lockHint}
+        readOnly={Boolean(lockHint)}
+        inputMode="tel"
+        maxLength={40}
+      />
+      <ContactDateField control={form.control} name="birthday" label="Birthday" />
+      <ContactDateField control={form.control} name="anniversary" label="Anniversary" />
+      <FormTextField
+        {...textProps}
+        name="chatNetworkId"
+        label="Chat network ID"
+        hint={isChatNetworkIdLocked ? lockHint : 'Needed only to message them on the chat network.'}
+        readOnly={isChatNetworkIdLocked}
+        autoCapitalize="none"
+      />
+      <Button
+        label="Save"
+        isBusy={save.isPending}
+        onPress={form.handleSubmit((values) => save.mutate(values))}
+      />
+    </>
+  );
+}
+
+function getLockHint({ blocked, optedOut }: ContactResponse): string | undefined {
+  if (!blocked && !optedOut) return undefined;
+  return `This can’t change while the contact is ${blocked ? 'blocked' : 'opted out'}.`;
+}

@@ -1,0 +1,78 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { StatusLabel } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/Button';
+import { StackHeader } from '@/components/ui/headers';
+import { EmptyState } from '@/components/ui/placeholders';
+import { SearchField } from '@/components/ui/SearchField';
+import { formatCount } from '@/lib/text';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+import { ContactRow } from './ContactRow';
+import { getContactHref } from './navigation';
+import { contactCountQuery, createContactListQuery } from './queries';
+
+const openNewContact = () => router.push('/contacts/new');
+
+export function ContactsScreen() {
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const contactsQuery = useInfiniteQuery(createContactListQuery(search));
+  const { data: counts } = useQuery(contactCountQuery);
+  const header = (
+    <StackHeader
+      title="Contacts"
+      subtitle={counts && <StatusLabel label={formatCount(counts.contactCount, 'contact')} />}
+      actions={
+        <>
+          <IconButton icon={Plus} label="New contact" variant="primary" onPress={openNewContact} />
+        </>
+      }
+    />
+  );
+  return (
+    <Screen header={header}>
+      <SearchField
+        placeholder="Search by name or number"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <PagedList
+        query={contactsQuery}
+        items={contactsQuery.data}
+        renderItem={({ item }) => (
+          <ContactRow contact={item} onPress={() => router.push(getContactHref(item.id))} />
+        )}
+        emptyState={<EmptyContacts search={search} />}
+      />
+    </Screen>
+  );
+}
+
+function EmptyContacts({ search }: { search: string }) {
+  if (search) {
+    return (
+      <EmptyState
+        icon={UserSearch}
+        title={`No results for “${search}”`}
+        description="Check the spelling, or try part of the number."
+        action={{ label: 'Add a contact', onPress: openNewContact }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={Users}
+      title="No contacts yet"
+      description="Add clients one at a time with +, or bring them all in from your CRM or a spreadsheet."
+      action={{ label: 'Add a contact', onPress: openNewContact }}
+    />
+  );
+}
