@@ -5,6 +5,7 @@ import pytest
 from ledgerline.providers.voice.audio import decode_audio
 from ledgerline.providers.voice.janus.detectors import find_dtmf_frequencies
 from ledgerline.providers.voice.janus.sounds import synthesize_digit
+from tests.integration.support.baresip import Phone
 from tests.integration.support.processes import wait_until
 from tests.integration.support.production import BUSINESS_NUMBER, JOURNAL_ADDRESS
 from tests.integration.support.telephony import start_telephony
@@ -62,6 +63,26 @@ def test_client_sees_the_business_number(advisor, client):
     advisor.place_call(phone=client.number)
 
     assert BUSINESS_NUMBER in client.wait_for_ring()
+
+
+def test_early_media_session_continues_after_the_answer(telephony, advisor):
+    phone = Phone(telephony.network, "+12125550188", Tone.CLIENT, has_early_media=True)
+    advisor.place_call(phone=phone.number)
+    # Before it answers, baresip neither sends nor records audio.
+    wait_until(phone.has_received_rtp)
+    assert advisor.fetch_call()["state"] == "ringing"
+
+    phone.answer()
+
+    advisor.wait_for_call(state="active")
+    advisor.wait_for_tones(Tone.CLIENT)
+    phone.wait_for_tones(Tone.ADVISOR)
+
+
+def test_call_to_an_unassigned_number_is_rejected(client):
+    client.dial("+12125550109")
+
+    wait_until(client.is_idle, timeout_seconds=10)
 
 
 def test_client_who_rejects_the_call_is_reported_as_busy(advisor, client):

@@ -25,7 +25,8 @@ def send_incoming_call_push(transaction: Transaction, leg_id: UUID) -> None:
         "id": str(call.teammate_id or call.remote_number or call.id),
         "displayName": call.remote_name or call.remote_number or WITHHELD_CALLER_NAME,
     }
-    if call.remote_number:
+    # Given a number, iOS ignores displayName and looks in the phone's own contacts.
+    if call.remote_number and not call.remote_name:
         caller["phoneNumber"] = call.remote_number
     event = {
         # The leg's id, because one call can ring a user twice when a transfer returns.

@@ -1,6 +1,7 @@
 """baresip as an ordinary telephone on the carrier's network."""
 
 import json
+import re
 import socket
 
 import numpy as np
@@ -18,7 +19,7 @@ MODULES = ("g711", "aufile", "aubridge", "sndfile", "account", "menu", "ctrl_tcp
 
 
 class Phone(Listener):
-    def __init__(self, network, number, tone):
+    def __init__(self, network, number, tone, *, has_early_media=False):
         self.number = number
         self._tone_samples = synthesize_tone((tone,), SOURCE_SECONDS, TONE_AMPLITUDE)
         self._directory = network.processes.directory / f"phone{number}"
@@ -38,7 +39,8 @@ class Phone(Listener):
             f"snd_path {self._directory}",
         ]
         (self._directory / "config").write_text("\n".join(config) + "\n")
-        account = f"<sip:{number}@{ADDRESS}>;audio_codecs=PCMU;regint=3600\n"
+        answer_mode = "early" if has_early_media else "manual"
+        account = f"<sip:{number}@{ADDRESS}>;audio_codecs=PCMU;answermode={answer_mode}\n"
         (self._directory / "accounts").write_text(account)
         network.start(f"baresip{number}", ["baresip", "-4", "-f", self._directory])
         network.publish_port(self._port)
@@ -49,7 +51,7 @@ class Phone(Listener):
 
     def wait_for_ring(self):
         """Return the description of the ringing call, which has the caller's number."""
-        return wait_until(lambda: "INCOMING" in (calls := self.list_calls()) and calls)
+        return wait_until(lambda: re.search(r"(INCOMING|EARLY).*", self.list_calls()))[0]
 
     def answer(self):
         self.wait_for_ring()
@@ -63,6 +65,9 @@ class Phone(Listener):
 
     def is_idle(self):
         return "sip:" not in self.list_calls().partition("Active calls")[2]
+
+    def has_received_rtp(self):
+        return "incoming rtp" in (self._directory.parent / f"baresip{self.number}.log").read_text()
 
     def play(self, samples, *, then_tone=False):
         """Send `samples`, and then silence or this phone's tone."""

@@ -13,7 +13,7 @@ from websockets.sync.client import connect
 from tests.integration.support.processes import get_free_port, wait_until
 from tests.integration.support.tones import TONE_AMPLITUDE, Listener
 
-AUDIO_SCRIPT = Path(__file__).with_name("page_audio.js").read_text()
+AUDIO_SCRIPT = Path(__file__).with_name("page_audio.mjs").read_text()
 FLAGS = [
     "--headless",
     "--no-sandbox",
@@ -40,10 +40,11 @@ class Chromium:
         network.start("chromium", [program, *FLAGS, *options, "about:blank"])
         network.publish_port(port)
 
-    def open_page(self, url, tone):
-        """Open `url` with a microphone that sends `tone`."""
+    def open_page(self, url, tone, *, script=""):
+        """Open `url` with a microphone that sends `tone`. `script` runs before the page's own."""
         page = Page(wait_until(self._create_target)["webSocketDebuggerUrl"])
-        source = f"({AUDIO_SCRIPT.strip().rstrip(';')}\n)({tone:d}, {TONE_AMPLITUDE})"
+        options = json.dumps({"toneFrequency": tone, "toneAmplitude": TONE_AMPLITUDE})
+        source = f"{script}\nwindow.testAudioOptions = {options};\n{AUDIO_SCRIPT}"
         page.send("Page.enable")
         page.send("Page.addScriptToEvaluateOnNewDocument", source=source)
         page.send("Page.navigate", url=url)

@@ -1,3 +1,4 @@
+from ledgerline.modules.contacts import service as contacts
 from tests.support.calls import CLIENT_NUMBER, place_call, receive_call, start_active_call
 from tests.support.notifications import list_alerts, register_push_token
 
@@ -14,6 +15,19 @@ def test_incoming_call_sends_a_voip_push(advisor, runtime, run_workers):
 
     (event,) = list_incoming_call_events(runtime)
     assert (event["serverCallId"], event["caller"]["phoneNumber"]) == (str(call.id), CLIENT_NUMBER)
+
+
+def test_push_for_a_named_contact_has_the_name_and_no_number(advisor, runtime, run_workers):
+    register_push_token(advisor, push_type="voip")
+    with runtime.begin() as transaction:
+        contact = contacts.get_or_create_contact(transaction, advisor.user, CLIENT_NUMBER)
+        contacts.set_name(contact, "Margaret Okafor")
+
+    receive_call(advisor)
+    run_workers()
+
+    (event,) = list_incoming_call_events(runtime)
+    assert event["caller"] == {"id": CLIENT_NUMBER, "displayName": "Margaret Okafor"}
 
 
 def test_teammate_call_push_names_the_teammate(advisor, teammate, runtime, run_workers):

@@ -1,5 +1,5 @@
 // Runs before a page's own scripts: its microphone sends a tone, and what it receives is kept.
-(toneFrequency, toneAmplitude) => {
+function installTestAudio({ toneFrequency, toneAmplitude }) {
   const context = new AudioContext({ sampleRate: 8000 });
   let heardBytes = [];
 
@@ -40,4 +40,6 @@
     heardBytes = [];
     return audio;
   };
-};
+}
+
+installTestAudio(window.testAudioOptions);
