@@ -245,6 +245,7 @@ def upgrade() -> None:
         sa.Column("is_on_call", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("deactivated_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("successor_id", sa.Uuid(native_uuid=False), nullable=True),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_users_team_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("business_number", name=op.f("uq_users_business_number")),
@@ -372,6 +373,20 @@ def upgrade() -> None:
         "conversations",
         ["owner_id", "last_message_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "forwarded_numbers",
+        sa.Column("phone", sa.String(length=16), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_forwarded_numbers_user_id")
+        ),
+        sa.PrimaryKeyConstraint("phone"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_forwarded_numbers_user_id"), "forwarded_numbers", ["user_id"], unique=False
     )
     op.create_table(
         "media",

@@ -55,6 +55,8 @@ class User(Base):
     is_on_call: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
     deactivated_at: Mapped[datetime | None]
+    # Who took over a deactivated user's number and clients.
+    successor_id: Mapped[UUID | None]
 
     @property
     def presence(self) -> Presence:
@@ -68,3 +70,12 @@ class User(Base):
         if self.business_number is None:
             raise ValueError(f"user_id={self.id} is deactivated and has no business_number")
         return self.business_number
+
+
+class ForwardedNumber(Base):
+    """A former business number. Texts and calls to it reach `user_id`, an active user."""
+
+    __tablename__ = "forwarded_numbers"
+
+    phone: Mapped[PhoneColumn] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)

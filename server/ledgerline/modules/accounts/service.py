@@ -1,13 +1,13 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
 from ledgerline.core.errors import ConflictError, NotFoundError
 from ledgerline.core.events import EventCounter
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
-from ledgerline.core.phone_numbers import normalize_phone_number
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.accounts.models import Team, User
+from ledgerline.modules.accounts import numbers
+from ledgerline.modules.accounts.models import ForwardedNumber, Team, User
 from ledgerline.modules.accounts.schemas import (
     NewUser,
     PresenceChangedEvent,
@@ -23,15 +23,13 @@ def create_team(transaction: Transaction, *, name: str, timezone: str) -> Team:
     return team
 
 
-def create_user(transaction: Transaction, team: Team, new_user: NewUser) -> User:
-    business_number = normalize_phone_number(new_user.business_number)
-    if transaction.session.scalar(select(User.id).where(User.email == new_user.email)):
-        raise ConflictError("email_taken", "This email already has an account.", field="email")
-    if find_user_by_business_number(transaction, business_number):
-        raise ConflictError(
-            "number_taken", "This number is already assigned.", field="businessNumber"
-        )
+def create_user(
+    transaction: Transaction, team: Team, new_user: NewUser, *, new_id: UUID | None = None
+) -> User:
+    require_unused_email(transaction, new_user.email)
+    business_number = numbers.claim_number(transaction, team.id, new_user.business_number)
     user = User(
+        id=new_id or uuid4(),
         team_id=team.id,
         role=new_user.role,
         name=new_user.name,
@@ -42,6 +40,11 @@ def create_user(transaction: Transaction, team: Team, new_user: NewUser) -> User
     )
     publish_user(transaction, transaction.insert(user))
     return user
+
+
+def require_unused_email(transaction: Transaction, email: str) -> None:
+    if transaction.session.scalar(select(User.id).where(User.email == email)):
+        raise ConflictError("email_taken", "This email already has an account.", field="email")
 
 
 def get_team(transaction: Transaction, team_id: UUID) -> Team:
@@ -77,7 +80,12 @@ def get_active_user_by_email(transaction: Transaction, email: str) -> User:
 
 
 def find_user_by_business_number(transaction: Transaction, business_number: str) -> User | None:
-    return transaction.session.scalar(select(User).where(User.business_number == business_number))
+    """Return the user who receives texts and calls to the number, as their own or forwarded."""
+    return transaction.session.scalar(
+        select(User).where(User.business_number == business_number)
+    ) or transaction.session.scalar(
+        select(User).join(ForwardedNumber).where(ForwardedNumber.phone == business_number)
+    )
 
 
 def list_teammates(

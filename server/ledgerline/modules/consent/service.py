@@ -88,9 +88,7 @@ def block_contact(transaction: Transaction, actor: Actor, contact_id: UUID) -> C
     """Block the contact and remove their one-to-one conversations from the Inbox."""
     contact = contacts.lock_own_contact(transaction, actor, contact_id)
     if not contact.blocked:
-        for conversation in conversations.lock_conversations_of_contact(transaction, contact):
-            if len(conversation.contacts) == 1:
-                _delete_conversation(transaction, conversation)
+        _delete_one_to_one_conversations(transaction, contact)
         contact.blocked = True
         _record_advisor_change(transaction, actor, contact, ConsentAction.BLOCKED)
         _apply_consent(transaction, contact)
@@ -118,6 +116,13 @@ def edit_contact(transaction: Transaction, contact: Contact, details: ContactDet
         _apply_consent(transaction, contact)
 
 
+def apply_merged_consent(transaction: Transaction, contact: Contact) -> None:
+    """Apply the consent that the locked `contact` took over from its duplicate."""
+    if contact.blocked:
+        _delete_one_to_one_conversations(transaction, contact)
+    _apply_consent(transaction, contact)
+
+
 def list_consent_changes(
     transaction: Transaction, contact: Contact, page: PageRequest
 ) -> Page[ConsentChangeResponse]:
@@ -134,6 +139,12 @@ def list_consent_changes(
         descending=True,
         serialize=ConsentChangeResponse.model_validate,
     )
+
+
+def _delete_one_to_one_conversations(transaction: Transaction, contact: Contact) -> None:
+    for conversation in conversations.lock_conversations_of_contact(transaction, contact):
+        if len(conversation.contacts) == 1:
+            _delete_conversation(transaction, conversation)
 
 
 def _delete_conversation(transaction: Transaction, conversation: Conversation) -> None:

@@ -112,6 +112,16 @@ def cancel_scheduled_message(transaction: Transaction, actor: Actor, message_id:
     return message
 
 
+def cancel_scheduled_messages(transaction: Transaction, conversation: Conversation) -> None:
+    """Cancel every scheduled message in the locked `conversation`."""
+    statement = select(Message).filter_by(
+        conversation_id=conversation.id, status=MessageStatus.SCHEDULED
+    )
+    for message in transaction.session.scalars(statement).all():
+        _mark_canceled(transaction, message, StatusReason.CANCELED_BY_ADVISOR)
+        _publish_change(transaction, conversation, message)
+
+
 def queue_scheduled_message(transaction: Transaction, message_id: UUID) -> None:
     """Do nothing if the message was canceled, or moved to a later time that has its own job."""
     conversation, message = messages.lock_message(transaction, message_id)

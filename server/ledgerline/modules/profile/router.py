@@ -39,3 +39,9 @@ def list_teammates(
 ) -> Page[TeammateResponse]:
     with runtime.begin() as transaction:
         return accounts.list_teammates(transaction, actor.team_id, page)
+
+
+@router.get("/timezones")
+def list_timezones(actor: CurrentActor) -> list[str]:
+    """The zones to choose from. The phone's JavaScript engine cannot list them."""
+    return service.list_city_timezones()

@@ -1,3 +1,6 @@
+from functools import cache
+from importlib.resources import files
+
 from ledgerline.core.actor import Actor
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
@@ -16,3 +19,10 @@ def update_profile(transaction: Transaction, actor: Actor, request: UpdateProfil
         user.business_hours = request.business_hours
     accounts.publish_user(transaction, user)
     return user
+
+
+@cache
+def list_city_timezones() -> list[str]:
+    """Return the zones of the tz database's `zone.tab`, which leaves out obsolete aliases."""
+    lines = files("tzdata.zoneinfo").joinpath("zone.tab").read_text("utf-8").splitlines()
+    return sorted(line.split("\t")[2] for line in lines if not line.startswith("#"))

@@ -1,0 +1,19 @@
+from ledgerline.core.actor import Actor
+from ledgerline.core.errors import InvalidInputError
+from ledgerline.core.runtime import Runtime
+from ledgerline.modules.accounts import service as accounts
+from ledgerline.modules.accounts.models import Team
+from ledgerline.modules.audit import service as audit
+from ledgerline.modules.calls.engine import get_engine
+
+
+def set_default_region(runtime: Runtime, admin: Actor, region_id: str) -> Team:
+    region_names = {region.id: region.name for region in get_engine(runtime).list_regions()}
+    if region_id not in region_names:
+        raise InvalidInputError("unknown_region", "Choose a listed region.", field="regionId")
+    with runtime.begin() as transaction:
+        team = accounts.get_team(transaction, admin.team_id)
+        team.region_default = region_id
+        description = f"Set the default region to {region_names[region_id]}"
+        audit.record_action(transaction, admin, "team.region_changed", description)
+        return team

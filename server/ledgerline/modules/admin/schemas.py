@@ -1,0 +1,35 @@
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from ledgerline.core.events import EventPayload
+from ledgerline.core.schemas import ApiModel
+from ledgerline.modules.accounts.schemas import NewUser, TeammateResponse
+
+
+class AddMemberRequest(NewUser):
+    id: UUID
+
+
+class UpdateMemberRequest(NewUser):
+    """Saving a deactivated member reactivates them."""
+
+
+class DeactivateMemberRequest(ApiModel):
+    successor_id: UUID = Field(description="The teammate who takes the number and the clients.")
+
+
+class MemberResponse(TeammateResponse):
+    contact_count: int
+    forwarded_numbers: list[str]
+
+
+class SetDefaultRegionRequest(ApiModel):
+    region_id: str = Field(max_length=255)
+
+
+class ClientsReassignedEvent(EventPayload):
+    """Sent to a successor, whose app refetches: there can be too many changes to list."""
+
+    type: Literal["clients.reassigned"] = "clients.reassigned"

@@ -1,0 +1,158 @@
+from datetime import date
+
+import pytest
+
+from ledgerline.modules.calls.models import Call
+from tests.support.calls import receive_call
+from tests.support.members import deactivate_member
+from tests.support.messaging import (
+    CLIENT_PHONE,
+    OTHER_CLIENT_PHONE,
+    create_contact,
+    get_message,
+    get_only_contact,
+    list_messages,
+    receive_text,
+    schedule_message,
+    send_message,
+    start_conversation,
+)
+
+
+@pytest.fixture
+def deactivate_advisor(admin, advisor, teammate):
+    """Returns a function that deactivates `advisor`, with `teammate` as the successor."""
+    return lambda: deactivate_member(admin, advisor, teammate)
+
+
+def list_inbox_bodies(member):
+    return [
+        sorted(message["body"] for message in list_messages(member, conversation))
+        for conversation in member.list_all("/conversations")
+    ]
+
+
+def test_successor_gets_the_conversations(advisor, teammate, deactivate_advisor):
+    receive_text(advisor, "Before")
+
+    deactivate_advisor()
+
+    assert list_inbox_bodies(teammate) == [["Before"]]
+
+
+def test_text_to_the_reassigned_number_reaches_the_successor(advisor, teammate, deactivate_advisor):
+    deactivate_advisor()
+
+    receive_text(advisor, "After")
+
+    assert list_inbox_bodies(teammate) == [["After"]]
+
+
+def test_number_follows_a_second_deactivation(admin, advisor, teammate, deactivate_advisor):
+    deactivate_advisor()
+    deactivate_member(admin, teammate, admin)
+
+    receive_text(advisor, "After")
+
+    assert list_inbox_bodies(admin) == [["After"]]
+
+
+@pytest.mark.parametrize("phones", [[CLIENT_PHONE], [CLIENT_PHONE, OTHER_CLIENT_PHONE]])
+def test_conversations_with_the_same_clients_merge(advisor, teammate, deactivate_advisor, phones):
+    send_message(advisor, start_conversation(advisor, *phones), "From Alex")
+    send_message(teammate, start_conversation(teammate, *phones), "From Jordan")
+
+    deactivate_advisor()
+
+    assert list_inbox_bodies(teammate) == [["From Alex", "From Jordan"]]
+
+
+def test_reply_joins_the_conversation_of_a_merged_contact(advisor, teammate, deactivate_advisor):
+    receive_text(advisor, "Before")
+    create_contact(teammate)
+    deactivate_advisor()
+
+    receive_text(teammate, "Reply")
+
+    assert list_inbox_bodies(teammate) == [["Before", "Reply"]]
+
+
+def test_merged_contact_keeps_its_details_and_gains_missing_ones(
+    advisor, teammate, deactivate_advisor
+):
+    create_contact(advisor, name="Peggy Okafor", birthday=date(1958, 3, 7))
+    create_contact(teammate, name="Margaret Okafor")
+
+    deactivate_advisor()
+
+    contact = get_only_contact(teammate)
+    assert (contact["name"], contact["birthday"]) == ("Margaret Okafor", "1958-03-07")
+
+
+def test_merged_opt_out_cancels_the_successors_scheduled_text(
+    advisor, teammate, deactivate_advisor
+):
+    create_contact(advisor, opted_out_by_advisor=True)
+    message = schedule_message(teammate, start_conversation(teammate))
+
+    deactivate_advisor()
+
+    assert get_message(teammate, message)["status"] == "canceled"
+
+
+def test_merged_block_removes_the_conversation(advisor, teammate, deactivate_advisor):
+    create_contact(advisor, blocked=True)
+    receive_text(teammate, "Hello")
+
+    deactivate_advisor()
+
+    assert teammate.list_all("/conversations") == []
+
+
+def test_merged_contact_keeps_the_consent_history(advisor, teammate, deactivate_advisor):
+    advisor.post(f"/contacts/{create_contact(advisor).id}/opt-out").raise_for_status()
+    kept_contact = create_contact(teammate)
+
+    deactivate_advisor()
+
+    assert len(teammate.list_all(f"/contacts/{kept_contact.id}/consent-changes")) == 1
+
+
+def test_members_scheduled_text_is_canceled(advisor, teammate, deactivate_advisor):
+    message = schedule_message(advisor, start_conversation(advisor))
+
+    deactivate_advisor()
+
+    assert get_message(teammate, message)["status"] == "canceled"
+
+
+def test_contact_created_during_the_deactivation_is_reassigned_later(
+    advisor, teammate, deactivate_advisor, clock, run_workers
+):
+    deactivate_advisor()
+    create_contact(advisor)
+
+    clock.advance(minutes=1)
+    run_workers()
+
+    assert get_only_contact(teammate)["phone"] == CLIENT_PHONE
+
+
+def test_call_to_the_reassigned_number_rings_the_successor(advisor, teammate, deactivate_advisor):
+    deactivate_advisor()
+
+    call = receive_call(advisor).fetch(teammate)
+
+    assert call["ownLeg"]["status"] == "ringing"
+
+
+def test_earlier_call_survives_the_merge_of_its_contact(
+    runtime, advisor, teammate, deactivate_advisor
+):
+    call = receive_call(advisor)
+    kept_contact = create_contact(teammate)
+
+    deactivate_advisor()
+
+    with runtime.begin() as transaction:
+        assert transaction.session.get_one(Call, call.id).contact_id == kept_contact.id
