@@ -1,3 +1,6 @@
+const MICROPHONE_PERMISSION =
+  'Ledgerline uses the microphone for calls and for audio and video messages.';
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Ledgerline',
@@ -23,6 +26,18 @@ module.exports = {
     'expo-router',
     'expo-font',
     'expo-secure-store',
+    [
+      'expo-audio',
+      { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Ledgerline uses the camera to record video messages.',
+        microphonePermission: MICROPHONE_PERMISSION,
+        photosPermission: 'Ledgerline attaches the photos that you choose to messages.',
+      },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

@@ -10,5 +10,6 @@ export function createPhoneServices(): Services {
   return {
     ...createCommonNativeServices(),
     apiUrl: `http://${host}:8000`,
+    compressVideo: async (uri) => uri,
   };
 }

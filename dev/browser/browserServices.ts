@@ -1,4 +1,8 @@
+import { mediaPicker } from '@/services/native/mediaPicker';
 import type { Services } from '@/services/types';
+
+import { capturePermissions, recordVideo } from './capture';
+import { fileStorage } from './fileStorage';
 
 import { dateTimePicker } from './dateTimePicker';
 
@@ -16,6 +20,11 @@ export function createBrowserServices(): Services {
   return {
     apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:8000`,
 
+    capturePermissions,
+
+    // `recordVideo` already records at the final bit rate.
+    compressVideo: async (uri) => uri,
+
     connectivity: {
       subscribe(listener) {
         const notifyListener = () => listener(navigator.onLine);
@@ -30,6 +39,10 @@ export function createBrowserServices(): Services {
     dateTimePicker,
 
     deviceName: 'Browser preview',
+
+    fileStorage,
+
+    mediaPicker: { ...mediaPicker, recordVideo },
 
     openSocket: (url, token) => new WebSocket(url, ['bearer', token]),
 

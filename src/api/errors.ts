@@ -28,6 +28,9 @@ export class NetworkError extends Error {
   }
 }
 
+/** The phone itself refused or failed. `message` is written for the user. */
+export class DeviceError extends Error {}
+
 /** Returns whether the same request can succeed later without any change. */
 export function isTransientError(error: unknown): boolean {
   return (
@@ -37,7 +40,7 @@ export function isTransientError(error: unknown): boolean {
 }
 
 export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError || error instanceof NetworkError
+  return error instanceof ApiError || error instanceof NetworkError || error instanceof DeviceError
     ? error.message
     : 'Something went wrong. Try again.';
 }

@@ -1,3 +1,6 @@
+import type { CapturePermissions } from './capturePermissions';
+import type { FileStorage } from './fileStorage';
+import type { CompressVideo, MediaPicker } from './mediaPicker';
 import type { DateTimePickerService } from './dateTimePicker';
 
 export interface SecureStorage {
@@ -15,11 +18,19 @@ export interface Connectivity {
 export interface Services {
   apiUrl: string;
 
+  capturePermissions: CapturePermissions;
+
+  compressVideo: CompressVideo;
+
   connectivity: Connectivity;
 
   dateTimePicker: DateTimePickerService;
 
   deviceName: string | null;
+
+  fileStorage: FileStorage;
+
+  mediaPicker: MediaPicker;
 
   openSocket(url: string, token: string): WebSocket;
 

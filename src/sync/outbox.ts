@@ -9,6 +9,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { ApiError, getErrorMessage, isTransientError } from '@/api/errors';
 import { getBackoffDelayMs } from '@/lib/backoff';
 
+import { deleteAttachmentFiles, unlistAttachments, type LocalAttachment } from './attachments';
+import { uploadAttachments, type UploadServices } from './uploads';
 import { createUserStore } from './userStorage';
 
 export interface OutboxEntry<Payload = unknown> {
@@ -17,6 +19,8 @@ export interface OutboxEntry<Payload = unknown> {
   /** Entries of one conversation, chat or thread are sent in order. */
   threadId: string;
   payload: Payload;
+  /** Uploaded before the kind's `send` is called, which passes on `getMediaIds(entry)`. */
+  attachments: LocalAttachment[];
   createdAt: string;
   /** Set when the server refused the entry, which then waits for Retry or Delete. */
   errorMessage: string | null;
@@ -39,15 +43,24 @@ export async function addToOutbox<Payload>(
   kind: OutboxKind<Payload>,
   threadId: string,
   payload: Payload,
+  attachments: LocalAttachment[] = [],
 ): Promise<void> {
   const id = randomUUID();
   const createdAt = new Date().toISOString();
-  const entry = { id, kind: kind.name, threadId, payload, createdAt, errorMessage: null };
+  const entry = {
+    id,
+    kind: kind.name,
+    threadId,
+    payload,
+    attachments,
+    createdAt,
+    errorMessage: null,
+  };
   unsavedEntryIds.add(id);
   try {
     await outboxStore.update((entries) => [...entries, entry]);
   } catch (error) {
-    await removeFromOutbox(id);
+    await unlistEntry(id);
     throw error;
   } finally {
     unsavedEntryIds.delete(id);
@@ -60,7 +73,20 @@ export async function retryOutboxEntry(id: string): Promise<void> {
   activeSender?.sendAll();
 }
 
-export function removeFromOutbox(id: string): Promise<void> {
+/** Also deletes the entry's files from the phone. */
+export async function removeFromOutbox(id: string): Promise<void> {
+  const entries = outboxStore.useState.getState();
+  const attachments = entries.find((entry) => entry.id === id)?.attachments ?? [];
+  // In one tick, because an attachment without an entry shows in the composer as a draft.
+  await Promise.all([unlistAttachments(attachments), unlistEntry(id)]);
+  if (activeSender) await deleteAttachmentFiles(activeSender.services.fileStorage, attachments);
+}
+
+export function getMediaIds(entry: OutboxEntry): string[] {
+  return entry.attachments.map(({ id }) => id);
+}
+
+function unlistEntry(id: string): Promise<void> {
   return outboxStore.update((entries) => entries.filter((entry) => entry.id !== id));
 }
 
@@ -86,12 +112,14 @@ function setErrorMessage(id: string, errorMessage: string | null): Promise<void>
 
 export class OutboxSender {
   private readonly sendingThreadIds = new Set<string>();
+  private readonly lifetime = new AbortController();
   private failureCount = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly kinds: readonly OutboxKind[],
     private readonly queryClient: QueryClient,
+    readonly services: UploadServices,
   ) {}
 
   start(): void {
@@ -101,6 +129,7 @@ export class OutboxSender {
 
   stop(): void {
     activeSender = null;
+    this.lifetime.abort();
     clearTimeout(this.retryTimer);
   }
 
@@ -140,6 +169,9 @@ export class OutboxSender {
     try {
       const kind = this.kinds.find(({ name }) => name === entry.kind);
       if (!kind) throw new Error(`outbox entry has unknown kind=${entry.kind}`);
+      await uploadAttachments(this.services, entry.id, entry.attachments, this.lifetime.signal);
+      // After a sign-out, the request would carry the next user's token.
+      if (activeSender !== this) return;
       await kind.send(entry, this.queryClient);
     } catch (error) {
       if (isTransientError(error) || (error instanceof ApiError && error.status === 401))

@@ -4,6 +4,7 @@ import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-q
 import { subscribeToForeground } from '@/lib/appState';
 import type { Services } from '@/services/types';
 
+import { attachmentStore, deleteUserFiles } from './attachments';
 import { refetchCachedQueries } from './cacheUpdates';
 import { useConnectionStore } from './connection';
 import { draftStore } from './drafts';
@@ -35,7 +36,13 @@ export async function openUserData(options: SyncOptions): Promise<() => () => vo
     restoreCache(userId, options.queryClient),
     outboxStore.open(userId),
     draftStore.open(userId),
+    attachmentStore.open(userId),
   ]);
+  // A crash can leave files that nothing lists. Failing to delete them must not block the app.
+  await deleteUserFiles(options.services.fileStorage, userId, [
+    ...attachmentStore.useState.getState(),
+    ...outboxStore.useState.getState().flatMap((entry) => entry.attachments),
+  ]).catch(() => {});
   return () => startSync(options, lastEventId);
 }
 
@@ -47,6 +54,7 @@ function startSync(
   const sender = new OutboxSender(
     modules.flatMap((module) => module.outboxKinds ?? []),
     queryClient,
+    services,
   );
   const socketUrl = `${services.apiUrl.replace(/^http/, 'ws')}/events`;
   const socket = new EventSocket(
@@ -107,6 +115,7 @@ function startSync(
     sender.stop();
     outboxStore.close();
     draftStore.close();
+    attachmentStore.close();
     queryClient.clear();
     useConnectionStore.setState(useConnectionStore.getInitialState());
   };

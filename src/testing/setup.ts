@@ -15,6 +15,15 @@ jest.mock('react-native-reanimated/mock', () => ({
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// These two extend native classes at import, and ship no mock.
+jest.mock('expo-audio', () => ({
+  RecordingPresets: {},
+  createAudioPlayer: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(async () => {}),
+  useAudioRecorder: jest.fn(),
+}));
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

@@ -1,11 +1,14 @@
 import { dateTimePicker } from './dateTimePicker';
 import { API_URL } from './FakeServer';
+import { createMediaServices } from './mediaServices';
 
 export function createTestServices(server) {
   const secureItems = new Map();
   const connectivityListeners = new Set();
   let hasNetwork = true;
   return {
+    ...createMediaServices(),
+
     apiUrl: API_URL,
 
     connectivity: {

@@ -4,6 +4,7 @@ import { signOut } from '@/api/generated';
 import { confirmAction } from '@/components/ui/dialogs';
 import { formatCount } from '@/lib/text';
 import { useServices } from '@/services/context';
+import { deleteUserFiles } from '@/sync/attachments';
 import { outboxStore } from '@/sync/outbox';
 import { endSession } from '@/sync/session';
 import { eraseUserStorage } from '@/sync/userStorage';
@@ -12,7 +13,7 @@ import { useCurrentUserId } from './queries';
 
 /** Revokes the session and erases the user's data from the phone, after asking about unsent messages. */
 export function useSignOut() {
-  const { secureStorage } = useServices();
+  const { fileStorage, secureStorage } = useServices();
   const userId = useCurrentUserId();
   return useMutation({
     async mutationFn() {
@@ -21,6 +22,7 @@ export function useSignOut() {
       await signOut().catch(() => {});
       await endSession(secureStorage);
       await eraseUserStorage(userId);
+      await deleteUserFiles(fileStorage, userId);
     },
   });
 }

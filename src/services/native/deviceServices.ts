@@ -2,11 +2,13 @@ import Constants from 'expo-constants';
 
 import type { Services } from '../types';
 import { createCommonNativeServices } from './commonServices';
+import { compressVideo } from './compressVideo';
 
 export function createDeviceServices(): Services {
   return {
     ...createCommonNativeServices(),
     apiUrl: getApiUrl(),
+    compressVideo,
   };
 }
 

@@ -3,13 +3,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { getTint, radius, spacing, type ColorName, type Colors } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
+import { getBubbleSurface, getBubbleTextColor, type BubbleVariant } from './bubbleStyle';
 import { LinkedText } from './LinkedText';
 
-/** `outlined` is for a message that has not been sent, and `tinted` for one's own team message. */
-export type BubbleVariant = 'strong' | 'muted' | 'outlined' | 'tinted';
+export type { BubbleVariant };
 
 interface MessageBubbleProps {
   body: string;
@@ -18,7 +18,7 @@ interface MessageBubbleProps {
   isLastInGroup: boolean;
   /** A sender's name, or a label such as "Auto reply". */
   header?: ReactNode;
-  /** Shown above the text. */
+  /** Shown above the text: MessageAttachments. */
   attachments?: ReactNode;
   /** The time and StatusLabels. */
   footer?: ReactNode;
@@ -36,7 +36,6 @@ export function MessageBubble({
   onOpenMenu,
 }: MessageBubbleProps) {
   const colors = useColors();
-  const textColor: ColorName = variant === 'strong' ? 'textInverse' : 'textPrimary';
   const tail = isLastInGroup && (isOwn ? styles.ownTail : styles.otherTail);
   return (
     <View style={[styles.message, isOwn && styles.ownMessage]}>
@@ -49,12 +48,12 @@ export function MessageBubble({
           onAccessibilityAction={onOpenMenu}
           style={({ pressed }) => [
             styles.bubble,
-            getSurface(variant, colors),
+            getBubbleSurface(variant, colors),
             tail,
             pressed && styles.pressed,
           ]}
         >
-          <LinkedText color={textColor}>{body}</LinkedText>
+          <LinkedText color={getBubbleTextColor(variant)}>{body}</LinkedText>
         </Pressable>
       )}
       {footer && (
@@ -72,15 +71,6 @@ export function MessageTime({ children }: { children: string }) {
       {children}
     </Text>
   );
-}
-
-function getSurface(variant: BubbleVariant, colors: Colors) {
-  return {
-    strong: { backgroundColor: colors.textPrimary },
-    muted: { backgroundColor: colors.controlFill },
-    tinted: { backgroundColor: getTint(colors.accentInfo) },
-    outlined: { borderWidth: 1, borderStyle: 'dashed' as const, borderColor: colors.textSecondary },
-  }[variant];
 }
 
 const styles = StyleSheet.create({

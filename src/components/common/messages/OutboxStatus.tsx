@@ -1,12 +1,23 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import { StatusLabel } from '@/components/ui/Badge';
 import { InlineButton } from '@/components/ui/Button';
 import { retryOutboxEntry, type OutboxEntry } from '@/sync/outbox';
+import { useUploadStore } from '@/sync/uploads';
 
 /** The footer of a message that the server has not confirmed. */
 export function OutboxStatus({ entry }: { entry: OutboxEntry }) {
+  const upload = useUploadStore((uploads) => uploads[entry.id]);
+  if (upload) {
+    return (
+      <>
+        <StatusLabel icon={CloudUpload} label={`Uploading ${upload.percent}%`} />
+        <InlineButton label="Cancel" aria-label="Cancel upload" onPress={upload.cancel} />
+      </>
+    );
+  }
   if (!entry.errorMessage) return <StatusLabel icon={Hourglass} label="Queued" />;
   return (
     <>
