@@ -1,21 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, String
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ledgerline.core.database import Base, UuidPrimaryKey
+from ledgerline.core.one_time_codes import StoredCode
 
 
-class SignInCode(Base):
+class SignInCode(StoredCode, Base):
     """A user's latest code. Requesting another replaces it, and using it deletes it."""
 
     __tablename__ = "sign_in_codes"
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    code_hash: Mapped[str] = mapped_column(String(64))
-    wrong_attempt_count: Mapped[int]
-    expires_at: Mapped[datetime]
 
 
 class UserSession(Base):

@@ -6,12 +6,12 @@ import structlog
 from fastapi import APIRouter, Depends
 
 from ledgerline.core.dependencies import CurrentRuntime, PageQuery
-from ledgerline.core.errors import InvalidInputError, UnavailableError
+from ledgerline.core.errors import UnavailableError
+from ledgerline.core.one_time_codes import CodeCheck, build_code_error
 from ledgerline.core.pagination import Page
 from ledgerline.core.rate_limits import RateLimit, enforce_rate_limit
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.auth import codes, devices, sessions
-from ledgerline.modules.auth.codes import CodeCheck
 from ledgerline.modules.auth.dependencies import CurrentActor, limit_sign_in_requests
 from ledgerline.modules.auth.schemas import (
     DeviceResponse,
@@ -57,9 +57,7 @@ def verify_code(runtime: CurrentRuntime, request: VerifyCodeRequest) -> SignInRe
         code_check = codes.consume_code(transaction, user, request.code)
         if code_check is CodeCheck.VALID:
             return sessions.create_session(transaction, user, request.device_name)
-    if code_check is CodeCheck.WRONG:
-        raise InvalidInputError("wrong_code", "That code isn’t right. Try again.", field="code")
-    raise InvalidInputError("expired_code", "That code has expired. Send a new one.", field="code")
+    raise build_code_error(code_check)
 
 
 @router.post("/sign-out", status_code=HTTPStatus.NO_CONTENT)

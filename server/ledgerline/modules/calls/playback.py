@@ -6,10 +6,12 @@ from uuid import UUID
 import jwt
 from fastapi.responses import Response
 
+from ledgerline.core.actor import Actor
 from ledgerline.core.encryption import derive_key
 from ledgerline.core.errors import NotFoundError
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
+from ledgerline.modules.auth.sessions import authenticate_session
 from ledgerline.modules.calls import recordings
 from ledgerline.modules.calls.models import Call, Recording
 from ledgerline.modules.calls.schemas import RecordingResponse
@@ -19,11 +21,15 @@ LINK_LIFETIME = timedelta(hours=6)
 KEY_PURPOSE = "recording-links"
 
 
-def describe_recording(transaction: Transaction, call: Call) -> RecordingResponse:
-    """The caller has checked that its user may play the recording."""
+def describe_recording(transaction: Transaction, actor: Actor, call: Call) -> RecordingResponse:
+    """The caller has checked that `actor` may play it. The link ends with their session."""
     if call.recording is None or not call.recording.duration_ms:
         raise NotFoundError("This call has no recording.")
-    claims = {"sub": str(call.id), "exp": transaction.now + LINK_LIFETIME}
+    claims = {
+        "sub": str(call.id),
+        "sid": str(actor.session_id),
+        "exp": transaction.now + LINK_LIFETIME,
+    }
     token = jwt.encode(claims, derive_key(transaction.settings, KEY_PURPOSE))
     return RecordingResponse(
         url=f"{transaction.settings.public_url}/recordings/{token}",
@@ -43,6 +49,7 @@ def stream_recording(runtime: Runtime, token: str, range_header: str) -> Respons
     with runtime.begin() as transaction:
         if claims["exp"] < transaction.now.timestamp():
             raise NotFoundError("This link has expired.")
+        authenticate_session(transaction, UUID(claims["sid"]))
         recording = transaction.session.get_one(Recording, UUID(claims["sub"]))
     return stream_stored_file(
         runtime.providers.storage,

@@ -217,7 +217,7 @@ def get_call_recording(
         call = history.get_call(transaction, actor, call_id)
         if views.get_recording_status(call, actor.user_id) is None:
             raise NotFoundError("This call has no recording.")
-        return playback.describe_recording(transaction, call)
+        return playback.describe_recording(transaction, actor, call)
 
 
 @router.get("/recordings/{token}", response_class=StreamingResponse)

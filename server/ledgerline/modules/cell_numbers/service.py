@@ -1,19 +1,16 @@
 """Verifies a user's personal cell number with a texted code."""
 
-import hmac
-import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from ledgerline.core.encryption import derive_key
 from ledgerline.core.errors import InvalidInputError, UnavailableError
+from ledgerline.core.one_time_codes import CodeCheck, build_code_error, check_code, generate_code
 from ledgerline.core.phone_numbers import normalize_phone_number
 from ledgerline.core.rate_limits import RateLimit, enforce_rate_limit
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.accounts.models import User
-from ledgerline.modules.auth.codes import CODE_LIFETIME, MAX_WRONG_ATTEMPTS
 from ledgerline.modules.calls.dialing import require_allowed_number
 from ledgerline.modules.cell_numbers.models import CellVerification
 from ledgerline.providers.errors import ProviderError
@@ -30,21 +27,15 @@ def send_code(runtime: Runtime, user_id: UUID, typed_phone: str) -> CellVerifica
     if runtime.providers.sms is None:
         raise UnavailableError("texting_not_connected", "Texting is not connected.")
     enforce_rate_limit(runtime, CODE_REQUEST_LIMIT, str(user_id))
-    code = f"{secrets.randbelow(1_000_000):06d}"
     with runtime.begin() as transaction:
         user = accounts.lock_user(transaction, user_id)
         if accounts.find_user_by_business_number(transaction, phone):
             raise InvalidInputError(
                 "business_number", "Enter your personal cell, not a business number.", field="phone"
             )
+        code, values = generate_code(transaction, f"cell:{user_id}")
         verification = transaction.session.merge(
-            CellVerification(
-                user_id=user_id,
-                phone=phone,
-                code_hash=_hash_code(transaction, phone, code),
-                wrong_attempt_count=0,
-                expires_at=transaction.now + CODE_LIFETIME,
-            )
+            CellVerification(user_id=user_id, phone=phone, **values)
         )
     body = f"Your Ledgerline verification code is {code}."
     try:
@@ -62,29 +53,13 @@ def verify_code(runtime: Runtime, user_id: UUID, code: str) -> User:
     with runtime.begin() as transaction:
         user = accounts.lock_user(transaction, user_id)
         verification = transaction.session.get(CellVerification, user_id)
-        if (
-            verification is None
-            or verification.expires_at <= transaction.now
-            or verification.wrong_attempt_count >= MAX_WRONG_ATTEMPTS
-        ):
-            raise InvalidInputError(
-                "code_expired", "This code has expired. Request a new one.", field="code"
-            )
-        code_hash = _hash_code(transaction, verification.phone, code)
-        if hmac.compare_digest(verification.code_hash, code_hash):
-            transaction.session.delete(verification)
+        code_check = check_code(transaction, verification, f"cell:{user_id}", code)
+        if verification and code_check is CodeCheck.VALID:
             set_cell_number(transaction, user, verification.phone)
             return user
-        verification.wrong_attempt_count += 1
-    # Raised after the commit, so that the wrong attempt counts.
-    raise InvalidInputError("wrong_code", "That code isn’t right. Try again.", field="code")
+    raise build_code_error(code_check)
 
 
 def set_cell_number(transaction: Transaction, user: User, phone: str | None) -> None:
     user.cell_number = phone
     accounts.publish_user(transaction, user)
-
-
-def _hash_code(transaction: Transaction, phone: str, code: str) -> str:
-    key = derive_key(transaction.settings, "cell-codes")
-    return hmac.new(key, f"{phone}:{code}".encode(), "sha256").hexdigest()

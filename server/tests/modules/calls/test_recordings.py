@@ -45,6 +45,16 @@ def test_link_expires(advisor, client, clock, run_workers):
     assert client.get(url).is_client_error
 
 
+def test_link_stops_working_after_sign_out(advisor, client, run_workers):
+    call = make_recorded_call(advisor)
+    run_workers()
+    url = fetch_recording(call)["url"]
+
+    advisor.post("/auth/sign-out")
+
+    assert client.get(url).status_code == 401
+
+
 def test_each_side_has_its_own_track(advisor, runtime, run_workers):
     call = make_recorded_call(advisor, [(Side.REMOTE, "Only the client speaks")])
     run_workers()

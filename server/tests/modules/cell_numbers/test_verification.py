@@ -31,7 +31,7 @@ def test_code_is_void_after_five_wrong_attempts(advisor):
     for _ in range(5):
         submit_code(advisor, f"{(int(code) + 1) % 1_000_000:06d}")
 
-    assert submit_code(advisor, code).json()["code"] == "code_expired"
+    assert submit_code(advisor, code).json()["code"] == "expired_code"
 
 
 def test_code_expires_after_ten_minutes(advisor, clock):
@@ -39,7 +39,7 @@ def test_code_expires_after_ten_minutes(advisor, clock):
 
     clock.advance(minutes=10)
 
-    assert submit_code(advisor, code).json()["code"] == "code_expired"
+    assert submit_code(advisor, code).json()["code"] == "expired_code"
 
 
 def test_number_in_a_country_that_cannot_be_called_is_refused(advisor):
