@@ -9,7 +9,7 @@ from ledgerline.core.jobs import run_periodically
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.schemas import ApiModel
 from ledgerline.modules.messaging import reports
-from ledgerline.modules.messaging.models import AttemptStatus, StatusReason
+from ledgerline.modules.messaging.models import AttemptStatus
 from ledgerline.providers.errors import ProviderError, UnknownOutcomeError
 from ledgerline.providers.sms.protocol import OutboundText
 
@@ -44,16 +44,19 @@ class FakeCarrier:
         self._store = store
 
     def send_text(self, text: OutboundText) -> None:
+        item = {"from": text.sender, "to": text.recipient, "body": text.body}
+        self.submit(text.attempt_id, "outbound-texts", item)
+
+    def submit(self, attempt_id: UUID, list_key: str, item: object) -> None:
+        """Append `item` to `list_key` and report on it, as far as the mode lets it get."""
         mode = CarrierMode(self._store.get_value("carrier-mode", CarrierMode.DELIVER))
         if mode is CarrierMode.UNREACHABLE:
             raise ProviderError("the carrier is unreachable")
-        self._store.append_item(
-            "outbound-texts", {"from": text.sender, "to": text.recipient, "body": text.body}
-        )
+        self._store.append_item(list_key, item)
         if mode is CarrierMode.TIME_OUT:
             raise UnknownOutcomeError("the carrier did not respond")
         for status in _REPORTS_BY_MODE[mode]:
-            self._store.append_item("carrier-reports", [text.attempt_id, status])
+            self._store.append_item("carrier-reports", [attempt_id, status])
 
     def is_callback_authentic(self, secret: str) -> bool:
         return secret == CALLBACK_SECRET
@@ -66,10 +69,8 @@ class FakeCarrier:
 
     def deliver_reports(self, runtime: Runtime) -> None:
         while report := self._store.pop_item("carrier-reports"):
-            attempt_id, status = UUID(report[0]), AttemptStatus(report[1])
-            reason = StatusReason.CARRIER_REJECTED if status is AttemptStatus.FAILED else None
             with runtime.begin() as transaction:
-                reports.record_attempt_status(transaction, attempt_id, status, reason)
+                reports.record_report(transaction, UUID(report[0]), AttemptStatus(report[1]))
 
 
 @run_periodically(timedelta(seconds=0.5))

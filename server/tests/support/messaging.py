@@ -32,9 +32,9 @@ def send_message(member, conversation, body="Hello", **fields):
     return get_json(post_message(member, conversation, body, **fields))
 
 
-def schedule_message(member, conversation, body="Hello", *, minutes=10):
+def schedule_message(member, conversation, body="Hello", *, minutes=10, **fields):
     send_time = member.runtime.clock.get_time() + timedelta(minutes=minutes)
-    return send_message(member, conversation, body, scheduledFor=send_time.isoformat())
+    return send_message(member, conversation, body, scheduledFor=send_time.isoformat(), **fields)
 
 
 def receive_text(member, body, *, sender=CLIENT_PHONE, provider_message_id=None):

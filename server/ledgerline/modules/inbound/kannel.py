@@ -10,14 +10,14 @@ from ledgerline.core.dependencies import CurrentRuntime
 from ledgerline.core.errors import UnauthorizedError
 from ledgerline.modules.inbound.service import InboundMessage, receive_message
 from ledgerline.modules.messaging import reports
-from ledgerline.modules.messaging.models import AttemptStatus, StatusReason
+from ledgerline.modules.messaging.models import AttemptStatus
 
 # Type 4, "queued on the SMSC", adds nothing to type 8.
-OUTCOME_BY_REPORT_TYPE = {
-    1: (AttemptStatus.DELIVERED, None),
-    2: (AttemptStatus.FAILED, StatusReason.CARRIER_REJECTED),
-    8: (AttemptStatus.SENT, None),
-    16: (AttemptStatus.FAILED, StatusReason.CARRIER_REJECTED),
+STATUS_BY_REPORT_TYPE = {
+    1: AttemptStatus.DELIVERED,
+    2: AttemptStatus.FAILED,
+    8: AttemptStatus.SENT,
+    16: AttemptStatus.FAILED,
 }
 UCS2_CODING = 2
 
@@ -62,6 +62,6 @@ def receive_kannel_report(
     attempt_id: Annotated[UUID, Query(alias="attemptId")],
     report_type: Annotated[int, Query(alias="type")],
 ) -> None:
-    if outcome := OUTCOME_BY_REPORT_TYPE.get(report_type):
+    if status := STATUS_BY_REPORT_TYPE.get(report_type):
         with runtime.begin() as transaction:
-            reports.record_attempt_status(transaction, attempt_id, *outcome)
+            reports.record_report(transaction, attempt_id, status)

@@ -1,11 +1,14 @@
 """Orchestrates everything that one message from a client causes, in one transaction."""
 
-from dataclasses import dataclass
+from collections.abc import Sequence
+from contextlib import suppress
+from dataclasses import dataclass, replace
 from uuid import NAMESPACE_URL, UUID, uuid5
 
 from ledgerline.core.errors import NotFoundError
-from ledgerline.core.idempotency import is_repeated_write
+from ledgerline.core.idempotency import IdempotencyKey, is_repeated_write
 from ledgerline.core.phone_numbers import InvalidPhoneNumberError, normalize_phone_number
+from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.accounts.models import User
@@ -14,8 +17,12 @@ from ledgerline.modules.archive.schemas import RecordContent, RecordParticipant
 from ledgerline.modules.consent import service as consent
 from ledgerline.modules.consent.keywords import Keyword, detect_keyword
 from ledgerline.modules.contacts import service as contacts
+from ledgerline.modules.contacts.models import Contact
+from ledgerline.modules.media import service as media
+from ledgerline.modules.media.uploads import store_inbound_media
 from ledgerline.modules.messaging import conversations, messages, outbound
-from ledgerline.modules.messaging.models import Channel, Conversation, MessageKind
+from ledgerline.modules.messaging.models import Channel, MessageKind
+from ledgerline.providers.submission import MessageFile
 
 UNSHOWN_SOURCE_TYPE = "unshown_client_message"
 
@@ -27,18 +34,30 @@ class InboundMessage:
     provider_message_id: str
     channel: Channel = Channel.SMS
     sender: str
+    sender_chat_network_id: str | None = None
     recipient: str
+    # Everyone that a group text addresses. It may include `recipient`.
+    group_recipients: Sequence[str] = ()
     body: str
+    media_ids: Sequence[UUID] = ()
+
+
+def receive_message_with_files(
+    runtime: Runtime, inbound: InboundMessage, files: Sequence[MessageFile]
+) -> None:
+    with runtime.begin() as transaction:
+        message_id = _get_message_id(_get_owner(transaction, inbound), inbound)
+        # Checked early too, so that a repeated webhook does not store its files again.
+        if transaction.session.get(IdempotencyKey, message_id):
+            return
+    media_ids = [store_inbound_media(runtime, file.content, file.file_name).id for file in files]
+    with runtime.begin() as transaction:
+        receive_message(transaction, replace(inbound, media_ids=media_ids))
 
 
 def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
-    business_number = normalize_phone_number(inbound.recipient)
-    owner = accounts.find_user_by_business_number(transaction, business_number)
-    if owner is None:
-        raise NotFoundError("No advisor has this business number.")
-    message_id = uuid5(
-        NAMESPACE_URL, f"{inbound.channel}:{business_number}:{inbound.provider_message_id}"
-    )
+    owner = _get_owner(transaction, inbound)
+    message_id = _get_message_id(owner, inbound)
     if is_repeated_write(transaction, message_id):
         return
     try:
@@ -48,7 +67,8 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
         _archive_unshown_message(transaction, owner, message_id, inbound, "automated sender")
         return
 
-    contact = contacts.get_or_create_contact(transaction, owner, phone)
+    participants = _get_or_create_participants(transaction, owner, phone, inbound.group_recipients)
+    contact = next(participant for participant in participants if participant.phone == phone)
     keyword = detect_keyword(inbound.body)
     if keyword is Keyword.STOP:
         consent.record_client_stop(transaction, owner.team_id, phone, inbound.body)
@@ -59,15 +79,53 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
         _archive_unshown_message(transaction, owner, message_id, inbound, "blocked number")
         return
 
-    conversation = conversations.get_or_create_conversation(transaction, inbound.channel, [contact])
-    messages.add_inbound_message(
-        transaction, conversation, contact, message_id=message_id, body=inbound.body
+    contact.chat_network_id = inbound.sender_chat_network_id or contact.chat_network_id
+    conversation = conversations.get_or_create_conversation(
+        transaction, inbound.channel, participants
     )
-    if keyword is Keyword.HELP and conversation.can_be_messaged:
-        _send_help_reply(transaction, conversation)
+    messages.add_inbound_message(
+        transaction, conversation, contact, message_id=message_id, body=inbound.body, media_ids=inbound.media_ids
+    )
+    if conversation.next_scheduled_for:
+        scheduled_messages = outbound.list_scheduled_messages(transaction, conversation)
+        outbound.cancel_on_reply(transaction, conversation, scheduled_messages)
+    if keyword is Keyword.HELP and contact.can_be_messaged:
+        _send_help_reply(transaction, inbound.channel, contact)
 
 
-def _send_help_reply(transaction: Transaction, conversation: Conversation) -> None:
+def _get_owner(transaction: Transaction, inbound: InboundMessage) -> User:
+    business_number = normalize_phone_number(inbound.recipient)
+    owner = accounts.find_user_by_business_number(transaction, business_number)
+    if owner is None:
+        raise NotFoundError("No advisor has this business number.")
+    return owner
+
+
+def _get_message_id(owner: User, inbound: InboundMessage) -> UUID:
+    name = f"{inbound.channel}:{owner.business_number}:{inbound.provider_message_id}"
+    return uuid5(NAMESPACE_URL, name)
+
+
+def _get_or_create_participants(
+    transaction: Transaction, owner: User, sender_phone: str, group_recipients: Sequence[str]
+) -> list[Contact]:
+    phones = set()
+    for recipient in group_recipients:
+        with suppress(InvalidPhoneNumberError):
+            phones.add(normalize_phone_number(recipient))
+    phones = phones - {owner.get_business_number()} | {sender_phone}
+    participants = [
+        contacts.get_or_create_contact(transaction, owner, phone) for phone in sorted(phones)
+    ]
+    if len(participants) > 1:
+        # Together, because two members who write at once would each lock themselves first.
+        contacts.lock_contacts(transaction, Contact.id.in_(item.id for item in participants))
+    return participants
+
+
+def _send_help_reply(transaction: Transaction, channel: Channel, contact: Contact) -> None:
+    """Reply to the sender alone, also when they asked in a group."""
+    conversation = conversations.get_or_create_conversation(transaction, channel, [contact])
     team = accounts.get_team(transaction, conversation.team_id)
     body = f"{team.name}: reply here or call this number to reach us. Reply STOP to opt out."
     outbound.add_outbound_message(transaction, conversation, body, kind=MessageKind.AUTO_REPLY)
@@ -76,6 +134,9 @@ def _send_help_reply(transaction: Transaction, conversation: Conversation) -> No
 def _archive_unshown_message(
     transaction: Transaction, owner: User, message_id: UUID, inbound: InboundMessage, cause: str
 ) -> None:
+    attachments = media.attach_media(
+        transaction, inbound.media_ids, uploader_id=None, parent_type=UNSHOWN_SOURCE_TYPE, parent_id=message_id
+    )
     archive.add_record(
         transaction,
         team_id=owner.team_id,
@@ -88,6 +149,7 @@ def _archive_unshown_message(
             recipients=[RecordParticipant(name=owner.name, address=owner.get_business_number())],
             thread_id=str(message_id),
             body=inbound.body,
+            attachments=media.build_record_attachments(attachments),
         ),
     )
 

@@ -4,6 +4,7 @@ from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.archive import service as archive
 from ledgerline.modules.archive.schemas import RecordContent, RecordParticipant
+from ledgerline.modules.media import service as media
 from ledgerline.modules.messaging.models import Channel, Conversation, Message
 
 MESSAGE_SOURCE_TYPE = "client_message"
@@ -44,6 +45,7 @@ def _build_content(
         recipients=recipients,
         thread_id=str(conversation.id),
         body=message.body,
+        attachments=media.build_record_attachments(message.attachments),
     )
 
 

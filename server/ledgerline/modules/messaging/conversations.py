@@ -114,6 +114,9 @@ def start_conversation(
         if contact.blocked:
             message = f"{contact.sort_name} is blocked. Unblock them in Settings to text them."
             raise ConflictError("contact_blocked", message)
+        if request.channel is Channel.CHAT_NETWORK and not contact.chat_network_id:
+            message = f"Add a chat network ID to {contact.sort_name}’s details first."
+            raise ConflictError("no_chat_network_id", message)
     conversation = get_or_create_conversation(
         transaction, request.channel, participants, new_id=request.id
     )

@@ -12,16 +12,17 @@ from sqlalchemy import select
 
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.accounts import service as accounts
-from ledgerline.modules.messaging import conversations, outbound, reports
+from ledgerline.modules.messaging import chat_window, conversations, outbound, reports
 from ledgerline.modules.messaging.models import (
     AttemptStatus,
+    Conversation,
     DeliveryAttempt,
     Message,
     StatusReason,
 )
+from ledgerline.modules.messaging.submissions import Submission, prepare_submission
 from ledgerline.providers.errors import ProviderError, UnknownOutcomeError
-from ledgerline.providers.sms.protocol import OutboundText
+from ledgerline.providers.submission import MessageRejectedError
 
 # Longer than any provider's timeout, and shorter than the dispatch job's lease.
 MAX_SENDING_DURATION = timedelta(seconds=45)
@@ -33,21 +34,30 @@ def dispatch_conversation(runtime: Runtime, conversation_id: UUID) -> None:
     """Send the conversation's queued attempts one at a time, oldest first."""
     while True:
         with runtime.begin() as transaction:
-            text = _claim_next_attempt(transaction, conversation_id)
-        if text is None:
-            return
-        failure_reason = _call_provider(runtime, text)
-        status = AttemptStatus.FAILED if failure_reason else AttemptStatus.SUBMITTED
-        with runtime.begin() as transaction:
-            reports.record_attempt_status(transaction, text.attempt_id, status, failure_reason)
+            conversation = conversations.lock_conversation(transaction, conversation_id)
+            attempt = _claim_next_attempt(transaction, conversation)
+            if attempt is None:
+                return
+            message = transaction.session.get_one(Message, attempt.message_id)
+            if not chat_window.is_message_allowed(
+                transaction, conversation, message, transaction.now
+            ):
+                _fail_attempt(transaction, attempt.id, StatusReason.WINDOW_CLOSED)
+                continue
+            submission = prepare_submission(runtime, transaction, conversation, message, attempt)
+            if submission is None:
+                _fail_attempt(transaction, attempt.id, StatusReason.NOT_CONNECTED)
+                continue
+        _submit_attempt(runtime, attempt.id, submission)
 
 
-def _claim_next_attempt(transaction: Transaction, conversation_id: UUID) -> OutboundText | None:
-    conversation = conversations.lock_conversation(transaction, conversation_id)
+def _claim_next_attempt(
+    transaction: Transaction, conversation: Conversation
+) -> DeliveryAttempt | None:
     if not conversation.can_be_messaged:
         outbound.cancel_unsent_messages(transaction, conversation)
         return None
-    in_conversation = select(DeliveryAttempt).filter_by(conversation_id=conversation_id).limit(1)
+    in_conversation = select(DeliveryAttempt).filter_by(conversation_id=conversation.id).limit(1)
     attempt_in_flight = transaction.session.scalar(
         in_conversation.where(
             DeliveryAttempt.status == AttemptStatus.SENDING,
@@ -62,26 +72,31 @@ def _claim_next_attempt(transaction: Transaction, conversation_id: UUID) -> Outb
             DeliveryAttempt.created_at, DeliveryAttempt.attempt_index
         )
     )
-    if attempt is None:
-        return None
-    attempt.status, attempt.started_at = AttemptStatus.SENDING, transaction.now
-    owner = accounts.get_user(transaction, conversation.owner_id)
-    recipient = next(
-        contact for contact in conversation.contacts if contact.id == attempt.contact_id
-    )
-    message = transaction.session.get_one(Message, attempt.message_id)
-    return OutboundText(attempt.id, owner.get_business_number(), recipient.phone, message.body)
+    if attempt:
+        attempt.status, attempt.started_at = AttemptStatus.SENDING, transaction.now
+    return attempt
 
 
-def _call_provider(runtime: Runtime, text: OutboundText) -> StatusReason | None:
-    """Return why `text` was certainly not sent, or None if a delivery report should follow."""
-    if runtime.providers.sms is None:
-        return StatusReason.NOT_CONNECTED
+def _submit_attempt(runtime: Runtime, attempt_id: UUID, submission: Submission) -> None:
+    carrier_message_id = failure_reason = None
     try:
-        runtime.providers.sms.send_text(text)
+        carrier_message_id = submission()
     except UnknownOutcomeError as error:
-        logger.warning("send_outcome_unknown", attempt_id=str(text.attempt_id), error=str(error))
+        logger.warning("send_outcome_unknown", attempt_id=str(attempt_id), error=str(error))
     except ProviderError as error:
-        logger.warning("send_failed", attempt_id=str(text.attempt_id), error=str(error))
-        return StatusReason.GATEWAY_UNAVAILABLE
-    return None
+        logger.warning("send_failed", attempt_id=str(attempt_id), error=str(error))
+        is_rejected = isinstance(error, MessageRejectedError)
+        failure_reason = (
+            StatusReason.CARRIER_REJECTED if is_rejected else StatusReason.GATEWAY_UNAVAILABLE
+        )
+    with runtime.begin() as transaction:
+        if failure_reason:
+            _fail_attempt(transaction, attempt_id, failure_reason)
+        elif carrier_message_id:
+            reports.record_carrier_acceptance(transaction, attempt_id, carrier_message_id)
+        else:
+            reports.record_attempt_status(transaction, attempt_id, AttemptStatus.SUBMITTED)
+
+
+def _fail_attempt(transaction: Transaction, attempt_id: UUID, reason: StatusReason) -> None:
+    reports.record_attempt_status(transaction, attempt_id, AttemptStatus.FAILED, reason)

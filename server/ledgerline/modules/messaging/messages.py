@@ -1,5 +1,6 @@
 """Reading, publishing and receiving messages. Sending is in `outbound`."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,7 +11,8 @@ from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import Contact
-from ledgerline.modules.messaging import archiving, conversations, delivery_state
+from ledgerline.modules.media import service as media
+from ledgerline.modules.messaging import archiving, attachments, conversations, delivery_state
 from ledgerline.modules.messaging.models import (
     PREVIEW_LENGTH,
     Conversation,
@@ -72,6 +74,7 @@ def add_inbound_message(
     *,
     message_id: UUID,
     body: str,
+    media_ids: Sequence[UUID] = (),
 ) -> Message:
     message = transaction.insert(
         Message(
@@ -86,6 +89,7 @@ def add_inbound_message(
             attempts=[],
         )
     )
+    attachments.attach_to_message(transaction, message, media_ids)
     archiving.archive_message(transaction, conversation, message)
     contacts.record_contact_time(transaction, sender)
     set_last_message(transaction, conversation, message)
@@ -101,7 +105,8 @@ def set_last_message(
     transaction: Transaction, conversation: Conversation, message: Message
 ) -> None:
     conversation.last_message_at = transaction.now
-    conversation.last_message_preview = " ".join(message.body.split())[:PREVIEW_LENGTH]
+    preview = " ".join(message.body.split()) or media.describe_attachments(message.attachments)
+    conversation.last_message_preview = preview[:PREVIEW_LENGTH]
     conversation.last_message_direction = message.direction
 
 

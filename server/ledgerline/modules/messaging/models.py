@@ -1,12 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, foreign, mapped_column, relationship
 
 from ledgerline.core.database import TABLE_OPTIONS, Base, TextColumn, UuidPrimaryKey
 from ledgerline.modules.contacts.models import Contact
+from ledgerline.modules.media.models import Media
 
 PREVIEW_LENGTH = 160
 
@@ -49,6 +51,9 @@ class StatusReason(StrEnum):
     UNCONFIRMED = "unconfirmed"
     OPTED_OUT = "opted_out"
     CANCELED_BY_ADVISOR = "canceled_by_advisor"
+    CLIENT_REPLIED = "client_replied"
+    # The chat network's 24 hours ended before the message could leave.
+    WINDOW_CLOSED = "window_closed"
 
 
 class AttemptStatus(StrEnum):
@@ -134,6 +139,20 @@ class DeliveryAttempt(Base):
     started_at: Mapped[datetime | None]
 
 
+class CarrierMessage(Base):
+    """Joins an MMS attempt and its report, which share only the carrier's id and can race."""
+
+    __tablename__ = "carrier_messages"
+    MAX_ID_LENGTH: ClassVar = 255
+
+    id: Mapped[str] = mapped_column(
+        String(MAX_ID_LENGTH, collation="utf8mb4_bin"), primary_key=True
+    )
+    attempt_id: Mapped[UUID | None]
+    # Set by a report that precedes the response to the submission.
+    reported_status: Mapped[AttemptStatus | None]
+
+
 class Message(Base):
     __tablename__ = "messages"
     __table_args__ = (
@@ -156,6 +175,8 @@ class Message(Base):
     # Position in the conversation: the send time while scheduled, then the time it was queued.
     occurred_at: Mapped[datetime]
     scheduled_for: Mapped[datetime | None]
+    # While scheduled, a message from the client cancels it.
+    cancels_on_reply: Mapped[bool] = mapped_column(default=False)
     sent_at: Mapped[datetime | None]
     archived_at: Mapped[datetime | None]
     version: Mapped[int] = mapped_column(default=0)
@@ -163,3 +184,13 @@ class Message(Base):
     attempts: Mapped[list[DeliveryAttempt]] = relationship(
         order_by=DeliveryAttempt.attempt_index, lazy="selectin"
     )
+    attachments: Mapped[list[Media]] = relationship(
+        primaryjoin=lambda: Message.id == foreign(Media.parent_id),
+        order_by=Media.attachment_index,
+        lazy="selectin",
+        viewonly=True,
+    )
+
+    @property
+    def media_urls(self) -> list[str]:
+        return [f"/media/{media.id}" for media in self.attachments]

@@ -1,19 +1,18 @@
 """Creating, scheduling, retrying and canceling outbound messages. `dispatch` sends them."""
 
-from collections.abc import Iterable
-from datetime import datetime, timedelta
+from collections.abc import Iterable, Sequence
+from datetime import datetime
 from uuid import UUID, uuid4
 
-from dateutil.relativedelta import relativedelta
 from sqlalchemy import func, select
 
 from ledgerline.core.actor import Actor
-from ledgerline.core.errors import ConflictError, InvalidInputError
+from ledgerline.core.errors import ConflictError
 from ledgerline.core.idempotency import is_repeated_write
 from ledgerline.core.jobs import JobType, enqueue_job
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.contacts import service as contacts
-from ledgerline.modules.messaging import archiving, conversations, delivery_state, messages
+from ledgerline.modules.messaging import archiving, attachments, chat_window, conversations, delivery_state, messages, validation
 from ledgerline.modules.messaging.models import (
     AttemptStatus,
     Conversation,
@@ -26,9 +25,6 @@ from ledgerline.modules.messaging.models import (
 )
 from ledgerline.modules.messaging.schemas import EditScheduledMessageRequest, SendMessageRequest
 
-MIN_SCHEDULE_DELAY = timedelta(minutes=2)
-MAX_SCHEDULE_DELAY = relativedelta(years=1)
-
 DISPATCH_JOB = JobType("dispatch_conversation")
 QUEUE_SCHEDULED_JOB = JobType("queue_scheduled_message")
 
@@ -39,15 +35,28 @@ def send_message(
     conversation = conversations.lock_own_conversation(transaction, actor, conversation_id)
     if is_repeated_write(transaction, request.id, actor.user_id, conversation_id, request):
         return transaction.session.get_one(Message, request.id)
-    _validate_body(request.body)
-    return add_outbound_message(
+    validation.check_group_size(conversation)
+    message = add_outbound_message(
         transaction,
         conversation,
-        request.body,
+        validation.prepare_body(
+            transaction, conversation, request.body, has_attachments=bool(request.media_ids)
+        ),
         message_id=request.id,
+        media_ids=request.media_ids,
         template_id=request.template_id,
         scheduled_for=request.scheduled_for,
+        cancels_on_reply=request.cancels_on_reply,
     )
+    if message.status is not MessageStatus.CANCELED:
+        chat_window.check_window(transaction, conversation, message)
+    has_missed_reply = (
+        "last_inbound_at" in request.model_fields_set
+        and request.last_inbound_at != conversation.last_inbound_at
+    )
+    if has_missed_reply:
+        cancel_on_reply(transaction, conversation, [message])
+    return message
 
 
 def add_outbound_message(
@@ -57,8 +66,10 @@ def add_outbound_message(
     *,
     kind: MessageKind = MessageKind.TEXT,
     message_id: UUID | None = None,
+    media_ids: Sequence[UUID] = (),
     template_id: UUID | None = None,
     scheduled_for: datetime | None = None,
+    cancels_on_reply: bool = False,
 ) -> Message:
     """Queue or schedule a message in the locked `conversation`. Every origin calls this.
 
@@ -73,10 +84,11 @@ def add_outbound_message(
         kind=kind,
         status=MessageStatus.SCHEDULED,
         template_id=template_id,
+        cancels_on_reply=cancels_on_reply,
         occurred_at=transaction.now,
         attempts=[],
     )
-    transaction.insert(message)
+    attachments.attach_to_message(transaction, transaction.insert(message), media_ids)
     if not conversation.can_be_messaged:
         _mark_canceled(transaction, message, StatusReason.OPTED_OUT)
     elif scheduled_for:
@@ -95,10 +107,13 @@ def edit_scheduled_message(
 ) -> Message:
     conversation, message = messages.lock_own_message(transaction, actor, message_id)
     _require_scheduled(message)
-    _validate_body(request.body)
-    message.body = request.body
+    message.body = validation.prepare_body(
+        transaction, conversation, request.body, has_attachments=bool(message.attachments)
+    )
+    message.cancels_on_reply = request.cancels_on_reply
     if request.scheduled_for != message.scheduled_for:
         _schedule_message(transaction, message, request.scheduled_for)
+    chat_window.check_window(transaction, conversation, message)
     _publish_change(transaction, conversation, message)
     return message
 
@@ -114,12 +129,28 @@ def cancel_scheduled_message(transaction: Transaction, actor: Actor, message_id:
 
 def cancel_scheduled_messages(transaction: Transaction, conversation: Conversation) -> None:
     """Cancel every scheduled message in the locked `conversation`."""
+    for message in list_scheduled_messages(transaction, conversation):
+        _mark_canceled(transaction, message, StatusReason.CANCELED_BY_ADVISOR)
+        _publish_change(transaction, conversation, message)
+
+
+def list_scheduled_messages(
+    transaction: Transaction, conversation: Conversation
+) -> Sequence[Message]:
     statement = select(Message).filter_by(
         conversation_id=conversation.id, status=MessageStatus.SCHEDULED
     )
-    for message in transaction.session.scalars(statement).all():
-        _mark_canceled(transaction, message, StatusReason.CANCELED_BY_ADVISOR)
-        _publish_change(transaction, conversation, message)
+    return transaction.session.scalars(statement).all()
+
+
+def cancel_on_reply(
+    transaction: Transaction, conversation: Conversation, candidates: Iterable[Message]
+) -> None:
+    """Cancel those of `candidates` that were scheduled to go only if the client does not reply."""
+    for message in candidates:
+        if message.status is MessageStatus.SCHEDULED and message.cancels_on_reply:
+            _mark_canceled(transaction, message, StatusReason.CLIENT_REPLIED)
+            _publish_change(transaction, conversation, message)
 
 
 def queue_scheduled_message(transaction: Transaction, message_id: UUID) -> None:
@@ -144,6 +175,7 @@ def retry_message(
         return message
     if not conversation.can_be_messaged:
         raise ConflictError("contact_opted_out", "Contact opted out.")
+    chat_window.check_window(transaction, conversation, message)
     failed_contact_ids = [
         delivery.contact_id
         for delivery in delivery_state.get_recipient_deliveries(message)
@@ -186,16 +218,7 @@ def _cancel_queued_attempts(
 
 
 def _schedule_message(transaction: Transaction, message: Message, send_time: datetime) -> None:
-    if (
-        not transaction.now + MIN_SCHEDULE_DELAY
-        <= send_time
-        <= transaction.now + MAX_SCHEDULE_DELAY
-    ):
-        raise InvalidInputError(
-            "invalid_send_time",
-            "Choose a time at least 2 minutes from now and at most 1 year ahead.",
-            field="scheduledFor",
-        )
+    validation.check_send_time(send_time, transaction.now)
     message.scheduled_for = message.occurred_at = send_time.astimezone(transaction.now.tzinfo)
     enqueue_job(transaction, QUEUE_SCHEDULED_JOB, message.id, run_at=send_time)
 
@@ -227,11 +250,6 @@ def _add_attempts(transaction: Transaction, message: Message, contact_ids: Itera
 def _mark_canceled(transaction: Transaction, message: Message, reason: StatusReason) -> None:
     message.status, message.status_reason = MessageStatus.CANCELED, reason
     message.occurred_at = transaction.now
-
-
-def _validate_body(body: str) -> None:
-    if not body.strip():
-        raise InvalidInputError("empty_message", "Write a message first.", field="body")
 
 
 def _require_scheduled(message: Message) -> None:

@@ -4,11 +4,12 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.dialects.mysql import insert
 
 from ledgerline.core.jobs import enqueue_job
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.messaging import messages, outbound
-from ledgerline.modules.messaging.models import AttemptStatus, DeliveryAttempt, StatusReason
+from ledgerline.modules.messaging.models import AttemptStatus, CarrierMessage, DeliveryAttempt, StatusReason
 
 # Longer than a text's validity in the gateway's queue.
 REPORT_TIMEOUT = timedelta(minutes=5)
@@ -37,6 +38,29 @@ def record_attempt_status(
         messages.update_delivery_status(transaction, conversation, message)
 
 
+def record_report(transaction: Transaction, attempt_id: UUID, status: AttemptStatus) -> None:
+    reason = StatusReason.CARRIER_REJECTED if status is AttemptStatus.FAILED else None
+    record_attempt_status(transaction, attempt_id, status, reason)
+
+
+def record_carrier_acceptance(
+    transaction: Transaction, attempt_id: UUID, carrier_message_id: str
+) -> None:
+    carrier_message = _lock_carrier_message(transaction, carrier_message_id)
+    carrier_message.attempt_id = attempt_id
+    record_report(transaction, attempt_id, carrier_message.reported_status or AttemptStatus.SENT)
+
+
+def record_carrier_report(
+    transaction: Transaction, carrier_message_id: str, status: AttemptStatus
+) -> None:
+    carrier_message = _lock_carrier_message(transaction, carrier_message_id)
+    if carrier_message.attempt_id:
+        record_report(transaction, carrier_message.attempt_id, status)
+    elif carrier_message.reported_status is not AttemptStatus.DELIVERED:
+        carrier_message.reported_status = status
+
+
 def list_overdue_attempts(transaction: Transaction) -> list[DeliveryAttempt]:
     return list(
         transaction.session.scalars(
@@ -52,6 +76,12 @@ def mark_unconfirmed(transaction: Transaction, attempt: DeliveryAttempt) -> None
     record_attempt_status(transaction, attempt.id, AttemptStatus.FAILED, StatusReason.UNCONFIRMED)
     # If its worker crashed, later messages of the conversation may still be queued.
     enqueue_job(transaction, outbound.DISPATCH_JOB, attempt.conversation_id)
+
+
+def _lock_carrier_message(transaction: Transaction, carrier_message_id: str) -> CarrierMessage:
+    statement = insert(CarrierMessage).values(id=carrier_message_id)
+    transaction.session.execute(statement.on_duplicate_key_update(id=carrier_message_id))
+    return transaction.session.get_one(CarrierMessage, carrier_message_id)
 
 
 def _get_progress(status: AttemptStatus, reason: StatusReason | None) -> int:

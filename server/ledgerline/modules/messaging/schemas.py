@@ -8,6 +8,7 @@ from pydantic import Field
 from ledgerline.core.events import EventPayload
 from ledgerline.core.schemas import ApiModel, Instant
 from ledgerline.modules.contacts.schemas import ContactResponse
+from ledgerline.modules.media.schemas import MediaIds, MediaResponse
 from ledgerline.modules.messaging.models import (
     Channel,
     MessageDirection,
@@ -15,8 +16,8 @@ from ledgerline.modules.messaging.models import (
     MessageStatus,
     StatusReason,
 )
+from ledgerline.modules.templates.rendering import MAX_BODY_LENGTH
 
-MAX_BODY_LENGTH = 1600
 MAX_GROUP_SIZE = 10
 
 MessageBody = Annotated[str, Field(max_length=MAX_BODY_LENGTH)]
@@ -65,13 +66,19 @@ class UnreadCountResponse(ApiModel):
 class SendMessageRequest(ApiModel):
     id: UUID
     body: MessageBody
+    media_ids: MediaIds = Field(default_factory=list)
     template_id: UUID | None = None
     scheduled_for: Instant | None = None
+    cancels_on_reply: bool = False
+    # The conversation's `lastInboundAt` when the message was written. With it, `cancelsOnReply`
+    # also covers a reply that arrived while the phone was offline.
+    last_inbound_at: Instant | None = None
 
 
 class EditScheduledMessageRequest(ApiModel):
     body: MessageBody
     scheduled_for: Instant
+    cancels_on_reply: bool = False
 
 
 class RetryMessageRequest(ApiModel):
@@ -90,6 +97,9 @@ class MessageResponse(ApiModel):
     direction: MessageDirection
     sender_contact_id: UUID | None
     body: str
+    attachments: list[MediaResponse]
+    # The attachments' paths in this API.
+    media_urls: list[str]
     kind: MessageKind
     status: MessageStatus
     status_reason: StatusReason | None
@@ -97,6 +107,7 @@ class MessageResponse(ApiModel):
     template_id: UUID | None
     occurred_at: datetime
     scheduled_for: datetime | None
+    cancels_on_reply: bool
     sent_at: datetime | None
     archived_at: datetime | None
     version: int

@@ -8,8 +8,9 @@ import httpx
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from ledgerline.providers.errors import ProviderError, UnknownOutcomeError
+from ledgerline.providers.errors import ProviderError
 from ledgerline.providers.sms.protocol import OutboundText
+from ledgerline.providers.submission import translate_transport_errors
 
 TIMEOUT_SECONDS = 10
 ALL_REPORTS_MASK = 31
@@ -36,12 +37,8 @@ class KannelGateway:
         self._client = httpx.Client(base_url=settings.url, timeout=TIMEOUT_SECONDS)
 
     def send_text(self, text: OutboundText) -> None:
-        try:
+        with translate_transport_errors("Kannel"):
             response = self._client.get("/cgi-bin/sendsms", params=self._build_parameters(text))
-        except (httpx.ConnectError, httpx.ConnectTimeout) as error:
-            raise ProviderError(f"Kannel is unreachable: {type(error).__name__}") from None
-        except httpx.HTTPError as error:
-            raise UnknownOutcomeError(f"Kannel did not respond: {type(error).__name__}") from None
         if response.status_code != httpx.codes.ACCEPTED:
             raise ProviderError(f"Kannel responded with status_code={response.status_code}")
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.concurrency import run_concurrently
-from tests.support.messaging import get_message, post_message, schedule_message, start_conversation
+from tests.support.messaging import get_message, post_message, receive_text, schedule_message, start_conversation
 
 
 @pytest.fixture
@@ -59,3 +59,43 @@ def test_exactly_one_of_cancel_and_dispatch_wins(advisor, message, clock, carrie
     run_workers()
 
     assert (response.status_code, len(carrier.list_texts())) in [(200, 0), (409, 1)]
+
+
+def test_message_that_was_scheduled_offline_is_never_sent_late(advisor):
+    conversation = start_conversation(advisor)
+
+    response = post_message(advisor, conversation, scheduledFor="2027-01-13T14:00:00Z")
+
+    assert response.json()["code"] == "send_time_passed"
+
+
+@pytest.mark.parametrize(
+    ("cancels_on_reply", "expected_status"), [(True, "canceled"), (False, "scheduled")]
+)
+def test_reply_cancels_only_a_message_that_asks_for_it(advisor, cancels_on_reply, expected_status):
+    conversation = start_conversation(advisor)
+    message = schedule_message(advisor, conversation, cancelsOnReply=cancels_on_reply)
+
+    receive_text(advisor, "Already signed")
+
+    assert get_message(advisor, message)["status"] == expected_status
+
+
+def test_reply_that_the_offline_phone_missed_cancels_the_message(advisor):
+    conversation = start_conversation(advisor)
+    receive_text(advisor, "Already signed")
+
+    message = schedule_message(advisor, conversation, cancelsOnReply=True, lastInboundAt=None)
+
+    assert message["statusReason"] == "client_replied"
+
+
+def test_reply_that_the_advisor_saw_does_not_cancel_the_message(advisor):
+    receive_text(advisor, "I will sign tonight")
+    conversation = start_conversation(advisor)
+
+    message = schedule_message(
+        advisor, conversation, cancelsOnReply=True, lastInboundAt=conversation["lastInboundAt"]
+    )
+
+    assert message["status"] == "scheduled"
