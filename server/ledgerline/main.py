@@ -10,8 +10,10 @@ from ledgerline.core.runtime import Runtime
 from ledgerline.core.settings import Settings, load_optional_settings, load_settings
 from ledgerline.providers.address_guard import AddressGuard, AddressGuardSettings
 from ledgerline.providers.archiver.smtp import SmtpArchiver
+from ledgerline.providers.chat_network.http import ChatNetworkSettings, HttpChatNetworkGateway
 from ledgerline.providers.container import Providers
 from ledgerline.providers.email.smtp import SmtpEmailSender, SmtpSettings
+from ledgerline.providers.mms.mm7 import Mm7Gateway, Mm7Settings
 from ledgerline.providers.push.gorush import GorushGateway, GorushSettings
 from ledgerline.providers.sms.kannel import KannelGateway, KannelSettings
 from ledgerline.providers.sso.oidc import OidcProvider, OidcSettings
@@ -24,14 +26,18 @@ from ledgerline.voice import run_voice_process
 def create_runtime() -> Runtime:
     settings = load_settings(Settings)
     address_guard = AddressGuard(load_settings(AddressGuardSettings))
+    chat_settings = load_optional_settings(ChatNetworkSettings)
     gorush_settings = load_optional_settings(GorushSettings)
     configure_logging(settings.log_level)
     kannel_settings = load_optional_settings(KannelSettings)
     oidc_settings = load_optional_settings(OidcSettings)
+    mm7_settings = load_optional_settings(Mm7Settings)
     voice_settings = load_optional_settings(VoiceSettings)
     providers = Providers(
         archiver=SmtpArchiver(address_guard),
+        chat_network=HttpChatNetworkGateway(chat_settings) if chat_settings else None,
         email=SmtpEmailSender(load_settings(SmtpSettings)),
+        mms=Mm7Gateway(mm7_settings) if mm7_settings else None,
         push=GorushGateway(gorush_settings) if gorush_settings else None,
         sms=KannelGateway(kannel_settings, settings.public_url) if kannel_settings else None,
         sso=OidcProvider(oidc_settings) if oidc_settings else None,

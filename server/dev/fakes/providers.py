@@ -2,7 +2,9 @@ from pathlib import Path
 
 from dev.fakes.archiver import FakeArchiver
 from dev.fakes.carrier import FakeCarrier
+from dev.fakes.chat_network import FakeChatNetwork
 from dev.fakes.email import FakeEmailSender
+from dev.fakes.mms import FakeMmsGateway
 from dev.fakes.push import FakePushGateway
 from dev.fakes.sso import FakeIdentityProvider
 from dev.fakes.store import FakeStore
@@ -15,7 +17,9 @@ def create_fake_providers(store: FakeStore, storage_directory: Path) -> Provider
     """A fake holds no state of its own, so any instance on the same `store` is equivalent."""
     return Providers(
         archiver=FakeArchiver(store),
+        chat_network=FakeChatNetwork(store),
         email=FakeEmailSender(store),
+        mms=FakeMmsGateway(store),
         push=FakePushGateway(store),
         sms=FakeCarrier(store),
         sso=FakeIdentityProvider(store),

@@ -1,7 +1,9 @@
 from dataclasses import dataclass
 
 from ledgerline.providers.archiver.protocol import Archiver
+from ledgerline.providers.chat_network.protocol import ChatNetworkGateway
 from ledgerline.providers.email.protocol import EmailSender
+from ledgerline.providers.mms.protocol import MmsGateway
 from ledgerline.providers.push.protocol import PushGateway
 from ledgerline.providers.sms.protocol import SmsGateway
 from ledgerline.providers.sso.protocol import IdentityProvider
@@ -15,7 +17,11 @@ class Providers:
 
     archiver: Archiver
 
+    chat_network: ChatNetworkGateway | None
+
     email: EmailSender
+
+    mms: MmsGateway | None
 
     push: PushGateway | None
 

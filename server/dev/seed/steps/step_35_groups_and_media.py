@@ -21,11 +21,15 @@ def seed(context: SeedContext) -> None:
     group.send(0, "08:30", "Of course. The 529 forms are ready to sign.")
 
     open_chat = Thread(context, Channel.CHAT_NETWORK, ["Samuel Adeyemi"])
-    open_chat.receive(0, "08:52", "Samuel Adeyemi", "My bonus just landed. Same split as last year?")
+    open_chat.receive(
+        0, "08:52", "Samuel Adeyemi", "My bonus just landed. Same split as last year?"
+    )
     open_chat.send(0, "08:58", "Congratulations! Let's look at the tax side first. I'll call at 3.")
 
     closed_chat = Thread(context, Channel.CHAT_NETWORK, ["Grace Lindqvist"])
-    closed_chat.receive(4, "15:02", "Grace Lindqvist", "Back from Stockholm next week. Catch up then?")
+    closed_chat.receive(
+        4, "15:02", "Grace Lindqvist", "Back from Stockholm next week. Catch up then?"
+    )
     closed_chat.send(4, "15:20", "Gladly. Safe travels, Grace!")
 
     photo = store_inbound_media(context.runtime, create_photo(), "View.jpg")

@@ -46,10 +46,14 @@ def receive_message_with_files(
     runtime: Runtime, inbound: InboundMessage, files: Sequence[MessageFile]
 ) -> None:
     with runtime.begin() as transaction:
-        message_id = _get_message_id(_get_owner(transaction, inbound), inbound)
+        owner = _get_owner(transaction, inbound)
         # Checked early too, so that a repeated webhook does not store its files again.
-        if transaction.session.get(IdempotencyKey, message_id):
+        if transaction.session.get(IdempotencyKey, _get_message_id(owner, inbound)):
             return
+    # One transaction each, because concurrent upserts of several contacts deadlock on gap locks.
+    for phone in _get_participant_phones(owner, inbound):
+        with runtime.begin() as transaction:
+            contacts.get_or_create_contact(transaction, owner, phone)
     media_ids = [store_inbound_media(runtime, file.content, file.file_name).id for file in files]
     with runtime.begin() as transaction:
         receive_message(transaction, replace(inbound, media_ids=media_ids))
@@ -67,7 +71,8 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
         _archive_unshown_message(transaction, owner, message_id, inbound, "automated sender")
         return
 
-    participants = _get_or_create_participants(transaction, owner, phone, inbound.group_recipients)
+    phones = {phone} | _get_participant_phones(owner, inbound)
+    participants = _get_or_create_participants(transaction, owner, phones)
     contact = next(participant for participant in participants if participant.phone == phone)
     keyword = detect_keyword(inbound.body)
     if keyword is Keyword.STOP:
@@ -84,7 +89,12 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
         transaction, inbound.channel, participants
     )
     messages.add_inbound_message(
-        transaction, conversation, contact, message_id=message_id, body=inbound.body, media_ids=inbound.media_ids
+        transaction,
+        conversation,
+        contact,
+        message_id=message_id,
+        body=inbound.body,
+        media_ids=inbound.media_ids,
     )
     if conversation.next_scheduled_for:
         scheduled_messages = outbound.list_scheduled_messages(transaction, conversation)
@@ -106,14 +116,18 @@ def _get_message_id(owner: User, inbound: InboundMessage) -> UUID:
     return uuid5(NAMESPACE_URL, name)
 
 
-def _get_or_create_participants(
-    transaction: Transaction, owner: User, sender_phone: str, group_recipients: Sequence[str]
-) -> list[Contact]:
+def _get_participant_phones(owner: User, inbound: InboundMessage) -> set[str]:
     phones = set()
-    for recipient in group_recipients:
+    for address in [inbound.sender, *inbound.group_recipients]:
+        # A group can include an email address or a short code.
         with suppress(InvalidPhoneNumberError):
-            phones.add(normalize_phone_number(recipient))
-    phones = phones - {owner.get_business_number()} | {sender_phone}
+            phones.add(normalize_phone_number(address))
+    return phones - {owner.get_business_number()}
+
+
+def _get_or_create_participants(
+    transaction: Transaction, owner: User, phones: set[str]
+) -> list[Contact]:
     participants = [
         contacts.get_or_create_contact(transaction, owner, phone) for phone in sorted(phones)
     ]
@@ -135,7 +149,11 @@ def _archive_unshown_message(
     transaction: Transaction, owner: User, message_id: UUID, inbound: InboundMessage, cause: str
 ) -> None:
     attachments = media.attach_media(
-        transaction, inbound.media_ids, uploader_id=None, parent_type=UNSHOWN_SOURCE_TYPE, parent_id=message_id
+        transaction,
+        inbound.media_ids,
+        uploader_id=None,
+        parent_type=UNSHOWN_SOURCE_TYPE,
+        parent_id=message_id,
     )
     archive.add_record(
         transaction,

@@ -12,7 +12,15 @@ from ledgerline.core.idempotency import is_repeated_write
 from ledgerline.core.jobs import JobType, enqueue_job
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.contacts import service as contacts
-from ledgerline.modules.messaging import archiving, attachments, chat_window, conversations, delivery_state, messages, validation
+from ledgerline.modules.messaging import (
+    archiving,
+    attachments,
+    chat_window,
+    conversations,
+    delivery_state,
+    messages,
+    validation,
+)
 from ledgerline.modules.messaging.models import (
     AttemptStatus,
     Conversation,

@@ -9,7 +9,12 @@ from sqlalchemy.dialects.mysql import insert
 from ledgerline.core.jobs import enqueue_job
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.messaging import messages, outbound
-from ledgerline.modules.messaging.models import AttemptStatus, CarrierMessage, DeliveryAttempt, StatusReason
+from ledgerline.modules.messaging.models import (
+    AttemptStatus,
+    CarrierMessage,
+    DeliveryAttempt,
+    StatusReason,
+)
 
 # Longer than a text's validity in the gateway's queue.
 REPORT_TIMEOUT = timedelta(minutes=5)

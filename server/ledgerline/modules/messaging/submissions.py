@@ -55,8 +55,10 @@ def prepare_submission(
     text = OutboundText(attempt.id, sender, recipient.phone, message.body)
     providers = runtime.providers
     if conversation.channel is Channel.CHAT_NETWORK:
+        if providers.chat_network is None:
+            return None
         chat_message = _build_chat_message(transaction, conversation, message, recipient, text)
-        return providers.chat_network and partial(providers.chat_network.send_message, chat_message)
+        return partial(providers.chat_network.send_message, chat_message)
 
     embedded_media = _select_embedded_media(message, providers.mms)
     urls = [
@@ -66,11 +68,11 @@ def prepare_submission(
     ]
     text = replace(text, body="\n".join(filter(None, [message.body, *urls])))
     other_phones = [item.phone for item in conversation.contacts if item is not recipient]
-    if other_phones or embedded_media:
-        return providers.mms and partial(
-            _submit_mms, runtime, providers.mms, text, other_phones, embedded_media
-        )
-    return providers.sms and partial(providers.sms.send_text, text)
+    if not other_phones and not embedded_media:
+        return partial(providers.sms.send_text, text) if providers.sms else None
+    if providers.mms is None:
+        return None
+    return partial(_submit_mms, runtime, providers.mms, text, other_phones, embedded_media)
 
 
 def _select_embedded_media(message: Message, gateway: MmsGateway | None) -> list[Media]:

@@ -36,7 +36,9 @@ def parse_delivery(envelope: Envelope) -> DeliveredMms:
     files = []
     for part in envelope.parts:
         if part.get_content_type() == "text/plain":
-            texts.append(get_part_content(part).decode(part.get_content_charset("utf-8"), "replace"))
+            texts.append(
+                get_part_content(part).decode(part.get_content_charset("utf-8"), "replace")
+            )
         elif part.get_content_type() != "application/smil":
             files.append(_read_file(part))
     return DeliveredMms(

@@ -3,7 +3,13 @@ from datetime import timedelta
 import pytest
 
 from tests.support.concurrency import run_concurrently
-from tests.support.messaging import get_message, post_message, receive_text, schedule_message, start_conversation
+from tests.support.messaging import (
+    get_message,
+    post_message,
+    receive_text,
+    schedule_message,
+    start_conversation,
+)
 
 
 @pytest.fixture
