@@ -19,6 +19,8 @@ export const STATUS_EXPLANATIONS: Record<StatusReason, string | null> = {
   unconfirmed: 'The client may already have it.',
   opted_out: 'The contact had opted out.',
   canceled_by_advisor: null,
+  client_replied: 'The client replied first.',
+  window_closed: 'The 24-hour window had closed.',
 };
 
 export function getScheduledStatus(scheduledFor: string): StatusProps {
