@@ -75,3 +75,8 @@ class PresenceChangedEvent(EventPayload):
 
     type: Literal["presence.changed"] = "presence.changed"
     teammate: TeammateResponse
+
+
+class TeamUpdatedEvent(EventPayload):
+    type: Literal["team.updated"] = "team.updated"
+    team: TeamResponse

@@ -15,7 +15,7 @@ from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import ClientOptOut, Contact
 from ledgerline.modules.contacts.schemas import ContactDetails
 from ledgerline.modules.messaging import conversations, outbound
-from ledgerline.modules.messaging.models import Conversation
+from ledgerline.modules.messaging.models import Conversation, ConversationParticipant
 
 
 def record_client_stop(transaction: Transaction, team_id: UUID, phone: str, text: str) -> None:
@@ -52,9 +52,9 @@ def stop_block_delete(
     _delete_conversation(transaction, conversation)
     for contact in [contact for contact in conversation.contacts if contact.id in contact_ids]:
         if not contact.opted_out_by_advisor:
-            _record_advisor_change(transaction, actor, contact, ConsentAction.OPTED_OUT)
+            _record_advisor_change(transaction, contact, ConsentAction.OPTED_OUT)
         if not contact.blocked:
-            _record_advisor_change(transaction, actor, contact, ConsentAction.BLOCKED)
+            _record_advisor_change(transaction, contact, ConsentAction.BLOCKED)
         contact.opted_out_by_advisor = contact.blocked = True
         _apply_consent(transaction, contact)
     return conversation
@@ -64,9 +64,26 @@ def opt_out_contact(transaction: Transaction, actor: Actor, contact_id: UUID) ->
     contact = contacts.lock_own_contact(transaction, actor, contact_id)
     if not contact.opted_out_by_advisor:
         contact.opted_out_by_advisor = True
-        _record_advisor_change(transaction, actor, contact, ConsentAction.OPTED_OUT)
+        _record_advisor_change(transaction, contact, ConsentAction.OPTED_OUT)
         _apply_consent(transaction, contact)
     return contact
+
+
+def opt_out_in_bulk(transaction: Transaction, locked_contacts: list[Contact], reason: str) -> None:
+    """Publish only the contacts that have a conversation; the caller announces the rest."""
+    for contact in locked_contacts:
+        contact.opted_out_by_advisor = True
+        _record_advisor_change(transaction, contact, ConsentAction.OPTED_OUT, reason)
+    participant_ids = set(
+        transaction.session.scalars(
+            select(ConversationParticipant.contact_id).where(
+                ConversationParticipant.contact_id.in_([contact.id for contact in locked_contacts])
+            )
+        )
+    )
+    for contact in locked_contacts:
+        if contact.id in participant_ids:
+            _apply_consent(transaction, contact)
 
 
 def opt_in_contact(
@@ -79,7 +96,7 @@ def opt_in_contact(
         )
     if contact.opted_out_by_advisor:
         contact.opted_out_by_advisor = False
-        _record_advisor_change(transaction, actor, contact, ConsentAction.OPTED_IN, reason)
+        _record_advisor_change(transaction, contact, ConsentAction.OPTED_IN, reason)
         _apply_consent(transaction, contact)
     return contact
 
@@ -90,7 +107,7 @@ def block_contact(transaction: Transaction, actor: Actor, contact_id: UUID) -> C
     if not contact.blocked:
         _delete_one_to_one_conversations(transaction, contact)
         contact.blocked = True
-        _record_advisor_change(transaction, actor, contact, ConsentAction.BLOCKED)
+        _record_advisor_change(transaction, contact, ConsentAction.BLOCKED)
         _apply_consent(transaction, contact)
     return contact
 
@@ -100,7 +117,7 @@ def unblock_contact(transaction: Transaction, actor: Actor, contact_id: UUID) ->
     contact = contacts.lock_own_contact(transaction, actor, contact_id)
     if contact.blocked:
         contact.blocked = False
-        _record_advisor_change(transaction, actor, contact, ConsentAction.UNBLOCKED)
+        _record_advisor_change(transaction, contact, ConsentAction.UNBLOCKED)
         for conversation in conversations.lock_conversations_of_contact(transaction, contact):
             if not any(participant.blocked for participant in conversation.contacts):
                 conversation.deleted_at = None
@@ -184,20 +201,16 @@ def _record_client_change(
 
 
 def _record_advisor_change(
-    transaction: Transaction,
-    actor: Actor,
-    contact: Contact,
-    action: ConsentAction,
-    reason: str | None = None,
+    transaction: Transaction, contact: Contact, action: ConsentAction, reason: str | None = None
 ) -> None:
-    transaction.insert(
+    transaction.session.add(
         ConsentChange(
             team_id=contact.team_id,
             phone=contact.phone,
             action=action,
             source=ConsentSource.ADVISOR,
             contact_id=contact.id,
-            advisor_id=actor.user_id,
+            advisor_id=contact.owner_id,
             note=reason,
             created_at=transaction.now,
         )

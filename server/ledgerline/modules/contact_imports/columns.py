@@ -1,0 +1,55 @@
+"""Recognizes the column headers that CRMs, address books and spreadsheets write."""
+
+import re
+from collections.abc import Sequence
+from enum import StrEnum
+
+
+class ImportField(StrEnum):
+    PHONE = "phone"
+    NAME = "name"
+    FIRST_NAME = "first_name"
+    LAST_NAME = "last_name"
+    BIRTHDAY = "birthday"
+    ANNIVERSARY = "anniversary"
+    OPTED_OUT = "opted_out"
+
+
+# The zero-based column index of each field that is imported.
+ColumnMapping = dict[ImportField, int]
+
+# Patterns for a header's lower-case letters and digits. An earlier pattern wins.
+_HEADER_PATTERNS = {
+    ImportField.PHONE: (
+        r"(mobile|cell|cellular|sms|text)(phone)?(number|no)?1?",
+        r"(primary|main)?(phone|telephone|tel)(number|no)?(1|1value)?|number",
+        r"(home|business|work|office|other)(phone|telephone)(number)?",
+    ),
+    ImportField.NAME: (r"(full|display)?name|",),
+    ImportField.FIRST_NAME: (r"(first|given|fore|f)name|first",),
+    ImportField.LAST_NAME: (r"(last|family|sur|l)name|last",),
+    ImportField.BIRTHDAY: (r"birthday|birthdate|dateofbirth|dob|bday|born",),
+    ImportField.ANNIVERSARY: (r"(wedding)?anniversary(date)?|weddingdate",),
+    ImportField.OPTED_OUT: (
+        r"donot(text|sms)|(sms|text)opt(ed)?out",
+        r"opt(ed)?out|donotcontact|unsubscribed",
+    ),
+}
+# A header that is only this word, such as "Client", heads the names.
+_SUBJECT_PREFIX = re.compile(r"^(client|contact|customer)s?")
+_PARENTHESIZED_NOTE = re.compile(r"\(.*\)")
+
+
+def detect_mapping(headers: Sequence[str]) -> ColumnMapping:
+    keys = {index: _normalize_header(header) for index, header in enumerate(headers)}
+    mapping: ColumnMapping = {}
+    for field, patterns in _HEADER_PATTERNS.items():
+        for pattern in patterns:
+            for index, key in keys.items():
+                if key and re.fullmatch(pattern, _SUBJECT_PREFIX.sub("", key)):
+                    mapping.setdefault(field, index)
+    return mapping
+
+
+def _normalize_header(header: str) -> str:
+    return "".join(filter(str.isalnum, _PARENTHESIZED_NOTE.sub("", header.lower())))
