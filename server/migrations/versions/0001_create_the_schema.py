@@ -324,6 +324,47 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
+        "contact_imports",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("file_name", sa.String(length=255), nullable=False),
+        sa.Column("content", mysql.MEDIUMBLOB(), nullable=False),
+        sa.Column("columns", sa.JSON(), nullable=False),
+        sa.Column("ambiguous_date", sa.String(length=255), nullable=True),
+        sa.Column(
+            "date_order",
+            sa.Enum("month_first", "day_first", name="dateorder", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preview",
+                "importing",
+                "completed",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("processed_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_contact_imports_owner_id")
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_contact_imports_team_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_contact_imports_created_at"), "contact_imports", ["created_at"], unique=False
+    )
+    op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -498,6 +539,73 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "automation_records",
+        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "birthday",
+                "anniversary",
+                "check_in",
+                "business_hours_reply",
+                name="automationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sent_on", sa.Date(), nullable=True),
+        sa.Column("skipped_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("missing_variables", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_automation_records_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("contact_id", "type"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "automation_rules",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "birthday",
+                "anniversary",
+                "check_in",
+                "business_hours_reply",
+                name="automationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("template_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("send_time", sa.String(length=5), nullable=False),
+        sa.Column("interval_days", sa.Integer(), nullable=True),
+        sa.Column("enabled_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("last_run_on", sa.Date(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_automation_rules_owner_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_automation_rules_team_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["templates.id"], name=op.f("fk_automation_rules_template_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("owner_id", "type", name=op.f("uq_automation_rules_owner_id_type")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "calls",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -626,6 +734,47 @@ def upgrade() -> None:
         op.f("ix_consent_changes_team_id_phone_created_at"),
         "consent_changes",
         ["team_id", "phone", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "contact_import_rows",
+        sa.Column("import_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("row_index", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("row_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "new",
+                "update",
+                "duplicate",
+                "rejected",
+                name="rowoutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("problem", sa.String(length=255), nullable=True),
+        sa.Column("name", sa.String(length=255), nullable=True),
+        sa.Column("first_name", sa.String(length=255), nullable=True),
+        sa.Column("phone", sa.String(length=16), nullable=True),
+        sa.Column("birthday", sa.Date(), nullable=True),
+        sa.Column("anniversary", sa.Date(), nullable=True),
+        sa.Column("opted_out", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["contact_imports.id"],
+            name=op.f("fk_contact_import_rows_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("import_id", "row_index"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_contact_import_rows_import_id_outcome_row_index"),
+        "contact_import_rows",
+        ["import_id", "outcome", "row_index"],
         unique=False,
     )
     op.create_table(
