@@ -14,6 +14,7 @@ from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.accounts.models import User
 from ledgerline.modules.archive import service as archive
 from ledgerline.modules.archive.schemas import RecordContent, RecordParticipant
+from ledgerline.modules.automations import sending as automations
 from ledgerline.modules.consent import service as consent
 from ledgerline.modules.consent.keywords import Keyword, detect_keyword
 from ledgerline.modules.contacts import service as contacts
@@ -101,6 +102,8 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
         outbound.cancel_on_reply(transaction, conversation, scheduled_messages)
     if keyword is Keyword.HELP and contact.can_be_messaged:
         _send_help_reply(transaction, inbound.channel, contact)
+    elif keyword is None:
+        automations.send_auto_reply(transaction, conversation, contact)
 
 
 def _get_owner(transaction: Transaction, inbound: InboundMessage) -> User:
