@@ -3,6 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import update
+
 from ledgerline.core.jobs import JobType, enqueue_job
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import numbers
@@ -10,6 +12,7 @@ from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.accounts.models import User
 from ledgerline.modules.admin.reassignment import reassign_clients
 from ledgerline.modules.auth import sessions
+from ledgerline.modules.automations.models import AutomationRule
 
 REASSIGN_LATE_CLIENTS = JobType("admin.reassign_late_clients", lease=timedelta(minutes=5))
 # Longer than any request that was in flight during the deactivation.
@@ -19,6 +22,12 @@ LATE_CLIENTS_DELAY = timedelta(minutes=1)
 def offboard_user(transaction: Transaction, user: User, successor: User) -> None:
     """The caller holds the locks on both users."""
     reassign_clients(transaction, user, successor)
+    # Turned off, so that they stay paused if the user is reactivated.
+    transaction.session.execute(
+        update(AutomationRule)
+        .filter_by(owner_id=user.id)
+        .values(enabled_at=None, version=AutomationRule.version + 1)
+    )
     numbers.forward_numbers(transaction, user, successor)
     user.deactivated_at = transaction.now
     user.successor_id = successor.id

@@ -23,6 +23,8 @@ from ledgerline.modules.media import service as media
 from ledgerline.modules.media.uploads import store_inbound_media
 from ledgerline.modules.messaging import conversations, messages, outbound
 from ledgerline.modules.messaging.models import Channel, MessageKind
+from ledgerline.modules.notifications import service as notifications
+from ledgerline.modules.notifications.models import NotificationKind
 from ledgerline.providers.submission import MessageFile
 
 UNSHOWN_SOURCE_TYPE = "unshown_client_message"
@@ -49,7 +51,7 @@ def receive_message_with_files(
     with runtime.begin() as transaction:
         owner = _get_owner(transaction, inbound)
         # Checked early too, so that a repeated webhook does not store its files again.
-        if transaction.session.get(IdempotencyKey, _get_message_id(owner, inbound)):
+        if transaction.session.get(IdempotencyKey, _get_message_id(inbound)):
             return
     # One transaction each, because concurrent upserts of several contacts deadlock on gap locks.
     for phone in _get_participant_phones(owner, inbound):
@@ -62,7 +64,7 @@ def receive_message_with_files(
 
 def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
     owner = _get_owner(transaction, inbound)
-    message_id = _get_message_id(owner, inbound)
+    message_id = _get_message_id(inbound)
     if is_repeated_write(transaction, message_id):
         return
     try:
@@ -97,6 +99,14 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
         body=inbound.body,
         media_ids=inbound.media_ids,
     )
+    notifications.notify_user(
+        transaction,
+        owner.id,
+        NotificationKind.CLIENT_MESSAGE,
+        title=contact.sort_name,
+        path=f"/conversations/{conversation.id}",
+        message_text=inbound.body,
+    )
     if conversation.next_scheduled_for:
         scheduled_messages = outbound.list_scheduled_messages(transaction, conversation)
         outbound.cancel_on_reply(transaction, conversation, scheduled_messages)
@@ -114,9 +124,11 @@ def _get_owner(transaction: Transaction, inbound: InboundMessage) -> User:
     return owner
 
 
-def _get_message_id(owner: User, inbound: InboundMessage) -> UUID:
-    name = f"{inbound.channel}:{owner.business_number}:{inbound.provider_message_id}"
-    return uuid5(NAMESPACE_URL, name)
+def _get_message_id(inbound: InboundMessage) -> UUID:
+    business_number = normalize_phone_number(inbound.recipient)
+    return uuid5(
+        NAMESPACE_URL, f"{inbound.channel}:{business_number}:{inbound.provider_message_id}"
+    )
 
 
 def _get_participant_phones(owner: User, inbound: InboundMessage) -> set[str]:
@@ -125,7 +137,8 @@ def _get_participant_phones(owner: User, inbound: InboundMessage) -> set[str]:
         # A group can include an email address or a short code.
         with suppress(InvalidPhoneNumberError):
             phones.add(normalize_phone_number(address))
-    return phones - {owner.get_business_number()}
+    # The two differ for a number that is forwarded to `owner`.
+    return phones - {owner.get_business_number(), normalize_phone_number(inbound.recipient)}
 
 
 def _get_or_create_participants(

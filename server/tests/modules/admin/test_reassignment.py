@@ -2,9 +2,13 @@ from datetime import date
 
 import pytest
 
+from ledgerline.modules.auth.sessions import create_session
 from ledgerline.modules.calls.models import Call
+from ledgerline.modules.inbound.service import InboundMessage, receive_message
+from tests.support.accounts import Member
+from tests.support.automations import create_automation
 from tests.support.calls import receive_call
-from tests.support.members import deactivate_member
+from tests.support.members import deactivate_member, put_member
 from tests.support.messaging import (
     CLIENT_PHONE,
     OTHER_CLIENT_PHONE,
@@ -156,3 +160,36 @@ def test_earlier_call_survives_the_merge_of_its_contact(
 
     with runtime.begin() as transaction:
         assert transaction.session.get_one(Call, call.id).contact_id == kept_contact.id
+
+
+def test_reassigned_number_is_no_participant_of_a_group_text(
+    runtime, advisor, teammate, deactivate_advisor
+):
+    deactivate_advisor()
+    group_text = InboundMessage(
+        provider_message_id="1",
+        sender=CLIENT_PHONE,
+        recipient=advisor.user.business_number,
+        group_recipients=[advisor.user.business_number, OTHER_CLIENT_PHONE],
+        body="Hello both",
+    )
+
+    with runtime.begin() as transaction:
+        receive_message(transaction, group_text)
+
+    phones = {contact["phone"] for contact in teammate.list_all("/contacts")}
+    assert phones == {CLIENT_PHONE, OTHER_CLIENT_PHONE}
+
+
+def test_automations_stay_paused_after_a_reactivation(
+    client, runtime, admin, advisor, deactivate_advisor
+):
+    create_automation(advisor, "birthday")
+    deactivate_advisor()
+
+    put_member(admin, advisor)
+
+    with runtime.begin() as transaction:
+        token = create_session(transaction, advisor.user, None).token
+    automations = Member(client, advisor.user, token).list_all("/automations")
+    assert [automation["enabled"] for automation in automations] == [False]

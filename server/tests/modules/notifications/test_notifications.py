@@ -3,6 +3,7 @@ import pytest
 from ledgerline.modules.notifications import service as notifications
 from ledgerline.modules.notifications.models import NotificationKind
 from ledgerline.providers.errors import ProviderError
+from tests.support.messaging import create_contact, receive_text
 from tests.support.notifications import list_alerts, register_push_token
 
 
@@ -107,3 +108,26 @@ def test_voip_push_goes_unchanged_to_the_voip_token(runtime, advisor, run_worker
 
     pushes = runtime.providers.push.list_voip_pushes()
     assert [(push.token, push.payload) for push in pushes] == [("voip-token", payload)]
+
+
+def test_client_text_notifies_with_its_conversation(runtime, advisor, run_workers):
+    register_push_token(advisor)
+    create_contact(advisor)
+
+    receive_text(advisor, "My account number is 1234")
+    run_workers()
+
+    [conversation] = advisor.list_all("/conversations")
+    assert [(alert.title, alert.body, alert.path) for alert in list_alerts(runtime)] == [
+        ("Margaret Okafor", "New message", f"/conversations/{conversation['id']}")
+    ]
+
+
+def test_blocked_number_causes_no_notification(runtime, advisor, run_workers):
+    register_push_token(advisor)
+    create_contact(advisor, blocked=True)
+
+    receive_text(advisor, "Hello")
+    run_workers()
+
+    assert list_alerts(runtime) == []
