@@ -1,0 +1,1 @@
+export { ActiveCallScreen as default } from '@/features/calls/active/ActiveCallScreen';

@@ -1,0 +1,1 @@
+export { DialerScreen as default } from '@/features/calls/dialer/DialerScreen';

@@ -1,0 +1,131 @@
+import { useMutation } from '@tanstack/react-query';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Grip from 'lucide-react-native/icons/grip';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Pause from 'lucide-react-native/icons/pause';
+import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { setCallRecording } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+
+import { useCallController } from '../session/context';
+import type { CurrentCall } from '../session/currentCall';
+import { canChangeCall } from './callStatus';
+import { RoundButton } from './RoundButton';
+import { TransferSheet } from './TransferSheet';
+import { useCallRequest } from './useCallRequest';
+
+interface CallControlsProps {
+  current: CurrentCall;
+  onOpenKeypad(): void;
+}
+
+export function CallControls({ current, onOpenKeypad }: CallControlsProps) {
+  const controller = useCallController();
+  const { id, call, isMuted, isSpeakerOn } = current;
+  const hold = useMutation({ mutationFn: (isOn: boolean) => controller.setHeld(id, isOn) });
+  const isLocked = !canChangeCall(current);
+  const isHolding = call?.state === 'on_hold' && !call.isHeldByOtherParty;
+  const isInternal = call?.direction === 'internal';
+  return (
+    <Column gap="xl">
+      <View style={styles.row}>
+        <RoundButton
+          icon={MicOff}
+          label={isMuted ? 'Unmute' : 'Mute'}
+          fill={isMuted && 'textPrimary'}
+          onPress={() => controller.setMuted(!isMuted)}
+        />
+        <RoundButton
+          icon={Grip}
+          label="Keypad"
+          disabled={isLocked || isInternal}
+          onPress={onOpenKeypad}
+        />
+        <RoundButton
+          icon={Volume2}
+          label={isSpeakerOn ? 'Speaker on' : 'Speaker'}
+          fill={isSpeakerOn && 'textPrimary'}
+          onPress={() => controller.setSpeaker(!isSpeakerOn)}
+        />
+      </View>
+      <View style={styles.row}>
+        <RoundButton
+          icon={Pause}
+          label={isHolding ? 'Resume' : 'Hold'}
+          fill={isHolding && 'textPrimary'}
+          disabled={isLocked || hold.isPending || call?.isHeldByOtherParty}
+          onPress={() => hold.mutate(!isHolding)}
+        />
+        <RecordButton callId={id} isRecording={call?.isRecording === true} disabled={isLocked} />
+        <TransferButton
+          callId={id}
+          disabled={isLocked || isInternal || call?.cellLeg?.status === 'ringing'}
+        />
+      </View>
+    </Column>
+  );
+}
+
+interface ControlProps {
+  callId: string;
+  disabled: boolean;
+}
+
+function RecordButton({ callId, isRecording, disabled }: ControlProps & { isRecording: boolean }) {
+  const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
+  const recording = useCallRequest((isOn: boolean) =>
+    setCallRecording({ path: { call_id: callId }, body: { isOn } }),
+  );
+
+  function startRecording() {
+    setIsDisclosureOpen(false);
+    recording.mutate(true);
+  }
+
+  return (
+    <>
+      <RoundButton
+        icon={CircleDot}
+        label={isRecording ? 'Stop recording' : 'Record'}
+        fill={isRecording && 'textPrimary'}
+        disabled={disabled || recording.isPending}
+        onPress={() => (isRecording ? recording.mutate(false) : setIsDisclosureOpen(true))}
+      />
+      <Sheet
+        isOpen={isDisclosureOpen}
+        title="Record this call?"
+        onClose={() => setIsDisclosureOpen(false)}
+      >
+        <Text color="textSecondary">
+          Everyone on the call hears an announcement that it’s being recorded, including anyone who
+          joins later. The recording goes to your firm’s archive.
+        </Text>
+        <Button icon={CircleDot} label="Start recording" onPress={startRecording} />
+      </Sheet>
+    </>
+  );
+}
+
+function TransferButton({ callId, disabled }: ControlProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <RoundButton
+        icon={PhoneForwarded}
+        label="Transfer"
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+      />
+      <TransferSheet callId={callId} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'flex-start' } });

@@ -1,0 +1,65 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { formatPhoneNumber } from '@/lib/phoneNumbers';
+import { spacing } from '@/theme/tokens';
+
+import { useIsShortScreen } from '../Keypad';
+import { getPartyName } from '../labels';
+import type { CurrentCall } from '../session/currentCall';
+import { getStatusText } from './callStatus';
+import { CallTimer } from './CallTimer';
+
+/** Who is on the call, its state and its timer. */
+export function CallIdentity({ current, isCompact }: { current: CurrentCall; isCompact: boolean }) {
+  const { party, call, phase, outcome } = current;
+  const status = getStatusText(current);
+  const isShortScreen = useIsShortScreen();
+  const hasAvatar = !isCompact && (!isShortScreen || phase === 'incoming' || phase === 'ended');
+  return (
+    <Column gap="lg" style={[styles.centered, hasAvatar && styles.spaced]}>
+      {hasAvatar && <Avatar name={party.name} size={96} />}
+      <Column gap="xs" style={styles.centered}>
+        <Text role="heading" variant="largeTitle" align="center">
+          {getPartyName(party)}
+        </Text>
+        <Row justify="center" aria-live="polite">
+          {status && (
+            <Text color={outcome?.isFailure ? 'accentDanger' : 'textSecondary'} align="center">
+              {status}
+            </Text>
+          )}
+        </Row>
+        <CallTimer current={current} color="textSecondary" />
+        {phase === 'incoming' && party.name && party.phone && (
+          <Text variant="secondary" font="mono" color="textSecondary">
+            {formatPhoneNumber(party.phone)}
+          </Text>
+        )}
+        {outcome?.description && (
+          <Text variant="secondary" color="textSecondary" align="center">
+            {outcome.description}
+          </Text>
+        )}
+        {call?.isRecording && phase !== 'ended' && (
+          <Column gap="sm" style={[styles.centered, styles.recording]}>
+            <Badge icon={CircleDot} color="accentDanger" label="Recording" />
+            <Text variant="caption" color="textSecondary" align="center">
+              Everyone on the call hears the announcement.
+            </Text>
+          </Column>
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center' },
+  spaced: { paddingTop: spacing.lg },
+  recording: { marginTop: spacing.xs },
+});

@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { playHaptic } from '@/lib/haptics';
+import { radius, spacing, type ColorName } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+import { useKeySize } from '../Keypad';
+
+interface RoundButtonProps {
+  label: string;
+  icon: LucideIcon;
+  /** Set for a button that is on, or that stands out. */
+  fill?: ColorName | false;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+export function RoundButton({ label, icon, fill, disabled, onPress }: RoundButtonProps) {
+  const size = useKeySize();
+  const backgroundColor = useColors()[fill || 'controlFill'];
+  return (
+    <Touchable
+      disabled={disabled}
+      onPress={() => {
+        playHaptic('selection');
+        onPress();
+      }}
+      style={styles.button}
+    >
+      <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+        <Icon icon={icon} size={26} color={fill ? 'textInverse' : 'textPrimary'} />
+      </View>
+      <Text variant="secondary" align="center" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+});

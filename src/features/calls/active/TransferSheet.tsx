@@ -1,0 +1,132 @@
+import { useQuery } from '@tanstack/react-query';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+
+import { getErrorMessage } from '@/api/errors';
+import {
+  startCallTransfer,
+  type Presence,
+  type TeammateResponse,
+  type TransferKind,
+} from '@/api/generated';
+import { QueryContent } from '@/components/common/QueryContent';
+import { StatusLabel } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/placeholders';
+import { Section, SectionRow } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { FieldError } from '@/components/ui/TextField';
+import { PRESENCE_STATUSES } from '@/features/account/presence';
+import { teammatesQuery, useCurrentUserId } from '@/features/account/queries';
+
+import { useCallRequest } from './useCallRequest';
+
+/** A teammate takes one call at a time, so one who is on a call cannot be rung either. */
+const UNREACHABLE_PRESENCES: Presence[] = ['away', 'on_call'];
+
+interface TransferSheetProps {
+  callId: string;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function TransferSheet({ callId, isOpen, onClose }: TransferSheetProps) {
+  return (
+    <Sheet isOpen={isOpen} title="Transfer call" onClose={onClose}>
+      <TransferSteps callId={callId} onStarted={onClose} />
+    </Sheet>
+  );
+}
+
+function TransferSteps({ callId, onStarted }: { callId: string; onStarted(): void }) {
+  const userId = useCurrentUserId();
+  const query = useQuery(teammatesQuery);
+  const [teammateId, setTeammateId] = useState<string>();
+  const teammate = query.data?.find(({ id }) => id === teammateId);
+  if (teammate) {
+    return (
+      <>
+        <TransferKinds callId={callId} teammate={teammate} onStarted={onStarted} />
+        <Button
+          label="Choose someone else"
+          variant="plain"
+          onPress={() => setTeammateId(undefined)}
+        />
+      </>
+    );
+  }
+  return (
+    <QueryContent query={query}>
+      {(members) => (
+        <TeammateList
+          teammates={members.filter(({ id, isActive }) => isActive && id !== userId)}
+          onSelect={setTeammateId}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+interface TeammateListProps {
+  teammates: TeammateResponse[];
+  onSelect(teammateId: string): void;
+}
+
+function TeammateList({ teammates, onSelect }: TeammateListProps) {
+  if (teammates.length === 0) return <EmptyState icon={Users} title="No teammates to transfer to" />;
+  // Ordered by name and not by presence, so that a row does not move under the user's finger.
+  return (
+    <Section footer="Teammates who are away or on a call can’t take a transfer.">
+      {teammates.map(({ id, name, presence }) => (
+        <SectionRow
+          key={id}
+          label={name}
+          value={<StatusLabel {...PRESENCE_STATUSES[presence]} />}
+          disabled={UNREACHABLE_PRESENCES.includes(presence)}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+interface TransferKindsProps {
+  callId: string;
+  teammate: TeammateResponse;
+  onStarted(): void;
+}
+
+function TransferKinds({ callId, teammate, onStarted }: TransferKindsProps) {
+  const transfer = useCallRequest(
+    (kind: TransferKind) =>
+      startCallTransfer({ path: { call_id: callId }, body: { teammateId: teammate.id, kind } }),
+    // The sheet covers toasts, so it shows the error itself.
+    () => {},
+  );
+  const disabled = transfer.isPending || UNREACHABLE_PRESENCES.includes(teammate.presence);
+  return (
+    <>
+      <Section>
+        <SectionRow
+          label={teammate.name}
+          value={<StatusLabel {...PRESENCE_STATUSES[teammate.presence]} />}
+        />
+      </Section>
+      <Section>
+        <SectionRow
+          label="Warm transfer"
+          description="Talk to your teammate first, while the client is on hold."
+          disabled={disabled}
+          onPress={() => transfer.mutate('warm', { onSuccess: onStarted })}
+        />
+        <SectionRow
+          label="Cold transfer"
+          description="Hand the call over now. It comes back to you after 30 seconds without an answer."
+          disabled={disabled}
+          onPress={() => transfer.mutate('cold', { onSuccess: onStarted })}
+        />
+      </Section>
+      <FieldError message={transfer.error && getErrorMessage(transfer.error)} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { CallResponse } from '@/api/generated';
+
+import type { CurrentCall } from '../session/currentCall';
+
+/** Returns the call's state in words, or undefined while the two parties simply talk. */
+export function getStatusText({ phase, call, outcome }: CurrentCall): string | undefined {
+  if (phase === 'ended') return outcome?.title;
+  if (phase === 'incoming') return getIncomingText(call);
+  if (phase === 'connecting') return 'Connecting…';
+  if (phase === 'reconnecting') return 'Reconnecting…';
+  if (phase === 'disconnected') return 'Call interrupted';
+  if (call?.state === 'ringing') return 'Ringing…';
+  if (call?.isHeldByOtherParty) return 'You’re on hold';
+  if (call?.state === 'on_hold' || call?.state === 'transferring') return 'On hold';
+  return undefined;
+}
+
+/** Returns whether the server accepts hold, record, digits, transfer and Move to cell. */
+export function canChangeCall({ phase, call }: CurrentCall): boolean {
+  return phase !== 'connecting' && (call?.state === 'active' || call?.state === 'on_hold');
+}
+
+/** "04:12" or "1:04:12" */
+export function formatTimer(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutesAndSeconds = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60]
+    .map((value) => String(value).padStart(2, '0'))
+    .join(':');
+  return hours ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}
+
+function getIncomingText(call: CallResponse | null): string {
+  if (call?.transfer?.status === 'ringing') return `Transfer from ${call.transfer.fromName}`;
+  if (call?.transfer) return `${call.transfer.toName} didn’t take the transfer`;
+  return call?.direction === 'internal' ? 'Teammate calling' : 'Incoming call';
+}

@@ -1,0 +1,32 @@
+import type { CallResponse } from '@/api/generated';
+import { Section, SectionRow } from '@/components/ui/Section';
+import { formatDay, formatTime } from '@/lib/dates';
+import { formatPhoneNumber } from '@/lib/phoneNumbers';
+
+import { getCallSummaryStatus } from '../labels';
+import { useRegionName } from '../regions';
+
+export function CallFacts({ call }: { call: CallResponse }) {
+  const regionName = useRegionName(call.region);
+  const isUnrecorded = call.answeredAt && call.endedAt && !call.recordingStatus;
+  return (
+    <Section
+      title="Details"
+      footer={isUnrecorded ? 'Only recorded calls have a transcript and a summary.' : undefined}
+    >
+      <SectionRow label="Call" value={getCallSummaryStatus(call).label} />
+      <SectionRow
+        label="Time"
+        value={`${formatDay(call.startedAt)}, ${formatTime(call.startedAt)}`}
+      />
+      {call.remoteNumber && (
+        <SectionRow label="Number" value={formatPhoneNumber(call.remoteNumber)} />
+      )}
+      {call.transferredToName && (
+        <SectionRow label="Transferred to" value={call.transferredToName} />
+      )}
+      {call.movedToCell && <SectionRow label="Continued on" value="Cell phone" />}
+      {regionName && <SectionRow label="Region" value={regionName} />}
+    </Section>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Phone from 'lucide-react-native/icons/phone';
+import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
+
+import type { CallResponse } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge, StatusLabel } from '@/components/ui/Badge';
+import { showMenu } from '@/components/ui/dialogs';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatTime } from '@/lib/dates';
+
+import { getCallParty, getCallSummaryStatus, getCallTitle, isCallable } from '../labels';
+import { getCallHref } from '../navigation';
+import { usePlaceCall } from '../usePlaceCall';
+
+export function CallRow({ call }: { call: CallResponse }) {
+  const { placeCall } = usePlaceCall();
+  const party = getCallParty(call);
+  const title = getCallTitle(call);
+  const callBack = { label: 'Call', icon: Phone, onPress: () => placeCall(party) };
+  return (
+    <ListRow
+      leading={<Avatar name={call.remoteName} />}
+      title={title}
+      timestamp={formatTime(call.startedAt)}
+      footer={<CallBadges call={call} />}
+      onPress={() => router.push(getCallHref(call.id))}
+      {...(isCallable(party) && {
+        onLongPress: () => showMenu(title, [callBack]),
+        accessibilityActions: [{ name: 'call', label: callBack.label }],
+        onAccessibilityAction: callBack.onPress,
+      })}
+    />
+  );
+}
+
+function CallBadges({ call }: { call: CallResponse }) {
+  return (
+    <>
+      <StatusLabel {...getCallSummaryStatus(call)} />
+      {call.transferredToUserId && <Badge icon={PhoneForwarded} label="Transferred" />}
+      {call.recordingStatus === 'ready' && call.answeredAt && (
+        <Badge icon={CircleDot} label="Recorded" />
+      )}
+    </>
+  );
+}

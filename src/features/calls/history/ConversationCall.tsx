@@ -1,0 +1,83 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CallResponse, ConversationResponse } from '@/api/generated';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatTime } from '@/lib/dates';
+import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+import { getCallSummaryStatus } from '../labels';
+import { getCallHref } from '../navigation';
+import { createCallListQuery } from '../queries';
+
+/**
+ * Returns the calls with a conversation's one client, newest first. `since` is the time of the
+ * oldest loaded message while older ones remain, so that no call appears ahead of its messages.
+ */
+export function useConversationCalls(
+  { contacts }: ConversationResponse,
+  since: string | undefined,
+): CallResponse[] {
+  const contactId = contacts.length === 1 ? contacts[0]?.id : undefined;
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useInfiniteQuery({
+    ...createCallListQuery({ filter: 'all', contactId }),
+    enabled: contactId !== undefined,
+  });
+  const loadedCalls = (contactId && data) || [];
+  const calls = loadedCalls.filter(
+    ({ startedAt }) => !since || Date.parse(startedAt) >= Date.parse(since),
+  );
+  const needsOlderCalls = calls.length > 0 && calls.length === loadedCalls.length && hasNextPage;
+  useEffect(() => {
+    if (needsOlderCalls && !isFetching && !isError) void fetchNextPage();
+  }, [needsOlderCalls, isFetching, isError, fetchNextPage]);
+  return calls;
+}
+
+/** A call between the messages of a conversation. */
+export function ConversationCall({ call }: { call: CallResponse }) {
+  const colors = useColors();
+  const { label, icon, color } = getCallSummaryStatus(call);
+  const time = formatTime(call.startedAt);
+  return (
+    <Touchable
+      aria-label={`Call: ${label}, ${time}`}
+      onPress={() => router.push(getCallHref(call.id))}
+      style={[styles.call, { borderColor: colors.separator }]}
+    >
+      <Icon icon={icon} size={16} color={color} />
+      <Row style={styles.text}>
+        <Text variant="secondary" font="medium" color={color}>
+          {label}
+        </Text>
+        <Text variant="caption" font="mono" color="textSecondary">
+          {time}
+        </Text>
+      </Row>
+      <Icon icon={ChevronRight} size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  call: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  text: { flexShrink: 1 },
+});
