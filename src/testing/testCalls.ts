@@ -1,5 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { API_URL, buildErrorResponse, buildPage } from './FakeServer';
+
+const LIVE_CALL = { answeredAt: null, endedAt: null, endReason: null };
+const REGIONS = Object.entries({ 'us-east': 'US East', 'us-west': 'US West' }).map(([id, name]) => ({
+  id,
+  name,
+  probeUrl: `${API_URL}/probes/${id}`,
+  iceServers: [{ urls: [`stun:${id}.example.com`], username: null, credential: null }],
+}));
+
 export function buildCallLeg(overrides = {}) {
   return { kind: 'app', status: 'connected', isMuted: false, endReason: null, ...overrides };
 }
@@ -76,4 +86,65 @@ export function createTestSystemCalls() {
     setMuted: jest.fn(),
     setSpeaker: jest.fn(),
   };
+}
+
+export function buildIncomingCall(overrides = {}) {
+  return buildCall({
+    direction: 'in',
+    isIncoming: true,
+    state: 'ringing',
+    ...LIVE_CALL,
+    ownLeg: buildCallLeg({ status: 'ringing' }),
+    ...overrides,
+  });
+}
+
+/** Adds the routes of one call at a time to a FakeServer. */
+export class FakeCallRoutes {
+  call = null;
+
+  constructor(private readonly server) {
+    const connectLeg = (changes) => ({
+      call: this.changeCall({ ownLeg: { ...this.call.ownLeg, status: 'connected' }, ...changes }),
+      answerSdp: 'answer',
+    });
+    const endCall = () => {
+      if (!this.call) return buildErrorResponse(404, 'This call was not found.');
+      const ownLeg = buildCallLeg({ status: 'ended', endReason: 'hung_up' });
+      return this.changeCall({ state: 'ended', endedAt: new Date().toISOString(), ownLeg });
+    };
+    server.on('GET /calls', () => buildPage(this.call ? [this.call] : []));
+    server.on('GET /calls/regions', () => ({ items: REGIONS, defaultRegion: 'us-east' }));
+    REGIONS.forEach(({ id }) => server.on(`GET /probes/${id}`, () => undefined));
+    server.on('GET /calls/live', () => ({
+      items: this.call && this.call.ownLeg.status !== 'ended' ? [this.call] : [],
+    }));
+    server.on('GET /calls/missed-count', () => ({ missedCount: this.call?.isUnseen ? 1 : 0 }));
+    server.on('POST /calls/seen', () => {
+      this.changeCall({ isUnseen: false });
+      return { missedCount: 0 };
+    });
+    server.on('GET /calls/:id', () => this.call);
+    server.on('POST /calls', (request) => this.placeCall(request));
+    server.on('POST /calls/:id/answer', () => connectLeg({ state: 'active' }));
+    server.on('POST /calls/:id/reconnect', () => connectLeg({}));
+    server.on('POST /calls/:id/hang-up', endCall);
+    server.on('POST /calls/:id/decline', endCall);
+    server.on('PUT /calls/:id/mute', ({ body }) =>
+      this.changeCall({ ownLeg: { ...this.call.ownLeg, isMuted: body.isOn } }),
+    );
+    server.on('PUT /calls/:id/record', ({ body }) => this.changeCall({ isRecording: body.isOn }));
+  }
+
+  placeCall({ body }) {
+    const call = buildCall({ id: body.id, state: 'ringing', ...LIVE_CALL, ownLeg: buildCallLeg() });
+    return { call: this.changeCall(call), answerSdp: 'answer' };
+  }
+
+  /** Applies `changes` as a new version, and publishes it. */
+  changeCall(changes) {
+    this.call = { ...this.call, ...changes, version: (this.call?.version ?? 0) + 1 };
+    this.server.publish({ type: 'call.state', call: this.call });
+    return this.call;
+  }
 }

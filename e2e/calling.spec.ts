@@ -1,0 +1,49 @@
+import { callSimulator, CLIENT_LABEL, createFirm, startConversation } from './support/api';
+import { CELL_PHONE, connectCall, readCellCode, ringMember } from './support/calls';
+import { expect, getButton, getText, openApp, test } from './support/fixtures';
+
+test('an answered call can be left, returned to and ended', async ({ page, advisor }) => {
+  const conversation = await startConversation(advisor);
+  await openApp(page, advisor, `/conversations/${conversation.id}`);
+  await ringMember(advisor);
+
+  await getButton(page, 'Answer').click();
+  await expect(getButton(page, 'Hold')).toBeEnabled();
+  await getButton(page, 'Minimize call').click();
+  await getButton(page, `Return to call with ${CLIENT_LABEL}`).click();
+  await getButton(page, 'End call').click();
+
+  await expect(getButton(page, /^Call: Incoming, \d+ sec/)).toBeVisible();
+});
+
+test('a warm transfer hands the client to a teammate', async ({ page, browser }) => {
+  const [advisor, teammate] = await createFirm(['Alex Morgan', 'Jordan Park']);
+  const teammatePage = await browser.newPage();
+  await openApp(teammatePage, teammate);
+  await openApp(page, advisor, '/dialer');
+  const callId = await connectCall(page, advisor);
+
+  await getButton(page, 'Transfer').click();
+  await getButton(page, /Jordan Park/).click();
+  await getButton(page, /Warm transfer/).click();
+  await expect(getText(teammatePage, 'Transfer from Alex Morgan')).toBeVisible();
+  await getButton(teammatePage, 'Answer').click();
+  await getButton(page, 'Complete transfer').click();
+
+  await expect(getButton(page, 'End call')).toBeHidden();
+  await expect(getButton(teammatePage, 'Hold')).toBeEnabled();
+  await callSimulator('POST', '/calls/client-hangs-up', { callId });
+  await teammatePage.close();
+});
+
+test('a texted code verifies the cell number', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/settings/cell-number');
+
+  await page.getByRole('textbox', { name: 'Cell number' }).fill('917 555 0199');
+  await getButton(page, 'Send code').click();
+  await expect(getButton(page, 'Send a new code')).toBeVisible();
+  await page.getByLabel('Six-digit code').fill(await readCellCode(advisor));
+
+  await expect(getText(page, 'Verified')).toBeVisible();
+  expect((await advisor.callApi('GET', '/me')).cellNumber).toBe(CELL_PHONE);
+});
