@@ -4,7 +4,7 @@ import { expect, getButton, openApp, test } from '../support/fixtures';
 
 test('the transfer list shows an away teammate as Away and not selectable', async ({ page }) => {
   const [advisor, teammate] = await createFirm(['Alex Morgan', 'Sam Rivera', 'Jordan Park']);
-  await teammate.callApi('PATCH', '/me', { presence: 'away' });
+  await teammate.callApi('PATCH', '/me', { chosenPresence: 'away' });
   await openApp(page, advisor, '/dialer');
   await connectCall(page, advisor);
 

@@ -55,8 +55,8 @@ test('incoming and active call', async ({ page }) => {
 test('transfer', async ({ page }) => {
   const names = ['Alex Morgan', 'Sam Rivera', 'Casey Lindqvist', 'Jordan Park'];
   const [advisor, awayTeammate, busyTeammate] = await createFirm(names);
-  await awayTeammate.callApi('PATCH', '/me', { presence: 'away' });
-  await busyTeammate.callApi('PATCH', '/me', { presence: 'busy' });
+  await awayTeammate.callApi('PATCH', '/me', { chosenPresence: 'away' });
+  await busyTeammate.callApi('PATCH', '/me', { chosenPresence: 'busy' });
   await openApp(page, advisor, '/dialer');
   await connectCall(page, advisor);
   await getButton(page, 'Transfer').click();

@@ -3,7 +3,7 @@ import { expect, getButton, getText } from './fixtures';
 
 export const CELL_PHONE = '+19175550199';
 
-const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const WHOLE_DAY = [
   { start: '00:00', end: '12:00' },
   { start: '12:00', end: '00:00' },

@@ -15,6 +15,7 @@ import { ACTIVE_CALL_PATH } from './navigation';
 import { CallController } from './session/CallController';
 import { CallControllerContext } from './session/context';
 import { useCurrentCall } from './session/currentCall';
+import { useVoipRegistration } from './useVoipRegistration';
 
 function showCallScreen(): void {
   Keyboard.dismiss();
@@ -34,6 +35,7 @@ export function CallProvider({ children }: { children: ReactNode }) {
     () => new CallController({ services, queryClient, showCallScreen, showError }),
   );
   useEffect(() => controller.start(), [controller]);
+  useVoipRegistration();
   // A query, so that it runs again after a return to the foreground, a reconnect or a lost event.
   useQuery({
     queryKey: ['liveCalls'],

@@ -65,7 +65,7 @@ export async function fetchIceServers(
 
 async function timeRequest(url: string, signal: AbortSignal): Promise<number> {
   const startedAtMs = performance.now();
-  const response = await fetch(url, { signal, cache: 'no-store' });
+  const response = await fetch(url, { method: 'GET', signal, cache: 'no-store' });
   if (!response.ok) throw new Error(`Probe url=${url} returned status=${response.status}`);
   return Math.round(performance.now() - startedAtMs);
 }

@@ -1,0 +1,26 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { QueryPlaceholder } from '@/components/common/QueryContent';
+import { ScrollScreen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/ui/headers';
+
+import { createCallQuery } from '../queries';
+import { CallDetailHeader } from './CallDetailHeader';
+import { CallFacts } from './CallFacts';
+
+export function CallDetailScreen({ callId }: { callId: string }) {
+  const callQuery = useQuery(createCallQuery(useQueryClient(), callId));
+  const call = callQuery.data;
+  if (!call) {
+    return (
+      <ScrollScreen header={<StackHeader title="Call" />}>
+        <QueryPlaceholder query={callQuery} />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen header={<CallDetailHeader call={call} />}>
+      <CallFacts call={call} />
+    </ScrollScreen>
+  );
+}
