@@ -42,6 +42,8 @@ export class NativeSystemCalls implements SystemCalls {
         this.runInBackground(async () => {
           const session = await Telecom.getActiveCallSession();
           if (session?.id !== id) return;
+          // A refused duplicate report on iOS resets the audio session's configuration.
+          Telecom.prepareAudioSessionForCall(false);
           this.answerRequest = { sessionId: id, requestId };
           forwardIncomingCall('answered', session, listener);
           await this.fulfillAnswerIfConnected();
