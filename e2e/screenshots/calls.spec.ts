@@ -8,7 +8,9 @@ test('call history and detail', async ({ page }) => {
   await expect(getText(page, 'Kenji Watanabe')).toBeAttached();
   await captureScreen(page, 'calls');
 
-  await getButton(page, /Margaret Okafor/).first().click();
+  await getButton(page, /Margaret Okafor/)
+    .first()
+    .click();
   await expect(getButton(page, /^Play/)).toBeVisible();
   await captureScreen(page, 'call-detail');
 });

@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { API_URL, buildErrorResponse, buildPage } from './FakeServer';
 
 const LIVE_CALL = { answeredAt: null, endedAt: null, endReason: null };
-const REGIONS = Object.entries({ 'us-east': 'US East', 'us-west': 'US West' }).map(([id, name]) => ({
-  id,
-  name,
-  probeUrl: `${API_URL}/probes/${id}`,
-  iceServers: [{ urls: [`stun:${id}.example.com`], username: null, credential: null }],
-}));
+const REGIONS = Object.entries({ 'us-east': 'US East', 'us-west': 'US West' }).map(
+  ([id, name]) => ({
+    id,
+    name,
+    probeUrl: `${API_URL}/probes/${id}`,
+    iceServers: [{ urls: [`stun:${id}.example.com`], username: null, credential: null }],
+  }),
+);
 
 export function buildCallLeg(overrides = {}) {
   return { kind: 'app', status: 'connected', isMuted: false, endReason: null, ...overrides };

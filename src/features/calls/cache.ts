@@ -36,10 +36,12 @@ export function cacheCall(queryClient: QueryClient, call: CallResponse): boolean
   if (!setVersionedItem(queryClient, detailKey, call)) return false;
   updateCachedQueries<PagedData<CallResponse>>(queryClient, callKeys.lists, (data, queryKey) => {
     const { filter, contactId } = queryKey.at(-1) as CallListParameters;
-    const isListed = FILTER_PREDICATES[filter](call) && (!contactId || contactId === call.contactId);
+    const isListed =
+      FILTER_PREDICATES[filter](call) && (!contactId || contactId === call.contactId);
     return upsertPagedItem(data, call, compareCalls, isListed);
   });
-  if (call.isMissed || previous?.isUnseen) refetchCachedQueries(queryClient, missedCallCountQuery.queryKey);
+  if (call.isMissed || previous?.isUnseen)
+    refetchCachedQueries(queryClient, missedCallCountQuery.queryKey);
   callListeners.forEach((listener) => listener(call, previous?.version !== call.version));
   return true;
 }

@@ -8,12 +8,7 @@ import {
   type CallFilter,
   type CallResponse,
 } from '@/api/generated';
-import {
-  createPagedQuery,
-  flattenPages,
-  TEMPORARY_QUERY,
-  type PagedData,
-} from '@/sync/pagedQuery';
+import { createPagedQuery, flattenPages, TEMPORARY_QUERY, type PagedData } from '@/sync/pagedQuery';
 
 export interface CallListParameters {
   filter: CallFilter;

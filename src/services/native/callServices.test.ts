@@ -13,10 +13,7 @@ jest.mock('@livekit/react-native-webrtc', () => ({
 jest.mock(
   'expo-callkit-telecom',
   () =>
-    new Proxy(
-      { __esModule: true },
-      { get: (functions, name) => (functions[name] ??= jest.fn()) },
-    ),
+    new Proxy({ __esModule: true }, { get: (functions, name) => (functions[name] ??= jest.fn()) }),
 );
 
 const PARTY = { name: 'Margaret Okafor', phone: '+12125550134' };

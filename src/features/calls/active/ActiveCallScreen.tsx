@@ -82,7 +82,10 @@ function RegionLabel({ regionId }: { regionId: string }) {
   const latencyMs = useQuery(createLatenciesQuery(useQueryClient())).data?.[regionId];
   if (!name) return null;
   return (
-    <StatusLabel icon={Signal} label={latencyMs === undefined ? name : `${name}, ${latencyMs} ms`} />
+    <StatusLabel
+      icon={Signal}
+      label={latencyMs === undefined ? name : `${name}, ${latencyMs} ms`}
+    />
   );
 }
 

@@ -19,6 +19,7 @@ import { CallButton } from '../CallButton';
 import { isCallable } from '../labels';
 import { useCallController } from '../session/context';
 import type { CurrentCall } from '../session/currentCall';
+import { useMicrophoneCheck } from '../useMicrophoneCheck';
 import { canChangeCall } from './callStatus';
 import { RoundButton } from './RoundButton';
 import { useCallRequest } from './useCallRequest';
@@ -81,9 +82,10 @@ export function CallFooter({ current, onCloseKeypad }: CallFooterProps) {
 
 function JoinButtons({ isIncoming }: { isIncoming: boolean }) {
   const controller = useCallController();
+  const checkMicrophone = useMicrophoneCheck();
 
   async function joinCall() {
-    controller.joinCall();
+    if (await checkMicrophone()) controller.joinCall();
   }
 
   return (

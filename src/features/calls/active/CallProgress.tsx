@@ -36,7 +36,8 @@ export function CallProgress({ call }: { call: CallResponse }) {
     );
   }
   // A leg that was hung up is one that the user canceled, which needs no explanation.
-  if (cellLeg && cellLeg.endReason !== 'hung_up') return <Failure title="Your cell didn’t answer" />;
+  if (cellLeg && cellLeg.endReason !== 'hung_up')
+    return <Failure title="Your cell didn’t answer" />;
   if (transfer && transfer.endReason !== 'hung_up') {
     return <Failure title={`${transfer.toName} didn’t take the call`} />;
   }

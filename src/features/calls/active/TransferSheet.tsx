@@ -73,7 +73,8 @@ interface TeammateListProps {
 }
 
 function TeammateList({ teammates, onSelect }: TeammateListProps) {
-  if (teammates.length === 0) return <EmptyState icon={Users} title="No teammates to transfer to" />;
+  if (teammates.length === 0)
+    return <EmptyState icon={Users} title="No teammates to transfer to" />;
   // Ordered by name and not by presence, so that a row does not move under the user's finger.
   return (
     <Section footer="Teammates who are away or on a call can’t take a transfer.">

@@ -1,4 +1,5 @@
 import type { CallResponse } from '@/api/generated';
+import { formatPlaybackTime } from '@/components/common/media/format';
 
 import type { CurrentCall } from '../session/currentCall';
 
@@ -22,11 +23,7 @@ export function canChangeCall({ phase, call }: CurrentCall): boolean {
 
 /** "04:12" or "1:04:12" */
 export function formatTimer(totalSeconds: number): string {
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutesAndSeconds = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60]
-    .map((value) => String(value).padStart(2, '0'))
-    .join(':');
-  return hours ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+  return formatPlaybackTime(totalSeconds * 1000).padStart(5, '0');
 }
 
 function getIncomingText(call: CallResponse | null): string {

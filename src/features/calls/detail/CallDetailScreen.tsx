@@ -7,9 +7,11 @@ import { StackHeader } from '@/components/ui/headers';
 import { createCallQuery } from '../queries';
 import { CallDetailHeader } from './CallDetailHeader';
 import { CallFacts } from './CallFacts';
+import { RecordingCard, useRecordingPlayback } from './RecordingCard';
 
 export function CallDetailScreen({ callId }: { callId: string }) {
   const callQuery = useQuery(createCallQuery(useQueryClient(), callId));
+  const playback = useRecordingPlayback(callId);
   const call = callQuery.data;
   if (!call) {
     return (
@@ -20,6 +22,7 @@ export function CallDetailScreen({ callId }: { callId: string }) {
   }
   return (
     <ScrollScreen header={<CallDetailHeader call={call} />}>
+      <RecordingCard call={call} playback={playback} />
       <CallFacts call={call} />
     </ScrollScreen>
   );

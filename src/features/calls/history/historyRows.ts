@@ -2,8 +2,7 @@ import type { CallResponse } from '@/api/generated';
 import { formatDay } from '@/lib/dates';
 
 type HistoryRow = { id: string } & (
-  | { type: 'day'; title: string }
-  | { type: 'call'; call: CallResponse }
+  { type: 'day'; title: string } | { type: 'call'; call: CallResponse }
 );
 
 /** Puts a heading before each day's first call. */

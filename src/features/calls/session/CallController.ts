@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { ApiError, getErrorMessage } from '@/api/errors';
 import * as api from '@/api/generated';
 import type { CallConnectionResponse, CallResponse } from '@/api/generated';
+import { setIsCallInProgress } from '@/components/common/media/audioFocus';
 import type { CallParty, SystemCallEvent, SystemEndReason } from '@/services/systemCalls';
 import type { Services } from '@/services/types';
 
@@ -224,7 +225,8 @@ export class CallController {
 
   private adoptCall(call: CallResponse): void {
     const party = getCallParty(call);
-    if (call.ownLeg?.status === 'reconnecting') this.beginCall(call.id, party, 'disconnected', call);
+    if (call.ownLeg?.status === 'reconnecting')
+      this.beginCall(call.id, party, 'disconnected', call);
     if (call.ownLeg?.status !== 'ringing') return;
     this.beginCall(call.id, party, 'incoming', call);
     this.system.reportIncoming(call.id, party);
@@ -233,6 +235,7 @@ export class CallController {
 
   private beginCall(id: string, party: CallParty, phase: CallPhase, call?: CallResponse) {
     clearTimeout(this.dismissTimer);
+    setIsCallInProgress(true);
     const current = { id, party, phase, call: call ?? null, isMuted: false, isSpeakerOn: false };
     useCurrentCallStore.setState({ current });
     return current;
@@ -244,6 +247,7 @@ export class CallController {
     if (!ongoing) return;
     this.audio?.close();
     this.audio = undefined;
+    setIsCallInProgress(false);
     this.system.reportEnded(ongoing.id, reason);
     useCurrentCallStore.setState({ current: outcome && { ...ongoing, phase: 'ended', outcome } });
     if (outcome && !outcome.isFailure) {

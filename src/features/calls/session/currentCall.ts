@@ -5,12 +5,7 @@ import type { CallParty } from '@/services/systemCalls';
 
 /** This device's part in a call. `disconnected` is a live call that has lost its device. */
 export type CallPhase =
-  | 'incoming'
-  | 'connecting'
-  | 'connected'
-  | 'reconnecting'
-  | 'disconnected'
-  | 'ended';
+  'incoming' | 'connecting' | 'connected' | 'reconnecting' | 'disconnected' | 'ended';
 
 export interface CallOutcome {
   title: string;

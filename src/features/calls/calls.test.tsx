@@ -1,0 +1,173 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildContact, buildConversation, buildMessage, buildUser } from '@/testing/factories';
+import { buildPage, FakeServer } from '@/testing/FakeServer';
+import { advanceTime, pressButton, renderApp, typeText } from '@/testing/renderApp';
+import { buildCall, buildCallLeg, buildIncomingCall, FakeCallRoutes } from '@/testing/testCalls';
+
+let server, routes;
+
+async function changeCall(changes) {
+  act(() => void routes.changeCall(changes));
+  await advanceTime(100);
+}
+
+async function startActiveCall() {
+  await renderApp(server);
+  await changeCall(buildIncomingCall());
+  await pressButton('Answer');
+}
+
+async function dialNumber(number) {
+  await typeText('Phone number', number);
+  await pressButton('Call');
+}
+
+beforeEach(() => {
+  server = new FakeServer();
+  routes = new FakeCallRoutes(server);
+});
+
+describe('the dialer', () => {
+  test.each(['911', '988'])('gives %s to the phone, offline and without a microphone', async (number) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const services = await renderApp(server, { path: '/dialer' });
+    services.capturePermissions.request.mockResolvedValue(false);
+    act(() => services.connectivity.setHasNetwork(false));
+
+    await dialNumber(number);
+
+    expect(openUrl).toHaveBeenLastCalledWith(`tel:${number}`);
+  });
+
+  test('disables other calls offline', async () => {
+    const services = await renderApp(server, { path: '/dialer' });
+    act(() => services.connectivity.setHasNetwork(false));
+
+    await typeText('Phone number', '2125550134');
+
+    expect(screen.getByRole('button', { name: 'Call' })).toBeDisabled();
+  });
+
+  test('offers Settings instead of calling without a microphone', async () => {
+    const services = await renderApp(server, { path: '/dialer' });
+    services.capturePermissions.request.mockResolvedValue(false);
+
+    await dialNumber('2125550134');
+    await pressButton('Open settings');
+
+    expect(services.capturePermissions.openSettings).toHaveBeenCalled();
+    expect(server.listRequests('POST /calls')).toEqual([]);
+  });
+
+  test('explains an incomplete number', async () => {
+    await renderApp(server, { path: '/dialer' });
+
+    await dialNumber('5550134');
+
+    expect(screen.getByText('Enter the full number, with its area code.')).toBeOnTheScreen();
+  });
+
+  test('calls a matching contact', async () => {
+    server.contacts = [buildContact()];
+    await renderApp(server, { path: '/dialer' });
+    await typeText('Phone number', '0134');
+
+    await pressButton(/Margaret Okafor/);
+
+    expect(server.listRequests('POST /calls')[0].body.phone).toBe('+12125550134');
+  });
+
+  test('offers to call a busy line again', async () => {
+    await renderApp(server, { path: '/dialer' });
+    await dialNumber('2125550134');
+    await changeCall({ ownLeg: buildCallLeg({ status: 'ended', endReason: 'busy' }) });
+
+    await pressButton('Call again');
+
+    expect(server.listRequests('POST /calls')).toHaveLength(2);
+  });
+});
+
+describe('an active call', () => {
+  test('is not recorded before the user has seen the disclosure', async () => {
+    await startActiveCall();
+
+    await pressButton('Record');
+
+    expect(screen.getByText(/hears an announcement/)).toBeOnTheScreen();
+    expect(routes.call.isRecording).toBe(false);
+  });
+
+  test('follows a teammate’s presence in the transfer list', async () => {
+    const teammate = buildUser({ id: 'user-2', name: 'Jordan Park' });
+    server.on('GET /teammates', () => buildPage([server.user, teammate]));
+    await startActiveCall();
+    await pressButton('Transfer');
+
+    const event = { type: 'presence.changed', teammate: { ...teammate, presence: 'away' } };
+    act(() => server.publish(event));
+    await advanceTime(100);
+
+    expect(screen.getByRole('button', { name: /Jordan Park/ })).toBeDisabled();
+  });
+
+  test('asks for a verified number before it moves to the cell', async () => {
+    await startActiveCall();
+
+    await pressButton('Move to cell');
+
+    expect(screen.getByRole('button', { name: 'Add cell number' })).toBeOnTheScreen();
+  });
+
+  test('continues when the cell does not answer', async () => {
+    await startActiveCall();
+
+    await changeCall({
+      cellLeg: buildCallLeg({ kind: 'phone', status: 'ended', endReason: 'no_answer' }),
+    });
+
+    expect(screen.getByText('Your cell didn’t answer')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'End call' })).toBeOnTheScreen();
+  });
+});
+
+test('the missed badge counts a missed call until the Calls tab is opened', async () => {
+  await renderApp(server);
+  await changeCall(buildCall({ isIncoming: true, isMissed: true, isUnseen: true }));
+
+  await pressButton('Calls, 1 new', 'tab');
+
+  expect(await screen.findByRole('tab', { name: 'Calls' })).toBeOnTheScreen();
+});
+
+test('a call appears between the messages of its client’s conversation', async () => {
+  const conversation = buildConversation();
+  server.conversations = [conversation];
+  server.messages = [
+    buildMessage(conversation, { body: 'After', occurredAt: '2027-01-13T14:30:00Z' }),
+    buildMessage(conversation, { body: 'Before', occurredAt: '2027-01-13T13:30:00Z' }),
+  ];
+  routes.call = buildCall({ contactId: conversation.contacts[0].id });
+
+  await renderApp(server, { path: `/conversations/${conversation.id}` });
+  await advanceTime(500);
+
+  const rows = screen.getAllByText(/^(Before|After|Outgoing, 12 min)$/);
+  expect(rows[1]).toHaveTextContent('Outgoing, 12 min');
+});
+
+test('the phone’s VoIP token is registered with the server', async () => {
+  server.on('PUT /me/push-token', () => undefined);
+  const services = await renderApp(server);
+
+  services.systemCalls.subscribeToVoipToken.mock.lastCall[0]({ platform: 'ios', token: 'abc' });
+  await advanceTime(0);
+
+  expect(server.listRequests('PUT /me/push-token').map(({ body }) => body)).toContainEqual({
+    type: 'voip',
+    platform: 'ios',
+    token: 'abc',
+  });
+});
