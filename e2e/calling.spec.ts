@@ -1,5 +1,5 @@
 import { callSimulator, CLIENT_LABEL, createFirm, startConversation } from './support/api';
-import { CELL_PHONE, connectCall, readCellCode, ringMember } from './support/calls';
+import { answerCall, CELL_PHONE, connectCall, readCellCode, ringMember } from './support/calls';
 import { expect, getButton, getText, openApp, test } from './support/fixtures';
 
 test('an answered call can be left, returned to and ended', async ({ page, advisor }) => {
@@ -7,7 +7,7 @@ test('an answered call can be left, returned to and ended', async ({ page, advis
   await openApp(page, advisor, `/conversations/${conversation.id}`);
   await ringMember(advisor);
 
-  await getButton(page, 'Answer').click();
+  await answerCall(page);
   await expect(getButton(page, 'Hold')).toBeEnabled();
   await getButton(page, 'Minimize call').click();
   await getButton(page, `Return to call with ${CLIENT_LABEL}`).click();
@@ -27,7 +27,7 @@ test('a warm transfer hands the client to a teammate', async ({ page, browser })
   await getButton(page, /Jordan Park/).click();
   await getButton(page, /Warm transfer/).click();
   await expect(getText(teammatePage, 'Transfer from Alex Morgan')).toBeVisible();
-  await getButton(teammatePage, 'Answer').click();
+  await answerCall(teammatePage);
   await getButton(page, 'Complete transfer').click();
 
   await expect(getButton(page, 'End call')).toBeHidden();

@@ -1,5 +1,5 @@
 import { callSimulator, createFirm } from '../support/api';
-import { connectCall, dialNumber, ringMember } from '../support/calls';
+import { answerCall, connectCall, dialNumber, ringMember } from '../support/calls';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 import { captureScreen, openSeededApp } from './capture';
 
@@ -35,7 +35,7 @@ test('incoming and active call', async ({ page }) => {
   await expect(getButton(page, 'Answer')).toBeVisible();
   await captureScreen(page, 'call-incoming');
 
-  await getButton(page, 'Answer').click();
+  await answerCall(page);
   await getButton(page, 'Record').click();
   await expect(getButton(page, 'Start recording')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'call-record-disclosure');

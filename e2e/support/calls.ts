@@ -9,8 +9,13 @@ const WHOLE_DAY = [
   { start: '12:00', end: '00:00' },
 ];
 
+export function allowMicrophone(page) {
+  return page.context().grantPermissions(['microphone']);
+}
+
 /** Calls `phone` from the dialer, which must be open, and returns the call's id once it rings. */
 export async function dialNumber(page, member, phone = CLIENT_PHONE) {
+  await allowMicrophone(page);
   await page.getByRole('textbox', { name: 'Phone number' }).fill(phone);
   await getButton(page, 'Call').click();
   await expect(getText(page, 'Ringing…')).toBeVisible();
@@ -24,6 +29,11 @@ export async function connectCall(page, member, phone = CLIENT_PHONE) {
   await callSimulator('POST', '/calls/client-answers', { callId });
   await expect(getButton(page, 'Hold')).toBeEnabled();
   return callId;
+}
+
+export async function answerCall(page) {
+  await allowMicrophone(page);
+  await getButton(page, 'Answer').click();
 }
 
 /** Rings `member` at any hour of the day, and returns the call's id. */
