@@ -1,6 +1,8 @@
 const MICROPHONE_PERMISSION =
   'Ledgerline uses the microphone for calls and for audio and video messages.';
 
+const withAndroidMinSdk = require('./plugins/withAndroidMinSdk');
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Ledgerline',
@@ -16,6 +18,8 @@ module.exports = {
     package: 'app.ledgerline.mobile',
     // Backups would copy cached client messages out of the firm's control.
     allowBackup: false,
+    // For WebRTC's audio mode and network monitor.
+    permissions: ['MODIFY_AUDIO_SETTINGS', 'ACCESS_NETWORK_STATE'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -25,6 +29,17 @@ module.exports = {
   plugins: [
     'expo-router',
     'expo-font',
+    // Adds the voip and audio background modes. The server's ring timeouts are 20, 30 and 60 s.
+    [
+      'expo-callkit-telecom',
+      {
+        microphonePermission: MICROPHONE_PERMISSION,
+        incomingCallTimeout: 35,
+        outgoingCallTimeout: 75,
+      },
+    ],
+    // Core-Telecom needs Android 8.
+    [withAndroidMinSdk, 26],
     'expo-secure-store',
     [
       'expo-audio',

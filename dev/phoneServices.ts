@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { createCommonNativeServices } from '@/services/native/commonServices';
 import type { Services } from '@/services/types';
 
+import { fakeCallAudio, fakeSystemCalls } from './fakeCalls';
+
 /** The phone's real services, with fakes for those that need a development build. */
 export function createPhoneServices(): Services {
   // The API runs on the computer that serves the bundle.
@@ -10,6 +12,8 @@ export function createPhoneServices(): Services {
   return {
     ...createCommonNativeServices(),
     apiUrl: `http://${host}:8000`,
+    callAudio: fakeCallAudio,
+    systemCalls: fakeSystemCalls,
     compressVideo: async (uri) => uri,
   };
 }

@@ -4,6 +4,8 @@ import type { Services } from '@/services/types';
 import { capturePermissions, recordVideo } from './capture';
 import { fileStorage } from './fileStorage';
 
+import { fakeSystemCalls } from '../fakeCalls';
+import { createBrowserCallAudio } from './callAudio';
 import { dateTimePicker } from './dateTimePicker';
 
 /** End-to-end tests set this key to the address of their own server. */
@@ -24,6 +26,8 @@ export function createBrowserServices(): Services {
 
     // `recordVideo` already records at the final bit rate.
     compressVideo: async (uri) => uri,
+
+    callAudio: createBrowserCallAudio(),
 
     connectivity: {
       subscribe(listener) {
@@ -51,5 +55,7 @@ export function createBrowserServices(): Services {
       setItem: async (key, value) => localStorage.setItem(key, value),
       deleteItem: async (key) => localStorage.removeItem(key),
     },
+
+    systemCalls: fakeSystemCalls,
   };
 }

@@ -1,7 +1,9 @@
 import type { CapturePermissions } from './capturePermissions';
 import type { FileStorage } from './fileStorage';
 import type { CompressVideo, MediaPicker } from './mediaPicker';
+import type { CallAudio } from './callAudio';
 import type { DateTimePickerService } from './dateTimePicker';
+import type { SystemCalls } from './systemCalls';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -17,6 +19,8 @@ export interface Connectivity {
 /** Everything that depends on the device. An entry point passes an implementation to `Root`. */
 export interface Services {
   apiUrl: string;
+
+  callAudio: CallAudio;
 
   capturePermissions: CapturePermissions;
 
@@ -35,4 +39,6 @@ export interface Services {
   openSocket(url: string, token: string): WebSocket;
 
   secureStorage: SecureStorage;
+
+  systemCalls: SystemCalls;
 }

@@ -1,5 +1,6 @@
 import { dateTimePicker } from './dateTimePicker';
 import { API_URL } from './FakeServer';
+import { createTestCallAudio, createTestSystemCalls } from './testCalls';
 import { createMediaServices } from './mediaServices';
 
 export function createTestServices(server) {
@@ -10,6 +11,8 @@ export function createTestServices(server) {
     ...createMediaServices(),
 
     apiUrl: API_URL,
+
+    callAudio: createTestCallAudio(),
 
     connectivity: {
       subscribe(listener) {
@@ -34,5 +37,7 @@ export function createTestServices(server) {
       setItem: async (key, value) => void secureItems.set(key, value),
       deleteItem: async (key) => void secureItems.delete(key),
     },
+
+    systemCalls: createTestSystemCalls(),
   };
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { CallProvider } from '@/features/calls/CallProvider';
 import { useSessionStore } from '@/sync/session';
 
 import { SyncBoundary } from './SyncBoundary';
@@ -9,7 +10,17 @@ export function SignedInLayout() {
   if (!session) return null;
   return (
     <SyncBoundary key={session.token} session={session}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <CallProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          {/* Singular, so that returning to the call never leaves a second copy in the stack. */}
+          <Stack.Screen
+            name="call"
+            dangerouslySingular
+            options={{ animation: 'slide_from_bottom' }}
+          />
+        </Stack>
+      </CallProvider>
     </SyncBoundary>
   );
 }

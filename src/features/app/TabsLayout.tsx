@@ -2,15 +2,20 @@ import { useQuery } from '@tanstack/react-query';
 import { Tabs } from 'expo-router/js-tabs';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Menu from 'lucide-react-native/icons/menu';
+import Phone from 'lucide-react-native/icons/phone';
 
+import { missedCallCountQuery } from '@/features/calls/queries';
 import { unreadConversationCountQuery } from '@/features/conversations/queries';
 
 import { TabBar, type TabDefinition } from './TabBar';
 
 export function TabsLayout() {
   const unreadConversationCount = useQuery(unreadConversationCountQuery).data?.unreadCount;
+  const missedCallCount = useQuery(missedCallCountQuery).data?.missedCount;
   const tabs: TabDefinition[] = [
     { routeName: 'index', label: 'Inbox', icon: Inbox, badgeCount: unreadConversationCount },
+
+    { routeName: 'calls', label: 'Calls', icon: Phone, badgeCount: missedCallCount },
 
     { routeName: 'more', label: 'More', icon: Menu },
   ];

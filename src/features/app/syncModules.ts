@@ -1,4 +1,5 @@
 import { accountSync } from '@/features/account/sync';
+import { callSync } from '@/features/calls/sync';
 import { contactSync } from '@/features/contacts/sync';
 import { conversationSync } from '@/features/conversations/sync';
 import { templateSync } from '@/features/templates/sync';
@@ -6,6 +7,7 @@ import type { SyncModule } from '@/sync/syncEngine';
 
 export const syncModules: readonly SyncModule[] = [
   accountSync,
+  callSync,
   contactSync,
   conversationSync,
   templateSync,

@@ -30,16 +30,19 @@ beforeEach(() => {
 });
 
 describe('the dialer', () => {
-  test.each(['911', '988'])('gives %s to the phone, offline and without a microphone', async (number) => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-    const services = await renderApp(server, { path: '/dialer' });
-    services.capturePermissions.request.mockResolvedValue(false);
-    act(() => services.connectivity.setHasNetwork(false));
+  test.each(['911', '988'])(
+    'gives %s to the phone, offline and without a microphone',
+    async (number) => {
+      const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+      const services = await renderApp(server, { path: '/dialer' });
+      services.capturePermissions.request.mockResolvedValue(false);
+      act(() => services.connectivity.setHasNetwork(false));
 
-    await dialNumber(number);
+      await dialNumber(number);
 
-    expect(openUrl).toHaveBeenLastCalledWith(`tel:${number}`);
-  });
+      expect(openUrl).toHaveBeenLastCalledWith(`tel:${number}`);
+    },
+  );
 
   test('disables other calls offline', async () => {
     const services = await renderApp(server, { path: '/dialer' });

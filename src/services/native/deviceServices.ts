@@ -1,13 +1,17 @@
 import Constants from 'expo-constants';
 
 import type { Services } from '../types';
+import { createNativeCallAudio } from './callAudio';
 import { createCommonNativeServices } from './commonServices';
 import { compressVideo } from './compressVideo';
+import { NativeSystemCalls } from './systemCalls';
 
 export function createDeviceServices(): Services {
   return {
     ...createCommonNativeServices(),
     apiUrl: getApiUrl(),
+    callAudio: createNativeCallAudio(),
+    systemCalls: new NativeSystemCalls(),
     compressVideo,
   };
 }

@@ -29,7 +29,9 @@ export function RecordingCard({ call, playback }: { call: CallResponse; playback
   if (!recordingStatus) return null;
   if (recordingStatus === 'empty') return <Notice icon={MicOff} label="No audio was recorded" />;
   if (recordingStatus === 'processing') {
-    const label = endedAt ? 'Preparing the recording…' : 'The recording will be here after the call';
+    const label = endedAt
+      ? 'Preparing the recording…'
+      : 'The recording will be here after the call';
     return <Notice icon={Hourglass} label={label} />;
   }
   if (query.data) {
