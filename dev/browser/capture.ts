@@ -14,7 +14,8 @@ export const capturePermissions: CapturePermissions = {
         stopStream(stream);
         return true;
       },
-      () => false,
+      // Only a refusal counts, so that simulated calls work on a computer without a microphone.
+      (error: DOMException) => device === 'microphone' && error.name === 'NotFoundError',
     ),
   openSettings: async () => alert('Allow access in the site settings, left of the address bar.'),
 };

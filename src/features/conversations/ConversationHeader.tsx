@@ -1,16 +1,24 @@
 import type { ConversationResponse } from '@/api/generated';
 import { StatusLabel } from '@/components/ui/Badge';
 import { StackHeader } from '@/components/ui/headers';
+import { CallButton } from '@/features/calls/CallButton';
 import { ContactDetailsButton } from '@/features/contacts/ContactDetailsButton';
 
 import { CHANNEL_LABELS, getConversationTitle } from './labels';
 
 export function ConversationHeader({ conversation }: { conversation: ConversationResponse }) {
+  const { contacts } = conversation;
+  const client = contacts.length === 1 ? contacts[0] : undefined;
   return (
     <StackHeader
       title={getConversationTitle(conversation)}
       subtitle={<StatusLabel {...CHANNEL_LABELS[conversation.channel]} />}
-      actions={<ContactDetailsButton contacts={conversation.contacts} />}
+      actions={
+        <>
+          {client && <CallButton party={client} />}
+          <ContactDetailsButton contacts={contacts} />
+        </>
+      }
       hasSeparator
     />
   );

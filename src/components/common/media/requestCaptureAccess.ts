@@ -4,7 +4,8 @@ import type { CaptureDevice, CapturePermissions } from '@/services/capturePermis
 const DENIED_EXPLANATIONS = {
   microphone: {
     title: 'Microphone access is off',
-    message: 'Allow Ledgerline to use the microphone in Settings to record audio and video.',
+    message:
+      'Allow Ledgerline to use the microphone in Settings to take calls and to record audio and video.',
   },
   camera: {
     title: 'Camera access is off',

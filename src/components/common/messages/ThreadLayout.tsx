@@ -17,6 +17,8 @@ export function ThreadLayout({ timeline, children }: ThreadLayoutProps) {
     // The keyboard covers the bottom inset, so the offset takes that padding back.
     <KeyboardAvoidingView
       behavior="padding"
+      // Measures in the window, because the return-to-call bar moves the screen down.
+      automaticOffset
       keyboardVerticalOffset={-insets.bottom}
       style={styles.fill}
     >

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CallResponse, ConversationResponse } from '@/api/generated';
+import type { CallResponse, ConversationResponse, MessageResponse } from '@/api/generated';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -18,19 +18,20 @@ import { getCallHref } from '../navigation';
 import { createCallListQuery } from '../queries';
 
 /**
- * Returns the calls with a conversation's one client, newest first. `since` is the time of the
- * oldest loaded message while older ones remain, so that no call appears ahead of its messages.
+ * Returns the calls with a conversation's one client, as far back as its messages are loaded, so
+ * that no call appears ahead of the messages around it.
  */
 export function useConversationCalls(
   { contacts }: ConversationResponse,
-  since: string | undefined,
+  messages: { data?: MessageResponse[]; hasNextPage: boolean },
 ): CallResponse[] {
   const contactId = contacts.length === 1 ? contacts[0]?.id : undefined;
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = useInfiniteQuery({
     ...createCallListQuery({ filter: 'all', contactId }),
     enabled: contactId !== undefined,
   });
-  const loadedCalls = (contactId && data) || [];
+  const loadedCalls = contactId && messages.data && data ? data : [];
+  const since = messages.hasNextPage ? messages.data?.at(-1)?.occurredAt : undefined;
   const calls = loadedCalls.filter(
     ({ startedAt }) => !since || Date.parse(startedAt) >= Date.parse(since),
   );

@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card, Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { CallButton } from '@/features/calls/CallButton';
 import { useStartConversation } from '@/features/conversations/useStartConversation';
 import { formatPhoneNumber } from '@/lib/phoneNumbers';
 import { spacing } from '@/theme/tokens';
@@ -45,6 +46,7 @@ export function ContactSummary({ contact }: { contact: ContactResponse }) {
             style={styles.action}
             onPress={() => startConversation({ phones })}
           />
+          <CallButton party={contact} label="Call" variant="secondary" style={styles.action} />
           {contact.chatNetworkId ? (
             <Button
               icon={MessageCircle}

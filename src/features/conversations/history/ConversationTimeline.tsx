@@ -4,6 +4,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ConversationResponse } from '@/api/generated';
 import { Timeline } from '@/components/common/messages/Timeline';
 import { EmptyState } from '@/components/ui/placeholders';
+import { ConversationCall, useConversationCalls } from '@/features/calls/history/ConversationCall';
 import { useOutboxEntries } from '@/sync/outbox';
 
 import { clientMessageKind } from '../outbox';
@@ -16,10 +17,11 @@ export function ConversationTimeline({ conversation }: { conversation: Conversat
   const messagesQuery = useInfiniteQuery(createMessagesQuery(conversation.id));
   const entries = useOutboxEntries(clientMessageKind, conversation.id);
   const firstUnreadId = useReadMarker(conversation, messagesQuery.data);
+  const calls = useConversationCalls(conversation, messagesQuery);
   return (
     <Timeline
       query={messagesQuery}
-      items={buildHistoryItems(messagesQuery.data ?? [], entries)}
+      items={buildHistoryItems(messagesQuery.data ?? [], entries, calls)}
       firstUnreadId={firstUnreadId}
       lastSentId={entries.at(-1)?.id}
       emptyState={
@@ -29,13 +31,11 @@ export function ConversationTimeline({ conversation }: { conversation: Conversat
           description="Everything you send and receive here is archived for your firm."
         />
       }
-      renderRow={({ item, isLastInGroup }) =>
-        item.type === 'unsent' ? (
-          <UnsentMessage entry={item.entry} />
-        ) : (
-          <ClientMessage message={item.message} isLastInGroup={isLastInGroup} />
-        )
-      }
+      renderRow={({ item, isLastInGroup }) => {
+        if (item.type === 'call') return <ConversationCall call={item.call} />;
+        if (item.type === 'unsent') return <UnsentMessage entry={item.entry} />;
+        return <ClientMessage message={item.message} isLastInGroup={isLastInGroup} />;
+      }}
     />
   );
 }

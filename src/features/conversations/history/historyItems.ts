@@ -1,4 +1,4 @@
-import type { MessageResponse } from '@/api/generated';
+import type { CallResponse, MessageResponse } from '@/api/generated';
 import type { TimelineItem } from '@/components/common/messages/timelineRows';
 import type { OutboxEntry } from '@/sync/outbox';
 
@@ -7,18 +7,24 @@ import type { ClientMessagePayload } from '../outbox';
 export type HistoryItem = TimelineItem &
   (
     | { type: 'message'; message: MessageResponse }
+    | { type: 'call'; call: CallResponse }
     | { type: 'unsent'; entry: OutboxEntry<ClientMessagePayload> }
   );
 
-/** Orders the history oldest first, then the outbox, then scheduled messages. */
+/** Orders messages and calls oldest first, then the outbox, then scheduled messages. */
 export function buildHistoryItems(
   newestFirstMessages: readonly MessageResponse[],
   entries: readonly OutboxEntry<ClientMessagePayload>[],
+  calls: readonly CallResponse[],
 ): HistoryItem[] {
   const messages = [...newestFirstMessages].reverse();
   const confirmedIds = new Set(messages.map(({ id }) => id));
-  return [
+  const pastItems = [
     ...messages.filter(({ status }) => status !== 'scheduled').map(createMessageItem),
+    ...calls.map(createCallItem),
+  ].sort((first, second) => Date.parse(first.occurredAt) - Date.parse(second.occurredAt));
+  return [
+    ...pastItems,
     ...entries.filter(({ id }) => !confirmedIds.has(id)).map(createUnsentItem),
     ...messages.filter(({ status }) => status === 'scheduled').map(createMessageItem),
   ];
@@ -30,6 +36,10 @@ function createMessageItem(message: MessageResponse): HistoryItem {
   const sharedState = [message.senderContactId, message.kind, message.archivedAt !== null].join();
   const groupKey = isSettled ? sharedState : message.id;
   return { type: 'message', id: message.id, occurredAt: message.occurredAt, groupKey, message };
+}
+
+function createCallItem(call: CallResponse): HistoryItem {
+  return { type: 'call', id: call.id, occurredAt: call.startedAt, groupKey: call.id, call };
 }
 
 function createUnsentItem(entry: OutboxEntry<ClientMessagePayload>): HistoryItem {
