@@ -19,6 +19,8 @@ export async function renderApp(
   useSessionStore.setState(useSessionStore.getInitialState());
   render(<Root services={services} routes={routes} initialPath={path} />);
   await advanceTime(100);
+  // Screens can mount as late as the end of that step, and only then send their requests.
+  await advanceTime(100);
   return services;
 }
 
