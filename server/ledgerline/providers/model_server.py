@@ -12,8 +12,6 @@ from pydantic_settings import BaseSettings
 
 from ledgerline.providers.errors import ProviderError
 
-ModelT = TypeVar("ModelT", bound=BaseModel)
-
 CONNECT_TIMEOUT_SECONDS = 3
 MAX_RETRY_DELAY_SECONDS = 30
 RETRYABLE_STATUS_CODES = {408, 429, 500, 502, 503, 504}
@@ -56,11 +54,3 @@ class ModelServerClient:
             return self._client.post(path, **options)
         except httpx.HTTPError as error:
             raise ProviderError(f"{path} did not respond: {type(error).__name__}") from None
-
-
-def parse_output(output_type: type[ModelT], content: str | bytes) -> ModelT:
-    try:
-        return output_type.model_validate_json(content)
-    except ValidationError as error:
-        error_types = sorted({detail["type"] for detail in error.errors()})
-        raise ProviderError(f"invalid {output_type.__name__}: errors={error_types}") from None

@@ -10,9 +10,11 @@ from ledgerline.core.errors import NotFoundError
 from ledgerline.core.jobs import JobType, enqueue_job
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.calls import recordings
+from ledgerline.modules.calls import archiving
 from ledgerline.modules.calls.changes import lock_call
 from ledgerline.modules.calls.models import Call
+from ledgerline.modules.notifications import service as notifications
+from ledgerline.modules.notifications.models import NotificationKind
 from ledgerline.modules.receptionist.models import ReceptionistMessage, ReceptionistMessageStatus
 from ledgerline.modules.receptionist.schemas import (
     ReceptionistMessageEvent,
@@ -53,6 +55,15 @@ def finish_message(
     message: ReceptionistMessage,
     status: ReceptionistMessageStatus,
 ) -> None:
+    if message.status is ReceptionistMessageStatus.PROCESSING:
+        notifications.notify_user(
+            transaction,
+            message.owner_id,
+            NotificationKind.RECEPTIONIST_MESSAGE,
+            title=message.caller_name or message.caller_number or "Private number",
+            path=f"/calls/{call.id}",
+            message_text=message.reason,
+        )
     message.status = status
     _publish_message(transaction, call, message)
     lines = [
@@ -61,7 +72,7 @@ def finish_message(
         f"Urgency: {message.urgency}",
         f"Reason: {message.reason or 'None was transcribed.'}",
     ]
-    recordings.archive_call_record(
+    archiving.archive_call_record(
         transaction,
         call,
         title="Receptionist message",

@@ -8,7 +8,7 @@ import structlog
 from ledgerline.core.jobs import enqueue_job
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.calls import recordings
+from ledgerline.modules.calls import archiving, recordings
 from ledgerline.modules.calls.changes import lock_call
 from ledgerline.modules.calls.models import Call
 from ledgerline.modules.transcripts import service
@@ -19,8 +19,6 @@ from ledgerline.providers.transcription.protocol import Transcription
 from ledgerline.providers.voice.protocol import Side
 
 TRANSCRIPT_SOURCE_TYPE = "call_transcript"
-# The delay after each failed attempt. After the last one, the user sees Retry.
-RETRY_DELAYS = (timedelta(seconds=10), timedelta(minutes=1))
 
 logger = structlog.get_logger()
 
@@ -46,8 +44,8 @@ def transcribe_call(runtime: Runtime, call_id: UUID) -> None:
             _store_transcriptions(transaction, call, transcript, transcriptions)
         elif transcriber is None:
             service.set_status(transaction, call, transcript, TranscriptStatus.NOT_CONNECTED)
-        elif transcript.failure_count < len(RETRY_DELAYS):
-            run_at = transaction.now + RETRY_DELAYS[transcript.failure_count]
+        elif transcript.failure_count < len(service.RETRY_DELAYS):
+            run_at = transaction.now + service.RETRY_DELAYS[transcript.failure_count]
             enqueue_job(transaction, service.TRANSCRIBE_JOB, call_id, run_at=run_at)
             transcript.failure_count += 1
         else:
@@ -90,7 +88,7 @@ def _store_transcriptions(
         f"[{timedelta(seconds=segment.start_ms // 1000)}] {names[segment.speaker]}: {segment.text}"
         for segment in segments
     ]
-    recordings.archive_call_record(
+    archiving.archive_call_record(
         transaction,
         call,
         title="Transcript",

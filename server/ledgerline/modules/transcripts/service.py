@@ -24,6 +24,8 @@ from ledgerline.modules.transcripts.schemas import (
 StatusHandler = Callable[[Transaction, Call, TranscriptStatus], None]
 
 TRANSCRIBE_JOB = JobType("transcripts.transcribe", lease=timedelta(minutes=30))
+# The delay after each failed attempt. After the last one, the user sees Retry.
+RETRY_DELAYS = (timedelta(seconds=10), timedelta(minutes=1))
 RETRYABLE_STATUSES = (TranscriptStatus.FAILED, TranscriptStatus.NOT_CONNECTED)
 
 _status_handlers: list[StatusHandler] = []

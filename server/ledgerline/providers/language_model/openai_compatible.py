@@ -6,7 +6,8 @@ from pydantic import BaseModel, Field
 from pydantic_settings import SettingsConfigDict
 
 from ledgerline.providers.language_model.protocol import OutputT
-from ledgerline.providers.model_server import ModelServerClient, ModelServerSettings, parse_output
+from ledgerline.providers.model_server import ModelServerClient, ModelServerSettings
+from ledgerline.providers.json_responses import parse_response
 
 
 class LanguageModelSettings(ModelServerSettings):
@@ -53,5 +54,5 @@ class OpenAiCompatibleLanguageModel:
             "temperature": 0.2,
         }
         content = self._client.post("chat/completions", json=request)
-        response = parse_output(CompletionResponse, content)
-        return parse_output(output_type, response.choices[0].message.content)
+        response = parse_response(CompletionResponse, content)
+        return parse_response(output_type, response.choices[0].message.content)

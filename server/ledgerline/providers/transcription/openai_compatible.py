@@ -6,7 +6,8 @@ import numpy as np
 from pydantic import BaseModel, Field
 from pydantic_settings import SettingsConfigDict
 
-from ledgerline.providers.model_server import ModelServerClient, ModelServerSettings, parse_output
+from ledgerline.providers.model_server import ModelServerClient, ModelServerSettings
+from ledgerline.providers.json_responses import parse_response
 from ledgerline.providers.transcription.protocol import Transcription, Utterance
 from ledgerline.providers.voice.audio import SAMPLE_RATE, WAV, Samples, decode_audio, encode_audio
 
@@ -62,7 +63,7 @@ class OpenAiCompatibleTranscriber:
         content = self._client.post(
             "audio/transcriptions", data=self._form_fields, files={"file": file}
         )
-        return parse_output(TranscriptionResponse, content)
+        return parse_response(TranscriptionResponse, content)
 
 
 def _split_samples(samples: Samples) -> Iterator[tuple[int, Samples]]:

@@ -1,0 +1,132 @@
+"""A team's CRM connection, as admins manage it."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, func, select
+
+from ledgerline.core.actor import Actor
+from ledgerline.core.encryption import decrypt_secret, encrypt_secret
+from ledgerline.core.errors import InvalidInputError
+from ledgerline.core.runtime import Runtime
+from ledgerline.core.settings import Settings
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.accounts.models import Team
+from ledgerline.modules.audit import service as audit
+from ledgerline.modules.crm.models import CrmConnection, CrmLink, CrmNote, NoteStatus
+from ledgerline.modules.crm.schemas import (
+    CrmConnectionRequest,
+    CrmConnectionResponse,
+    CrmSettingsResponse,
+    CrmStatusEvent,
+    CrmStatusResponse,
+)
+from ledgerline.providers.address_guard import ForbiddenAddressError
+from ledgerline.providers.crm.protocol import CrmTarget, CrmUnauthorizedError
+from ledgerline.providers.errors import ProviderError
+from ledgerline.providers.json_responses import InvalidResponseError
+
+
+def find_connection(transaction: Transaction, team_id: UUID) -> CrmConnection | None:
+    return transaction.session.scalar(select(CrmConnection).filter_by(team_id=team_id))
+
+
+def is_connected(transaction: Transaction, team_id: UUID) -> bool:
+    return find_connection(transaction, team_id) is not None
+
+
+def build_target(settings: Settings, connection: CrmConnection) -> CrmTarget:
+    return CrmTarget(connection.url, decrypt_secret(settings, connection.encrypted_api_key))
+
+
+def verify_target(runtime: Runtime, team_id: UUID, request: CrmConnectionRequest) -> CrmTarget:
+    """Read one contact from the CRM in `request`, and raise the reason if that fails."""
+    with runtime.begin() as transaction:
+        connection = find_connection(transaction, team_id)
+    if request.api_key:
+        target = CrmTarget(request.url, request.api_key)
+    # The stored key goes only to the address for which it was entered.
+    elif connection and connection.url == request.url:
+        target = build_target(runtime.settings, connection)
+    else:
+        raise InvalidInputError("api_key_required", "Enter the API key.", field="apiKey")
+    try:
+        runtime.providers.crm.list_changed_contacts(target, None, 1)
+    except ProviderError as error:
+        field = "apiKey" if isinstance(error, CrmUnauthorizedError) else "url"
+        raise InvalidInputError("crm_check_failed", describe_error(error), field=field) from None
+    return target
+
+
+def describe_error(error: ProviderError) -> str:
+    match error:
+        case CrmUnauthorizedError():
+            return "The CRM didn’t accept the API key."
+        case ForbiddenAddressError():
+            return "Use a public address that starts with https://."
+        case InvalidResponseError():
+            return "This address answered, but not with a list of contacts."
+        case _:
+            return "The CRM isn’t responding at this address."
+
+
+def save_connection(transaction: Transaction, admin: Actor, target: CrmTarget) -> None:
+    connection = _lock_team_connection(transaction, admin.team_id)
+    if connection and connection.url != target.url:
+        _delete_connection(transaction, connection)
+        connection = None
+    connection = connection or CrmConnection(team_id=admin.team_id, url=target.url)
+    connection.encrypted_api_key = encrypt_secret(transaction.settings, target.api_key)
+    connection.next_sync_at, connection.last_error = transaction.now, None
+    transaction.insert(connection)
+    audit.record_action(transaction, admin, "crm.connected", f"Connected the CRM at {target.url}")
+    _publish_status(transaction, admin.team_id)
+
+
+def disconnect(transaction: Transaction, admin: Actor) -> None:
+    """Contacts stay as they are."""
+    if connection := _lock_team_connection(transaction, admin.team_id):
+        _delete_connection(transaction, connection)
+        audit.record_action(transaction, admin, "crm.disconnected", "Disconnected the CRM")
+        _publish_status(transaction, admin.team_id)
+
+
+def describe_settings(transaction: Transaction, team_id: UUID) -> CrmSettingsResponse:
+    connection = find_connection(transaction, team_id)
+    if connection is None:
+        return CrmSettingsResponse(connection=None)
+
+    def count_notes(status: NoteStatus) -> int:
+        statement = select(func.count()).where(CrmNote.team_id == team_id, CrmNote.status == status)
+        return transaction.session.scalars(statement).one()
+
+    synced_contact_count = transaction.session.scalars(
+        select(func.count(CrmLink.external_id)).where(CrmLink.connection_id == connection.id)
+    ).one()
+    return CrmSettingsResponse(
+        connection=CrmConnectionResponse(
+            url=connection.url,
+            webhook_url=f"{transaction.settings.public_url}/webhooks/crm/{connection.id}",
+            is_syncing=connection.is_syncing or connection.next_sync_at <= transaction.now,
+            last_success_at=connection.last_success_at,
+            last_error=connection.last_error,
+            synced_contact_count=synced_contact_count,
+            pending_note_count=count_notes(NoteStatus.PENDING),
+            failed_note_count=count_notes(NoteStatus.FAILED),
+        )
+    )
+
+
+def _lock_team_connection(transaction: Transaction, team_id: UUID) -> CrmConnection | None:
+    # The team's row, because the connection's own may not exist yet.
+    transaction.session.get_one(Team, team_id, with_for_update=True)
+    return find_connection(transaction, team_id)
+
+
+def _delete_connection(transaction: Transaction, connection: CrmConnection) -> None:
+    transaction.session.execute(delete(CrmLink).filter_by(connection_id=connection.id))
+    transaction.session.execute(delete(CrmConnection).filter_by(id=connection.id))
+
+
+def _publish_status(transaction: Transaction, team_id: UUID) -> None:
+    status = CrmStatusResponse(is_connected=is_connected(transaction, team_id))
+    transaction.publish(team_id, CrmStatusEvent(status=status), audience=None)

@@ -1,0 +1,236 @@
+from datetime import date
+from uuid import uuid4
+
+import pytest
+
+from dev.fakes.crm import CrmBehavior
+from ledgerline.modules.crm import sync
+from ledgerline.providers.crm.protocol import CrmContact
+from tests.support.accounts import get_json
+from tests.support.calls import CLIENT_NUMBER
+from tests.support.messaging import receive_text
+from tests.support.summaries import connect_crm
+
+OTHER_NUMBER = "+12125550188"
+
+
+@pytest.fixture
+def crm(runtime, admin):
+    connect_crm(admin)
+    return runtime.providers.crm
+
+
+@pytest.fixture
+def run_sync(clock, run_workers):
+    def advance_and_run_workers():
+        clock.time += sync.SYNC_INTERVAL
+        run_workers()
+
+    return advance_and_run_workers
+
+
+@pytest.fixture
+def put_record(crm, advisor, run_sync):
+    """Returns a function that changes Margaret's record in the CRM and syncs."""
+
+    def put_and_sync(**changes):
+        fields = {"id": "C1", "name": "Margaret Okafor", "phone": "(212) 555-0134"}
+        crm.put_contact(CrmContact(**fields | {"owner_email": advisor.user.email} | changes))
+        run_sync()
+
+    return put_and_sync
+
+
+def create_contact(member, **fields):
+    request = {"id": str(uuid4()), "name": "Maggie Okafor", "phone": CLIENT_NUMBER} | fields
+    return get_json(member.post("/contacts", json=request))
+
+
+def get_contact(member):
+    [contact] = member.list_all("/contacts")
+    return contact
+
+
+def edit_contact(member, **fields):
+    contact = get_contact(member)
+    get_json(member.put(f"/contacts/{contact['id']}", json=contact | fields))
+
+
+def test_crm_record_becomes_a_contact_of_its_owner(advisor, admin, put_record):
+    put_record()
+
+    contact = get_contact(advisor)
+    assert (contact["phone"], contact["crmExternalId"]) == (CLIENT_NUMBER, "C1")
+    assert admin.list_all("/contacts") == []
+
+
+def test_imported_contact_is_not_sent_back(crm, put_record, run_sync):
+    put_record()
+    run_sync()
+
+    assert crm.list_contacts()[0].phone == "(212) 555-0134"
+    assert crm.list_contacts()[0].first_name is None
+
+
+def test_owner_in_another_firm_gets_no_contact(other_firm_admin, put_record):
+    put_record(owner_email=other_firm_admin.user.email)
+
+    assert other_firm_admin.list_all("/contacts") == []
+
+
+def test_record_without_an_owner_is_matched_by_number(advisor, put_record):
+    create_contact(advisor)
+
+    put_record(owner_email=None)
+
+    assert get_contact(advisor)["name"] == "Margaret Okafor"
+
+
+def test_external_id_is_matched_before_the_number(advisor, put_record):
+    put_record()
+
+    put_record(phone=OTHER_NUMBER)
+
+    assert get_contact(advisor)["phone"] == OTHER_NUMBER
+
+
+def test_ids_that_differ_in_case_are_different_contacts(advisor, put_record):
+    put_record(id="aB")
+
+    put_record(id="Ab", phone=OTHER_NUMBER)
+
+    assert len(advisor.list_all("/contacts")) == 2
+
+
+def test_first_match_keeps_and_sends_a_value_that_the_crm_lacks(advisor, crm, put_record):
+    create_contact(advisor, birthday="1961-06-14")
+
+    put_record()
+
+    assert get_contact(advisor)["birthday"] == "1961-06-14"
+    assert crm.list_contacts()[0].birthday == date(1961, 6, 14)
+
+
+def test_new_contact_is_added_to_the_crm_once(advisor, crm, run_sync):
+    create_contact(advisor)
+
+    run_sync()
+    run_sync()
+
+    assert [record.id for record in crm.list_contacts()] == [get_contact(advisor)["crmExternalId"]]
+
+
+def test_unknown_sender_is_not_added_to_the_crm(advisor, crm, run_sync):
+    receive_text(advisor, "Hello")
+
+    run_sync()
+
+    assert crm.list_contacts() == []
+
+
+def test_changes_to_different_fields_are_merged(advisor, crm, put_record):
+    put_record()
+    edit_contact(advisor, birthday="1961-06-14")
+
+    put_record(name="Peggy Okafor")
+
+    contact, record = get_contact(advisor), crm.list_contacts()[0]
+    assert (contact["firstName"], contact["birthday"]) == ("Peggy", "1961-06-14")
+    assert (record.name, record.birthday) == ("Peggy Okafor", date(1961, 6, 14))
+
+
+def test_crm_wins_when_both_sides_changed_a_field(advisor, crm, put_record):
+    put_record()
+    edit_contact(advisor, name="Maggie Okafor")
+
+    put_record(name="Peggy Okafor")
+
+    assert get_contact(advisor)["name"] == crm.list_contacts()[0].name == "Peggy Okafor"
+
+
+def test_new_number_neither_clears_a_stop_nor_is_overwritten(advisor, crm, put_record):
+    put_record()
+    receive_text(advisor, "STOP")
+
+    put_record(phone=OTHER_NUMBER)
+
+    contact = get_contact(advisor)
+    assert (contact["phone"], contact["optedOut"]) == (CLIENT_NUMBER, True)
+    assert crm.list_contacts()[0].phone == OTHER_NUMBER
+
+
+def test_number_of_another_contact_is_skipped_and_the_rest_applied(advisor, put_record):
+    put_record()
+    create_contact(advisor, name="Tom Becker", phone=OTHER_NUMBER)
+
+    put_record(name="Peggy Okafor", phone=OTHER_NUMBER)
+
+    assert [(each["name"], each["phone"]) for each in advisor.list_all("/contacts")] == [
+        ("Peggy Okafor", CLIENT_NUMBER),
+        ("Tom Becker", OTHER_NUMBER),
+    ]
+
+
+def test_deletion_in_the_crm_only_unlinks_the_contact(advisor, crm, put_record, run_sync):
+    put_record()
+
+    put_record(is_deleted=True)
+    run_sync()
+
+    assert get_contact(advisor)["crmExternalId"] is None
+    assert crm.list_contacts() == []
+
+
+@pytest.mark.parametrize("is_down", [True, False], ids=["outage", "empty page"])
+def test_contacts_and_consent_survive(advisor, crm, put_record, run_sync, is_down):
+    put_record()
+    receive_text(advisor, "STOP")
+    expected_contact = get_contact(advisor)
+
+    crm.set_behavior(CrmBehavior(is_down=is_down))
+    run_sync()
+
+    assert get_contact(advisor) == expected_contact
+
+
+def test_every_page_and_batch_is_synced(advisor, crm, run_sync, monkeypatch):
+    monkeypatch.setattr(sync, "IMPORT_PAGE_SIZE", 2)
+    monkeypatch.setattr(sync, "EXPORT_BATCH_SIZE", 2)
+    for index in range(5):
+        create_contact(advisor, phone=f"+1212555011{index}")
+        phone = f"+1212555012{index}"
+        crm.put_contact(CrmContact(id=phone, phone=phone, owner_email=advisor.user.email))
+
+    run_sync()
+
+    assert len(advisor.list_all("/contacts")) == len(crm.list_contacts()) == 10
+
+
+@pytest.mark.parametrize("invalid_fields", [{"phone": "n/a"}, {"name": "x" * 500}])
+def test_invalid_record_does_not_stop_the_sync(advisor, crm, put_record, invalid_fields):
+    fields = {"id": "C0", "phone": OTHER_NUMBER, "owner_email": advisor.user.email}
+    crm.put_contact(CrmContact(**fields | invalid_fields))
+
+    put_record()
+
+    assert get_contact(advisor)["crmExternalId"] == "C1"
+
+
+def test_contact_that_the_crm_refuses_stays_unsynced(advisor, admin, crm, run_sync):
+    create_contact(advisor)
+    crm.set_behavior(CrmBehavior(is_rejecting_writes=True))
+
+    run_sync()
+
+    assert get_contact(advisor)["crmExternalId"] is None
+    assert get_json(admin.get("/admin/crm"))["connection"]["lastError"] is None
+
+
+def test_contacts_are_sent_to_a_new_crm(advisor, admin, crm, put_record, run_sync):
+    put_record()
+
+    connect_crm(admin, "https://other.example.com")
+    run_sync()
+
+    [record] = crm.list_contacts("https://other.example.com")
+    assert get_contact(advisor)["crmExternalId"] == record.id != "C1"
