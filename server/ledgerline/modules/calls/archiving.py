@@ -36,3 +36,23 @@ def archive_call_record(
             attachments=list(attachments),
         ),
     )
+
+
+def _describe_parties(call: Call) -> tuple[RecordParticipant, list[RecordParticipant]]:
+    """Return the caller and everyone else."""
+    owner = views.get_participant(call, call.user_id).user
+    parties = [RecordParticipant(name=owner.name, address=call.business_number)]
+    parties += [
+        RecordParticipant(name=participant.user.name, address=participant.user.email)
+        for participant in call.participants
+        if participant.user_id != call.user_id and not participant.is_missed
+    ]
+    if call.direction is not CallDirection.INTERNAL:
+        client = RecordParticipant(
+            name=call.contact.name if call.contact else None,
+            address=call.remote_number or "withheld-number",
+        )
+        parties.insert(0 if call.direction is CallDirection.IN else 1, client)
+    return parties[0], parties[1:]
+
+

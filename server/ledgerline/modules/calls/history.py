@@ -10,7 +10,7 @@ from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.calls import legs, views
 from ledgerline.modules.calls.changes import CallNotFoundError, lock_call
-from ledgerline.modules.calls.models import Call, CallDirection, CallParticipant
+from ledgerline.modules.calls.models import Call, CallDirection, CallParticipant, SummaryBadge
 from ledgerline.modules.calls.schemas import CallFilter, CallResponse
 
 _IS_OWNER = Call.user_id == CallParticipant.user_id
@@ -26,6 +26,7 @@ FILTER_CONDITIONS: dict[CallFilter, ColumnElement[bool]] = {
         or_(_IS_OWNER, CallParticipant.has_recorded),
     ),
     CallFilter.RECEPTIONIST: and_(_IS_OWNER, Call.receptionist_answered_at.is_not(None)),
+    CallFilter.TO_REVIEW: CallParticipant.summary_badge == SummaryBadge.DRAFT,
 }
 
 

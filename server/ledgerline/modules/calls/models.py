@@ -48,6 +48,15 @@ class TransferKind(StrEnum):
     COLD = "cold"
 
 
+class SummaryBadge(StrEnum):
+    FAILED = "failed"
+    DRAFT = "draft"
+    APPROVED = "approved"
+    SHARED = "shared"
+    SHARED_TO_CRM = "shared_to_crm"
+    SHARING_FAILED = "sharing_failed"
+
+
 class CallLeg(Base):
     """One device's connection to a call."""
 
@@ -101,6 +110,8 @@ class CallParticipant(Base):
     # A missed call that counts towards the badge.
     is_unseen: Mapped[bool] = mapped_column(default=False)
     has_recorded: Mapped[bool] = mapped_column(default=False)
+    # Set by the summaries module, so that the history can show it and filter by it.
+    summary_badge: Mapped[SummaryBadge | None]
 
     user: Mapped[User] = relationship(lazy="selectin")
 

@@ -11,7 +11,7 @@ from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.archive import service as archive
 from ledgerline.modules.archive.schemas import RecordAttachment, RecordContent, RecordParticipant
-from ledgerline.modules.calls import views
+from ledgerline.modules.calls import archiving, views
 from ledgerline.modules.calls.changes import lock_call
 from ledgerline.modules.calls.milestones import Milestone, report_milestone
 from ledgerline.modules.calls.models import Call, CallDirection, Recording, RecordingSegment
@@ -88,24 +88,6 @@ def delete_assembled_segments(runtime: Runtime, call_id: UUID) -> None:
         transaction.session.execute(delete(RecordingSegment).where(*conditions))
 
 
-def describe_parties(call: Call) -> tuple[RecordParticipant, list[RecordParticipant]]:
-    """Return the caller and everyone else, for an archive record about `call`."""
-    owner = views.get_participant(call, call.user_id).user
-    parties = [RecordParticipant(name=owner.name, address=call.business_number)]
-    parties += [
-        RecordParticipant(name=participant.user.name, address=participant.user.email)
-        for participant in call.participants
-        if participant.user_id != call.user_id and not participant.is_missed
-    ]
-    if call.direction is not CallDirection.INTERNAL:
-        client = RecordParticipant(
-            name=call.contact.name if call.contact else None,
-            address=call.remote_number or "withheld-number",
-        )
-        parties.insert(0 if call.direction is CallDirection.IN else 1, client)
-    return parties[0], parties[1:]
-
-
 def _get_segment_key(call_id: UUID, sequence: int) -> str:
     return f"calls/{call_id}/segments/{sequence}.pcm"
 
@@ -137,26 +119,19 @@ def _write_tracks(runtime: Runtime, recording: Recording, segment_keys: list[str
 
 
 def _archive_recording(transaction: Transaction, call: Call) -> None:
-    caller, others = describe_parties(call)
-    archive.add_record(
+    archiving.archive_call_record(
         transaction,
-        team_id=call.team_id,
-        user_id=call.user_id,
+        call,
+        title="Recording",
         source_type=RECORDING_SOURCE_TYPE,
         source_id=call.id,
-        content=RecordContent(
-            subject=f"Recording of a call from {caller.name or caller.address}",
-            sender=caller,
-            recipients=others,
-            thread_id=str(call.id),
-            body=f"Call from {call.started_at:%Y-%m-%d %H:%M:%S} to {call.ended_at:%H:%M:%S} UTC.",
-            attachments=[
-                RecordAttachment(
-                    storage_key=get_track_key(call.id, track),
-                    file_name=f"{track}.{RECORDING_FORMAT.extension}",
-                    content_type=RECORDING_FORMAT.content_type,
-                )
-                for track in (MIXED_TRACK, *Side)
-            ],
-        ),
+        body=f"Call from {call.started_at:%Y-%m-%d %H:%M:%S} to {call.ended_at:%H:%M:%S} UTC.",
+        attachments=[
+            RecordAttachment(
+                storage_key=get_track_key(call.id, track),
+                file_name=f"{track}.{RECORDING_FORMAT.extension}",
+                content_type=RECORDING_FORMAT.content_type,
+            )
+            for track in (MIXED_TRACK, *Side)
+        ],
     )

@@ -7,7 +7,7 @@ from pydantic import Field, model_validator
 
 from ledgerline.core.events import EventPayload
 from ledgerline.core.schemas import ApiModel, Instant
-from ledgerline.modules.calls.models import CallDirection, CallState, LegStatus, TransferKind
+from ledgerline.modules.calls.models import CallDirection, CallState, LegStatus, SummaryBadge, TransferKind
 from ledgerline.providers.voice.events import EndReason
 from ledgerline.providers.voice.protocol import LegKind
 
@@ -28,6 +28,7 @@ class CallFilter(StrEnum):
     OUTGOING = "outgoing"
     RECORDED = "recorded"
     RECEPTIONIST = "receptionist"
+    TO_REVIEW = "to_review"
 
 
 class RecordingStatus(StrEnum):
@@ -96,6 +97,7 @@ class CallResponse(ApiModel):
     recording_status: RecordingStatus | None = Field(
         description="Null if there is no recording that this user may play."
     )
+    summary_badge: SummaryBadge | None
     version: int
 
 

@@ -59,6 +59,7 @@ def build_response(call: Call, user_id: UUID) -> CallResponse:
         moved_to_cell=call.moved_to_cell,
         is_recording=call.recording_mode is not RecordingMode.OFF,
         recording_status=get_recording_status(call, user_id),
+        summary_badge=participant.summary_badge,
         version=call.version,
     )
 

@@ -8,7 +8,7 @@ from ledgerline.modules.crm import sync
 from ledgerline.providers.crm.protocol import CrmContact
 from tests.support.accounts import get_json
 from tests.support.calls import CLIENT_NUMBER
-from tests.support.messaging import receive_text
+from tests.support.messaging import create_contact, get_only_contact, receive_text
 from tests.support.summaries import connect_crm
 
 OTHER_NUMBER = "+12125550188"
@@ -41,25 +41,15 @@ def put_record(crm, advisor, run_sync):
     return put_and_sync
 
 
-def create_contact(member, **fields):
-    request = {"id": str(uuid4()), "name": "Maggie Okafor", "phone": CLIENT_NUMBER} | fields
-    return get_json(member.post("/contacts", json=request))
-
-
-def get_contact(member):
-    [contact] = member.list_all("/contacts")
-    return contact
-
-
 def edit_contact(member, **fields):
-    contact = get_contact(member)
+    contact = get_only_contact(member)
     get_json(member.put(f"/contacts/{contact['id']}", json=contact | fields))
 
 
 def test_crm_record_becomes_a_contact_of_its_owner(advisor, admin, put_record):
     put_record()
 
-    contact = get_contact(advisor)
+    contact = get_only_contact(advisor)
     assert (contact["phone"], contact["crmExternalId"]) == (CLIENT_NUMBER, "C1")
     assert admin.list_all("/contacts") == []
 
@@ -79,11 +69,11 @@ def test_owner_in_another_firm_gets_no_contact(other_firm_admin, put_record):
 
 
 def test_record_without_an_owner_is_matched_by_number(advisor, put_record):
-    create_contact(advisor)
+    create_contact(advisor, name="Maggie")
 
     put_record(owner_email=None)
 
-    assert get_contact(advisor)["name"] == "Margaret Okafor"
+    assert get_only_contact(advisor)["name"] == "Margaret Okafor"
 
 
 def test_external_id_is_matched_before_the_number(advisor, put_record):
@@ -91,7 +81,7 @@ def test_external_id_is_matched_before_the_number(advisor, put_record):
 
     put_record(phone=OTHER_NUMBER)
 
-    assert get_contact(advisor)["phone"] == OTHER_NUMBER
+    assert get_only_contact(advisor)["phone"] == OTHER_NUMBER
 
 
 def test_ids_that_differ_in_case_are_different_contacts(advisor, put_record):
@@ -103,11 +93,11 @@ def test_ids_that_differ_in_case_are_different_contacts(advisor, put_record):
 
 
 def test_first_match_keeps_and_sends_a_value_that_the_crm_lacks(advisor, crm, put_record):
-    create_contact(advisor, birthday="1961-06-14")
+    create_contact(advisor, birthday=date(1961, 6, 14))
 
     put_record()
 
-    assert get_contact(advisor)["birthday"] == "1961-06-14"
+    assert get_only_contact(advisor)["birthday"] == "1961-06-14"
     assert crm.list_contacts()[0].birthday == date(1961, 6, 14)
 
 
@@ -117,7 +107,7 @@ def test_new_contact_is_added_to_the_crm_once(advisor, crm, run_sync):
     run_sync()
     run_sync()
 
-    assert [record.id for record in crm.list_contacts()] == [get_contact(advisor)["crmExternalId"]]
+    assert [record.id for record in crm.list_contacts()] == [get_only_contact(advisor)["crmExternalId"]]
 
 
 def test_unknown_sender_is_not_added_to_the_crm(advisor, crm, run_sync):
@@ -134,7 +124,7 @@ def test_changes_to_different_fields_are_merged(advisor, crm, put_record):
 
     put_record(name="Peggy Okafor")
 
-    contact, record = get_contact(advisor), crm.list_contacts()[0]
+    contact, record = get_only_contact(advisor), crm.list_contacts()[0]
     assert (contact["firstName"], contact["birthday"]) == ("Peggy", "1961-06-14")
     assert (record.name, record.birthday) == ("Peggy Okafor", date(1961, 6, 14))
 
@@ -145,7 +135,7 @@ def test_crm_wins_when_both_sides_changed_a_field(advisor, crm, put_record):
 
     put_record(name="Peggy Okafor")
 
-    assert get_contact(advisor)["name"] == crm.list_contacts()[0].name == "Peggy Okafor"
+    assert get_only_contact(advisor)["name"] == crm.list_contacts()[0].name == "Peggy Okafor"
 
 
 def test_new_number_neither_clears_a_stop_nor_is_overwritten(advisor, crm, put_record):
@@ -154,7 +144,7 @@ def test_new_number_neither_clears_a_stop_nor_is_overwritten(advisor, crm, put_r
 
     put_record(phone=OTHER_NUMBER)
 
-    contact = get_contact(advisor)
+    contact = get_only_contact(advisor)
     assert (contact["phone"], contact["optedOut"]) == (CLIENT_NUMBER, True)
     assert crm.list_contacts()[0].phone == OTHER_NUMBER
 
@@ -177,7 +167,7 @@ def test_deletion_in_the_crm_only_unlinks_the_contact(advisor, crm, put_record, 
     put_record(is_deleted=True)
     run_sync()
 
-    assert get_contact(advisor)["crmExternalId"] is None
+    assert get_only_contact(advisor)["crmExternalId"] is None
     assert crm.list_contacts() == []
 
 
@@ -185,12 +175,12 @@ def test_deletion_in_the_crm_only_unlinks_the_contact(advisor, crm, put_record, 
 def test_contacts_and_consent_survive(advisor, crm, put_record, run_sync, is_down):
     put_record()
     receive_text(advisor, "STOP")
-    expected_contact = get_contact(advisor)
+    expected_contact = get_only_contact(advisor)
 
     crm.set_behavior(CrmBehavior(is_down=is_down))
     run_sync()
 
-    assert get_contact(advisor) == expected_contact
+    assert get_only_contact(advisor) == expected_contact
 
 
 def test_every_page_and_batch_is_synced(advisor, crm, run_sync, monkeypatch):
@@ -213,7 +203,7 @@ def test_invalid_record_does_not_stop_the_sync(advisor, crm, put_record, invalid
 
     put_record()
 
-    assert get_contact(advisor)["crmExternalId"] == "C1"
+    assert get_only_contact(advisor)["crmExternalId"] == "C1"
 
 
 def test_contact_that_the_crm_refuses_stays_unsynced(advisor, admin, crm, run_sync):
@@ -222,7 +212,7 @@ def test_contact_that_the_crm_refuses_stays_unsynced(advisor, admin, crm, run_sy
 
     run_sync()
 
-    assert get_contact(advisor)["crmExternalId"] is None
+    assert get_only_contact(advisor)["crmExternalId"] is None
     assert get_json(admin.get("/admin/crm"))["connection"]["lastError"] is None
 
 
@@ -233,4 +223,4 @@ def test_contacts_are_sent_to_a_new_crm(advisor, admin, crm, put_record, run_syn
     run_sync()
 
     [record] = crm.list_contacts("https://other.example.com")
-    assert get_contact(advisor)["crmExternalId"] == record.id != "C1"
+    assert get_only_contact(advisor)["crmExternalId"] == record.id != "C1"

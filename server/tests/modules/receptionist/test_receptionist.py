@@ -6,7 +6,7 @@ from dev.fakes.model_servers import ModelServerBehavior, set_behavior
 from ledgerline.modules.receptionist.scripts import DISCLOSURE
 from tests.support.accounts import get_json
 from tests.support.calls import CLIENT_NUMBER, receive_call
-from tests.support.notifications import register_push_token
+from tests.support.notifications import list_alerts, register_push_token
 from tests.support.summaries import fetch_transcript, reach_receptionist
 
 REASON = "I need to confirm the withdrawal date for my closing."
@@ -155,7 +155,7 @@ def test_message_is_archived_and_notified_once(advisor, runtime, archiver, clock
 
     record_types = [record.record_type for record in archiver.list_records()]
     assert record_types.count("receptionist_message") == 1
-    assert str(runtime.providers.push.list_pushes()).count("Left a message") == 1
+    assert [alert.body for alert in list_alerts(runtime)] == ["Left a message with the receptionist"]
 
 
 def test_handled_card_leaves_the_open_list(advisor):

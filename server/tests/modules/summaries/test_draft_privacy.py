@@ -7,7 +7,7 @@ from structlog.testing import capture_logs
 from ledgerline.core.database import Base
 from tests.access.test_route_access import read_every_list
 from tests.support.accounts import get_json
-from tests.support.notifications import register_push_token
+from tests.support.notifications import list_alerts, register_push_token
 from tests.support.summaries import (
     approve_summary,
     connect_crm,
@@ -32,7 +32,7 @@ def logs():
 def call(advisor, admin, clock, run_workers, logs):
     connect_crm(admin)
     register_push_token(advisor)
-    get_json(advisor.put(PREFERENCES_PATH, json={"mutedKinds": [], "showsMessageText": True}))
+    get_json(advisor.put("/me/notification-preferences", json={"mutedKinds": [], "showsMessageText": True}))
     call = make_summarized_call(advisor)
     get_json(edit_summary(call, f"{fetch_summary(call)['body']} {EDITED_TEXT}"))
     clock.advance(minutes=30)
@@ -76,9 +76,7 @@ def test_search_finds_the_text_once_it_is_approved(call, find_draft_text, run_wo
 
 
 def test_notification_announces_the_draft_without_its_text(call, runtime):
-    [push] = runtime.providers.push.list_pushes()
-
-    assert "Call summary ready to review" in str(push)
+    assert [alert.body for alert in list_alerts(runtime)] == ["Call summary ready to review"]
 
 
 def test_admin_cannot_read_the_draft(call, admin):

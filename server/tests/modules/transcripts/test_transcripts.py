@@ -31,7 +31,7 @@ def test_teammate_who_may_not_play_the_recording_cannot_read_it(advisor, teammat
     call = place_call(advisor, teammateId=teammate.id)
     call.answer(teammate)
     call.toggle("record")
-    call.post("end")
+    call.post("hang-up")
     run_workers()
 
     assert fetch_transcript(call)["status"] == "ready"
