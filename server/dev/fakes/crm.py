@@ -52,7 +52,9 @@ class FakeCrm:
             contact = self._get_contact(target.url, change.id)
         else:
             identity = (change.owner_email, change.fields.phone)
-            matches = [c for c in self.list_contacts(target.url) if (c.owner_email, c.phone) == identity]
+            matches = [
+                c for c in self.list_contacts(target.url) if (c.owner_email, c.phone) == identity
+            ]
             new_contact = CrmContact(id=f"C-{uuid4().hex[:8]}", owner_email=change.owner_email)
             contact = matches[0] if matches else new_contact
         values = change.fields.model_dump(exclude_unset=True, by_alias=False)

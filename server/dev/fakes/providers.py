@@ -3,8 +3,10 @@ from pathlib import Path
 from dev.fakes.archiver import FakeArchiver
 from dev.fakes.carrier import FakeCarrier
 from dev.fakes.chat_network import FakeChatNetwork
+from dev.fakes.crm import FakeCrm
 from dev.fakes.email import FakeEmailSender
 from dev.fakes.mms import FakeMmsGateway
+from dev.fakes.model_servers import FakeLanguageModel, FakeSpeechSynthesizer, FakeTranscriber
 from dev.fakes.push import FakePushGateway
 from dev.fakes.sso import FakeIdentityProvider
 from dev.fakes.store import FakeStore
@@ -18,11 +20,15 @@ def create_fake_providers(store: FakeStore, storage_directory: Path) -> Provider
     return Providers(
         archiver=FakeArchiver(store),
         chat_network=FakeChatNetwork(store),
+        crm=FakeCrm(store),
         email=FakeEmailSender(store),
+        language_model=FakeLanguageModel(store),
         mms=FakeMmsGateway(store),
         push=FakePushGateway(store),
         sms=FakeCarrier(store),
+        speech=FakeSpeechSynthesizer(store),
         sso=FakeIdentityProvider(store),
         storage=DirectoryStorage(storage_directory),
+        transcriber=FakeTranscriber(store),
         voice=FakeVoiceEngine(store),
     )

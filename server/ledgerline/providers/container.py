@@ -2,12 +2,16 @@ from dataclasses import dataclass
 
 from ledgerline.providers.archiver.protocol import Archiver
 from ledgerline.providers.chat_network.protocol import ChatNetworkGateway
+from ledgerline.providers.crm.protocol import Crm
 from ledgerline.providers.email.protocol import EmailSender
+from ledgerline.providers.language_model.protocol import LanguageModel
 from ledgerline.providers.mms.protocol import MmsGateway
 from ledgerline.providers.push.protocol import PushGateway
 from ledgerline.providers.sms.protocol import SmsGateway
+from ledgerline.providers.speech.protocol import SpeechSynthesizer
 from ledgerline.providers.sso.protocol import IdentityProvider
 from ledgerline.providers.storage.protocol import FileStorage
+from ledgerline.providers.transcription.protocol import Transcriber
 from ledgerline.providers.voice.protocol import VoiceEngine
 
 
@@ -19,7 +23,11 @@ class Providers:
 
     chat_network: ChatNetworkGateway | None
 
+    crm: Crm
+
     email: EmailSender
+
+    language_model: LanguageModel | None
 
     mms: MmsGateway | None
 
@@ -27,8 +35,12 @@ class Providers:
 
     sms: SmsGateway | None
 
+    speech: SpeechSynthesizer | None
+
     sso: IdentityProvider | None
 
     storage: FileStorage
+
+    transcriber: Transcriber | None
 
     voice: VoiceEngine | None

@@ -4,10 +4,10 @@ Requests and responses hold what clients said, so no error message quotes either
 """
 
 import time
-from typing import Any, TypeVar
+from typing import Any
 
 import httpx
-from pydantic import BaseModel, Field, HttpUrl, SecretStr, ValidationError
+from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings
 
 from ledgerline.providers.errors import ProviderError

@@ -15,9 +15,21 @@ from ledgerline.modules.receptionist import messages
 from ledgerline.modules.receptionist.models import ReceptionistMessage
 from ledgerline.modules.summaries import service, sharing
 from ledgerline.modules.summaries.models import CallSummary, Destination
-from ledgerline.modules.summaries.schemas import ApproveSummaryRequest
+from ledgerline.modules.summaries.schemas import ApproveSummaryRequest, EditSummaryRequest
 from ledgerline.providers.crm.protocol import CrmTarget
 
+COLLEGE_SUMMARY = """\
+Daniel’s daughter starts college in two years, and her 529 plan is mostly stocks. He agreed to move two years of tuition to short-term bonds.
+
+Next steps
+• Email a proposal tomorrow
+• Review it together next week"""
+ROTH_SUMMARY = """\
+Margaret wants to convert about $40,000 to a Roth this year and add her granddaughter as a contingent beneficiary.
+
+Next steps
+• Send both forms by Friday
+• Get last year’s return from her CPA"""
 PROSPECT_REPLIES = [
     "My name is Dana Whitlock.",
     "Walter Hughes referred me, and I’d like to talk about rolling over an old 401(k).",
@@ -37,9 +49,11 @@ def seed(context: SeedContext) -> None:
     with context.runtime.begin() as transaction:
         message_id = transaction.session.scalars(select(ReceptionistMessage.id)).one()
         messages.set_handled(transaction, context.get_actor("Alex"), message_id, True)
-    _leave_message(context, 0, "08:52", context.get_contact("Helen Brandt").phone, CLOSING_DATE_REPLIES)
+    _leave_message(
+        context, 0, "08:52", context.get_contact("Helen Brandt").phone, CLOSING_DATE_REPLIES
+    )
     _connect_crm(context)
-    _share_oldest_summary(context)
+    _review_summaries(context)
 
 
 def _leave_message(
@@ -70,9 +84,14 @@ def _connect_crm(context: SeedContext) -> None:
         connections.save_connection(transaction, admin, CrmTarget(CRM_URL, "development-key"))
 
 
-def _share_oldest_summary(context: SeedContext) -> None:
+def _review_summaries(context: SeedContext) -> None:
     with context.runtime.begin() as transaction:
-        statement = select(CallSummary.id).join(Call).order_by(Call.started_at).limit(1)
-        call, summary = service.lock_summary(transaction, transaction.session.scalars(statement).one())
-        request = ApproveSummaryRequest(body=summary.body, destinations=[Destination.CRM])
-        sharing.approve_summary(transaction, call, summary, request)
+        statement = select(CallSummary.id).join(Call).order_by(Call.started_at)
+        summary_ids = transaction.session.scalars(statement).all()
+        for summary_id, body in zip(summary_ids, (COLLEGE_SUMMARY, ROTH_SUMMARY), strict=False):
+            call, summary = service.lock_summary(transaction, summary_id)
+            edit = EditSummaryRequest(body=body, previous_body=summary.body)
+            service.edit_draft(transaction, call, summary, edit)
+            if body == COLLEGE_SUMMARY:
+                approval = ApproveSummaryRequest(body=body, destinations=[Destination.CRM])
+                sharing.approve_summary(transaction, call, summary, approval)

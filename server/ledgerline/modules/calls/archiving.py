@@ -54,5 +54,3 @@ def _describe_parties(call: Call) -> tuple[RecordParticipant, list[RecordPartici
         )
         parties.insert(0 if call.direction is CallDirection.IN else 1, client)
     return parties[0], parties[1:]
-
-

@@ -9,12 +9,11 @@ from sqlalchemy import delete, select, update
 
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.archive import service as archive
-from ledgerline.modules.archive.schemas import RecordAttachment, RecordContent, RecordParticipant
+from ledgerline.modules.archive.schemas import RecordAttachment
 from ledgerline.modules.calls import archiving, views
 from ledgerline.modules.calls.changes import lock_call
 from ledgerline.modules.calls.milestones import Milestone, report_milestone
-from ledgerline.modules.calls.models import Call, CallDirection, Recording, RecordingSegment
+from ledgerline.modules.calls.models import Call, Recording, RecordingSegment
 from ledgerline.providers.voice.audio import MP3, SAMPLE_RATE, Samples, encode_audio, mix_tracks
 from ledgerline.providers.voice.events import AudioRecorded
 from ledgerline.providers.voice.protocol import Side

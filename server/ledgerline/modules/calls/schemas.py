@@ -7,7 +7,13 @@ from pydantic import Field, model_validator
 
 from ledgerline.core.events import EventPayload
 from ledgerline.core.schemas import ApiModel, Instant
-from ledgerline.modules.calls.models import CallDirection, CallState, LegStatus, SummaryBadge, TransferKind
+from ledgerline.modules.calls.models import (
+    CallDirection,
+    CallState,
+    LegStatus,
+    SummaryBadge,
+    TransferKind,
+)
 from ledgerline.providers.voice.events import EndReason
 from ledgerline.providers.voice.protocol import LegKind
 

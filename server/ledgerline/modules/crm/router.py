@@ -1,10 +1,9 @@
-import hmac
 from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header
+from fastapi import APIRouter, Depends, Header, Request
 
 from ledgerline.core.dependencies import CurrentRuntime
 from ledgerline.core.errors import UnauthorizedError
@@ -17,9 +16,9 @@ from ledgerline.modules.crm.schemas import (
     CrmSettingsResponse,
     CrmStatusResponse,
 )
+from ledgerline.providers.webhook_signatures import is_signature_valid
 
 CHECK_LIMIT = RateLimit("crm-check", 30, timedelta(minutes=10))
-MAX_SIGNATURE_AGE_SECONDS = 300
 
 router = APIRouter(tags=["crm"])
 
@@ -71,21 +70,26 @@ def start_crm_sync(runtime: CurrentRuntime, admin: CurrentAdmin) -> CrmSettingsR
         return connections.describe_settings(transaction, admin.team_id)
 
 
+async def read_body(request: Request) -> bytes:
+    return await request.body()
+
+
 @router.post("/webhooks/crm/{connection_id}", status_code=HTTPStatus.NO_CONTENT)
 def receive_crm_webhook(
     runtime: CurrentRuntime,
     connection_id: UUID,
-    x_ledgerline_timestamp: Annotated[int, Header(ge=0, le=2**40)] = 0,
-    x_ledgerline_signature: Annotated[str, Header()] = "",
+    body: Annotated[bytes, Depends(read_body)],
+    timestamp: Annotated[str, Header(alias="X-Ledgerline-Timestamp")] = "",
+    signature: Annotated[str, Header(alias="X-Ledgerline-Signature")] = "",
 ) -> None:
     """Only starts a sync sooner. The changes themselves are read from the CRM."""
     with runtime.begin() as transaction:
         connection = transaction.session.get(CrmConnection, connection_id)
-        age_seconds = abs(transaction.now.timestamp() - x_ledgerline_timestamp)
-        if connection is None or age_seconds > MAX_SIGNATURE_AGE_SECONDS:
+        if connection is None:
             raise UnauthorizedError
-        api_key = connections.build_target(runtime.settings, connection).api_key
-        expected = hmac.new(api_key.encode(), f"{x_ledgerline_timestamp}.".encode(), "sha256")
-        if not hmac.compare_digest(expected.hexdigest().encode(), x_ledgerline_signature.encode()):
+        secret = connections.build_target(runtime.settings, connection).api_key
+        if not is_signature_valid(
+            secret, body, timestamp=timestamp, signature=signature, now=transaction.now
+        ):
             raise UnauthorizedError
         sync.request_sync(transaction, connection)

@@ -13,7 +13,6 @@ from ledgerline.modules.crm import notes
 from ledgerline.modules.crm.models import CrmNote
 from ledgerline.modules.messaging import conversations, outbound
 from ledgerline.modules.messaging.models import Channel
-from ledgerline.modules.messaging.schemas import MAX_BODY_LENGTH
 from ledgerline.modules.summaries import service, tracking
 from ledgerline.modules.summaries.models import (
     CallSummary,
@@ -28,6 +27,7 @@ from ledgerline.modules.summaries.schemas import (
     SummaryDestinationResponse,
     SummaryResponse,
 )
+from ledgerline.modules.templates.rendering import MAX_BODY_LENGTH
 
 SUMMARY_SOURCE_TYPE = "call_summary"
 SHAREABLE_STATUSES = (SummaryStatus.DRAFT, SummaryStatus.APPROVED, SummaryStatus.SHARED)

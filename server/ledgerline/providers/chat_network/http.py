@@ -1,7 +1,5 @@
 """The JSON contract in docs/integrations/chat-network.md."""
 
-import hmac
-import re
 from datetime import datetime
 
 import httpx
@@ -11,9 +9,9 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from ledgerline.providers.chat_network.protocol import OutboundChatMessage
 from ledgerline.providers.errors import ProviderError, UnknownOutcomeError
 from ledgerline.providers.submission import MessageRejectedError, translate_transport_errors
+from ledgerline.providers.webhook_signatures import is_signature_valid
 
 TIMEOUT_SECONDS = 10
-MAX_CLOCK_SKEW_SECONDS = 300
 
 
 class ChatNetworkSettings(BaseSettings):
@@ -48,9 +46,5 @@ class HttpChatNetworkGateway:
     def is_webhook_authentic(
         self, body: bytes, *, timestamp: str, signature: str, now: datetime
     ) -> bool:
-        if not re.fullmatch(r"[0-9]{1,12}", timestamp):
-            return False
-        secret = self._webhook_secret.get_secret_value().encode()
-        expected_signature = hmac.digest(secret, f"{timestamp}.".encode() + body, "sha256").hex()
-        is_recent = abs(now.timestamp() - int(timestamp)) <= MAX_CLOCK_SKEW_SECONDS
-        return is_recent and hmac.compare_digest(signature.encode(), expected_signature.encode())
+        secret = self._webhook_secret.get_secret_value()
+        return is_signature_valid(secret, body, timestamp=timestamp, signature=signature, now=now)

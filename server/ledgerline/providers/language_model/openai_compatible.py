@@ -5,9 +5,9 @@ import json
 from pydantic import BaseModel, Field
 from pydantic_settings import SettingsConfigDict
 
+from ledgerline.providers.json_responses import parse_response
 from ledgerline.providers.language_model.protocol import OutputT
 from ledgerline.providers.model_server import ModelServerClient, ModelServerSettings
-from ledgerline.providers.json_responses import parse_response
 
 
 class LanguageModelSettings(ModelServerSettings):

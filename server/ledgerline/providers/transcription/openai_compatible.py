@@ -6,8 +6,8 @@ import numpy as np
 from pydantic import BaseModel, Field
 from pydantic_settings import SettingsConfigDict
 
-from ledgerline.providers.model_server import ModelServerClient, ModelServerSettings
 from ledgerline.providers.json_responses import parse_response
+from ledgerline.providers.model_server import ModelServerClient, ModelServerSettings
 from ledgerline.providers.transcription.protocol import Transcription, Utterance
 from ledgerline.providers.voice.audio import SAMPLE_RATE, WAV, Samples, decode_audio, encode_audio
 

@@ -1,5 +1,4 @@
 from datetime import date
-from uuid import uuid4
 
 import pytest
 
@@ -107,7 +106,9 @@ def test_new_contact_is_added_to_the_crm_once(advisor, crm, run_sync):
     run_sync()
     run_sync()
 
-    assert [record.id for record in crm.list_contacts()] == [get_only_contact(advisor)["crmExternalId"]]
+    assert [record.id for record in crm.list_contacts()] == [
+        get_only_contact(advisor)["crmExternalId"]
+    ]
 
 
 def test_unknown_sender_is_not_added_to_the_crm(advisor, crm, run_sync):

@@ -155,7 +155,9 @@ def test_message_is_archived_and_notified_once(advisor, runtime, archiver, clock
 
     record_types = [record.record_type for record in archiver.list_records()]
     assert record_types.count("receptionist_message") == 1
-    assert [alert.body for alert in list_alerts(runtime)] == ["Left a message with the receptionist"]
+    assert [alert.body for alert in list_alerts(runtime)] == [
+        "Left a message with the receptionist"
+    ]
 
 
 def test_handled_card_leaves_the_open_list(advisor):

@@ -32,7 +32,11 @@ def logs():
 def call(advisor, admin, clock, run_workers, logs):
     connect_crm(admin)
     register_push_token(advisor)
-    get_json(advisor.put("/me/notification-preferences", json={"mutedKinds": [], "showsMessageText": True}))
+    get_json(
+        advisor.put(
+            "/me/notification-preferences", json={"mutedKinds": [], "showsMessageText": True}
+        )
+    )
     call = make_summarized_call(advisor)
     get_json(edit_summary(call, f"{fetch_summary(call)['body']} {EDITED_TEXT}"))
     clock.advance(minutes=30)
@@ -48,7 +52,9 @@ def find_draft_text(runtime, settings, logs):
         contents = {"logs": str(logs)}
         with runtime.engine.connect() as connection:
             for table in Base.metadata.tables.values():
-                contents[table.name] = str([tuple(row) for row in connection.execute(select(table))])
+                contents[table.name] = str(
+                    [tuple(row) for row in connection.execute(select(table))]
+                )
         for key in runtime.redis.scan_iter(f"{settings.redis_namespace}:fake:*"):
             is_list = runtime.redis.type(key) == b"list"
             value = runtime.redis.lrange(key, 0, -1) if is_list else runtime.redis.get(key)

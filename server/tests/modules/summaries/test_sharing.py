@@ -4,7 +4,6 @@ import pytest
 
 from dev.fakes.crm import CrmBehavior
 from tests.support.accounts import get_json
-from tests.support.calls import CLIENT_NUMBER
 from tests.support.concurrency import run_concurrently
 from tests.support.messaging import receive_text
 from tests.support.summaries import (
