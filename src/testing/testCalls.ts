@@ -46,6 +46,7 @@ export function buildCall(overrides = {}) {
     movedToCell: false,
     isRecording: false,
     recordingStatus: null,
+    summaryBadge: null,
     version: 1,
     ...overrides,
   };

@@ -238,6 +238,38 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
+        "crm_connections",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("url", sa.String(length=500), nullable=False),
+        sa.Column("encrypted_api_key", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("cursor", mysql.MEDIUMTEXT(), nullable=True),
+        sa.Column("is_syncing", sa.Boolean(), nullable=False),
+        sa.Column("next_sync_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("last_success_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("last_error", sa.String(length=255), nullable=True),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_crm_connections_team_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("team_id", name=op.f("uq_crm_connections_team_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_crm_connections_next_sync_at"), "crm_connections", ["next_sync_at"], unique=False
+    )
+    op.create_table(
+        "receptionist_settings",
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("greeting", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("questions", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_receptionist_settings_team_id")
+        ),
+        sa.PrimaryKeyConstraint("team_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -438,6 +470,32 @@ def upgrade() -> None:
         "conversations",
         ["owner_id", "last_message_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "crm_notes",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("subject", sa.String(length=255), nullable=False),
+        sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "delivered", "failed", name="notestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("queued_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_crm_notes_author_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_crm_notes_team_id_status"), "crm_notes", ["team_id", "status"], unique=False
     )
     op.create_table(
         "forwarded_numbers",
@@ -800,6 +858,31 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "crm_links",
+        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("connection_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("external_id", sa.String(length=255, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("is_deleted_in_crm", sa.Boolean(), nullable=False),
+        sa.Column("crm_fields", sa.JSON(), nullable=False),
+        sa.Column("local_fields", sa.JSON(), nullable=False),
+        sa.Column("synced_version", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_crm_links_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("contact_id", "connection_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_crm_links_connection_id_external_id"),
+        "crm_links",
+        ["connection_id", "external_id"],
+        unique=False,
+    )
+    op.create_table(
         "media_links",
         sa.Column("token_hash", sa.String(length=64), nullable=False),
         sa.Column("media_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -1007,6 +1090,21 @@ def upgrade() -> None:
         sa.Column("is_missed", sa.Boolean(), nullable=False),
         sa.Column("is_unseen", sa.Boolean(), nullable=False),
         sa.Column("has_recorded", sa.Boolean(), nullable=False),
+        sa.Column(
+            "summary_badge",
+            sa.Enum(
+                "failed",
+                "draft",
+                "approved",
+                "shared",
+                "shared_to_crm",
+                "sharing_failed",
+                name="summarybadge",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.ForeignKeyConstraint(
             ["call_id"], ["calls.id"], name=op.f("fk_call_participants_call_id")
         ),
@@ -1038,6 +1136,41 @@ def upgrade() -> None:
         sa.Column("reply_storage_key", sa.String(length=255), nullable=True),
         sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_call_prompts_call_id")),
         sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "call_summaries",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "generating",
+                "failed",
+                "not_connected",
+                "draft",
+                "approved",
+                "shared",
+                "discarded",
+                name="summarystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("edited_by", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("approved_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_call_summaries_call_id")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_call_summaries_owner_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("call_id", name=op.f("uq_call_summaries_call_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
@@ -1109,6 +1242,71 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "receptionist_dialogues",
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("remaining_lines", sa.JSON(), nullable=False),
+        sa.Column("prompt_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_receptionist_dialogues_call_id")
+        ),
+        sa.PrimaryKeyConstraint("call_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "receptionist_messages",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "processing",
+                "ready",
+                "empty",
+                "audio_only",
+                name="receptionistmessagestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("caller_number", sa.String(length=16), nullable=True),
+        sa.Column("caller_name", sa.String(length=255), nullable=True),
+        sa.Column("reason", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("callback_number", sa.String(length=16), nullable=True),
+        sa.Column(
+            "urgency",
+            sa.Enum("low", "normal", "high", name="urgency", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("handled", sa.Boolean(), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_receptionist_messages_call_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_receptionist_messages_owner_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("call_id", name=op.f("uq_receptionist_messages_call_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_receptionist_messages_owner_id_handled_received_at_id"),
+        "receptionist_messages",
+        ["owner_id", "handled", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_receptionist_messages_owner_id_received_at_id"),
+        "receptionist_messages",
+        ["owner_id", "received_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "recordings",
         sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("stored_at", mysql.DATETIME(fsp=6), nullable=True),
@@ -1120,4 +1318,69 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("call_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "transcripts",
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "generating",
+                "ready",
+                "failed",
+                "not_connected",
+                name="transcriptstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("segments", sa.JSON(), nullable=False),
+        sa.Column("language", sa.String(length=255), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_transcripts_call_id")),
+        sa.PrimaryKeyConstraint("call_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "summary_deliveries",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("summary_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "destination",
+            sa.Enum(
+                "crm", "archive", "conversation", name="destination", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "sent",
+                "delivered",
+                "failed",
+                "canceled",
+                name="deliverystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["summary_id"], ["call_summaries.id"], name=op.f("fk_summary_deliveries_summary_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "summary_id", "destination", name=op.f("uq_summary_deliveries_summary_id_destination")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_summary_deliveries_destination_status"),
+        "summary_deliveries",
+        ["destination", "status"],
+        unique=False,
     )

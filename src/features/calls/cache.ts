@@ -17,6 +17,7 @@ const FILTER_PREDICATES: Record<CallFilter, (call: CallResponse) => boolean> = {
   outgoing: (call) => !call.isIncoming,
   recorded: (call) => call.recordingStatus !== null && call.answeredAt !== null,
   receptionist: (call) => call.isAnsweredByReceptionist,
+  to_review: (call) => call.summaryBadge === 'draft',
 };
 
 type CallListener = (call: CallResponse, isNewVersion: boolean) => void;
