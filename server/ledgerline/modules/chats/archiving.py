@@ -1,14 +1,16 @@
 """Archive records of team messages. Each version of a message is a record of its own."""
 
+from collections.abc import Sequence
 from enum import StrEnum
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.archive import service as archive
 from ledgerline.modules.archive.schemas import RecordContent, RecordParticipant
-from ledgerline.modules.chats.models import ChatType
 from ledgerline.modules.chats.roster import Roster
 from ledgerline.modules.chats.schemas import ChatMessageResponse
+from ledgerline.modules.media import service as media
+from ledgerline.modules.media.models import Media
 
 
 class RecordType(StrEnum):
@@ -32,6 +34,7 @@ def archive_message(
     roster: Roster,
     message: ChatMessageResponse,
     record_type: RecordType,
+    attachments: Sequence[Media] = (),
 ) -> None:
     parties = {
         user_id: RecordParticipant(name=member.name, address=member.email)
@@ -40,12 +43,13 @@ def archive_message(
     sender = parties.pop(actor.user_id)
     noun = "Team thread reply" if message.parent_id else "Team message"
     content = RecordContent(
-        subject=f"{SUBJECT_PREFIXES[record_type]}{noun} in {_describe_chat(roster)}",
+        subject=f"{SUBJECT_PREFIXES[record_type]}{noun} in {roster.title or 'a direct message'}",
         sender=sender,
         # A journal message needs a recipient, and a channel can have one member.
         recipients=list(parties.values()) or [sender],
         thread_id=str(message.chat_id),
         body=message.body,
+        attachments=media.build_record_attachments(attachments),
     )
     archive.add_record(
         transaction,
@@ -55,9 +59,3 @@ def archive_message(
         source_id=message.id,
         content=content,
     )
-
-
-def _describe_chat(roster: Roster) -> str:
-    if roster.chat_type is ChatType.CHANNEL:
-        return f"#{roster.chat_name}"
-    return roster.chat_name or "a direct message"

@@ -10,6 +10,7 @@ from ledgerline.core.transaction import Transaction
 from ledgerline.modules.chats import membership
 from ledgerline.modules.chats.archiving import RecordType, archive_message
 from ledgerline.modules.chats.models import Chat, ChatMember, ChatMessage
+from ledgerline.modules.chats.notifying import notify_mentioned_members
 from ledgerline.modules.chats.roster import Roster, find_mentions, load_roster
 from ledgerline.modules.chats.schemas import (
     ChatMessageResponse,
@@ -18,14 +19,17 @@ from ledgerline.modules.chats.schemas import (
     SetReactionRequest,
 )
 from ledgerline.modules.chats.views import DELETED_PREVIEW, build_preview
+from ledgerline.modules.media import service as media
+
+MEDIA_PARENT_TYPE = "team_message"
 
 
 def parse_message(row: ChatMessage) -> ChatMessageResponse:
     return ChatMessageResponse.model_validate_json(row.document)
 
 
-def require_content(body: str) -> None:
-    if not body.strip():
+def require_content(body: str, attachment_count: int) -> None:
+    if not body.strip() and attachment_count == 0:
         raise InvalidInputError("empty_message", "Write a message first.", field="body")
 
 
@@ -43,6 +47,13 @@ def get_message_row(transaction: Transaction, actor: Actor, message_id: UUID) ->
     if row is None:
         raise NotFoundError("This message was not found.")
     return row
+
+
+@media.register_read_check(MEDIA_PARENT_TYPE)
+def can_read_attachments(transaction: Transaction, actor: Actor, message_id: UUID) -> bool:
+    statement = select_visible_messages(actor).where(ChatMessage.id == message_id)
+    row = transaction.session.scalar(statement)
+    return row is not None and parse_message(row).deleted_at is None
 
 
 def save_message(
@@ -64,15 +75,19 @@ def edit_message(
     chat, row, message = _lock_message(transaction, actor, message_id)
     _require_author(actor, message)
     _require_not_deleted(message)
-    require_content(body)
+    require_content(body, len(message.attachments))
     if body == message.body:
         return message
     roster = load_roster(transaction, chat.id)
+    notified_user_ids = {mention.user_id for mention in message.mentions}
     message.body, message.mentions = body, find_mentions(body, roster)
     message.edited_at = transaction.now
     archive_message(transaction, actor, roster, message, RecordType.EDIT)
     save_message(transaction, actor, roster, row, message)
-    _update_preview(transaction, chat, roster, message, build_preview(body))
+    attachments = media.list_attachments(transaction, [message.id])[message.id]
+    preview = build_preview(body, attachments)
+    _update_preview(transaction, chat, roster, message, preview)
+    notify_mentioned_members(transaction, roster, message, preview, notified_user_ids)
     return message
 
 
@@ -84,7 +99,8 @@ def delete_message(transaction: Transaction, actor: Actor, message_id: UUID) -> 
         return message
     roster = load_roster(transaction, chat.id)
     archive_message(transaction, actor, roster, message, RecordType.DELETION)
-    message.body, message.mentions, message.reactions = "", [], []
+    message.body = ""
+    message.mentions, message.attachments, message.reactions = [], [], []
     message.deleted_at = transaction.now
     save_message(transaction, actor, roster, row, message)
     _update_preview(transaction, chat, roster, message, DELETED_PREVIEW)

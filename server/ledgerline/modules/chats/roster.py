@@ -45,6 +45,10 @@ class Roster:
     version: int
     members: dict[UUID, RosterMember]
 
+    @property
+    def title(self) -> str | None:
+        return f"#{self.chat_name}" if self.chat_type is ChatType.CHANNEL else self.chat_name
+
 
 def load_roster(transaction: Transaction, chat_id: UUID) -> Roster:
     """Call this while holding the chat's lock, so that a removed member is never in it."""

@@ -7,6 +7,7 @@ from pydantic import Field, StringConstraints
 from ledgerline.core.events import EventPayload
 from ledgerline.core.schemas import ApiModel
 from ledgerline.modules.chats.models import ChatType
+from ledgerline.modules.media.schemas import MediaIds, MediaResponse
 
 MAX_BODY_LENGTH = 4000
 MAX_ADDED_MEMBER_COUNT = 1000
@@ -86,6 +87,7 @@ class SendChatMessageRequest(ApiModel):
     id: UUID
     body: ChatMessageBody
     parent_id: UUID | None = None
+    media_ids: MediaIds = Field(default_factory=list)
 
 
 class EditChatMessageRequest(ApiModel):
@@ -118,6 +120,7 @@ class ChatMessageResponse(ApiModel):
     sequence: int
     body: str
     mentions: list[Mention]
+    attachments: list[MediaResponse]
     created_at: datetime
     reactions: list[Reaction] = Field(default_factory=list)
     reply_count: int = 0

@@ -10,7 +10,7 @@ from sqlalchemy.exc import IntegrityError
 from ledgerline.core.actor import Actor
 from ledgerline.core.errors import ConflictError, InvalidInputError
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.chats import archiving, messages
+from ledgerline.modules.chats import archiving, messages, notifying
 from ledgerline.modules.chats.membership import ChatNotFoundError
 from ledgerline.modules.chats.models import (
     NO_ROOT_SEQUENCE,
@@ -28,6 +28,9 @@ from ledgerline.modules.chats.schemas import (
     SendChatMessageRequest,
 )
 from ledgerline.modules.chats.views import build_preview
+from ledgerline.modules.media import service as media
+from ledgerline.modules.media.models import Media
+from ledgerline.modules.media.schemas import MediaResponse
 
 # Checks membership, locks the chat and allocates the message's sequence in one round trip.
 _ADVANCE_CHAT = (
@@ -59,11 +62,16 @@ class DuplicateMessageError(Exception):
 def send_message(
     transaction: Transaction, actor: Actor, chat_id: UUID, request: SendChatMessageRequest
 ) -> ChatMessageResponse:
-    messages.require_content(request.body)
+    messages.require_content(request.body, len(request.media_ids))
     last_message = LastChatMessage(
         author_id=actor.user_id, parent_id=request.parent_id, preview=build_preview(request.body)
     )
     roster = _advance_chat(transaction, chat_id, last_message)
+    attachments: list[Media] = []
+    if request.media_ids:
+        attachments = _attach_files(transaction, actor, request)
+        last_message.preview = build_preview(request.body, attachments)
+        transaction.session.get_one(Chat, chat_id).last_preview = last_message.preview
     message = ChatMessageResponse(
         id=request.id,
         chat_id=chat_id,
@@ -72,6 +80,7 @@ def send_message(
         sequence=roster.last_sequence,
         body=request.body,
         mentions=find_mentions(request.body, roster),
+        attachments=[MediaResponse.model_validate(attachment) for attachment in attachments],
         created_at=transaction.now,
     )
     root_sequence = NO_ROOT_SEQUENCE
@@ -80,7 +89,10 @@ def send_message(
     _insert_message(transaction, message, root_sequence, _hash_request(actor, chat_id, request))
     if roster.chat_type is ChatType.DM and len(roster.members) < 2:
         raise ConflictError("teammate_deactivated", "This teammate is no longer on your team.")
-    archiving.archive_message(transaction, actor, roster, message, archiving.RecordType.MESSAGE)
+    archiving.archive_message(
+        transaction, actor, roster, message, archiving.RecordType.MESSAGE, attachments
+    )
+    notifying.notify_recipients(transaction, roster, message, last_message.preview)
     event = ChatMessageEvent(chat=_summarize_chat(roster, message, last_message), message=message)
     transaction.publish(actor.team_id, event, audience=roster.members.keys())
     return message
@@ -100,6 +112,21 @@ def _advance_chat(transaction: Transaction, chat_id: UUID, last_message: LastCha
     if transaction.session.connection().execute(_ADVANCE_CHAT, parameters).rowcount == 0:
         raise ChatNotFoundError
     return load_roster(transaction, chat_id)
+
+
+def _attach_files(
+    transaction: Transaction, actor: Actor, request: SendChatMessageRequest
+) -> list[Media]:
+    # The files of a repeated request are attached already, which `attach_media` refuses.
+    if transaction.session.scalar(select(ChatMessage.id).filter_by(id=request.id)):
+        raise DuplicateMessageError
+    return media.attach_media(
+        transaction,
+        request.media_ids,
+        uploader_id=actor.user_id,
+        parent_type=messages.MEDIA_PARENT_TYPE,
+        parent_id=request.id,
+    )
 
 
 def _add_reply_to_root(

@@ -1,15 +1,18 @@
 """Chats as the API returns them."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from ledgerline.modules.chats.models import PREVIEW_LENGTH, Chat, ChatMember, ChatType
 from ledgerline.modules.chats.schemas import ChatResponse, ChatSummary, LastChatMessage
+from ledgerline.modules.media import service as media
+from ledgerline.modules.media.models import Media
 
 DELETED_PREVIEW = "Message deleted"
 
 
-def build_preview(body: str) -> str:
-    return " ".join(body.split())[:PREVIEW_LENGTH]
+def build_preview(body: str, attachments: Sequence[Media] = ()) -> str:
+    return (" ".join(body.split()) or media.describe_attachments(attachments))[:PREVIEW_LENGTH]
 
 
 def _list_direct_member_ids(chat: Chat) -> list[UUID]:

@@ -28,6 +28,14 @@ def test_send_takes_seven_statements(client, team, advisor, record_chat_statemen
     assert len(statements) == 7, statements
 
 
+def test_dm_takes_one_more_statement_for_push_tokens(advisor, teammate, record_chat_statements):
+    chat = create_chat(advisor, [teammate], chat_type="dm")
+
+    statements = record_chat_statements(lambda: send_chat_message(advisor, chat))
+
+    assert len(statements) == 8, statements
+
+
 def test_send_stores_one_event_for_all_members(advisor, teammate, group):
     event_count = len(teammate.list_events())
 

@@ -1,0 +1,5 @@
+import { NewChatScreen } from '@/features/team/manage/NewChatScreen';
+
+export default function NewChannelRoute() {
+  return <NewChatScreen type="channel" />;
+}

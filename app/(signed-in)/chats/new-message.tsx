@@ -1,0 +1,1 @@
+export { NewDirectMessageScreen as default } from '@/features/team/manage/NewDirectMessageScreen';

@@ -1,0 +1,1 @@
+export { TeamSearchScreen as default } from '@/features/team/list/TeamSearchScreen';

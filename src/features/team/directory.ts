@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { ChatSummary, TeammateResponse } from '@/api/generated';
+import { teammatesQuery, useCurrentUserId } from '@/features/account/queries';
+
+/** What turns the user ids in chats and messages into people. */
+export interface Directory {
+  currentUserId: string | undefined;
+  teammates: readonly TeammateResponse[];
+}
+
+export function useDirectory(): Directory {
+  return { currentUserId: useCurrentUserId(), teammates: useQuery(teammatesQuery).data ?? [] };
+}
+
+export function listActiveColleagues({ teammates, currentUserId }: Directory): TeammateResponse[] {
+  return teammates.filter(({ id, isActive }) => isActive && id !== currentUserId);
+}
+
+export function getTeammateName({ teammates }: Directory, userId: string): string {
+  return teammates.find(({ id }) => id === userId)?.name ?? 'Teammate';
+}
+
+/** "You", or a first name. */
+export function getShortName(directory: Directory, userId: string): string {
+  if (userId === directory.currentUserId) return 'You';
+  return getTeammateName(directory, userId).replace(/\s.*/, '');
+}
+
+/** Returns the other member of a DM. */
+export function findDirectTeammate(
+  { teammates, currentUserId }: Directory,
+  chat: ChatSummary,
+): TeammateResponse | undefined {
+  const teammateId = chat.directMemberIds.find((id) => id !== currentUserId);
+  return teammateId ? teammates.find(({ id }) => id === teammateId) : undefined;
+}
+
+export function getChatName(directory: Directory, chat: ChatSummary): string {
+  return chat.name ?? findDirectTeammate(directory, chat)?.name ?? 'Direct message';
+}
+
+/** The name, with a "#" before a channel's. */
+export function getChatTitle(directory: Directory, chat: ChatSummary): string {
+  return `${chat.type === 'channel' ? '#' : ''}${getChatName(directory, chat)}`;
+}
