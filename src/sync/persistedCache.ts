@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, hydrate, type DehydratedState, type QueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 
 import type { PagedData } from './pagedQuery';
 import { getUserStorageKey } from './userStorage';
@@ -9,7 +10,10 @@ import { getUserStorageKey } from './userStorage';
 /** The cache can be fetched again, so another release discards it instead of migrating it. */
 const CACHE_VERSION = Constants.expoConfig?.version;
 /** Android cannot read a stored value above about 2 MB, and a character can take 3 bytes. */
-const MAX_CHARACTER_COUNT = 650_000;
+const PART_LENGTH = 550_000;
+const PART_COUNT = 3;
+/** Leaves room for the separators and fields around the queries. */
+const MAX_CHARACTER_COUNT = PART_LENGTH * PART_COUNT - 50_000;
 const MAX_PAGE_COUNT = 3;
 
 type DehydratedQuery = DehydratedState['queries'][number];
@@ -19,8 +23,8 @@ export async function restoreCache(
   userId: string,
   queryClient: QueryClient,
 ): Promise<number | null> {
-  const stored = await AsyncStorage.getItem(getCacheKey(userId))
-    .then((json) => json && JSON.parse(json))
+  const stored = await readParts(userId)
+    .then((json) => JSON.parse(json))
     .catch(() => null);
   if (!stored || stored.version !== CACHE_VERSION) return null;
   hydrate(queryClient, { queries: stored.queries, mutations: [] });
@@ -51,7 +55,27 @@ export async function saveCache(
     return isWithinLimit;
   });
   const json = JSON.stringify({ version: CACHE_VERSION, lastEventId, queries: storedQueries });
-  await AsyncStorage.setItem(getCacheKey(userId), json);
+  await writeParts(userId, json);
+}
+
+/** Each part names its write, because iOS stores the parts one by one and can be interrupted. */
+function writeParts(userId: string, text: string): Promise<void> {
+  const writeId = randomUUID();
+  return AsyncStorage.multiSet(
+    listPartKeys(userId).map((key, index) => {
+      const content = text.slice(index * PART_LENGTH, (index + 1) * PART_LENGTH);
+      return [key, JSON.stringify({ writeId, content })];
+    }),
+  );
+}
+
+/** Rejects if a part is missing or the parts come from different writes. */
+async function readParts(userId: string): Promise<string> {
+  const entries = await AsyncStorage.multiGet(listPartKeys(userId));
+  const parts = entries.map(([, json]) => JSON.parse(json ?? ''));
+  if (parts.some(({ writeId }) => writeId !== parts[0].writeId))
+    throw new Error(`cache parts of userId=${userId} differ in writeId`);
+  return parts.map(({ content }) => content).join('');
 }
 
 function trimQuery(query: DehydratedQuery): DehydratedQuery {
@@ -70,6 +94,8 @@ function isPagedData(data: unknown): data is PagedData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-function getCacheKey(userId: string): string {
-  return getUserStorageKey(userId, 'cache');
+function listPartKeys(userId: string): string[] {
+  return Array.from({ length: PART_COUNT }, (_, index) =>
+    getUserStorageKey(userId, `cache.${index}`),
+  );
 }

@@ -1,9 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
+import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -14,6 +16,8 @@ interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   description?: string;
   /** Shows the title and description stronger, as for unread content. */
   isEmphasized?: boolean;
+  /** A short Badge at the end of the description's line. */
+  badge?: ReactNode;
   /** Badges and status labels, below the description. */
   footer?: ReactNode;
   /** Not a control, because the row itself is one. */
@@ -27,6 +31,7 @@ export function ListRow({
   timestamp,
   description,
   isEmphasized,
+  badge,
   footer,
   trailing,
   ...props
@@ -59,13 +64,17 @@ export function ListRow({
             ) : null}
           </Row>
           {description ? (
-            <Text
-              variant="secondary"
-              color={isEmphasized ? 'textPrimary' : 'textSecondary'}
-              numberOfLines={1}
-            >
-              {description}
-            </Text>
+            <View style={styles.descriptionLine}>
+              <Text
+                variant="secondary"
+                color={isEmphasized ? 'textPrimary' : 'textSecondary'}
+                numberOfLines={1}
+                style={styles.description}
+              >
+                {description}
+              </Text>
+              {badge}
+            </View>
           ) : null}
           {footer && <Row style={styles.footer}>{footer}</Row>}
         </View>
@@ -76,17 +85,14 @@ export function ListRow({
 }
 
 /** The heading above a group of ListRows. */
-export function ListHeading({ title }: { title: string }) {
+export function ListHeading({ title, icon }: { title: string; icon?: LucideIcon }) {
   return (
-    <Text
-      role="heading"
-      variant="secondary"
-      font="medium"
-      color="textSecondary"
-      style={styles.heading}
-    >
-      {title}
-    </Text>
+    <Row gap="xs" style={styles.heading}>
+      {icon && <Icon icon={icon} size={14} color="textSecondary" />}
+      <Text role="heading" variant="secondary" font="medium" color="textSecondary">
+        {title}
+      </Text>
+    </Row>
   );
 }
 
@@ -106,6 +112,8 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 2 },
   titleLine: { rowGap: 0 },
   title: { flexShrink: 1 },
+  descriptionLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  description: { flex: 1 },
   footer: { minHeight: 20, marginTop: 2 },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -46,25 +46,34 @@ export interface MenuItem {
   onPress(): unknown;
 }
 
+type MenuAction = Pick<MenuItem, 'onPress'>;
+
 /** False entries are left out, so that an item can be conditional. */
-export async function showMenu(title: string, items: (MenuItem | false)[]): Promise<void> {
+export async function showMenu(
+  title: string,
+  items: (MenuItem | false)[],
+  renderHeader?: (choose: (action: MenuAction) => void) => ReactNode,
+): Promise<void> {
   playHaptic('selection');
-  const chosenItem = await showDialog<MenuItem>(title, (close) => (
-    <Section>
-      {items
-        .filter((item) => item !== false)
-        .map((item) => (
-          <SectionRow
-            key={item.label}
-            label={item.label}
-            icon={item.icon}
-            description={item.description}
-            color={item.isDestructive ? 'accentDanger' : undefined}
-            hasChevron={false}
-            onPress={() => close(item)}
-          />
-        ))}
-    </Section>
+  const chosenItem = await showDialog<MenuAction>(title, (close) => (
+    <>
+      {renderHeader?.(close)}
+      <Section>
+        {items
+          .filter((item) => item !== false)
+          .map((item) => (
+            <SectionRow
+              key={item.label}
+              label={item.label}
+              icon={item.icon}
+              description={item.description}
+              color={item.isDestructive ? 'accentDanger' : undefined}
+              hasChevron={false}
+              onPress={() => close(item)}
+            />
+          ))}
+      </Section>
+    </>
   ));
   await chosenItem?.onPress();
 }

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { Composer } from '@/components/common/messages/Composer';
 import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
+import { replaceSelection, type TextSelection } from '@/lib/textSelection';
 import { spacing } from '@/theme/tokens';
 
 import { listActiveColleagues, useDirectory } from '../directory';
@@ -25,19 +26,14 @@ export function MentionComposer({ chatId, header, tools, ...props }: MentionComp
   const inputRef = useRef<TextInput>(null);
   const memberIds = new Set(useQuery(createChatMembersQuery(chatId)).data?.memberIds);
   const members = listActiveColleagues(useDirectory()).filter(({ id }) => memberIds.has(id));
-  // Counted from the end, so that it stays correct when text is inserted at the cursor.
-  const [cursorOffset, setCursorOffset] = useState(0);
-  const cursorIndex = Math.max(text.length - cursorOffset, 0);
+  const [selection, setSelection] = useState<TextSelection>();
+  const cursorIndex = Math.min(selection?.end ?? text.length, text.length);
   const suggestions = suggestMentions(text, cursorIndex, members).slice(0, MAX_SUGGESTION_COUNT);
 
-  function replaceText(nextText: string) {
-    onChangeText(nextText);
+  function applyEdit(edit: { text: string; selection: TextSelection }) {
+    onChangeText(edit.text);
+    setSelection(edit.selection);
     inputRef.current?.focus();
-  }
-
-  function startMention() {
-    const precedingText = text.slice(0, cursorIndex).replace(/\S$/, '$& ');
-    replaceText(`${precedingText}@${text.slice(cursorIndex)}`);
   }
 
   return (
@@ -45,9 +41,7 @@ export function MentionComposer({ chatId, header, tools, ...props }: MentionComp
       {...props}
       ref={inputRef}
       maxCharacterCount={MAX_MESSAGE_LENGTH}
-      onSelectionChange={({ nativeEvent }) =>
-        setCursorOffset(Math.max(text.length - nativeEvent.selection.end, 0))
-      }
+      onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
       header={
         <>
           {header}
@@ -64,7 +58,7 @@ export function MentionComposer({ chatId, header, tools, ...props }: MentionComp
                   icon={AtSign}
                   label={name}
                   aria-label={`Mention ${name}`}
-                  onPress={() => replaceText(completeMention(text, cursorIndex, name))}
+                  onPress={() => applyEdit(completeMention(text, cursorIndex, name))}
                 />
               ))}
             </ScrollView>
@@ -79,7 +73,7 @@ export function MentionComposer({ chatId, header, tools, ...props }: MentionComp
               icon={AtSign}
               label="Mention a teammate"
               color="textSecondary"
-              onPress={startMention}
+              onPress={() => applyEdit(replaceSelection(text, selection, '@'))}
             />
           )}
         </>

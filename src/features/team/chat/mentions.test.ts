@@ -16,5 +16,5 @@ test.each([
 });
 
 test('completing a mention keeps the text after the cursor', () => {
-  expect(completeMention('Ask @jo today', 7, 'Jordan Park')).toBe('Ask @Jordan Park today');
+  expect(completeMention('Ask @jo today', 7, 'Jordan Park').text).toBe('Ask @Jordan Park today');
 });

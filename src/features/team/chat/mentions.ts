@@ -1,4 +1,5 @@
 import type { TeammateResponse } from '@/api/generated';
+import { replaceSelection } from '@/lib/textSelection';
 
 import { matchesSearch } from '../matching';
 
@@ -17,11 +18,14 @@ export function suggestMentions(
 ): TeammateResponse[] {
   const partialName = findPartialName(text, cursorIndex);
   if (partialName === null) return [];
-  return members.filter(({ name }) => partialName !== `${name} ` && matchesSearch(name, partialName));
+  return members.filter(
+    ({ name }) => partialName.trim() !== name && matchesSearch(name, partialName),
+  );
 }
 
 /** Replaces the mention that is being typed at `cursorIndex` with the full `name`. */
-export function completeMention(text: string, cursorIndex: number, name: string): string {
-  const nameIndex = cursorIndex - (findPartialName(text, cursorIndex)?.length ?? 0);
-  return `${text.slice(0, nameIndex)}${name} ${text.slice(cursorIndex).replace(/^ /, '')}`;
+export function completeMention(text: string, cursorIndex: number, name: string) {
+  const start = text.lastIndexOf('@', cursorIndex - 1);
+  const mention = cursorIndex === text.length ? `@${name} ` : `@${name}`;
+  return replaceSelection(text, { start, end: cursorIndex }, mention);
 }

@@ -9,8 +9,7 @@ const SECTION_TITLES = {
 };
 
 export type ChatListItem =
-  | { kind: 'heading'; id: string; title: string }
-  | { kind: 'chat'; id: string; chat: ChatResponse };
+  { kind: 'heading'; id: string; title: string } | { kind: 'chat'; id: string; chat: ChatResponse };
 
 export const compareChats = createNewestFirstComparator<ChatResponse>(
   (chat) => chat.lastActivityAt,

@@ -45,7 +45,9 @@ export function AddMembersScreen({ chatId }: { chatId: string }) {
             New members can read earlier messages.
           </Text>
           <Button
-            label={selectedIds.length > 0 ? `Add ${formatCount(selectedIds.length, 'member')}` : 'Add'}
+            label={
+              selectedIds.length > 0 ? `Add ${formatCount(selectedIds.length, 'member')}` : 'Add'
+            }
             disabled={selectedIds.length === 0}
             isBusy={addition.isPending}
             onPress={() => addition.mutate(selectedIds, { onSuccess: navigateBack })}
