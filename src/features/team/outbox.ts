@@ -1,5 +1,5 @@
 import { sendChatMessage } from '@/api/generated';
-import { outboxStore, type OutboxKind } from '@/sync/outbox';
+import { getMediaIds, outboxStore, type OutboxKind } from '@/sync/outbox';
 
 import { cacheChatMessage } from './cache';
 
@@ -12,10 +12,11 @@ export interface TeamMessagePayload {
 /** An entry's `threadId` is its root message's id, or else its chat's. */
 export const teamMessageKind: OutboxKind<TeamMessagePayload> = {
   name: 'team-message',
-  async send({ id, payload: { chatId, parentId, body } }, queryClient) {
+  async send(entry, queryClient) {
+    const { chatId, parentId, body } = entry.payload;
     const message = await sendChatMessage({
       path: { chat_id: chatId },
-      body: { id, parentId, body },
+      body: { id: entry.id, parentId, body, mediaIds: getMediaIds(entry) },
     });
     cacheChatMessage(queryClient, message);
   },

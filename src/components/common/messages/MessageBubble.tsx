@@ -13,6 +13,8 @@ export type { BubbleVariant };
 
 interface MessageBubbleProps {
   body: string;
+  /** Parts of `body` to emphasize, such as mentions. */
+  highlights?: readonly string[];
   isOwn: boolean;
   variant: BubbleVariant;
   isLastInGroup: boolean;
@@ -27,6 +29,7 @@ interface MessageBubbleProps {
 
 export function MessageBubble({
   body,
+  highlights,
   isOwn,
   variant,
   isLastInGroup,
@@ -53,7 +56,9 @@ export function MessageBubble({
             pressed && styles.pressed,
           ]}
         >
-          <LinkedText color={getBubbleTextColor(variant)}>{body}</LinkedText>
+          <LinkedText highlights={highlights} color={getBubbleTextColor(variant)}>
+            {body}
+          </LinkedText>
         </Pressable>
       )}
       {footer && (

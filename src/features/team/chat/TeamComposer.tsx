@@ -1,4 +1,10 @@
 import type { ChatResponse } from '@/api/generated';
+import { AttachButton, RecordAudioButton } from '@/components/common/media/composerTools';
+import { DraftAttachments } from '@/components/common/media/DraftAttachments';
+import {
+  useDraftAttachments,
+  useIsPreparingAttachments,
+} from '@/components/common/media/useDraftAttachments';
 import { showToast } from '@/components/ui/toasts';
 import { saveDraft, useDraft } from '@/sync/drafts';
 import { addToOutbox } from '@/sync/outbox';
@@ -11,13 +17,16 @@ export function TeamComposer({ chat, rootId }: { chat: ChatResponse; rootId: str
   const directory = useDirectory();
   const threadId = rootId ?? chat.id;
   const draft = useDraft(threadId);
+  const attachments = useDraftAttachments(threadId);
+  const isPreparing = useIsPreparingAttachments(threadId);
   const isDeactivated = findDirectTeammate(directory, chat)?.isActive === false;
   const placeholder = rootId ? 'Reply in thread' : `Message ${getChatTitle(directory, chat)}`;
 
   async function sendDraft() {
+    if (isPreparing) return showToast('The attachment is still being prepared.', 'error');
     saveDraft(threadId, '');
     const payload = { chatId: chat.id, parentId: rootId, body: draft.trim() };
-    await addToOutbox(teamMessageKind, threadId, payload).catch(() => {
+    await addToOutbox(teamMessageKind, threadId, payload, attachments).catch(() => {
       saveDraft(threadId, draft);
       showToast('Couldn’t save this message. Free up storage and try again.', 'error');
     });
@@ -29,6 +38,14 @@ export function TeamComposer({ chat, rootId }: { chat: ChatResponse; rootId: str
       text={draft}
       placeholder={isDeactivated ? 'This teammate is no longer on your team' : placeholder}
       isDisabled={isDeactivated}
+      hasAttachments={attachments.length > 0}
+      header={<DraftAttachments threadId={threadId} />}
+      tools={
+        <>
+          <AttachButton threadId={threadId} />
+          <RecordAudioButton threadId={threadId} />
+        </>
+      }
       onChangeText={(text) => saveDraft(threadId, text)}
       onSend={sendDraft}
     />

@@ -3,6 +3,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChatMessageResponse } from '@/api/generated';
+import { MessageAttachments } from '@/components/common/media/MessageAttachments';
 import { createCopyItem, createDeleteEntryItem } from '@/components/common/messages/menuItems';
 import { MessageBubble, MessageTime } from '@/components/common/messages/MessageBubble';
 import { OutboxStatus } from '@/components/common/messages/OutboxStatus';
@@ -49,6 +50,7 @@ export function TeamMessage({
   const isOwn = message.authorId === directory.currentUserId;
   const authorName = getTeammateName(directory, message.authorId);
   const isDeleted = message.deletedAt !== null;
+  const variant = isDeleted ? 'outlined' : isOwn ? 'tinted' : 'muted';
   const isEdited = message.editedAt !== null && !isDeleted;
   const hasThreadLink = !isInThread && message.replyCount > 0;
   const footer = (isEdited || hasThreadLink || message.reactions.length > 0) && (
@@ -70,7 +72,15 @@ export function TeamMessage({
           <MessageBubble
             body={isDeleted ? 'Message deleted' : message.body}
             isOwn={isOwn}
-            variant={isDeleted ? 'outlined' : isOwn ? 'tinted' : 'muted'}
+            variant={variant}
+            highlights={message.mentions.map(({ text }) => text)}
+            attachments={
+              <MessageAttachments
+                attachments={message.attachments}
+                variant={variant}
+                onOpenMenu={openMenu}
+              />
+            }
             isLastInGroup={isLastInGroup}
             header={
               isFirstInGroup && (
@@ -89,6 +99,7 @@ export function TeamMessage({
 
 export function UnsentTeamMessage({ entry }: { entry: OutboxEntry<TeamMessagePayload> }) {
   const { body } = entry.payload;
+  const openMenu = () => showMenu('Message', [createCopyItem(body), createDeleteEntryItem(entry)]);
   return (
     <MessageBubble
       body={body}
@@ -96,7 +107,14 @@ export function UnsentTeamMessage({ entry }: { entry: OutboxEntry<TeamMessagePay
       variant="tinted"
       isLastInGroup
       footer={<OutboxStatus entry={entry} />}
-      onOpenMenu={() => showMenu('Message', [createCopyItem(body), createDeleteEntryItem(entry)])}
+      attachments={
+        <MessageAttachments
+          attachments={entry.attachments}
+          variant="tinted"
+          onOpenMenu={openMenu}
+        />
+      }
+      onOpenMenu={openMenu}
     />
   );
 }
