@@ -29,6 +29,7 @@ export class FakeServer {
   constructor() {
     this.on('GET /me', () => this.user);
     this.on('GET /teammates', () => buildPage([this.user]));
+    this.on('GET /chats', () => buildPage([]));
     this.on('POST /auth/sign-out', () => undefined);
     this.on('GET /contacts', ({ query }) => buildPage(this.contacts, query));
     this.on('GET /conversations', ({ query }) => buildPage(this.conversations, query));

@@ -12,6 +12,7 @@ import { StatusLabel } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { StackHeader } from '@/components/ui/headers';
+import { CallButton } from '@/features/calls/CallButton';
 import { formatCount } from '@/lib/text';
 
 import { findDirectTeammate, getChatTitle, getShortName, useDirectory } from '../directory';
@@ -60,6 +61,9 @@ function ChatHeader({ chat }: { chat: ChatResponse }) {
       }
       actions={
         <>
+          {teammate?.isActive && (
+            <CallButton party={{ teammateId: teammate.id, name: teammate.name }} />
+          )}
           <IconButton icon={Info} label="Chat details" onPress={openDetails} />
         </>
       }

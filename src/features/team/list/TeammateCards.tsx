@@ -6,7 +6,9 @@ import { Card } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { PRESENCE_STATUSES } from '@/features/account/presence';
+import { CallButton } from '@/features/calls/CallButton';
 import { spacing } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
 
 import { listActiveColleagues, useDirectory } from '../directory';
 import { useOpenDirectMessage } from '../mutations';
@@ -26,6 +28,7 @@ export function TeammateCards() {
 }
 
 function TeammateCard({ teammate }: { teammate: TeammateResponse }) {
+  const colors = useColors();
   const opening = useOpenDirectMessage('push');
   return (
     <Card style={styles.card}>
@@ -41,6 +44,10 @@ function TeammateCard({ teammate }: { teammate: TeammateResponse }) {
         </Text>
         <TeammateStatus teammate={teammate} />
       </Touchable>
+      <CallButton
+        party={{ teammateId: teammate.id, name: teammate.name }}
+        style={[styles.callButton, { borderColor: colors.separator }]}
+      />
     </Card>
   );
 }
@@ -49,5 +56,6 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   card: { flexGrow: 1, minWidth: 136, maxWidth: 240, padding: 0 },
   content: { flexGrow: 1, gap: 2, padding: spacing.md },
+  callButton: { position: 'absolute', top: spacing.md, right: spacing.md, borderWidth: 1 },
   name: { marginTop: spacing.xs },
 });
