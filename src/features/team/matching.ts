@@ -3,6 +3,11 @@ export function matchesSearch(name: string, search: string): boolean {
   return normalizeText(name).includes(normalizeText(search.trim()));
 }
 
+/** Returns whether a word of `name` starts with `prefix`, ignoring case and accents. */
+export function matchesWordStart(name: string, prefix: string): boolean {
+  return normalizeText(` ${name}`).includes(normalizeText(` ${prefix}`));
+}
+
 function normalizeText(text: string): string {
   return text
     .normalize('NFD')

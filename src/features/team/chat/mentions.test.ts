@@ -5,6 +5,7 @@ const MEMBERS = [{ name: 'Jordan Park' }, { name: 'Renée Dubois' }];
 test.each([
   ['@', ['Jordan Park', 'Renée Dubois']],
   ['Ask @renee', ['Renée Dubois']],
+  ['@r', ['Renée Dubois']],
   ['@Jordan P', ['Jordan Park']],
   ['@Jordan Park ', []],
   ['desk@jo', []],

@@ -1,7 +1,7 @@
 import type { TeammateResponse } from '@/api/generated';
 import { replaceSelection } from '@/lib/textSelection';
 
-import { matchesSearch } from '../matching';
+import { matchesWordStart } from '../matching';
 
 // An "@" that starts a word, and up to two words after it.
 const PARTIAL_MENTION = /(?:^|[\s(])@((?:[^\s@]+(?: [^\s@]*)?)?)$/;
@@ -18,9 +18,7 @@ export function suggestMentions(
 ): TeammateResponse[] {
   const partialName = findPartialName(text, cursorIndex);
   if (partialName === null) return [];
-  return members.filter(
-    ({ name }) => partialName.trim() !== name && matchesSearch(name, partialName),
-  );
+  return members.filter(({ name }) => partialName !== name && matchesWordStart(name, partialName));
 }
 
 /** Replaces the mention that is being typed at `cursorIndex` with the full `name`. */
