@@ -27,7 +27,8 @@ export function formatDayAndTime(date: DateInput, now = new Date()): string {
   return `${formatShortDay(date, now)} ${formatTime(date)}`;
 }
 
-function formatShortDay(date: DateInput, now: Date): string {
+/** "Today", "Fri", "Mar 7" or "3/7/25" */
+export function formatShortDay(date: DateInput, now = new Date()): string {
   const dayOffset = differenceInCalendarDays(date, now);
   const pattern = Math.abs(dayOffset) < 7 ? 'EEE' : isSameYear(date, now) ? 'MMM d' : 'M/d/yy';
   return RELATIVE_DAY_NAMES[dayOffset] ?? format(date, pattern);

@@ -41,7 +41,11 @@ export async function uploadAttachments(
     for (const attachment of attachments) {
       if (!(await isUploaded(attachment))) {
         const uploadSignal = AbortSignal.any([signal, cancellation.signal]);
-        await uploadFile(services, attachment, uploadSignal, reportProgress);
+        await uploadFile(services, attachment, {
+          path: '/media',
+          signal: uploadSignal,
+          onProgress: reportProgress,
+        });
       }
       completedBytes += attachment.sizeBytes;
     }
@@ -63,11 +67,17 @@ async function isUploaded({ id }: LocalAttachment): Promise<boolean> {
   }
 }
 
-async function uploadFile(
+interface UploadOptions {
+  /** A route that takes the file as its body, and `id` and `fileName` in its query. */
+  path: '/media' | '/contact-imports';
+  signal?: AbortSignal;
+  onProgress(sentBytes: number): void;
+}
+
+export async function uploadFile(
   { apiUrl, fileStorage }: UploadServices,
   { id, fileName, storageKey }: LocalAttachment,
-  signal: AbortSignal,
-  onProgress: (sentBytes: number) => void,
+  { path, signal, onProgress }: UploadOptions,
 ): Promise<void> {
   if (!(await fileStorage.getUri(storageKey)))
     throw new DeviceError(`${fileName} is no longer on this phone.`);
@@ -81,12 +91,12 @@ async function uploadFile(
   handleProgress(0);
   const { status, body } = await fileStorage
     .upload(storageKey, {
-      url: `${apiUrl}/media?id=${id}&fileName=${encodeURIComponent(fileName)}`,
+      url: `${apiUrl}${path}?id=${id}&fileName=${encodeURIComponent(fileName)}`,
       headers: {
         Authorization: `Bearer ${getSessionToken()}`,
         'Content-Type': 'application/octet-stream',
       },
-      signal: AbortSignal.any([signal, timeout.signal]),
+      signal: signal ? AbortSignal.any([signal, timeout.signal]) : timeout.signal,
       onProgress: handleProgress,
     })
     .catch(() => {

@@ -1,5 +1,7 @@
 import { accountSync } from '@/features/account/sync';
+import { automationSync } from '@/features/automations/sync';
 import { callSync } from '@/features/calls/sync';
+import { contactImportSync } from '@/features/contactImports/sync';
 import { contactSync } from '@/features/contacts/sync';
 import { conversationSync } from '@/features/conversations/sync';
 import { templateSync } from '@/features/templates/sync';
@@ -7,7 +9,9 @@ import type { SyncModule } from '@/sync/syncEngine';
 
 export const syncModules: readonly SyncModule[] = [
   accountSync,
+  automationSync,
   callSync,
+  contactImportSync,
   contactSync,
   conversationSync,
   templateSync,

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
@@ -19,6 +20,7 @@ import { ContactRow } from './ContactRow';
 import { getContactHref } from './navigation';
 import { contactCountQuery, createContactListQuery } from './queries';
 
+const openImport = () => router.push('/contacts/imports/new');
 const openNewContact = () => router.push('/contacts/new');
 
 export function ContactsScreen() {
@@ -32,6 +34,12 @@ export function ContactsScreen() {
       subtitle={counts && <StatusLabel label={formatCount(counts.contactCount, 'contact')} />}
       actions={
         <>
+          <IconButton
+            icon={FileUp}
+            label="Import contacts"
+            variant="secondary"
+            onPress={openImport}
+          />
           <IconButton icon={Plus} label="New contact" variant="primary" onPress={openNewContact} />
         </>
       }
@@ -72,7 +80,7 @@ function EmptyContacts({ search }: { search: string }) {
       icon={Users}
       title="No contacts yet"
       description="Add clients one at a time with +, or bring them all in from your CRM or a spreadsheet."
-      action={{ label: 'Add a contact', onPress: openNewContact }}
+      action={{ label: 'Import a file', onPress: openImport }}
     />
   );
 }

@@ -16,6 +16,7 @@ from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import Contact
 from ledgerline.modules.messaging import conversations, outbound
 from ledgerline.modules.messaging.models import Channel, Conversation, Message, MessageKind
+from ledgerline.modules.messaging.schemas import MAX_GROUP_SIZE
 from ledgerline.modules.templates import rendering
 from ledgerline.modules.templates.models import Template
 
@@ -102,6 +103,8 @@ def send_auto_reply(transaction: Transaction, conversation: Conversation, sender
     """Answer an inbound message in the locked `conversation` if the team is closed."""
     rule = rules.find_rule(transaction, conversation.owner_id, AutomationType.BUSINESS_HOURS_REPLY)
     if rule is None or not rule.enabled or not conversation.can_be_messaged:
+        return
+    if len(conversation.contacts) > MAX_GROUP_SIZE:
         return
     team = accounts.get_team(transaction, conversation.team_id)
     is_open = team.business_hours.is_open_at(transaction.now, team.timezone)

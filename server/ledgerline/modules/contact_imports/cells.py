@@ -19,6 +19,7 @@ _TIME = r"(?:[ T,]+\d{1,2}:\d\d.*)?"
 _YEAR_FIRST_DATE = re.compile(r"(\d{4})[-/.](\d\d?)[-/.](\d\d?)" + _TIME)
 _COMPACT_DATE = re.compile(r"(\d{4})(\d\d)(\d\d)")
 _YEAR_LAST_DATE = re.compile(r"(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)" + _TIME)
+_SERIAL_DATE = re.compile(r"\d{5}([.,]\d+)?")
 _MONTH_NAME = re.compile(r"[a-z]{3}", re.IGNORECASE)
 # Case matters for these, because "Null" and "Nan" are names.
 _EMPTY_MARKERS = frozenset({"N/A", "n/a", "#N/A", "NA", "NULL", "null", "NaN", "-", "--", "–", "—"})
@@ -83,6 +84,9 @@ def parse_date(cell: str, order: DateOrder | None, today: date) -> date | None:
     """An ambiguous date without an `order` is None; the import cannot start in that state."""
     if cell.lower() in _EMPTY_DATES or (order is None and is_ambiguous_date(cell)):
         return None
+    if _SERIAL_DATE.fullmatch(cell):
+        # Its epoch, 1900 or 1904, is a workbook setting that the file does not carry.
+        raise InvalidCellError(cell, "is a spreadsheet’s day count. Format the column as dates.")
     try:
         year, month, day = _split_date(cell, order)
         if year < 100:

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 import unicodedata
 from collections.abc import Iterator
 from contextlib import suppress
@@ -19,7 +20,10 @@ MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 300
 # Titles and notes can precede the header.
 MAX_HEADER_INDEX = 20
+# A workbook or other binary file has a NUL among this many leading characters.
+SIGNATURE_LENGTH = 16
 
+_CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\ufeff]")
 _ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
 _DELIMITERS = ",;\t|"
 
@@ -47,7 +51,7 @@ class Table:
 
 def read_table(content: bytes) -> Table:
     text = str(charset_normalizer.from_bytes(content, cp_isolation=_ENCODINGS).best() or "")
-    if "\0" in text or not text.strip():
+    if "\0" in text[:SIGNATURE_LENGTH] or not text.strip():
         raise InvalidFileError("This file is empty or isn’t a CSV file. Save it as CSV first.")
     delimiter, first_row = _find_first_row(text)
     later_rows = (row for row in _read_rows(text, delimiter) if row.number > first_row.number)
@@ -116,4 +120,4 @@ def _read_rows(text: str, delimiter: str) -> Iterator[TableRow]:
 
 
 def _normalize_cell(cell: str) -> str:
-    return " ".join(unicodedata.normalize("NFC", cell).split())
+    return " ".join(unicodedata.normalize("NFC", _CONTROL_CHARACTERS.sub("", cell)).split())

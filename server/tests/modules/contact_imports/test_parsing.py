@@ -44,6 +44,7 @@ def test_encoding_gives_the_clean_result(encoding):
         pytest.param(CLEAN_FILE.replace("\n", ",,\n"), id="empty columns"),
         pytest.param(f"Clients, by name\nExported 1/13/2027\n\n{CLEAN_FILE}", id="title"),
         pytest.param(f"Harbor Point,212-555-0100\n{CLEAN_FILE}", id="title with a phone number"),
+        pytest.param(CLEAN_FILE.replace("José", "Jo\0sé\u200b"), id="hidden characters"),
         pytest.param(CLEAN_FILE + CLEAN_FILE.splitlines()[0], id="repeated header"),
     ],
 )
@@ -140,6 +141,7 @@ def test_spreadsheet_notation_of_a_number_is_read(cell):
         ("Ruth,555-0193,", "“555-0193” isn’t a complete phone number."),
         ("Ruth,5.16556E+09,", "lost digits in the spreadsheet"),
         ("Ruth,5165550193,4/31/49", "“4/31/49” isn’t a full date"),
+        ("Ruth,5165550193,18009", "Format the column as dates"),
         ("Feldman, Ruth,5165550193,4/21/49", "stray comma"),
         (f"{'R' * 121},5165550193,", "over 120 characters"),
     ],

@@ -1,0 +1,1 @@
+export { TeamHoursScreen as default } from '@/features/businessHours/TeamHoursScreen';

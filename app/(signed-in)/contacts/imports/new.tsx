@@ -1,0 +1,1 @@
+export { ChooseFileScreen as default } from '@/features/contactImports/ChooseFileScreen';

@@ -1,0 +1,1 @@
+export { OwnHoursScreen as default } from '@/features/businessHours/OwnHoursScreen';

@@ -1,0 +1,56 @@
+import { chooseCsvFile } from '../support/contacts';
+import { expect, getButton, getText, openApp, test } from '../support/fixtures';
+import { captureScreen, openSeededApp } from './capture';
+
+test('contacts', async ({ page }) => {
+  await openSeededApp(page, '/contacts');
+  await expect(getText(page, 'Daniel Reyes')).toBeVisible();
+  await captureScreen(page, 'contacts');
+
+  await page.getByRole('searchbox').fill('Margaret');
+  await getText(page, 'Margaret Okafor').click();
+  await expect(getText(page, 'Conversations')).toBeVisible();
+  await captureScreen(page, 'contact');
+
+  await getButton(page, 'Edit contact').click();
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await captureScreen(page, 'contact-edit');
+});
+
+test('blocked contacts', async ({ page }) => {
+  await openSeededApp(page, '/contacts/blocked');
+  await expect(getText(page, 'Apex Lead Services')).toBeVisible();
+  await captureScreen(page, 'contacts-blocked');
+
+  await getText(page, 'Apex Lead Services').click();
+  await getButton(page, 'View contact').click();
+  await getText(page, 'Blocked by you').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'contact-blocked');
+});
+
+test('contact import', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/contacts/imports/new');
+  await expect(getButton(page, 'Choose a file')).toBeVisible();
+  await captureScreen(page, 'contact-import');
+
+  await chooseCsvFile(page, [
+    'First Name,Last Name,Mobile Phone,DOB,Do Not Text',
+    'Tom,Becker,(914) 555-0121,3/7/1968,',
+    'Linda,Becker,(914) 555-0121,9/3/1970,',
+    'Priya,Nair,917.555.0163,1/9/1983,',
+    'Walter,Hughes,2035550187,8/5/1952,Yes',
+    'Ruth,Feldman,555-0193,4/2/1949,',
+  ]);
+  await expect(getButton(page, 'Choose how to read dates')).toBeVisible();
+  await captureScreen(page, 'contact-import-preview');
+
+  await page.getByRole('radio', { name: /March 7/ }).click();
+  await getButton(page, 'Import 3 contacts').click();
+  await expect(getText(page, '3 contacts added')).toBeVisible();
+  await expect(getText(page, 'Ruth Feldman')).toBeVisible();
+  await captureScreen(page, 'contact-import-errors');
+
+  await page.getByRole('radio', { name: 'New 3' }).click();
+  await expect(getText(page, 'Priya Nair')).toBeVisible();
+  await captureScreen(page, 'contact-import-result');
+});

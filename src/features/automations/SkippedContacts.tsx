@@ -1,0 +1,40 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import { fetchNextPage } from '@/components/common/PagedList';
+import { QueryContent } from '@/components/common/QueryContent';
+import { Section, SectionRow } from '@/components/ui/Section';
+import { getContactName } from '@/features/contacts/contactName';
+import { getContactHref } from '@/features/contacts/navigation';
+import { formatListTime } from '@/lib/dates';
+
+import { describeMissingVariables } from './labels';
+import { createSkippedContactsQuery } from './queries';
+
+export function SkippedContacts({ automationId }: { automationId: string }) {
+  const skipsQuery = useInfiniteQuery(createSkippedContactsQuery(automationId));
+  return (
+    <Section title="Skipped in the last 30 days" footer="These contacts didn’t get the text.">
+      <QueryContent query={skipsQuery}>
+        {(skips) =>
+          skips.map(({ contact, skippedAt, missingVariables }) => (
+            <SectionRow
+              key={contact.id}
+              label={getContactName(contact)}
+              value={formatListTime(skippedAt)}
+              description={describeMissingVariables(missingVariables)}
+              onPress={() => router.push(getContactHref(contact.id))}
+            />
+          ))
+        }
+      </QueryContent>
+      {skipsQuery.hasNextPage && (
+        <SectionRow
+          label="Show more"
+          hasChevron={false}
+          onPress={() => fetchNextPage(skipsQuery)}
+        />
+      )}
+    </Section>
+  );
+}

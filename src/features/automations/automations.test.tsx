@@ -1,0 +1,108 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { WEEKDAYS } from '@/features/businessHours/hours';
+import { buildContact, buildUser } from '@/testing/factories';
+import { buildPage, FakeServer } from '@/testing/FakeServer';
+import { pressButton, renderApp, typeText } from '@/testing/renderApp';
+
+const CLOSED_WEEK = Object.fromEntries(WEEKDAYS.map((day) => [day, []]));
+const TEAM = { id: 'team-1', timezone: 'America/New_York', businessHours: CLOSED_WEEK };
+const CHECK_IN = {
+  id: 'automation-1',
+  type: 'check_in',
+  templateId: 'template-1',
+  sendTime: '09:00',
+  intervalDays: 30,
+  enabled: true,
+  skippedCount: 0,
+  version: 1,
+};
+
+let server;
+
+beforeEach(() => {
+  server = new FakeServer();
+  server.on('GET /team', () => TEAM);
+  server.on('GET /automations', () => buildPage([CHECK_IN]));
+  server.on('GET /templates', () =>
+    buildPage([{ id: 'template-1', scope: 'personal', name: 'Hello', body: 'Hi {first_name}' }]),
+  );
+  server.on('POST /automations/preview', () => ({
+    recipientCount: 400,
+    firstDateCount: 400,
+    nextRecipients: [{ contact: buildContact(), sendOn: '2027-02-12', missingVariables: [] }],
+    incompleteCount: 0,
+    nextIncomplete: [],
+  }));
+});
+
+test('an empty list says so', async () => {
+  server.on('GET /automations', () => buildPage([]));
+
+  await renderApp(server, { path: '/automations' });
+
+  expect(await screen.findByText('No automations')).toBeVisible();
+});
+
+test('a new automation needs a template', async () => {
+  await renderApp(server, { path: '/automations/birthday' });
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Choose a template.')).toBeVisible();
+});
+
+test('an interval below 7 days is explained', async () => {
+  await renderApp(server, { path: '/automations/check_in' });
+  await typeText('Days without contact', '6');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Enter a number from 7 to 365.')).toBeVisible();
+});
+
+test('the preview warns of many texts on one day', async () => {
+  await renderApp(server, { path: '/automations/check_in' });
+
+  expect(await screen.findByText('400 clients get this on the same day')).toBeVisible();
+});
+
+test('a skipped contact is shown with the missing field', async () => {
+  const contact = buildContact({ name: null });
+  const skip = { contact, skippedAt: '2027-01-13T14:00:00Z', missingVariables: ['first_name'] };
+  server.on('GET /automations', () => buildPage([{ ...CHECK_IN, skippedCount: 1 }]));
+  server.on('GET /automations/:id/skipped-contacts', () => buildPage([{ id: '1', ...skip }]));
+
+  await renderApp(server, { path: '/automations/check_in' });
+
+  expect(await screen.findByRole('button', { name: /555-0134/ })).toHaveTextContent(
+    /No first name/,
+  );
+});
+
+test('an admin saves overnight team hours', async () => {
+  server.user = buildUser({ role: 'admin' });
+  server.on('PUT /admin/hours', ({ body }) => ({ ...TEAM, ...body }));
+  await renderApp(server, { path: '/admin/hours' });
+  await pressButton(/Monday/);
+  fireEvent(screen.getByLabelText('Open'), 'valueChange', true);
+  await pressButton(/^Closes/);
+  await typeText('Closes, time', '2027-01-13T02:00');
+
+  await pressButton('Done');
+  await pressButton('Save');
+
+  const [request] = server.listRequests('PUT /admin/hours');
+  expect(request.body.businessHours.monday).toEqual([{ start: '09:00', end: '02:00' }]);
+});
+
+test('following the team clears the user’s own hours', async () => {
+  server.user = buildUser({ businessHours: CLOSED_WEEK });
+  server.on('PATCH /me', () => buildUser());
+  await renderApp(server, { path: '/settings/hours' });
+
+  fireEvent(await screen.findByLabelText('Use the team’s hours'), 'valueChange', true);
+  await pressButton('Save');
+
+  expect(server.listRequests('PATCH /me')[0].body.businessHours).toBeNull();
+});

@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Cake from 'lucide-react-native/icons/cake';
+import Heart from 'lucide-react-native/icons/heart';
+import Moon from 'lucide-react-native/icons/moon';
+import Repeat from 'lucide-react-native/icons/repeat';
+
+import type { AutomationResponse, AutomationType, TemplateVariable } from '@/api/generated';
+import { VARIABLE_LABELS } from '@/features/templates/variables';
+import { joinNames } from '@/lib/text';
+import { formatTimeOfDay } from '@/lib/timeOfDay';
+
+interface AutomationLabel {
+  label: string;
+  icon: LucideIcon;
+  description: string;
+}
+
+export const AUTOMATION_LABELS: Record<AutomationType, AutomationLabel> = {
+  birthday: { label: 'Birthday', icon: Cake, description: 'Text clients on their birthday' },
+  anniversary: {
+    label: 'Anniversary',
+    icon: Heart,
+    description: 'Text clients on their anniversary',
+  },
+  check_in: {
+    label: 'Check-in',
+    icon: Repeat,
+    description: 'Text clients you haven’t talked to lately',
+  },
+  business_hours_reply: {
+    label: 'After-hours reply',
+    icon: Moon,
+    description: 'Answer texts outside business hours',
+  },
+};
+
+export const AUTOMATION_TYPES = Object.keys(AUTOMATION_LABELS) as AutomationType[];
+
+export function describeSchedule({ type, sendTime, intervalDays }: AutomationResponse): string {
+  if (type === 'business_hours_reply') return 'Outside the team’s hours';
+  const day = type === 'check_in' ? `After ${intervalDays} days without contact` : 'On the day';
+  return `${day}, at ${formatTimeOfDay(sendTime)}`;
+}
+
+/** "No first name" or "No first name and no meeting link" */
+export function describeMissingVariables(variables: readonly TemplateVariable[]): string {
+  const labels = variables.map((name) => `no ${VARIABLE_LABELS[`{${name}}`].toLowerCase()}`);
+  return joinNames(labels).replace(/^n/, 'N');
+}

@@ -1,0 +1,81 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import type { BusinessHours, TeamResponse } from '@/api/generated';
+import { useDiscardConfirmation } from '@/components/common/forms';
+import { Button } from '@/components/ui/Button';
+import { Section, SectionRow, SwitchRow } from '@/components/ui/Section';
+import { navigateBack } from '@/components/ui/headers';
+import { showToast } from '@/components/ui/toasts';
+import { pickTimezone } from '@/features/account/pickTimezone';
+import { formatTimezone } from '@/features/account/timezones';
+
+import { WeekSection } from './WeekSection';
+
+interface HoursValues {
+  businessHours: BusinessHours;
+  timezone: string;
+  followsTeam: boolean;
+}
+
+interface HoursFormProps {
+  initialValues: HoursValues;
+  /** Given for a user's own hours, which can follow this team's. */
+  team?: TeamResponse;
+  timezoneFooter: string;
+  saveHours(values: HoursValues): Promise<unknown>;
+}
+
+export function HoursForm({ initialValues, team, timezoneFooter, saveHours }: HoursFormProps) {
+  const [changes, setChanges] = useState<Partial<HoursValues>>({});
+  const values = { ...initialValues, ...changes };
+  const change = (newChanges: Partial<HoursValues>) => setChanges({ ...changes, ...newChanges });
+  const save = useMutation({ mutationFn: saveHours, onSuccess: () => showToast('Hours saved') });
+  const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
+  const isFinished = save.isSuccess;
+  useDiscardConfirmation(isDirty && !isFinished);
+  useEffect(() => {
+    if (isFinished) navigateBack();
+  }, [isFinished]);
+
+  async function changeTimezone() {
+    const timezone = await pickTimezone(values.timezone);
+    if (timezone) change({ timezone });
+  }
+
+  return (
+    <>
+      {team && (
+        <Section>
+          <SwitchRow
+            label="Use the team’s hours"
+            isOn={values.followsTeam}
+            onChange={(followsTeam) => change({ followsTeam })}
+          />
+        </Section>
+      )}
+      {team && values.followsTeam ? (
+        <WeekSection
+          title="Team hours"
+          footer={`Time zone: ${formatTimezone(team.timezone)}. An admin sets these.`}
+          hours={team.businessHours}
+        />
+      ) : (
+        <WeekSection
+          title="Weekly hours"
+          footer="A day can have several ranges, and the last can run past midnight."
+          hours={values.businessHours}
+          onChange={(businessHours) => change({ businessHours })}
+        />
+      )}
+      <Section footer={timezoneFooter}>
+        <SectionRow
+          label="Time zone"
+          value={formatTimezone(values.timezone)}
+          onPress={changeTimezone}
+        />
+      </Section>
+      <Button label="Save" isBusy={save.isPending} onPress={() => save.mutate(values)} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { format } from 'date-fns/format';
+
+import type { DateOrder } from '@/api/generated';
+import { ChoiceRow, Section } from '@/components/ui/Section';
+
+interface DateOrderQuestionProps {
+  /** Starts with two numbers from 1 to 12, as "3/7/1958" does. */
+  ambiguousDate: string;
+  value: DateOrder | null;
+  disabled: boolean;
+  onChange(order: DateOrder): void;
+}
+
+export function DateOrderQuestion({
+  ambiguousDate,
+  value,
+  disabled,
+  onChange,
+}: DateOrderQuestionProps) {
+  const [first = 1, second = 1] = ambiguousDate.split(/\D+/).map(Number);
+  const renderChoice = (order: DateOrder, orderLabel: string, month: number, day: number) => (
+    <ChoiceRow
+      label={format(new Date(2000, month - 1, day), 'MMMM d')}
+      value={orderLabel}
+      isSelected={value === order}
+      disabled={disabled}
+      onPress={() => onChange(order)}
+    />
+  );
+  return (
+    <Section title={`Which date is ${ambiguousDate}?`}>
+      {renderChoice('month_first', 'Month first', first, second)}
+      {renderChoice('day_first', 'Day first', second, first)}
+    </Section>
+  );
+}
