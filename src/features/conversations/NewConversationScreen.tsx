@@ -1,64 +1,52 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import Hash from 'lucide-react-native/icons/hash';
-import UserSearch from 'lucide-react-native/icons/user-search';
+import Users from 'lucide-react-native/icons/users';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { PagedList } from '@/components/common/PagedList';
+import type { Channel } from '@/api/generated';
 import { Screen } from '@/components/common/Screen';
 import { Avatar } from '@/components/ui/Avatar';
+import { showMenu } from '@/components/ui/dialogs';
 import { StackHeader } from '@/components/ui/headers';
 import { ListRow } from '@/components/ui/ListRow';
-import { EmptyState } from '@/components/ui/placeholders';
-import { SearchField } from '@/components/ui/SearchField';
-import { ContactRow } from '@/features/contacts/ContactRow';
-import { createContactListQuery } from '@/features/contacts/queries';
-import { formatPhoneNumber, parsePhoneNumber } from '@/lib/phoneNumbers';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
+import { getContactName } from '@/features/contacts/contactName';
 
+import { CHANNEL_LABELS, MAX_GROUP_SIZE } from './labels';
+import { RecipientPicker, type Recipient } from './RecipientPicker';
 import { useStartConversation } from './useStartConversation';
+
+const CHANNELS: Channel[] = ['sms', 'chat_network'];
 
 export function NewConversationScreen() {
   const [search, setSearch] = useState('');
-  const contactsQuery = useInfiniteQuery(createContactListQuery(useDebouncedValue(search.trim())));
   const { mutate: startConversation, isPending } = useStartConversation('replace');
-  const typedPhone = parsePhoneNumber(search);
-  const isNewNumber = typedPhone && !contactsQuery.data?.some(({ phone }) => phone === typedPhone);
+
+  function chooseRecipient(recipient: Recipient) {
+    const phones = [recipient.phone];
+    if (!recipient.chatNetworkId) return startConversation({ phones });
+    const items = CHANNELS.map((channel) => ({
+      ...CHANNEL_LABELS[channel],
+      onPress: () => startConversation({ phones, channel }),
+    }));
+    void showMenu(`Message ${getContactName(recipient)} on`, items);
+  }
+
   return (
     <Screen header={<StackHeader title="New conversation" />}>
-      <SearchField
-        placeholder="Name or phone number"
-        value={search}
-        onChangeText={setSearch}
-        autoFocus
-      />
-      {isNewNumber && (
-        <ListRow
-          leading={<Avatar icon={Hash} />}
-          title={`Text ${formatPhoneNumber(typedPhone)}`}
-          disabled={isPending}
-          onPress={() => startConversation({ phones: [typedPhone] })}
-        />
-      )}
-      <PagedList
-        query={contactsQuery}
-        items={contactsQuery.data}
-        renderItem={({ item }) => (
-          <ContactRow
-            contact={item}
-            disabled={isPending}
-            onPress={() => startConversation({ phones: [item.phone] })}
+      <RecipientPicker
+        search={search}
+        isDisabled={isPending}
+        onChangeSearch={setSearch}
+        onPress={chooseRecipient}
+      >
+        {search === '' && (
+          <ListRow
+            leading={<Avatar icon={Users} />}
+            title="New group"
+            description={`Text up to ${MAX_GROUP_SIZE} people together`}
+            onPress={() => router.replace('/conversations/new-group')}
           />
         )}
-        emptyState={
-          isNewNumber ? null : (
-            <EmptyState
-              icon={UserSearch}
-              title={search ? 'No matching contacts' : 'No contacts yet'}
-              description="Type a full phone number to text someone new."
-            />
-          )
-        }
-      />
+      </RecipientPicker>
     </Screen>
   );
 }

@@ -1,57 +1,71 @@
-import Ban from 'lucide-react-native/icons/ban';
-import { StyleSheet } from 'react-native';
+import Clock from 'lucide-react-native/icons/clock';
 
-import type { ContactResponse, ConversationResponse } from '@/api/generated';
+import type { ConversationResponse } from '@/api/generated';
+import { DraftAttachments } from '@/components/common/media/DraftAttachments';
+import { useIsPreparingAttachments } from '@/components/common/media/useDraftAttachments';
 import { Composer } from '@/components/common/messages/Composer';
-import { Banner } from '@/components/ui/Banner';
-import { showToast } from '@/components/ui/toasts';
-import { saveDraft, useDraft } from '@/sync/drafts';
-import { addToOutbox } from '@/sync/outbox';
-import { spacing } from '@/theme/tokens';
+import { IconButton } from '@/components/ui/Button';
+import { MAX_BODY_LENGTH } from '@/features/templates/variables';
+import { countCharacters } from '@/lib/text';
 
-import { clientMessageKind } from '../outbox';
+import { getWindowEnd, useIsWindowClosed } from '../chatWindow';
+import { promptSchedule } from '../scheduling/promptSchedule';
+import { ClosedWindowNotice } from './ClosedWindowNotice';
+import { ComposerTools } from './ComposerTools';
+import { ConsentBanner } from './ConsentBanner';
+import { DraftNotices } from './DraftNotices';
+import { TemplateSuggestions } from './TemplateSuggestions';
+import { useClientDraft } from './useClientDraft';
 
-const MAX_MESSAGE_LENGTH = 1600;
+const PLACEHOLDERS = { sms: 'Text message', chat_network: 'Chat message' };
 
 export function ClientComposer({ conversation }: { conversation: ConversationResponse }) {
-  const draft = useDraft(conversation.id);
-  const unreachableContact = conversation.contacts.find(
-    (contact) => contact.optedOut || contact.blocked,
-  );
+  const draft = useClientDraft(conversation);
+  const isPreparing = useIsPreparingAttachments(conversation.id);
+  const isWindowClosed = useIsWindowClosed(conversation);
+  const lacksConsent = conversation.contacts.some(({ optedOut, blocked }) => optedOut || blocked);
+  if (isWindowClosed && !lacksConsent)
+    return <ClosedWindowNotice conversation={conversation} values={draft.values} />;
 
-  async function sendDraft() {
-    saveDraft(conversation.id, '');
-    await addToOutbox(clientMessageKind, conversation.id, { body: draft.trim() }).catch(() => {
-      saveDraft(conversation.id, draft);
-      showToast('Couldn’t save this message. Free up storage and try again.', 'error');
-    });
+  const isSendBlocked = draft.missingVariables.length > 0 || isPreparing;
+  const hasContent = draft.text.trim() !== '' || draft.hasAttachments;
+
+  async function scheduleDraft() {
+    const windowEnd = draft.isApprovedTemplate ? null : getWindowEnd(conversation);
+    const schedule = await promptSchedule(windowEnd);
+    if (schedule) await draft.sendDraft(schedule);
   }
 
   return (
     <>
-      {unreachableContact && <ConsentBanner contact={unreachableContact} />}
+      {lacksConsent ? (
+        <ConsentBanner contacts={conversation.contacts} />
+      ) : (
+        <TemplateSuggestions draft={draft} />
+      )}
       <Composer
-        text={draft}
-        placeholder={unreachableContact ? 'Texting is off' : 'Text message'}
-        maxCharacterCount={MAX_MESSAGE_LENGTH}
-        isDisabled={unreachableContact !== undefined}
-        onChangeText={(text) => saveDraft(conversation.id, text)}
-        onSend={sendDraft}
+        text={draft.text}
+        placeholder={lacksConsent ? 'Texting is off' : PLACEHOLDERS[conversation.channel]}
+        maxCharacterCount={MAX_BODY_LENGTH}
+        isDisabled={lacksConsent}
+        isSendBlocked={isSendBlocked}
+        hasAttachments={draft.hasAttachments}
+        header={<DraftAttachments threadId={conversation.id} />}
+        notices={!lacksConsent && <DraftNotices conversation={conversation} draft={draft} />}
+        tools={<ComposerTools conversationId={conversation.id} draft={draft} />}
+        sendOptions={
+          <IconButton
+            icon={Clock}
+            label="Schedule message"
+            color="textSecondary"
+            disabled={!hasContent || isSendBlocked || countCharacters(draft.text) > MAX_BODY_LENGTH}
+            onPress={scheduleDraft}
+          />
+        }
+        onChangeText={draft.setText}
+        onSelectionChange={(event) => draft.setSelection(event.nativeEvent.selection)}
+        onSend={() => draft.sendDraft()}
       />
     </>
   );
 }
-
-function ConsentBanner({ contact }: { contact: ContactResponse }) {
-  return (
-    <Banner
-      icon={Ban}
-      color="accentDanger"
-      title={contact.optedOut ? 'Contact opted out.' : 'Contact is blocked.'}
-      description={contact.optedOut ? 'They can text START to hear from you again.' : undefined}
-      style={styles.banner}
-    />
-  );
-}
-
-const styles = StyleSheet.create({ banner: { marginHorizontal: spacing.md } });

@@ -1,76 +1,81 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Zap from 'lucide-react-native/icons/zap';
 
-import { retryMessage, type MessageResponse } from '@/api/generated';
-import { createCopyItem, createDeleteEntryItem } from '@/components/common/messages/menuItems';
-import { MessageBubble, MessageTime } from '@/components/common/messages/MessageBubble';
-import { OutboxStatus } from '@/components/common/messages/OutboxStatus';
-import { StatusLabel } from '@/components/ui/Badge';
-import { InlineButton } from '@/components/ui/Button';
+import type { ContactResponse, MessageKind, MessageResponse } from '@/api/generated';
+import { MessageAttachments } from '@/components/common/media/MessageAttachments';
+import { createCopyItem } from '@/components/common/messages/menuItems';
+import { MessageBubble } from '@/components/common/messages/MessageBubble';
+import { StatusLabel, type StatusProps } from '@/components/ui/Badge';
 import { showMenu } from '@/components/ui/dialogs';
-import { formatTime } from '@/lib/dates';
-import type { OutboxEntry } from '@/sync/outbox';
+import { getContactName } from '@/features/contacts/contactName';
 
-import { cacheMessage } from '../cache';
-import type { ClientMessagePayload } from '../outbox';
-import { getDeliveryStatus, getScheduledStatus, STATUS_EXPLANATIONS } from './deliveryStatus';
+import { getScheduledMessageHref } from '../navigation';
+import { useCancelScheduledMessage } from '../scheduling/useCancelScheduledMessage';
+import { MessageFooter } from './MessageFooter';
+
+const ORIGIN_LABELS: Partial<Record<MessageKind, StatusProps>> = {
+  auto_reply: { icon: MoonStar, label: 'Auto reply' },
+  automation: { icon: Zap, label: 'Automation' },
+};
 
 interface ClientMessageProps {
   message: MessageResponse;
+  /** The conversation's participants. */
+  contacts: ContactResponse[];
+  isFirstInGroup: boolean;
   isLastInGroup: boolean;
 }
 
-export function ClientMessage({ message, isLastInGroup }: ClientMessageProps) {
+export function ClientMessage({
+  message,
+  contacts,
+  isFirstInGroup,
+  isLastInGroup,
+}: ClientMessageProps) {
+  const { confirmCancellation } = useCancelScheduledMessage(message.id);
   const isOwn = message.direction === 'out';
-  const isUnsent = message.status === 'scheduled' || message.status === 'canceled';
+  const isScheduled = message.status === 'scheduled';
+  const isUnsent = isScheduled || message.status === 'canceled';
+  const variant = isUnsent ? 'outlined' : isOwn ? 'strong' : 'muted';
+  const sender = contacts.length > 1 && contacts.find(({ id }) => id === message.senderContactId);
+  const heading = sender ? { label: getContactName(sender) } : ORIGIN_LABELS[message.kind];
+
+  const openMenu = () =>
+    showMenu('Message', [
+      createCopyItem(message.body),
+      isScheduled && {
+        label: 'Edit',
+        icon: Pencil,
+        onPress: () => router.push(getScheduledMessageHref(message)),
+      },
+      isScheduled && {
+        label: 'Cancel message',
+        icon: Ban,
+        isDestructive: true,
+        onPress: confirmCancellation,
+      },
+    ]);
+  const hasMenu = message.body !== '' || isScheduled;
+
   return (
     <MessageBubble
       body={message.body}
       isOwn={isOwn}
-      variant={isUnsent ? 'outlined' : isOwn ? 'strong' : 'muted'}
+      variant={variant}
       isLastInGroup={isLastInGroup}
-      footer={isLastInGroup && <MessageFooter message={message} />}
-      onOpenMenu={() => showMenu('Message', [createCopyItem(message.body)])}
+      header={isFirstInGroup && heading && <StatusLabel {...heading} />}
+      attachments={
+        <MessageAttachments
+          attachments={message.attachments}
+          variant={variant}
+          onOpenMenu={() => hasMenu && openMenu()}
+        />
+      }
+      footer={isLastInGroup && <MessageFooter message={message} contacts={contacts} />}
+      onOpenMenu={openMenu}
     />
   );
-}
-
-export function UnsentMessage({ entry }: { entry: OutboxEntry<ClientMessagePayload> }) {
-  const { body } = entry.payload;
-  return (
-    <MessageBubble
-      body={body}
-      isOwn
-      variant="strong"
-      isLastInGroup
-      footer={<OutboxStatus entry={entry} />}
-      onOpenMenu={() => showMenu('Message', [createCopyItem(body), createDeleteEntryItem(entry)])}
-    />
-  );
-}
-
-function MessageFooter({ message }: { message: MessageResponse }) {
-  if (message.status === 'scheduled')
-    return <StatusLabel {...getScheduledStatus(message.occurredAt)} />;
-  const deliveryStatus = getDeliveryStatus(message);
-  const explanation = message.statusReason && STATUS_EXPLANATIONS[message.statusReason];
-  return (
-    <>
-      <MessageTime>{formatTime(message.occurredAt)}</MessageTime>
-      {deliveryStatus && <StatusLabel {...deliveryStatus} />}
-      {message.archivedAt && <StatusLabel icon={ShieldCheck} label="Archived" />}
-      {explanation && <StatusLabel label={explanation} />}
-      {message.status === 'failed' && <RetryButton messageId={message.id} />}
-    </>
-  );
-}
-
-function RetryButton({ messageId }: { messageId: string }) {
-  const queryClient = useQueryClient();
-  const retry = useMutation({
-    mutationFn: () => retryMessage({ path: { message_id: messageId }, body: { id: randomUUID() } }),
-    onSuccess: (message) => cacheMessage(queryClient, message),
-  });
-  return <InlineButton label="Retry" disabled={retry.isPending} onPress={() => retry.mutate()} />;
 }

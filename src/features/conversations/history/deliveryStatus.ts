@@ -6,14 +6,17 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
-import type { MessageResponse, StatusReason } from '@/api/generated';
+import type { ContactResponse, MessageResponse, StatusReason } from '@/api/generated';
 import type { StatusProps } from '@/components/ui/Badge';
 import { formatDayAndTime } from '@/lib/dates';
+import { joinNames } from '@/lib/text';
+
+import { getShortName } from '../labels';
 
 type Delivery = Pick<MessageResponse, 'status' | 'statusReason'>;
 
 export const STATUS_EXPLANATIONS: Record<StatusReason, string | null> = {
-  carrier_rejected: 'The carrier didn’t deliver it.',
+  carrier_rejected: 'It couldn’t be delivered.',
   gateway_unavailable: 'Texting was unavailable.',
   not_connected: 'Not connected. Ask your administrator.',
   unconfirmed: 'The client may already have it.',
@@ -29,6 +32,29 @@ export function getScheduledStatus(scheduledFor: string): StatusProps {
     color: 'accentWarning',
     label: `Scheduled ${formatDayAndTime(scheduledFor)}`,
   };
+}
+
+/** In a group, returns each state with the recipients that are in it. */
+export function listDeliveryStatuses(
+  message: MessageResponse,
+  contacts: readonly ContactResponse[],
+): StatusProps[] {
+  if (message.deliveries.length < 2) {
+    const status = getDeliveryStatus(message);
+    return status ? [status] : [];
+  }
+  const groupsByLabel = new Map<string, { status: StatusProps; names: string[] }>();
+  for (const contact of contacts) {
+    const delivery = message.deliveries.find(({ contactId }) => contactId === contact.id);
+    const status = delivery && getDeliveryStatus(delivery);
+    if (!status) continue;
+    const names = groupsByLabel.get(status.label)?.names ?? [];
+    groupsByLabel.set(status.label, { status, names: [...names, getShortName(contact)] });
+  }
+  return [...groupsByLabel.values()].map(({ status, names }) => ({
+    ...status,
+    label: `${status.label}: ${joinNames(names)}`,
+  }));
 }
 
 /** Returns null for a message that is received or still scheduled. */

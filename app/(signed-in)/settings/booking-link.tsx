@@ -1,0 +1,1 @@
+export { BookingLinkScreen as default } from '@/features/bookingLink/BookingLinkScreen';

@@ -1,0 +1,93 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Hash from 'lucide-react-native/icons/hash';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import type { ReactNode } from 'react';
+
+import type { ContactResponse } from '@/api/generated';
+import { PagedList } from '@/components/common/PagedList';
+import { Avatar } from '@/components/ui/Avatar';
+import { ListRow } from '@/components/ui/ListRow';
+import { EmptyState } from '@/components/ui/placeholders';
+import { SearchField } from '@/components/ui/SearchField';
+import { SelectionMark } from '@/components/ui/Section';
+import { ContactRow } from '@/features/contacts/ContactRow';
+import { createContactListQuery } from '@/features/contacts/queries';
+import { formatPhoneNumber, parsePhoneNumber } from '@/lib/phoneNumbers';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+/** A contact, or a typed number. */
+export type Recipient = Pick<ContactResponse, 'name' | 'phone'> & Partial<ContactResponse>;
+
+interface RecipientPickerProps {
+  search: string;
+  /** Turns the rows into checkboxes. */
+  selectedPhones?: string[];
+  isDisabled: boolean;
+  /** Shown between the search field and the list. */
+  children: ReactNode;
+  onChangeSearch(search: string): void;
+  onPress(recipient: Recipient): void;
+}
+
+export function RecipientPicker({
+  search,
+  selectedPhones,
+  isDisabled,
+  children,
+  onChangeSearch,
+  onPress,
+}: RecipientPickerProps) {
+  const contactsQuery = useInfiniteQuery(createContactListQuery(useDebouncedValue(search.trim())));
+  const typedPhone = parsePhoneNumber(search);
+  const isNewNumber = typedPhone && !contactsQuery.data?.some(({ phone }) => phone === typedPhone);
+
+  function getSelectionProps(phone: string) {
+    if (!selectedPhones) return {};
+    const isSelected = selectedPhones.includes(phone);
+    const trailing = <SelectionMark isSelected={isSelected} />;
+    return { role: 'checkbox' as const, 'aria-checked': isSelected, trailing };
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder="Name or phone number"
+        value={search}
+        onChangeText={onChangeSearch}
+        autoFocus
+      />
+      {children}
+      {isNewNumber && (
+        <ListRow
+          leading={<Avatar icon={Hash} />}
+          title={`${selectedPhones ? 'Add' : 'Text'} ${formatPhoneNumber(typedPhone)}`}
+          disabled={isDisabled}
+          onPress={() => onPress({ name: null, phone: typedPhone })}
+          {...getSelectionProps(typedPhone)}
+        />
+      )}
+      <PagedList
+        query={contactsQuery}
+        items={contactsQuery.data}
+        extraData={selectedPhones}
+        renderItem={({ item }) => (
+          <ContactRow
+            contact={item}
+            disabled={isDisabled}
+            onPress={() => onPress(item)}
+            {...getSelectionProps(item.phone)}
+          />
+        )}
+        emptyState={
+          isNewNumber ? null : (
+            <EmptyState
+              icon={UserSearch}
+              title={search ? 'No matching contacts' : 'No contacts yet'}
+              description="Type a full phone number to text someone new."
+            />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Timer from 'lucide-react-native/icons/timer';
+
+import type { ConversationResponse } from '@/api/generated';
+import { StatusLabel } from '@/components/ui/Badge';
+import { InlineButton } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { formatDayAndTime } from '@/lib/dates';
+import { countSmsSegments } from '@/lib/smsSegments';
+import { formatCount } from '@/lib/text';
+
+import { getWindowEnd } from '../chatWindow';
+import { explainMissingVariable } from './missingVariables';
+import type { ClientDraft } from './useClientDraft';
+
+interface DraftNoticesProps {
+  conversation: ConversationResponse;
+  draft: ClientDraft;
+}
+
+/** What blocks the draft, or else how it will travel. */
+export function DraftNotices({ conversation, draft }: DraftNoticesProps) {
+  if (draft.missingVariables.length > 0) {
+    return draft.missingVariables.map((variable) => {
+      const { message, action } = explainMissingVariable(variable, conversation.contacts);
+      return (
+        <Row key={variable} role="alert">
+          <StatusLabel icon={CircleAlert} color="accentDanger" label={message} />
+          {action && <InlineButton label={action.label} onPress={() => action.onPress()} />}
+        </Row>
+      );
+    });
+  }
+  const windowEnd = getWindowEnd(conversation);
+  if (windowEnd) {
+    return (
+      <StatusLabel icon={Timer} label={`24-hour window closes ${formatDayAndTime(windowEnd)}`} />
+    );
+  }
+  // Groups and attachments go as one multimedia message, which has no segments.
+  const isSms = conversation.contacts.length === 1 && !draft.hasAttachments;
+  const segmentCount = isSms ? countSmsSegments(draft.text.trim()) : 0;
+  return segmentCount > 0 && <StatusLabel label={formatCount(segmentCount, 'SMS segment')} />;
+}

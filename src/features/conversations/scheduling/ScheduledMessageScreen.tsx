@@ -1,0 +1,33 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Clock from 'lucide-react-native/icons/clock';
+
+import { QueryContent } from '@/components/common/QueryContent';
+import { ScrollScreen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/ui/headers';
+import { EmptyState } from '@/components/ui/placeholders';
+
+import { createMessagesQuery } from '../queries';
+import { ScheduledMessageForm } from './ScheduledMessageForm';
+
+interface ScheduledMessageScreenProps {
+  conversationId: string;
+  messageId: string;
+}
+
+export function ScheduledMessageScreen({ conversationId, messageId }: ScheduledMessageScreenProps) {
+  const query = useInfiniteQuery(createMessagesQuery(conversationId));
+  const message = query.data?.find(({ id }) => id === messageId);
+  return (
+    <ScrollScreen header={<StackHeader title="Scheduled message" />}>
+      <QueryContent query={query}>
+        {() =>
+          message?.scheduledFor ? (
+            <ScheduledMessageForm message={message} scheduledFor={message.scheduledFor} />
+          ) : (
+            <EmptyState icon={Clock} title="This message isn’t scheduled" />
+          )
+        }
+      </QueryContent>
+    </ScrollScreen>
+  );
+}
