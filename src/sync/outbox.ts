@@ -86,7 +86,8 @@ export function getMediaIds(entry: OutboxEntry): string[] {
   return entry.attachments.map(({ id }) => id);
 }
 
-function unlistEntry(id: string): Promise<void> {
+/** Keeps the entry's files, which become draft attachments again. */
+export function unlistEntry(id: string): Promise<void> {
   return outboxStore.update((entries) => entries.filter((entry) => entry.id !== id));
 }
 

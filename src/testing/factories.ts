@@ -63,6 +63,7 @@ export function buildMessage(conversation, overrides = {}) {
     direction: 'out',
     senderContactId: null,
     body: 'Hello',
+    attachments: [],
     kind: 'text',
     status: 'delivered',
     statusReason: null,

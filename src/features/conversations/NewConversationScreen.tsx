@@ -1,5 +1,5 @@
-import Users from 'lucide-react-native/icons/users';
 import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
 import type { Channel } from '@/api/generated';

@@ -200,6 +200,7 @@ describe('the chat network', () => {
     expect(screen.queryByText('Booking')).toBeNull();
     await pressButton(/Annual review/);
     await pressButton('Send now');
+    await advanceTime(500);
 
     expect(getLastRequestBody(SEND_ROUTE).templateId).toBe(REVIEW.id);
   });

@@ -15,10 +15,14 @@ interface ComposerProps extends Pick<TextInputProps, 'ref' | 'onSelectionChange'
   placeholder: string;
   maxCharacterCount: number;
   isDisabled?: boolean;
+  /** Keeps the text editable, but Send disabled. */
+  isSendBlocked?: boolean;
   /** Lets a message without text be sent. */
   hasAttachments?: boolean;
-  /** Above the text: attachments, suggestions and notices. */
+  /** Above the text: attachments and suggestions. */
   header?: ReactNode;
+  /** StatusLabels below the text. */
+  notices?: ReactNode;
   /** IconButtons at the left of the toolbar. */
   tools?: ReactNode;
   /** IconButtons beside Send. */
@@ -31,8 +35,10 @@ export function Composer({
   text,
   maxCharacterCount,
   isDisabled,
+  isSendBlocked,
   hasAttachments,
   header,
+  notices,
   tools,
   sendOptions,
   onSend,
@@ -52,11 +58,13 @@ export function Composer({
         readOnly={isDisabled}
         style={styles.input}
       />
-      {excessCount > 0 && (
-        <View style={styles.error}>
+      <View style={styles.notices}>
+        {excessCount > 0 ? (
           <FieldError message={`Too long by ${formatCount(excessCount, 'character')}.`} />
-        </View>
-      )}
+        ) : (
+          notices
+        )}
+      </View>
       <View style={styles.toolbar}>
         <View style={styles.tools}>{!isDisabled && tools}</View>
         {!isDisabled && sendOptions}
@@ -64,7 +72,7 @@ export function Composer({
           icon={ArrowUp}
           label="Send"
           variant="primary"
-          disabled={isDisabled || !hasContent || excessCount > 0}
+          disabled={isDisabled || isSendBlocked || !hasContent || excessCount > 0}
           onPress={() => {
             playHaptic('send');
             onSend();
@@ -84,7 +92,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     textAlignVertical: 'top',
   },
-  error: { paddingHorizontal: spacing.md },
+  notices: { gap: spacing.xs, paddingHorizontal: spacing.md },
   toolbar: { flexDirection: 'row', alignItems: 'flex-end' },
   tools: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

@@ -48,7 +48,9 @@ export function ClosedWindowNotice({ conversation, values }: ClosedWindowNoticeP
         <FieldError message={help?.message} />
         {action && <Button label={action.label} onPress={() => close(action.onPress)} />}
         {!help && <Button label="Send now" onPress={() => close(sendNow)} />}
-        {!help && <Button label="Send later" variant="secondary" onPress={() => close(sendLater)} />}
+        {!help && (
+          <Button label="Send later" variant="secondary" onPress={() => close(sendLater)} />
+        )}
       </>
     ));
     await runChoice?.();

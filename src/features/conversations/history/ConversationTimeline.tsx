@@ -9,8 +9,9 @@ import { useOutboxEntries } from '@/sync/outbox';
 
 import { clientMessageKind } from '../outbox';
 import { createMessagesQuery } from '../queries';
-import { ClientMessage, UnsentMessage } from './ClientMessage';
+import { ClientMessage } from './ClientMessage';
 import { buildHistoryItems } from './historyItems';
+import { UnsentMessage } from './UnsentMessage';
 import { useReadMarker } from './useReadMarker';
 
 export function ConversationTimeline({ conversation }: { conversation: ConversationResponse }) {
@@ -31,10 +32,17 @@ export function ConversationTimeline({ conversation }: { conversation: Conversat
           description="Everything you send and receive here is archived for your firm."
         />
       }
-      renderRow={({ item, isLastInGroup }) => {
+      renderRow={({ item, isFirstInGroup, isLastInGroup }) => {
         if (item.type === 'call') return <ConversationCall call={item.call} />;
         if (item.type === 'unsent') return <UnsentMessage entry={item.entry} />;
-        return <ClientMessage message={item.message} isLastInGroup={isLastInGroup} />;
+        return (
+          <ClientMessage
+            message={item.message}
+            contacts={conversation.contacts}
+            isFirstInGroup={isFirstInGroup}
+            isLastInGroup={isLastInGroup}
+          />
+        );
       }}
     />
   );

@@ -58,7 +58,7 @@ export function listDeliveryStatuses(
 }
 
 /** Returns null for a message that is received or still scheduled. */
-export function getDeliveryStatus({ status, statusReason }: Delivery): StatusProps | null {
+function getDeliveryStatus({ status, statusReason }: Delivery): StatusProps | null {
   switch (status) {
     case 'queued':
       return { icon: Hourglass, label: 'Queued' };

@@ -5,7 +5,11 @@ import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { editScheduledMessage, type MessageResponse } from '@/api/generated';
+import {
+  editScheduledMessage,
+  type EditScheduledMessageRequest,
+  type MessageResponse,
+} from '@/api/generated';
 import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -46,7 +50,7 @@ export function ScheduledMessageForm({ message, scheduledFor }: ScheduledMessage
     },
   });
   const saving = useMutation({
-    mutationFn: (body: { body: string; scheduledFor: string; cancelsOnReply: boolean }) =>
+    mutationFn: (body: EditScheduledMessageRequest) =>
       editScheduledMessage({ path: { message_id: message.id }, body }),
     onSuccess: (savedMessage) => cacheMessage(queryClient, savedMessage),
     onError: (error) => showFormError(form, error),
