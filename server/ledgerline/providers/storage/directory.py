@@ -7,8 +7,7 @@ from pathlib import Path
 from typing import BinaryIO
 
 from ledgerline.providers.errors import ProviderError
-
-CHUNK_SIZE_BYTES = 256 * 1024
+from ledgerline.providers.storage.protocol import CHUNK_SIZE_BYTES
 
 
 class DirectoryStorage:

@@ -1,6 +1,8 @@
 from collections.abc import Iterator
 from typing import BinaryIO, Protocol
 
+CHUNK_SIZE_BYTES = 256 * 1024
+
 
 class FileStorage(Protocol):
     """Files by server-generated key. Every method raises ProviderError on failure."""
