@@ -1,0 +1,112 @@
+import { format } from 'date-fns/format';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CompactText } from '@/components/ui/Text';
+import { formatTime } from '@/lib/dates';
+import { spacing } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+import { getMinuteOfDay } from '../dayLayout';
+import { HOUR_HEIGHT, MINUTE_HEIGHT } from './dimensions';
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const FIRST_WORKING_HOUR = 8;
+const LATEST_INITIAL_HOUR = 12;
+
+interface TimeGridProps {
+  leftMargin: number;
+  rightMargin: number;
+  now: Date;
+  /** All-day events, which stay above the hours. */
+  allDayContent: ReactNode;
+  /** The columns. */
+  children: ReactNode;
+}
+
+/** Twenty-four scrolling hours. It opens on the working day, near the current time. */
+export function TimeGrid({ leftMargin, rightMargin, now, allDayContent, children }: TimeGridProps) {
+  const { separator } = useColors();
+  const scrollView = useRef<ScrollView>(null);
+  const [initialHour] = useState(() =>
+    Math.min(Math.max(now.getHours() - 2, FIRST_WORKING_HOUR), LATEST_INITIAL_HOUR),
+  );
+  const [hasLayout, setHasLayout] = useState(false);
+  useEffect(() => {
+    if (hasLayout) scrollView.current?.scrollTo({ y: initialHour * HOUR_HEIGHT, animated: false });
+  }, [hasLayout, initialHour]);
+
+  return (
+    <View style={[styles.grid, { borderTopColor: separator }]}>
+      {allDayContent && (
+        <ScrollView style={[styles.allDay, { borderBottomColor: separator }]}>
+          <View style={[styles.allDayRow, { paddingRight: rightMargin }]}>
+            <GridLabel width={leftMargin}>All day</GridLabel>
+            {allDayContent}
+          </View>
+        </ScrollView>
+      )}
+      <ScrollView
+        ref={scrollView}
+        onContentSizeChange={() => setHasLayout(true)}
+        contentContainerStyle={styles.content}
+      >
+        <View>
+          {HOURS.map((hour) => (
+            <View key={hour} aria-hidden style={styles.hour}>
+              <View style={styles.hourLabel}>
+                <GridLabel width={leftMargin}>{format(new Date(2001, 0, 1, hour), 'h a')}</GridLabel>
+              </View>
+              <View style={[styles.hourLine, { backgroundColor: separator }]} />
+            </View>
+          ))}
+          <View style={[styles.columns, { left: leftMargin, right: rightMargin }]}>{children}</View>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+/** Spans the column, or the row of columns, that holds it. */
+export function CurrentTimeLine({ now }: { now: Date }) {
+  const backgroundColor = useColors().accentDanger;
+  const top = getMinuteOfDay(now.getTime()) * MINUTE_HEIGHT;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Current time, ${formatTime(now)}`}
+      style={[styles.currentTime, { top, backgroundColor }]}
+    >
+      <View style={[styles.currentTimeDot, { backgroundColor }]} />
+    </View>
+  );
+}
+
+function GridLabel({ width, children }: { width: number; children: string }) {
+  return (
+    <CompactText
+      variant="caption"
+      font="mono"
+      color="textSecondary"
+      align="right"
+      style={[styles.gridLabel, { width }]}
+    >
+      {children}
+    </CompactText>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, borderTopWidth: 1 },
+  allDay: { flexGrow: 0, flexShrink: 0, maxHeight: 112, borderBottomWidth: 1 },
+  allDayRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  content: { paddingVertical: spacing.lg },
+  hour: { flexDirection: 'row', height: HOUR_HEIGHT },
+  hourLabel: { marginTop: -8 },
+  hourLine: { flex: 1, height: 1 },
+  gridLabel: { paddingRight: 5, letterSpacing: -1.2 },
+  columns: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
+  currentTime: { position: 'absolute', left: 0, right: 0, height: 1.5, pointerEvents: 'none' },
+  currentTimeDot: { width: 8, height: 8, marginTop: -3.25, marginLeft: -4, borderRadius: 4 },
+});

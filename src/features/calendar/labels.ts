@@ -1,0 +1,31 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { CalendarEventResponse } from '@/api/generated';
+import { formatDay, formatTime } from '@/lib/dates';
+
+import type { Interval } from './intervals';
+
+export function getEventTitle(event: CalendarEventResponse): string {
+  return event.title || 'Untitled event';
+}
+
+/** "10:00 – 11:00 AM", "11:30 AM – 1:00 PM" or "Jan 4, 9:00 PM – Jan 5, 6:00 AM" */
+export function formatTimeRange({ start, end }: Interval): string {
+  if (start === end) return formatTime(new Date(start));
+  if (!isSameDay(start, end - 1))
+    return `${format(start, 'MMM d, h:mm a')} – ${format(end, 'MMM d, h:mm a')}`;
+  const isSamePeriod = isSameDay(start, end) && format(start, 'a') === format(end, 'a');
+  return `${format(start, isSamePeriod ? 'h:mm' : 'h:mm a')} – ${formatTime(new Date(end))}`;
+}
+
+/** "Today", or "Monday, January 4 – Wednesday, January 6" for several whole days */
+export function formatEventDays({ start, startDate, endDate }: CalendarEventResponse): string {
+  if (!startDate || !endDate) return formatDay(start);
+  const [firstDay, lastDay] = [parseISO(startDate), addDays(parseISO(endDate), -1)];
+  return isSameDay(firstDay, lastDay)
+    ? formatDay(firstDay)
+    : `${formatDay(firstDay)} – ${formatDay(lastDay)}`;
+}
