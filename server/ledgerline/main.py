@@ -10,6 +10,7 @@ from ledgerline.core.runtime import Runtime
 from ledgerline.core.settings import Settings, load_optional_settings, load_settings
 from ledgerline.providers.address_guard import AddressGuard, AddressGuardSettings
 from ledgerline.providers.archiver.smtp import SmtpArchiver
+from ledgerline.providers.calendar.http import HttpCalendarFeeds
 from ledgerline.providers.chat_network.http import ChatNetworkSettings, HttpChatNetworkGateway
 from ledgerline.providers.container import Providers
 from ledgerline.providers.crm.json_api import JsonApiCrm
@@ -52,6 +53,7 @@ def create_runtime() -> Runtime:
     voice_settings = load_optional_settings(VoiceSettings)
     providers = Providers(
         archiver=SmtpArchiver(address_guard),
+        calendar_feeds=HttpCalendarFeeds(GuardedHttpClient(address_guard)),
         chat_network=HttpChatNetworkGateway(chat_settings) if chat_settings else None,
         crm=JsonApiCrm(GuardedHttpClient(address_guard)),
         email=SmtpEmailSender(load_settings(SmtpSettings)),

@@ -1,6 +1,7 @@
 from pathlib import Path
 
 from dev.fakes.archiver import FakeArchiver
+from dev.fakes.calendar import FakeCalendarFeeds
 from dev.fakes.carrier import FakeCarrier
 from dev.fakes.chat_network import FakeChatNetwork
 from dev.fakes.crm import FakeCrm
@@ -19,6 +20,7 @@ def create_fake_providers(store: FakeStore, storage_directory: Path) -> Provider
     """A fake holds no state of its own, so any instance on the same `store` is equivalent."""
     return Providers(
         archiver=FakeArchiver(store),
+        calendar_feeds=FakeCalendarFeeds(store),
         chat_network=FakeChatNetwork(store),
         crm=FakeCrm(store),
         email=FakeEmailSender(store),

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from ledgerline.providers.archiver.protocol import Archiver
+from ledgerline.providers.calendar.protocol import CalendarFeeds
 from ledgerline.providers.chat_network.protocol import ChatNetworkGateway
 from ledgerline.providers.crm.protocol import Crm
 from ledgerline.providers.email.protocol import EmailSender
@@ -20,6 +21,8 @@ class Providers:
     """Every outside system. None means that the operator has not configured it."""
 
     archiver: Archiver
+
+    calendar_feeds: CalendarFeeds
 
     chat_network: ChatNetworkGateway | None
 

@@ -311,6 +311,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_team_id"), "users", ["team_id"], unique=False)
     op.create_table(
+        "calendar_connections",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("encrypted_url", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("host", sa.String(length=255), nullable=False),
+        sa.Column("content_hash", sa.String(length=64), nullable=False),
+        sa.Column("skipped_event_count", sa.Integer(), nullable=False),
+        sa.Column("synced_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("error_message", sa.String(length=255), nullable=True),
+        sa.Column("next_refresh_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_calendar_connections_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_calendar_connections_next_refresh_at"),
+        "calendar_connections",
+        ["next_refresh_at"],
+        unique=False,
+    )
+    op.create_table(
         "cell_verifications",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("phone", sa.String(length=16), nullable=False),
@@ -662,6 +685,34 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_id", "type", name=op.f("uq_automation_rules_owner_id_type")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "calendar_events",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("start", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("end", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("title", sa.String(length=255), nullable=False),
+        sa.Column("location", sa.String(length=255), nullable=False),
+        sa.Column("description", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("is_busy", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["calendar_connections.user_id"],
+            name=op.f("fk_calendar_events_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_calendar_events_user_id_start"),
+        "calendar_events",
+        ["user_id", "start"],
+        unique=False,
     )
     op.create_table(
         "calls",

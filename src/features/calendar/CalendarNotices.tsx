@@ -42,7 +42,10 @@ export function CalendarNotices({
           title="Sync failed"
           description={`Last updated: ${formatDayAndTime(connection.syncedAt)}`}
         >
-          <InlineButton label="Check connection" onPress={() => router.push('/settings/calendar')} />
+          <InlineButton
+            label="Check connection"
+            onPress={() => router.push('/settings/calendar')}
+          />
         </Banner>
       )}
       {notices.map((notice) => (

@@ -101,7 +101,11 @@ function FreeTimeLabel({ label, time, onShowDay }: FreeTime & Pick<TeammateBarPr
     );
   }
   return (
-    <Touchable hitSlop={{ top: 4, bottom: 16 }} onPress={() => onShowDay(time)} style={styles.freeTime}>
+    <Touchable
+      hitSlop={{ top: 4, bottom: 16 }}
+      onPress={() => onShowDay(time)}
+      style={styles.freeTime}
+    >
       <StatusLabel icon={CalendarCheck} color="accentSuccess" label={label} />
     </Touchable>
   );

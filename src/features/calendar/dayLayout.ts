@@ -33,7 +33,9 @@ export function layOutBlocks<Block extends Interval>(
 ): (Block & BlockPosition)[] {
   const bounds = getDayInterval(day);
   const positionedBlocks = blocks
-    .filter(({ start, end }) => start < bounds.end && (end > bounds.start || start === bounds.start))
+    .filter(
+      ({ start, end }) => start < bounds.end && (end > bounds.start || start === bounds.start),
+    )
     .map((block) => ({ ...block, ...getMinutes(block, bounds), columnIndex: 0, columnCount: 1 }))
     .sort(
       (first, second) =>

@@ -72,7 +72,7 @@ export function listOpenIntervals(
   for (let day = firstDay; day.getTime() < bounds.end; day = addDays(day, 1)) {
     for (const { start, end } of hours[WEEKDAYS[day.getDay()] ?? 'sunday']) {
       const endDay = end < start ? addDays(day, 1) : day;
-      ranges.push({ start: getTimeOnDay(day, start), end: getTimeOnDay(endDay, end) });
+      ranges.push({ start: getTimeOnDay(day, start, timezone), end: getTimeOnDay(endDay, end, timezone) });
     }
   }
   return subtractIntervals([bounds], subtractIntervals([bounds], ranges));
@@ -90,8 +90,8 @@ export function findFreeTime(
   return null;
 }
 
-function getTimeOnDay(day: TZDate, timeOfDay: string): number {
+function getTimeOnDay(day: Date, timeOfDay: string, timezone: string): number {
   const [hours = 0, minutes = 0] = timeOfDay.split(':').map(Number);
   const [year, month, date] = [day.getFullYear(), day.getMonth(), day.getDate()];
-  return new TZDate(year, month, date, hours, minutes, day.timeZone).getTime();
+  return new TZDate(year, month, date, hours, minutes, timezone).getTime();
 }

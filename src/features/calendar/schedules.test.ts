@@ -16,7 +16,10 @@ const CLOSED_HOURS = {
 };
 
 const getTime = (hour) => DAY.getTime() + hour * 3_600_000;
-const buildInterval = (startHour, endHour) => ({ start: getTime(startHour), end: getTime(endHour) });
+const buildInterval = (startHour, endHour) => ({
+  start: getTime(startHour),
+  end: getTime(endHour),
+});
 const buildSchedule = (firstName, busyIntervals, knownInterval = buildInterval(0, 24)) => ({
   firstName,
   busyIntervals,
@@ -26,7 +29,8 @@ const buildSchedule = (firstName, busyIntervals, knownInterval = buildInterval(0
 function listOpenTimes(hours, start, end) {
   const bounds = { start: Date.parse(start), end: Date.parse(end) };
   return listOpenIntervals({ ...CLOSED_HOURS, ...hours }, 'America/New_York', bounds).map(
-    (interval) => [interval.start, interval.end].map((time) => new Date(time).toJSON().slice(8, 16)),
+    (interval) =>
+      [interval.start, interval.end].map((time) => new Date(time).toJSON().slice(8, 16)),
   );
 }
 
@@ -44,7 +48,9 @@ test('no two blocks cover each other', () => {
   fc.assert(
     fc.property(fc.array(intervals), (items) => {
       const blocks = layOutBlocks(items, DAY);
-      expect(blocks.filter((first) => blocks.some((second) => isCovering(first, second)))).toEqual([]);
+      expect(blocks.filter((first) => blocks.some((second) => isCovering(first, second)))).toEqual(
+        [],
+      );
     }),
     { seed: 1 },
   );

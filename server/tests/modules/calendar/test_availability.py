@@ -18,7 +18,9 @@ def test_no_response_or_event_carries_a_teammates_event_details(advisor, admin, 
 
     assert "Secret change" in str(advisor.list_all("/calendar/events", **WEEK))
     assert len(availability["busyBlocks"]) == 1
-    assert "Secret" not in f"{availability}{own_events}{read_every_list(admin)}{admin.list_events()}"
+    assert (
+        "Secret" not in f"{availability}{own_events}{read_every_list(admin)}{admin.list_events()}"
+    )
 
 
 def test_overlapping_and_adjacent_events_are_one_block(advisor, teammate):

@@ -1,4 +1,4 @@
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 
 from dateutil.rrule import rrulestr
 from hypothesis import given, settings
@@ -30,8 +30,8 @@ PATTERNS = [
     pattern=st.sampled_from(PATTERNS),
     interval=st.integers(1, 4),
     count=st.none() | st.integers(1, 200),
-    first_date=st.dates(datetime(2019, 1, 1).date(), datetime(2028, 1, 1).date()),
-    from_date=st.dates(datetime(2026, 1, 1).date(), datetime(2028, 1, 1).date()),
+    first_date=st.dates(date(2019, 1, 1), date(2028, 1, 1)),
+    from_date=st.dates(date(2026, 1, 1), date(2028, 1, 1)),
 )
 def test_expansion_agrees_with_dateutil(pattern, interval, count, first_date, from_date):
     text = f"{pattern};INTERVAL={interval}" + (f";COUNT={count}" if count else "")

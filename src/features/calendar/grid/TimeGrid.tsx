@@ -55,7 +55,9 @@ export function TimeGrid({ leftMargin, rightMargin, now, allDayContent, children
           {HOURS.map((hour) => (
             <View key={hour} aria-hidden style={styles.hour}>
               <View style={styles.hourLabel}>
-                <GridLabel width={leftMargin}>{format(new Date(2001, 0, 1, hour), 'h a')}</GridLabel>
+                <GridLabel width={leftMargin}>
+                  {format(new Date(2001, 0, 1, hour), 'h a')}
+                </GridLabel>
               </View>
               <View style={[styles.hourLine, { backgroundColor: separator }]} />
             </View>

@@ -84,7 +84,11 @@ export function AvailabilityBlock({
   } as const;
   const surface: ViewStyle = isBusy
     ? { backgroundColor: colors.controlFill }
-    : { ...styles.free, backgroundColor: colors.contentBackground, borderColor: colors.accentSuccess };
+    : {
+        ...styles.free,
+        backgroundColor: colors.contentBackground,
+        borderColor: colors.accentSuccess,
+      };
   return (
     <View
       accessible
