@@ -72,7 +72,10 @@ export function listOpenIntervals(
   for (let day = firstDay; day.getTime() < bounds.end; day = addDays(day, 1)) {
     for (const { start, end } of hours[WEEKDAYS[day.getDay()] ?? 'sunday']) {
       const endDay = end < start ? addDays(day, 1) : day;
-      ranges.push({ start: getTimeOnDay(day, start, timezone), end: getTimeOnDay(endDay, end, timezone) });
+      ranges.push({
+        start: getTimeOnDay(day, start, timezone),
+        end: getTimeOnDay(endDay, end, timezone),
+      });
     }
   }
   return subtractIntervals([bounds], subtractIntervals([bounds], ranges));
