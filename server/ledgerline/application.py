@@ -58,6 +58,8 @@ def _create_routed_application() -> FastAPI:
         title="Ledgerline",
         version=version("ledgerline"),
         openapi_url=None,
+        # Spans would carry query strings, which hold callback secrets and message text.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=_get_operation_id,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         lifespan=_run_event_hub,

@@ -73,15 +73,22 @@ class Base(DeclarativeBase):
     }
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, *, is_read_only: bool = False) -> Engine:
+    """A read-only engine runs each statement on its own, which saves ending a transaction."""
+    init_command = "SET SESSION TRANSACTION READ ONLY" if is_read_only else None
     return create_engine(
         make_url(database_url).set(drivername="mysql+pymysql"),
         # Under REPEATABLE READ, locking reads of missing rows deadlock.
-        isolation_level="READ COMMITTED",
-        connect_args={"charset": "utf8mb4"},
+        isolation_level="AUTOCOMMIT" if is_read_only else "READ COMMITTED",
+        skip_autocommit_rollback=True,
+        connect_args={"charset": "utf8mb4", "init_command": init_command},
         pool_size=10,
         max_overflow=20,
-        pool_pre_ping=True,
+        # Closing a connection has already ended its transaction.
+        pool_reset_on_return=None,
+        # Below the idle timeouts of common proxies. After a MySQL restart, one statement per pool
+        # fails, its caller retries, and the pool is replaced.
+        pool_recycle=240,
         # Keeps message bodies and secrets out of exception text, and so out of logs.
         hide_parameters=True,
     )

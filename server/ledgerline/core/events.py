@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, func, insert, select, update
+from sqlalchemy import BigInteger, bindparam, func, insert, select, update
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from ledgerline.core.database import Base, TextColumn
@@ -58,6 +58,22 @@ class PendingEvent:
     audience: Collection[UUID] | None
 
 
+# Every request runs these, and building a statement costs more than running it.
+_ADVANCE_COUNTER = (
+    update(EventCounter)
+    .where(EventCounter.team_id == bindparam("target_id"))
+    # LAST_INSERT_ID(expression) returns the new value without a second round trip.
+    .values(last_sequence=func.last_insert_id(EventCounter.last_sequence + bindparam("increment")))
+)
+_INSERT_EVENT = insert(Event)
+_SELECT_EVENTS = (
+    select(Event.sequence, Event.audience, Event.payload)
+    .where(Event.team_id == bindparam("team_id"), Event.sequence > bindparam("after"))
+    .order_by(Event.sequence)
+    .limit(bindparam("row_count"))
+)
+
+
 def append_events(
     session: Session, team_id: UUID, events: Sequence[PendingEvent], now: datetime
 ) -> None:
@@ -66,16 +82,12 @@ def append_events(
     The counter row stays locked until the commit, so sequence order is commit order. Call this
     last in a transaction.
     """
-    # LAST_INSERT_ID(expression) returns the new value without a second round trip.
-    new_sequence = func.last_insert_id(EventCounter.last_sequence + len(events))
     connection = session.connection()
     last_sequence = connection.execute(
-        update(EventCounter)
-        .where(EventCounter.team_id == team_id)
-        .values(last_sequence=new_sequence)
+        _ADVANCE_COUNTER, {"target_id": team_id, "increment": len(events)}
     ).lastrowid
     connection.execute(
-        insert(Event),
+        _INSERT_EVENT,
         [
             {
                 "team_id": team_id,
@@ -90,12 +102,8 @@ def append_events(
 
 
 def read_events(session: Session, team_id: UUID, *, after: int, limit: int) -> list[TeamEvent]:
-    rows = session.execute(
-        select(Event.sequence, Event.audience, Event.payload)
-        .where(Event.team_id == team_id, Event.sequence > after)
-        .order_by(Event.sequence)
-        .limit(limit)
-    )
+    parameters = {"team_id": team_id, "after": after, "row_count": limit}
+    rows = session.connection().execute(_SELECT_EVENTS, parameters)
     return [
         TeamEvent(sequence, None if audience is None else frozenset(json.loads(audience)), payload)
         for sequence, audience, payload in rows

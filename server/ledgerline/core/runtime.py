@@ -29,6 +29,7 @@ class Runtime:
         self.providers = providers
         self.clock = clock
         self.engine = create_database_engine(settings.database_url)
+        self.read_only_engine = create_database_engine(settings.database_url, is_read_only=True)
         self.redis = Redis.from_url(
             settings.redis_url,
             socket_timeout=REDIS_TIMEOUT_SECONDS,
@@ -46,6 +47,12 @@ class Runtime:
             yield transaction
             transaction.store_events()
         self._signal_commit(transaction)
+
+    @contextmanager
+    def read(self) -> Iterator[Transaction]:
+        """Like `begin`, with one round trip less, for a block that neither writes nor locks."""
+        with Session(self.read_only_engine) as session:
+            yield Transaction(session, self.clock.get_time(), self.settings)
 
     def _signal_commit(self, transaction: Transaction) -> None:
         # Signals only cut latency: API processes and workers also poll MySQL.

@@ -11,8 +11,11 @@ def record_statements(runtime):
     def add_statement(connection, cursor, statement, *_):
         statements.append(statement)
 
-    event.listen(runtime.engine, "before_cursor_execute", add_statement)
+    engines = (runtime.engine, runtime.read_only_engine)
+    for engine in engines:
+        event.listen(engine, "before_cursor_execute", add_statement)
     try:
         yield statements
     finally:
-        event.remove(runtime.engine, "before_cursor_execute", add_statement)
+        for engine in engines:
+            event.remove(engine, "before_cursor_execute", add_statement)

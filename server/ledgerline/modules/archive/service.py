@@ -17,6 +17,8 @@ AcknowledgementHandler = Callable[[Transaction, UUID], None]
 
 OVERDUE_AGE = timedelta(hours=1)
 
+_INSERT_RECORD = insert(ArchiveRecord)
+
 acknowledgement_handlers: dict[str, AcknowledgementHandler] = {}
 
 
@@ -31,7 +33,7 @@ def add_record(
 ) -> None:
     """Call this in the transaction that writes the source, so that neither exists alone."""
     transaction.session.connection().execute(
-        insert(ArchiveRecord),
+        _INSERT_RECORD,
         {
             "id": uuid4(),
             "team_id": team_id,

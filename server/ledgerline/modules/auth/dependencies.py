@@ -26,7 +26,7 @@ def limit_sign_in_requests(runtime: CurrentRuntime, request: Request) -> None:
 def get_actor(runtime: CurrentRuntime, credentials: BearerCredentials) -> Actor:
     if credentials is None:
         raise UnauthorizedError
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return authenticate_token(transaction, credentials.credentials)
 
 

@@ -1,10 +1,11 @@
 """Sessions and their bearer tokens. A token names a session row, so revocation is immediate."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, and_, select, update
+from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, select, update
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.encryption import derive_key
@@ -18,6 +19,21 @@ from ledgerline.modules.auth.schemas import SessionRevokedEvent, SignInResponse
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+
+
+def is_session_valid(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
+    return and_(UserSession.revoked_at.is_(None), UserSession.expires_at > now)
+
+
+_SELECT_ACTOR = (
+    select(User.id, User.team_id, User.role)
+    .join(UserSession, UserSession.user_id == User.id)
+    .where(
+        UserSession.id == bindparam("session_id"),
+        is_session_valid(bindparam("now")),
+        User.deactivated_at.is_(None),
+    )
+)
 
 
 def create_session(transaction: Transaction, user: User, device_name: str | None) -> SignInResponse:
@@ -35,30 +51,16 @@ def create_session(transaction: Transaction, user: User, device_name: str | None
 
 
 def authenticate_token(transaction: Transaction, token: str) -> Actor:
-    try:
-        claims = jwt.decode(token, _get_signing_key(transaction.settings), [TOKEN_ALGORITHM])
-    except jwt.InvalidTokenError as error:
-        raise UnauthorizedError from error
-    return authenticate_session(transaction, UUID(claims["sid"]))
+    session_id = _decode_session_id(token, _get_signing_key(transaction.settings))
+    return authenticate_session(transaction, session_id)
 
 
 def authenticate_session(transaction: Transaction, session_id: UUID) -> Actor:
-    row = transaction.session.execute(
-        select(User.id, User.team_id, User.role)
-        .join(UserSession, UserSession.user_id == User.id)
-        .where(
-            UserSession.id == session_id,
-            is_session_valid(transaction),
-            User.deactivated_at.is_(None),
-        )
-    ).first()
+    parameters = {"session_id": session_id, "now": transaction.now}
+    row = transaction.session.connection().execute(_SELECT_ACTOR, parameters).first()
     if row is None:
         raise UnauthorizedError
     return Actor(row.id, row.team_id, session_id, is_admin=row.role is Role.ADMIN)
-
-
-def is_session_valid(transaction: Transaction) -> ColumnElement[bool]:
-    return and_(UserSession.revoked_at.is_(None), UserSession.expires_at > transaction.now)
 
 
 def revoke_sessions(transaction: Transaction, user: User, session_id: UUID | None = None) -> None:
@@ -70,6 +72,15 @@ def revoke_sessions(transaction: Transaction, user: User, session_id: UUID | Non
         statement = statement.where(UserSession.id == session_id)
     transaction.session.execute(statement.values(revoked_at=transaction.now))
     transaction.publish(user.team_id, SessionRevokedEvent(), audience=[user.id])
+
+
+# Only the signature check is cached. The session's row is read on every request.
+@lru_cache(maxsize=10_000)
+def _decode_session_id(token: str, signing_key: bytes) -> UUID:
+    try:
+        return UUID(jwt.decode(token, signing_key, [TOKEN_ALGORITHM])["sid"])
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError from error
 
 
 def _get_signing_key(settings: Settings) -> bytes:

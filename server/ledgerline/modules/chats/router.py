@@ -32,7 +32,7 @@ router = APIRouter(tags=["chats"])
 def list_chat_messages(
     runtime: CurrentRuntime, actor: CurrentActor, chat_id: UUID, page: PageQuery
 ) -> Response:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         content = history.render_message_page(transaction, actor, chat_id, page)
     return Response(content, media_type=JSON_MEDIA_TYPE)
 
@@ -152,7 +152,7 @@ def get_chat_message(
 def list_chat_replies(
     runtime: CurrentRuntime, actor: CurrentActor, chat_message_id: UUID, page: PageQuery
 ) -> Response:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         content = history.render_reply_page(transaction, actor, chat_message_id, page)
     return Response(content, media_type=JSON_MEDIA_TYPE)
 

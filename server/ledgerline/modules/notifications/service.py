@@ -102,7 +102,7 @@ def save_preferences(
 
 
 def select_valid_push_tokens(transaction: Transaction) -> Select[PushToken]:
-    return select(PushToken).join(UserSession).where(is_session_valid(transaction))
+    return select(PushToken).join(UserSession).where(is_session_valid(transaction.now))
 
 
 def _list_push_tokens(

@@ -85,7 +85,7 @@ class EventHub:
 
     async def read_events(self, team_id: UUID, after: int) -> list[TeamEvent]:
         def read_batch() -> list[TeamEvent]:
-            with self._runtime.begin() as transaction:
+            with self._runtime.read() as transaction:
                 return events.read_events(
                     transaction.session, team_id, after=after, limit=READ_BATCH_SIZE
                 )
@@ -127,6 +127,8 @@ class EventHub:
     async def _poll(self) -> None:
         while True:
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
+            if not self._feeds:
+                continue
             try:
                 sequences = await asyncio.to_thread(self._get_last_sequences, list(self._feeds))
             except SQLAlchemyError as error:
@@ -138,5 +140,5 @@ class EventHub:
                     feed.has_news.set()
 
     def _get_last_sequences(self, team_ids: Collection[UUID]) -> dict[UUID, int]:
-        with self._runtime.begin() as transaction:
+        with self._runtime.read() as transaction:
             return events.get_last_sequences(transaction.session, team_ids)

@@ -90,7 +90,7 @@ class EventStream:
 
     async def _authenticate(self) -> Actor:
         def read_actor() -> Actor:
-            with self._runtime.begin() as transaction:
+            with self._runtime.read() as transaction:
                 return authenticate_token(transaction, self._token)
 
         return await asyncio.to_thread(read_actor)
