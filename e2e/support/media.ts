@@ -1,0 +1,30 @@
+import { expect, getButton } from './fixtures';
+
+const waitForDraft = (page) => expect(getButton(page, /^Remove /).last()).toBeVisible();
+
+export async function attachFile(page, menuItem, file) {
+  await getButton(page, 'Attach').click();
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, new RegExp(`^${menuItem}`)).click();
+  await (await chooser).setFiles(file);
+  await waitForDraft(page);
+}
+
+export async function startAudioRecording(page) {
+  await getButton(page, 'Record audio').click();
+  await expect(page.getByRole('timer')).toHaveText(/0:(0[3-9]|[1-5]\d)/);
+}
+
+export async function recordAudio(page) {
+  await startAudioRecording(page);
+  await getButton(page, 'Stop and review').click();
+  await waitForDraft(page);
+}
+
+export async function recordVideo(page) {
+  await getButton(page, 'Attach').click();
+  await getButton(page, /^Record video/).click();
+  await page.waitForFunction(() => document.querySelector('dialog video')?.currentTime > 2);
+  await getButton(page, 'Use video').click();
+  await waitForDraft(page);
+}
