@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { Tabs } from 'expo-router/js-tabs';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Menu from 'lucide-react-native/icons/menu';
 import Phone from 'lucide-react-native/icons/phone';
@@ -18,6 +19,8 @@ export function TabsLayout() {
   const tabs: TabDefinition[] = [
     { routeName: 'index', label: 'Inbox', icon: Inbox, badgeCount: unreadConversationCount },
     { routeName: 'team', label: 'Team', icon: Users, badgeCount: unreadChatMessageCount },
+
+    { routeName: 'calendar', label: 'Calendar', icon: Calendar },
 
     { routeName: 'calls', label: 'Calls', icon: Phone, badgeCount: missedCallCount },
 
