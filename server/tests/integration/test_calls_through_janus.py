@@ -9,8 +9,7 @@ from tests.integration.support.baresip import Phone
 from tests.integration.support.processes import wait_until
 from tests.integration.support.production import BUSINESS_NUMBER, JOURNAL_ADDRESS
 from tests.integration.support.telephony import start_telephony
-from tests.integration.support.tones import Tone, detect_tones, has_music
-from tests.support.accounts import get_json
+from tests.integration.support.tones import Tone, detect_tones, has_music, split_frames
 
 
 @pytest.fixture(scope="module")
@@ -46,12 +45,6 @@ def active_call(advisor, client):
     client.answer()
     advisor.wait_for_call(state="active")
     client.wait_for_tones(Tone.ADVISOR)
-
-
-def fetch_recorded_audio(advisor):
-    advisor.wait_for_call(recordingStatus="ready")
-    recording = get_json(advisor.api.get(f"/calls/{advisor.call_id}/recording"))
-    return decode_audio(advisor.api.get(recording["url"]).content)
 
 
 def test_outbound_call_has_audio_both_ways(active_call, advisor, client):
@@ -175,8 +168,7 @@ def test_keypad_digit_reaches_the_client_as_dtmf(active_call, advisor, client):
     advisor.post("digits", digits="5")
 
     def has_heard_digit():
-        samples = client.get_samples()
-        frames = samples[: len(samples) // 160 * 160].reshape(-1, 160)
+        frames = split_frames(client.get_samples(), 160)
         return (770, 1336) in map(find_dtmf_frequencies, frames)
 
     wait_until(has_heard_digit, timeout_seconds=10)
@@ -198,7 +190,7 @@ def test_archived_recording_has_each_side_on_its_own_track(active_call, telephon
 
     client.hang_up()
 
-    assert detect_tones(fetch_recorded_audio(advisor)) == {Tone.ADVISOR, Tone.CLIENT}
+    assert detect_tones(advisor.fetch_recorded_audio()) == {Tone.ADVISOR, Tone.CLIENT}
 
     def find_archived_email():
         emails = telephony.deployment.mailpit.list_emails(JOURNAL_ADDRESS)
@@ -295,8 +287,8 @@ def test_janus_crash_ends_the_call_and_keeps_its_recording(active_call, telephon
     telephony.restart_janus()
 
     advisor.wait_for_call(endReason="failed")
-    assert get_json(advisor.api.get("/me"))["presence"] == "available"
-    assert detect_tones(fetch_recorded_audio(advisor)) == {Tone.ADVISOR, Tone.CLIENT}
+    assert advisor.api.get("/me").json()["presence"] == "available"
+    assert detect_tones(advisor.fetch_recorded_audio()) == {Tone.ADVISOR, Tone.CLIENT}
 
 
 def test_inbound_calls_work_again_after_a_janus_crash(telephony, advisor, client):

@@ -3,6 +3,7 @@
 import json
 from uuid import uuid4
 
+from ledgerline.providers.voice.audio import decode_audio
 from tests.integration.support.processes import wait_until
 from tests.integration.support.tones import Listener
 from tests.support.accounts import get_json
@@ -62,6 +63,11 @@ class Softphone(Listener):
             lambda: expected.items() <= (call := self.fetch_call()).items() and call,
             timeout_seconds=30,
         )
+
+    def fetch_recorded_audio(self):
+        self.wait_for_call(recordingStatus="ready")
+        recording = get_json(self.api.get(f"/calls/{self.call_id}/recording"))
+        return decode_audio(self.api.get(recording["url"]).content)
 
     def get_samples(self):
         return self.page.get_samples()

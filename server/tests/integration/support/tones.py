@@ -21,9 +21,13 @@ class Tone(IntEnum):
     CELL = 2900
 
 
+def split_frames(samples, frame_length):
+    return samples[: len(samples) // frame_length * frame_length].reshape(-1, frame_length)
+
+
 def get_amplitudes(samples, low_hz, high_hz):
     """Return the peak amplitude within the band for each 50 ms of `samples`."""
-    frames = samples[: len(samples) // FRAME_LENGTH * FRAME_LENGTH].reshape(-1, FRAME_LENGTH)
+    frames = split_frames(samples, FRAME_LENGTH)
     spectra = np.abs(np.fft.rfft(frames * np.hanning(FRAME_LENGTH))) * 4 / FRAME_LENGTH
     frequencies = np.fft.rfftfreq(FRAME_LENGTH, 1 / SAMPLE_RATE)
     return spectra[:, (frequencies >= low_hz) & (frequencies <= high_hz)].max(axis=1)
