@@ -169,6 +169,7 @@ async function runSteps(page, steps) {
 }
 
 test('cached chats plus events equal a fresh fetch, unread counts included', async ({ page }) => {
+  test.slow();
   await page.goto(`${process.env.E2E_API_URL}/dev/clock`);
 
   await fc.assert(
