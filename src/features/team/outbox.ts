@@ -1,5 +1,5 @@
 import { sendChatMessage } from '@/api/generated';
-import { getMediaIds, outboxStore, type OutboxKind } from '@/sync/outbox';
+import { getMediaIds, type OutboxKind } from '@/sync/outbox';
 
 import { cacheChatMessage } from './cache';
 
@@ -21,15 +21,3 @@ export const teamMessageKind: OutboxKind<TeamMessagePayload> = {
     cacheChatMessage(queryClient, message);
   },
 };
-
-/** Covers the chat and its threads. */
-export function useUnsentState(chatId: string): 'failed' | 'queued' | null {
-  return outboxStore.useState((allEntries) => {
-    const entries = allEntries.filter(
-      ({ kind, payload }) =>
-        kind === teamMessageKind.name && (payload as TeamMessagePayload).chatId === chatId,
-    );
-    if (entries.length === 0) return null;
-    return entries.some(({ errorMessage }) => errorMessage) ? 'failed' : 'queued';
-  });
-}

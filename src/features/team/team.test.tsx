@@ -104,6 +104,20 @@ test('a suggested mention is sent as the full name', async () => {
   expect(server.listRequests('POST /chats/:id/messages')[0].body.body).toBe('Thanks @Jordan Park');
 });
 
+test('a refused reply is flagged on its root message', async () => {
+  const server = createServer();
+  server.on('GET /chat-messages/:id/replies', () => buildPage([]));
+  server.on('POST /chats/:id/messages', () => buildErrorResponse(422, 'Refused.'));
+  await renderApp(server, { path: '/chats/chat-1' });
+  await chooseMenuItem('Sell 100', 'Reply in thread');
+
+  await typeText('Message', 'Done');
+  await pressButton('Send');
+  await pressButton('Back');
+
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+});
+
 test('an edited message is marked', async () => {
   await renderApp(createServer(), { path: '/chats/chat-1' });
   await chooseMenuItem('Sell 100', 'Edit');

@@ -22,6 +22,7 @@ import { useColors } from '@/theme/useColors';
 import { getTeammateName, useDirectory } from '../directory';
 import { getThreadHref } from '../navigation';
 import type { TeamMessagePayload } from '../outbox';
+import { useUnsentStatus } from '../unsentStatus';
 import { ReactionButtons } from './Reactions';
 import { useHasNewReplies } from './readState';
 import { useMessageActions } from './useMessageActions';
@@ -52,7 +53,8 @@ export function TeamMessage({
   const isDeleted = message.deletedAt !== null;
   const variant = isDeleted ? 'outlined' : isOwn ? 'tinted' : 'muted';
   const isEdited = message.editedAt !== null && !isDeleted;
-  const hasThreadLink = !isInThread && message.replyCount > 0;
+  const hasUnsentReplies = useUnsentStatus('parentId', message.id) !== null;
+  const hasThreadLink = !isInThread && (message.replyCount > 0 || hasUnsentReplies);
   const footer = (isEdited || hasThreadLink || message.reactions.length > 0) && (
     <>
       <ReactionButtons reactions={message.reactions} onToggle={toggleReaction} />
@@ -132,7 +134,8 @@ function Byline({ name, sentAt }: { name: string; sentAt: string }) {
 
 function ThreadLink({ root, seenSequence }: { root: ChatMessageResponse; seenSequence: number }) {
   const hasNewReplies = useHasNewReplies(root.id, root.lastReplySequence, seenSequence);
-  const label = formatCount(root.replyCount, 'reply', 'replies');
+  const unsentStatus = useUnsentStatus('parentId', root.id);
+  const label = root.replyCount > 0 ? formatCount(root.replyCount, 'reply', 'replies') : 'Thread';
   return (
     <Touchable
       hitSlop={spacing.sm}
@@ -141,6 +144,7 @@ function ThreadLink({ root, seenSequence }: { root: ChatMessageResponse; seenSeq
     >
       <StatusLabel icon={MessagesSquare} color="accentInfo" label={label} />
       {hasNewReplies && <Badge color="accentInfo" label="New" />}
+      {unsentStatus && <Badge {...unsentStatus} />}
     </Touchable>
   );
 }
@@ -162,7 +166,14 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   byline: { maxWidth: '100%' },
   shrinking: { flexShrink: 1 },
-  threadLink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 28 },
+  threadLink: {
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 28,
+  },
   divider: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.md },
   dividerLine: { flex: 1, height: 1 },
 });

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 
@@ -15,17 +13,12 @@ import { ChatAvatar } from '../ChatAvatar';
 import { getChatName, getShortName, useDirectory, type Directory } from '../directory';
 import { useTogglePin } from '../mutations';
 import { getChatHref } from '../navigation';
-import { useUnsentState } from '../outbox';
-
-const UNSENT_BADGES = {
-  failed: { icon: CircleAlert, color: 'accentDanger', label: 'Not sent' },
-  queued: { icon: Hourglass, label: 'Waiting to send' },
-} as const;
+import { useUnsentStatus } from '../unsentStatus';
 
 export function ChatRow({ chat }: { chat: ChatResponse }) {
   const directory = useDirectory();
   const draft = useDraft(chat.id).trim();
-  const unsentState = useUnsentState(chat.id);
+  const unsentStatus = useUnsentStatus('chatId', chat.id);
   const { mutate: togglePin } = useTogglePin();
   const name = getChatName(directory, chat);
   const isUnread = chat.unreadCount > 0;
@@ -45,7 +38,7 @@ export function ChatRow({ chat }: { chat: ChatResponse }) {
       description={draft ? `Draft: ${draft}` : getPreview(directory, chat)}
       isEmphasized={isUnread}
       badge={isUnread && <Badge color="accentInfo" label={`${chat.unreadCount} new`} />}
-      footer={unsentState && <Badge {...UNSENT_BADGES[unsentState]} />}
+      footer={unsentStatus && <Badge {...unsentStatus} />}
       onPress={() => router.push(getChatHref(chat.id))}
       onLongPress={openMenu}
       accessibilityActions={[{ name: 'longpress', label: 'Chat actions' }]}
