@@ -9,6 +9,7 @@ import {
   openApp,
   sendMessage,
 } from './support/fixtures';
+import { attachFile } from './support/media';
 
 const test = base.extend({
   members: async ({}, use) => use(await createFirm(['Alex Morgan', 'Jordan Park'])),
@@ -52,6 +53,28 @@ test('two browsers exchange thread replies', async ({ page, jordanPage, members 
   await sendMessage(page, 'Thanks!');
 
   await expect(getText(jordanPage, 'Thanks!')).toBeVisible();
+});
+
+test('a file reaches a teammate', async ({ page, jordanPage, members }) => {
+  const chat = await createChat(members[0], 'dm', null, [members[1]]);
+  await openApp(page, members[0], `/chats/${chat.id}`);
+  await openApp(jordanPage, members[1], `/chats/${chat.id}`);
+  const buffer = Buffer.from('%PDF-1.4\n%%EOF\n');
+
+  await attachFile(page, 'File', { name: 'Trust.pdf', mimeType: 'application/pdf', buffer });
+  await getButton(page, 'Send').click();
+
+  await expect(getText(jordanPage, 'Trust.pdf')).toBeVisible();
+});
+
+test('a teammate’s card calls them', async ({ page, jordanPage, members }) => {
+  await openApp(page, members[0], '/team');
+  await openApp(jordanPage, members[1], '/team');
+  await expect(getText(jordanPage, 'No team chats')).toBeVisible();
+
+  await getButton(page, 'Call Jordan Park').click();
+
+  await expect(getButton(jordanPage, 'Answer')).toBeVisible();
 });
 
 test('a change of presence reaches another browser', async ({ page, jordanPage, members }) => {
