@@ -1,4 +1,5 @@
 import { createFirm } from './support/api';
+import { allowMicrophone } from './support/calls';
 import { createChat, sendChatMessage } from './support/chats';
 import {
   test as base,
@@ -72,6 +73,7 @@ test('a teammate’s card calls them', async ({ page, jordanPage, members }) => 
   await openApp(jordanPage, members[1], '/team');
   await expect(getText(jordanPage, 'No team chats')).toBeVisible();
 
+  await allowMicrophone(page);
   await getButton(page, 'Call Jordan Park').click();
 
   await expect(getButton(jordanPage, 'Answer')).toBeVisible();
