@@ -16,6 +16,8 @@ module.exports = {
   ios: { bundleIdentifier: 'app.ledgerline.mobile' },
   android: {
     package: 'app.ledgerline.mobile',
+    // Firebase's project file, without which Android receives no push.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Backups would copy cached client messages out of the firm's control.
     allowBackup: false,
     // For WebRTC's audio mode and network monitor.
@@ -41,6 +43,13 @@ module.exports = {
     // Core-Telecom needs Android 8.
     [withAndroidMinSdk, 26],
     'expo-secure-store',
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Ledgerline uses Face ID for its app lock.' },
+    ],
+    // Android draws the icon's alpha channel in the status bar.
+    ['expo-notifications', { icon: './assets/adaptive-icon.png' }],
+    'expo-web-browser',
     [
       'expo-audio',
       { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false },

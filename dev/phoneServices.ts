@@ -4,6 +4,7 @@ import { createCommonNativeServices } from '@/services/native/commonServices';
 import type { Services } from '@/services/types';
 
 import { fakeCallAudio, fakeSystemCalls } from './fakeCalls';
+import { createFakePushService } from './fakePush';
 
 /** The phone's real services, with fakes for those that need a development build. */
 export function createPhoneServices(): Services {
@@ -15,5 +16,6 @@ export function createPhoneServices(): Services {
     callAudio: fakeCallAudio,
     systemCalls: fakeSystemCalls,
     compressVideo: async (uri) => uri,
+    push: createFakePushService(),
   };
 }

@@ -1,6 +1,8 @@
 import { mediaPicker } from '@/services/native/mediaPicker';
 import type { Services } from '@/services/types';
 
+import { createFakePushService } from '../fakePush';
+import { openAuthSession } from './authSession';
 import { capturePermissions, recordVideo } from './capture';
 import { fileStorage } from './fileStorage';
 
@@ -10,6 +12,8 @@ import { dateTimePicker } from './dateTimePicker';
 
 /** End-to-end tests set this key to the address of their own server. */
 const API_URL_KEY = 'ledgerline-dev.apiUrl';
+/** Holds the JSON of a `PushScript`. */
+const PUSH_SCRIPT_KEY = 'ledgerline-dev.pushScript';
 
 // Makes inputs behave as on a phone: multiline ones grow, and none draws a focus ring.
 const PHONE_INPUT_STYLES = 'textarea { field-sizing: content } input, textarea { outline: none }';
@@ -21,6 +25,11 @@ export function createBrowserServices(): Services {
   );
   return {
     apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:8000`,
+
+    biometrics: {
+      isAvailable: async () => true,
+      authenticate: async (promptMessage) => window.confirm(promptMessage),
+    },
 
     capturePermissions,
 
@@ -48,7 +57,13 @@ export function createBrowserServices(): Services {
 
     mediaPicker: { ...mediaPicker, recordVideo },
 
+    openAuthSession,
+
     openSocket: (url, token) => new WebSocket(url, ['bearer', token]),
+
+    push: createFakePushService(JSON.parse(localStorage.getItem(PUSH_SCRIPT_KEY) ?? '{}')),
+
+    setSystemColorScheme() {},
 
     secureStorage: {
       getItem: async (key) => localStorage.getItem(key),

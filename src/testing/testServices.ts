@@ -2,6 +2,7 @@ import { dateTimePicker } from './dateTimePicker';
 import { API_URL } from './FakeServer';
 import { createTestCallAudio, createTestSystemCalls } from './testCalls';
 import { createMediaServices } from './mediaServices';
+import { createSettingsServices } from './settingsServices';
 
 export function createTestServices(server) {
   const secureItems = new Map();
@@ -9,6 +10,7 @@ export function createTestServices(server) {
   let hasNetwork = true;
   return {
     ...createMediaServices(),
+    ...createSettingsServices(),
 
     apiUrl: API_URL,
 

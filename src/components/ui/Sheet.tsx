@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 import { IconButton } from './Button';
+import { AreModalsHiddenContext } from './modalVisibility';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -23,11 +24,12 @@ interface SheetProps {
 export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isHidden = use(AreModalsHiddenContext);
   const durationMs = useReducedMotion() ? 1 : 220;
   return (
     <Modal
       aria-label={title}
-      isVisible={isOpen}
+      isVisible={isOpen && !isHidden}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}

@@ -13,13 +13,14 @@ import { useCurrentUserId } from './queries';
 
 /** Revokes the session and erases the user's data from the phone, after asking about unsent messages. */
 export function useSignOut() {
-  const { fileStorage, secureStorage } = useServices();
+  const { fileStorage, push, secureStorage } = useServices();
   const userId = useCurrentUserId();
   return useMutation({
     async mutationFn() {
       if (!userId || !(await confirmUnsentMessages())) return;
-      // Signing out must work offline too. The token is erased here in any case.
-      await signOut().catch(() => {});
+      // Signing out must work offline too. The session then stays valid on the server, so its
+      // notifications are stopped from this side.
+      await signOut().catch(() => void push.unregister().catch(() => {}));
       await endSession(secureStorage);
       await eraseUserStorage(userId);
       await deleteUserFiles(fileStorage, userId);

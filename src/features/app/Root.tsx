@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import { useEffect, type ComponentProps } from 'react';
 
 import { configureApi } from '@/api/client';
+import { restoreDeviceSettings } from '@/features/settings/deviceSettings';
 import { ServicesContext } from '@/services/context';
 import type { Services } from '@/services/types';
 import { endSession, getSessionToken, restoreSession } from '@/sync/session';
@@ -20,7 +21,8 @@ export function Root({ services, routes, initialPath }: RootProps) {
       getToken: getSessionToken,
       onUnauthorized: () => void endSession(services.secureStorage),
     });
-    void restoreSession(services.secureStorage);
+    // The settings come first, so that no screen shows before the app lock.
+    void restoreDeviceSettings().then(() => restoreSession(services.secureStorage));
   }, [services]);
 
   return (

@@ -4,12 +4,13 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { DialogHost } from '@/components/ui/dialogs';
 import { ToastHost } from '@/components/ui/toasts';
+import { useAppColorScheme } from '@/features/settings/deviceSettings';
 import { useSessionStore } from '@/sync/session';
 import { fontSources } from '@/theme/fonts';
 import { colorsByScheme, type ColorScheme } from '@/theme/tokens';
@@ -23,7 +24,7 @@ export function RootLayout() {
   const [queryClient] = useState(createQueryClient);
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const { isRestored, session } = useSessionStore();
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useAppColorScheme();
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {

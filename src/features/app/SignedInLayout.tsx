@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 
 import { CallProvider } from '@/features/calls/CallProvider';
+import { PushConnector } from '@/features/notifications/PushConnector';
+import { AppLock } from '@/features/settings/AppLock';
 import { useSessionStore } from '@/sync/session';
 
 import { SyncBoundary } from './SyncBoundary';
@@ -11,16 +13,19 @@ export function SignedInLayout() {
   return (
     <SyncBoundary key={session.token} session={session}>
       <CallProvider>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" />
-          {/* Singular, so that returning to the call never leaves a second copy in the stack. */}
-          <Stack.Screen
-            name="call"
-            dangerouslySingular
-            options={{ animation: 'slide_from_bottom' }}
-          />
-        </Stack>
+        <AppLock>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+            {/* Singular, so that returning to the call never leaves a second copy in the stack. */}
+            <Stack.Screen
+              name="call"
+              dangerouslySingular
+              options={{ animation: 'slide_from_bottom' }}
+            />
+          </Stack>
+        </AppLock>
       </CallProvider>
+      <PushConnector />
     </SyncBoundary>
   );
 }

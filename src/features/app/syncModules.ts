@@ -1,4 +1,5 @@
 import { accountSync } from '@/features/account/sync';
+import { adminSync } from '@/features/admin/sync';
 import { automationSync } from '@/features/automations/sync';
 import { callSync } from '@/features/calls/sync';
 import { contactImportSync } from '@/features/contactImports/sync';
@@ -9,6 +10,7 @@ import type { SyncModule } from '@/sync/syncEngine';
 
 export const syncModules: readonly SyncModule[] = [
   accountSync,
+  adminSync,
   automationSync,
   callSync,
   contactImportSync,

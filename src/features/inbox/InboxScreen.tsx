@@ -18,6 +18,7 @@ import { createInboxQuery } from '@/features/conversations/queries';
 import { useStopBlockDelete } from '@/features/conversations/useStopBlockDelete';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
+import { InboxAlerts } from './InboxAlerts';
 import { InboxRow } from './InboxRow';
 
 const FILTERS = [
@@ -68,6 +69,7 @@ export function InboxScreen() {
       <PagedList
         query={inboxQuery}
         items={inboxQuery.data}
+        ListHeaderComponent={InboxAlerts}
         renderItem={({ item }) => (
           <InboxRow conversation={item} onStopBlockDelete={stopBlockDelete} />
         )}

@@ -5,23 +5,26 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { PRESENCE_STATUSES } from '@/features/account/presence';
 import { formatPhoneNumber } from '@/lib/phoneNumbers';
 
-export function ProfileCard({ user }: { user: UserResponse }) {
+export function ProfileCard({ user, onPress }: { user: UserResponse; onPress(): void }) {
   return (
-    <Card style={styles.card}>
-      <Avatar name={user.name} size={52} />
-      <Row justify="space-between" style={styles.details}>
-        <View style={styles.identity}>
-          <Text variant="title">{user.name}</Text>
-          <Text variant="secondary" font="mono" color="textSecondary" selectable>
-            {formatPhoneNumber(user.businessNumber ?? '')}
-          </Text>
-        </View>
-        <Badge {...PRESENCE_STATUSES[user.presence]} />
-      </Row>
-    </Card>
+    <Touchable accessibilityHint="Changes your status" onPress={onPress}>
+      <Card style={styles.card}>
+        <Avatar name={user.name} size={52} />
+        <Row justify="space-between" style={styles.details}>
+          <View style={styles.identity}>
+            <Text variant="title">{user.name}</Text>
+            <Text variant="secondary" font="mono" color="textSecondary">
+              {formatPhoneNumber(user.businessNumber ?? '')}
+            </Text>
+          </View>
+          <Badge {...PRESENCE_STATUSES[user.presence]} />
+        </Row>
+      </Card>
+    </Touchable>
   );
 }
 

@@ -10,6 +10,8 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 
+import { SsoButton } from './SsoButton';
+
 const emailSchema = z.object({ email: z.string().trim().pipe(z.email('Enter your work email.')) });
 
 interface EmailStepProps {
@@ -56,6 +58,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
           isBusy={codeRequest.isPending}
           onPress={submitEmail}
         />
+        <SsoButton />
       </Column>
       <Text variant="secondary" color="textSecondary">
         Accounts are created by your firm’s administrator.

@@ -1,6 +1,9 @@
 import * as Device from 'expo-device';
+import { Appearance } from 'react-native';
 
 import type { Services } from '../types';
+import { openAuthSession } from './authSession';
+import { biometrics } from './biometrics';
 import { capturePermissions } from './capturePermissions';
 import { createConnectivity } from './connectivity';
 import { createDateTimePicker } from './dateTimePicker';
@@ -12,6 +15,8 @@ import { openSocket } from './socket';
 /** The services that need no custom native code, and so also run in Expo Go. */
 export function createCommonNativeServices() {
   return {
+    biometrics,
+
     capturePermissions,
 
     connectivity: createConnectivity(),
@@ -24,8 +29,12 @@ export function createCommonNativeServices() {
 
     mediaPicker,
 
+    openAuthSession,
+
     openSocket,
 
     secureStorage,
+
+    setSystemColorScheme: Appearance.setColorScheme,
   } satisfies Partial<Services>;
 }

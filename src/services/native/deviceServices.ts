@@ -4,6 +4,7 @@ import type { Services } from '../types';
 import { createNativeCallAudio } from './callAudio';
 import { createCommonNativeServices } from './commonServices';
 import { compressVideo } from './compressVideo';
+import { createPushService } from './push';
 import { NativeSystemCalls } from './systemCalls';
 
 export function createDeviceServices(): Services {
@@ -13,6 +14,7 @@ export function createDeviceServices(): Services {
     callAudio: createNativeCallAudio(),
     systemCalls: new NativeSystemCalls(),
     compressVideo,
+    push: createPushService(),
   };
 }
 

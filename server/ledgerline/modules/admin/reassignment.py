@@ -1,8 +1,12 @@
-"""Moves one user's contacts and conversations to another, merging those that both have."""
+"""Moves one user's contacts and conversations to another, merging those that both have.
+
+An advisor can have tens of thousands of contacts, so only the rows that merge are loaded.
+"""
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import Column, ColumnElement, bindparam, delete, select, update
+from sqlalchemy.orm import aliased
 
 from ledgerline.core.database import Base
 from ledgerline.core.transaction import Transaction
@@ -14,46 +18,62 @@ from ledgerline.modules.contacts.models import Contact
 from ledgerline.modules.messaging import conversations, outbound
 from ledgerline.modules.messaging.models import Conversation, DeliveryAttempt
 
+# The id of each duplicate row, and the id of the row that replaces it.
+Replacements = dict[UUID, UUID]
+
 
 def reassign_clients(transaction: Transaction, owner: User, successor: User) -> None:
-    both_contacts = contacts.lock_contacts(
-        transaction, Contact.owner_id.in_([owner.id, successor.id])
-    )
-    moved_contacts = [contact for contact in both_contacts if contact.owner_id == owner.id]
-    if not moved_contacts:
+    session = transaction.session
+    # Every change to a conversation locks its contacts first, so these locks cover both.
+    is_involved = Contact.owner_id.in_([owner.id, successor.id])
+    owner_ids = session.scalars(select(Contact.owner_id).where(is_involved).with_for_update()).all()
+    if owner.id not in owner_ids:
         return
-    kept_by_phone = {each.phone: each for each in both_contacts if each.owner_id == successor.id}
-    moved_conversations = _lock_conversations(transaction, owner)
-    for conversation in moved_conversations:
-        # They were written to go out under the previous owner's name and number.
-        if conversation.next_scheduled_for:
-            outbound.cancel_scheduled_messages(transaction, conversation)
-        conversation.participant_key = conversations.compute_participant_key(
-            [kept_by_phone.get(each.phone, each).id for each in conversation.contacts]
-        )
-    merged_contacts = []
-    for contact in moved_contacts:
-        if kept_contact := kept_by_phone.get(contact.phone):
-            _merge_contact(transaction, contact, kept_contact)
-            merged_contacts.append(kept_contact)
-    _merge_duplicate_conversations(transaction, moved_conversations, successor)
+    # They were written to go out under the previous owner's name and number.
+    has_scheduled = Conversation.next_scheduled_for.is_not(None)
+    for conversation in _list_conversations(transaction, owner, has_scheduled):
+        outbound.cancel_scheduled_messages(transaction, conversation)
+
+    contact_replacements, restricted_contacts = {}, []
+    for duplicate, kept in _list_duplicate_contacts(transaction, owner, successor):
+        _merge_contact(duplicate, kept)
+        contact_replacements[duplicate.id] = kept.id
+        if not kept.can_be_messaged:
+            restricted_contacts.append(kept)
+    _merge_conversations(transaction, owner, successor, contact_replacements)
+    _replace_rows(transaction, Contact, contact_replacements)
     for model in (Contact, Conversation):
-        transaction.session.execute(
+        session.connection().execute(
             update(model).filter_by(owner_id=owner.id).values(owner_id=successor.id)
         )
-    # The merges changed rows behind the loaded relationships.
-    transaction.session.expire_all()
-    for contact in merged_contacts:
+    # The statements above changed rows behind the loaded objects.
+    session.expire_all()
+    for contact in restricted_contacts:
         consent.apply_merged_consent(transaction, contact)
     transaction.publish(successor.team_id, ClientsReassignedEvent(), audience=[successor.id])
 
 
-def _lock_conversations(transaction: Transaction, owner: User) -> list[Conversation]:
-    statement = select(Conversation).filter_by(owner_id=owner.id).with_for_update()
+def _list_duplicate_contacts(
+    transaction: Transaction, owner: User, successor: User
+) -> list[tuple[Contact, Contact]]:
+    kept = aliased(Contact)
+    rows = transaction.session.execute(
+        select(Contact, kept)
+        .join(kept, kept.phone == Contact.phone)
+        .where(Contact.owner_id == owner.id, kept.owner_id == successor.id)
+        .execution_options(populate_existing=True)
+    )
+    return [(row[0], row[1]) for row in rows]
+
+
+def _list_conversations(
+    transaction: Transaction, owner: User, condition: ColumnElement[bool]
+) -> list[Conversation]:
+    statement = select(Conversation).where(Conversation.owner_id == owner.id, condition)
     return list(transaction.session.scalars(statement))
 
 
-def _merge_contact(transaction: Transaction, duplicate: Contact, kept: Contact) -> None:
+def _merge_contact(duplicate: Contact, kept: Contact) -> None:
     """The kept contact's details win, and the stricter consent does."""
     if kept.name is None:
         contacts.set_name(kept, duplicate.name, duplicate.first_name)
@@ -65,24 +85,36 @@ def _merge_contact(transaction: Transaction, duplicate: Contact, kept: Contact) 
     kept.last_contact_at = max(contact_times, default=None)
     kept.opted_out_by_advisor |= duplicate.opted_out_by_advisor
     kept.blocked |= duplicate.blocked
-    _replace_row(transaction, Contact, duplicate.id, kept.id)
+    kept.version += 1
 
 
-def _merge_duplicate_conversations(
-    transaction: Transaction, moved_conversations: list[Conversation], successor: User
+def _merge_conversations(
+    transaction: Transaction, owner: User, successor: User, contact_replacements: Replacements
 ) -> None:
+    """Rekey the conversations of merged contacts, and merge those that the successor also has."""
+    merged_ids = [*contact_replacements, *contact_replacements.values()]
+    has_merged_contact = Conversation.contacts.any(Contact.id.in_(merged_ids))
     kept_by_key = {
         (each.channel, each.participant_key): each
-        for each in _lock_conversations(transaction, successor)
+        for each in _list_conversations(transaction, successor, has_merged_contact)
     }
-    for conversation in moved_conversations:
-        if kept := kept_by_key.get((conversation.channel, conversation.participant_key)):
-            _merge_conversation(transaction, conversation, kept)
+    replacements = {}
+    for conversation in _list_conversations(transaction, owner, has_merged_contact):
+        participant_key = conversations.compute_participant_key(
+            [contact_replacements.get(each, each) for each in conversation.participant_contact_ids]
+        )
+        if kept := kept_by_key.get((conversation.channel, participant_key)):
+            _merge_conversation(conversation, kept)
+            replacements[conversation.id] = kept.id
+        else:
+            conversation.participant_key = participant_key
+    _replace_rows(transaction, Conversation, replacements)
+    # This column has no foreign key.
+    attempts = Base.metadata.tables[DeliveryAttempt.__tablename__]
+    _replace_references(transaction, attempts.c.conversation_id, replacements)
 
 
-def _merge_conversation(
-    transaction: Transaction, duplicate: Conversation, kept: Conversation
-) -> None:
+def _merge_conversation(duplicate: Conversation, kept: Conversation) -> None:
     if duplicate.last_message_at and (
         kept.last_message_at is None or duplicate.last_message_at > kept.last_message_at
     ):
@@ -92,30 +124,37 @@ def _merge_conversation(
     kept.unread_count += duplicate.unread_count
     if duplicate.deleted_at is None:
         kept.deleted_at = None
-    transaction.session.execute(
-        update(DeliveryAttempt)
-        .filter_by(conversation_id=duplicate.id)
-        .values(conversation_id=kept.id)
-    )
-    _replace_row(transaction, Conversation, duplicate.id, kept.id)
+    kept.version += 1
 
 
-def _replace_row(
-    transaction: Transaction, model: type[Base], duplicate_id: UUID, kept_id: UUID
+def _replace_rows(
+    transaction: Transaction, model: type[Contact | Conversation], replacements: Replacements
 ) -> None:
-    """Point every foreign key at the row `kept_id`, and delete the row `duplicate_id`.
+    """Point every foreign key at the kept rows, and delete the duplicates.
 
-    The keys come from the schema, so that a table added later is covered too. A referencing row
-    that a unique key keeps from moving has its counterpart on the kept row, and is deleted.
+    The keys come from the schema, so that a table added later is covered too.
     """
-    session = transaction.session
-    session.flush()
+    transaction.session.flush()
     target_table = Base.metadata.tables[model.__tablename__]
     for table in Base.metadata.tables.values():
-        for column in [key.parent for key in table.foreign_keys if key.references(target_table)]:
-            is_stale = column == duplicate_id
-            session.execute(
-                update(table).prefix_with("IGNORE").where(is_stale).values({column: kept_id})
-            )
-            session.execute(delete(table).where(is_stale))
-    session.execute(delete(model).filter_by(id=duplicate_id))
+        for key in table.foreign_keys:
+            if key.references(target_table):
+                _replace_references(transaction, key.parent, replacements)
+    transaction.session.connection().execute(delete(model).where(model.id.in_(replacements)))
+
+
+def _replace_references(
+    transaction: Transaction, column: Column[UUID], replacements: Replacements
+) -> None:
+    """A row that a unique key keeps from moving has a counterpart on the kept row, so it goes."""
+    if not replacements:
+        return
+    connection = transaction.session.connection()
+    connection.execute(
+        update(column.table)
+        .prefix_with("IGNORE")
+        .where(column == bindparam("duplicate_id"))
+        .values({column: bindparam("kept_id")}),
+        [{"duplicate_id": old_id, "kept_id": new_id} for old_id, new_id in replacements.items()],
+    )
+    connection.execute(delete(column.table).where(column.in_(replacements)))

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/placeholders';
+import { AreModalsHiddenContext } from '@/components/ui/modalVisibility';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 import { ColorSchemeContext } from '@/theme/useColors';
@@ -28,6 +29,7 @@ export function MediaViewer({ attachment, onClose }: MediaViewerProps) {
   const insets = useSafeAreaInsets();
   const { isSharing, errorMessage, shareAttachment } = useShareAttachment(attachment);
   const title = attachment.kind === 'video' ? 'Video' : 'Photo';
+  if (use(AreModalsHiddenContext)) return null;
   return (
     <Modal aria-label={title} animationType="fade" statusBarTranslucent onRequestClose={onClose}>
       <ColorSchemeContext value="dark">

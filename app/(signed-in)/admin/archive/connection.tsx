@@ -1,0 +1,1 @@
+export { ArchiverFormScreen as default } from '@/features/admin/archive/ArchiverFormScreen';

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+
+import { navigateBack } from '@/components/ui/headers';
+
+import { useDiscardConfirmation } from './forms';
+
+/** Leaves the screen once its form `isFinished`, and until then asks before edits are lost. */
+export function useFormExit({ isDirty, isFinished }: { isDirty: boolean; isFinished: boolean }) {
+  useDiscardConfirmation(isDirty && !isFinished);
+  useEffect(() => {
+    if (isFinished) navigateBack();
+  }, [isFinished]);
+}
