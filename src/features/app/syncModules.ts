@@ -5,6 +5,7 @@ import { callSync } from '@/features/calls/sync';
 import { contactImportSync } from '@/features/contactImports/sync';
 import { contactSync } from '@/features/contacts/sync';
 import { conversationSync } from '@/features/conversations/sync';
+import { teamSync } from '@/features/team/sync';
 import { templateSync } from '@/features/templates/sync';
 import type { SyncModule } from '@/sync/syncEngine';
 
@@ -16,5 +17,6 @@ export const syncModules: readonly SyncModule[] = [
   contactImportSync,
   contactSync,
   conversationSync,
+  teamSync,
   templateSync,
 ];
