@@ -22,13 +22,16 @@ export function showFormError<Values extends FieldValues>(
 export function useDiscardConfirmation(hasUnsavedEdits: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: 'Discard changes?',
-      message: 'Your edits haven’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard changes?',
+    message: 'Your edits haven’t been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
   });
 }

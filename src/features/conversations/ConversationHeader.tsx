@@ -3,6 +3,7 @@ import { StatusLabel } from '@/components/ui/Badge';
 import { StackHeader } from '@/components/ui/headers';
 import { CallButton } from '@/features/calls/CallButton';
 import { ContactDetailsButton } from '@/features/contacts/ContactDetailsButton';
+import { CrmBadge } from '@/features/crm/CrmBadge';
 
 import { CHANNEL_LABELS, getConversationTitle } from './labels';
 
@@ -12,7 +13,12 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   return (
     <StackHeader
       title={getConversationTitle(conversation)}
-      subtitle={<StatusLabel {...CHANNEL_LABELS[conversation.channel]} />}
+      subtitle={
+        <>
+          <StatusLabel {...CHANNEL_LABELS[conversation.channel]} />
+          <CrmBadge contacts={contacts} />
+        </>
+      }
       actions={
         <>
           {client && <CallButton party={client} />}

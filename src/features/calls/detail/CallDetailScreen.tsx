@@ -3,6 +3,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/ui/headers';
+import { CallMessage } from '@/features/receptionist/messageLists';
+import { SummaryCard } from '@/features/summaries/SummaryCard';
+import { TranscriptSection } from '@/features/transcripts/TranscriptSection';
 
 import { createCallQuery } from '../queries';
 import { CallDetailHeader } from './CallDetailHeader';
@@ -23,6 +26,9 @@ export function CallDetailScreen({ callId }: { callId: string }) {
   return (
     <ScrollScreen header={<CallDetailHeader call={call} />}>
       <RecordingCard call={call} playback={playback} />
+      <CallMessage call={call} />
+      <SummaryCard call={call} />
+      <TranscriptSection call={call} playback={playback} />
       <CallFacts call={call} />
     </ScrollScreen>
   );

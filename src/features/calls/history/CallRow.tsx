@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import type { CallResponse } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, StatusLabel } from '@/components/ui/Badge';
 import { showMenu } from '@/components/ui/dialogs';
 import { ListRow } from '@/components/ui/ListRow';
+import { SUMMARY_BADGES } from '@/features/summaries/labels';
 import { formatTime } from '@/lib/dates';
 
 import { getCallParty, getCallSummaryStatus, getCallTitle, isCallable } from '../labels';
@@ -40,7 +42,11 @@ function CallBadges({ call }: { call: CallResponse }) {
     <>
       <StatusLabel {...getCallSummaryStatus(call)} />
       {call.transferredToUserId && <Badge icon={PhoneForwarded} label="Transferred" />}
-      {call.recordingStatus === 'ready' && call.answeredAt && (
+      {call.isAnsweredByReceptionist && (
+        <Badge icon={Sparkles} label="Receptionist" color="accentAi" />
+      )}
+      {call.summaryBadge && <Badge {...SUMMARY_BADGES[call.summaryBadge]} />}
+      {call.recordingStatus === 'ready' && call.answeredAt && !call.summaryBadge && (
         <Badge icon={CircleDot} label="Recorded" />
       )}
     </>

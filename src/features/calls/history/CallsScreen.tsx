@@ -12,6 +12,7 @@ import { FilterChips } from '@/components/ui/Chips';
 import { TabHeader } from '@/components/ui/headers';
 import { ListHeading } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/placeholders';
+import { AllMessages, OpenMessages } from '@/features/receptionist/messageLists';
 
 import { createCallListQuery } from '../queries';
 import { CallRow } from './CallRow';
@@ -21,6 +22,8 @@ import { useSeenMarker } from './useSeenMarker';
 const FILTERS = [
   { value: 'all', label: 'All', emptyTitle: 'No calls yet' },
   { value: 'missed', label: 'Missed', emptyTitle: 'No missed calls' },
+  { value: 'receptionist', label: 'Messages', emptyTitle: 'No messages' },
+  { value: 'to_review', label: 'To review', emptyTitle: 'No summaries to review' },
   { value: 'incoming', label: 'Incoming', emptyTitle: 'No incoming calls' },
   { value: 'outgoing', label: 'Outgoing', emptyTitle: 'No outgoing calls' },
   { value: 'recorded', label: 'Recorded', emptyTitle: 'No recorded calls' },
@@ -30,22 +33,33 @@ const openDialer = () => router.push('/dialer');
 
 export function CallsScreen() {
   const [filter, setFilter] = useState<CallFilter>('all');
-  const callsQuery = useInfiniteQuery(createCallListQuery({ filter }));
-  useSeenMarker(filter === 'all' || filter === 'missed' ? callsQuery.data : undefined);
   const actions = <IconButton icon={Grip} label="Dialer" variant="primary" onPress={openDialer} />;
   return (
     <Screen header={<TabHeader title="Calls" actions={actions} />}>
       <FilterChips options={FILTERS} value={filter} onChange={setFilter} />
-      <PagedList
-        query={callsQuery}
-        items={callsQuery.data && buildHistoryRows(callsQuery.data)}
-        getItemType={(row) => row.type}
-        renderItem={({ item: row }) =>
-          row.type === 'day' ? <ListHeading title={row.title} /> : <CallRow call={row.call} />
-        }
-        emptyState={<EmptyHistory filter={filter} />}
-      />
+      {filter === 'receptionist' ? (
+        <AllMessages />
+      ) : (
+        <CallHistory filter={filter} onShowMessages={() => setFilter('receptionist')} />
+      )}
     </Screen>
+  );
+}
+
+function CallHistory({ filter, onShowMessages }: { filter: CallFilter; onShowMessages(): void }) {
+  const callsQuery = useInfiniteQuery(createCallListQuery({ filter }));
+  useSeenMarker(filter === 'all' || filter === 'missed' ? callsQuery.data : undefined);
+  return (
+    <PagedList
+      query={callsQuery}
+      items={callsQuery.data && buildHistoryRows(callsQuery.data)}
+      getItemType={(row) => row.type}
+      ListHeaderComponent={filter === 'all' ? <OpenMessages onShowAll={onShowMessages} /> : null}
+      renderItem={({ item: row }) =>
+        row.type === 'day' ? <ListHeading title={row.title} /> : <CallRow call={row.call} />
+      }
+      emptyState={<EmptyHistory filter={filter} />}
+    />
   );
 }
 

@@ -5,10 +5,12 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CallResponse, ConversationResponse, MessageResponse } from '@/api/generated';
+import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { SUMMARY_BADGES } from '@/features/summaries/labels';
 import { formatTime } from '@/lib/dates';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
@@ -47,9 +49,10 @@ export function ConversationCall({ call }: { call: CallResponse }) {
   const colors = useColors();
   const { label, icon, color } = getCallSummaryStatus(call);
   const time = formatTime(call.startedAt);
+  const badge = call.summaryBadge && SUMMARY_BADGES[call.summaryBadge];
   return (
     <Touchable
-      aria-label={`Call: ${label}, ${time}`}
+      aria-label={`Call: ${label}, ${time}${badge ? `, ${badge.label}` : ''}`}
       onPress={() => router.push(getCallHref(call.id))}
       style={[styles.call, { borderColor: colors.separator }]}
     >
@@ -61,6 +64,7 @@ export function ConversationCall({ call }: { call: CallResponse }) {
         <Text variant="caption" font="mono" color="textSecondary">
           {time}
         </Text>
+        {badge && <Badge {...badge} />}
       </Row>
       <Icon icon={ChevronRight} size={16} color="textSecondary" />
     </Touchable>

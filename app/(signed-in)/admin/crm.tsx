@@ -1,0 +1,1 @@
+export { CrmSettingsScreen as default } from '@/features/crm/CrmSettingsScreen';

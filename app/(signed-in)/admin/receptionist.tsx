@@ -1,0 +1,1 @@
+export { ReceptionistSettingsScreen as default } from '@/features/receptionist/settings/ReceptionistSettingsScreen';

@@ -1,0 +1,81 @@
+import { callSimulator } from '../support/api';
+import { expect, getButton, getText, openApp, test } from '../support/fixtures';
+import { connectCrm, makeRecordedCall, waitForSummaryStatus } from '../support/summaries';
+import { captureScreen, openSeededApp } from './capture';
+
+test('draft summary', async ({ page }) => {
+  await openSeededApp(page, '/calls');
+  await page.getByRole('radio', { name: 'To review' }).click();
+  await getButton(page, /Summary draft/).click();
+  await expect(getText(page, 'Draft')).toBeVisible();
+  await captureScreen(page, 'summary-draft');
+
+  await getButton(page, 'Approve & Share').click();
+  await page.getByRole('checkbox', { name: /Text to client/ }).click();
+  await captureScreen(page, 'summary-share');
+
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Close')).toBeHidden();
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'summary-edit');
+});
+
+test('shared summary and transcript', async ({ page }) => {
+  await openSeededApp(page, '/calls');
+  await getButton(page, /Shared to CRM/).click();
+  await getButton(page, /reduce risk/).click();
+  await getButton(page, 'Pause').click();
+  await expect(getButton(page, /current line.*reduce risk/)).toBeVisible();
+  await captureScreen(page, 'summary-shared');
+});
+
+test('note that the CRM refused', async ({ page, advisor }) => {
+  await connectCrm(advisor);
+  const callId = await makeRecordedCall(advisor);
+  await waitForSummaryStatus(advisor, callId, 'draft');
+  await callSimulator('PUT', '/crm/behavior', { isRejectingWrites: true });
+  await openApp(page, advisor, `/calls/${callId}`);
+  await getButton(page, 'Approve & Share').click();
+  await getButton(page, 'Share to CRM').click();
+  await expect(getButton(page, 'Retry CRM note')).toBeVisible();
+  await callSimulator('PUT', '/crm/behavior', {});
+  await captureScreen(page, 'summary-not-shared');
+});
+
+test('receptionist messages', async ({ page }) => {
+  await openSeededApp(page, '/calls');
+  await expect(getText(page, 'Urgent')).toBeVisible();
+  await captureScreen(page, 'receptionist-card');
+
+  await page.getByRole('radio', { name: 'Messages' }).click();
+  await expect(getText(page, 'Handled')).toBeVisible();
+  await captureScreen(page, 'receptionist-messages');
+
+  await getButton(page, /Helen Brandt/).click();
+  await expect(getButton(page, /^Receptionist, 0:00/)).toBeVisible();
+  await captureScreen(page, 'receptionist-detail');
+});
+
+test('receptionist settings', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/admin/receptionist');
+  await expect(getButton(page, 'Preview')).toBeAttached();
+  await captureScreen(page, 'admin-receptionist');
+
+  await getButton(page, 'Preview').click();
+  await expect(getButton(page, /^Listen/)).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'admin-receptionist-preview');
+});
+
+test('CRM connection', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/admin/crm');
+  await page.getByRole('textbox', { name: 'Address' }).fill('https://crm.example.com/firm');
+  await page.getByLabel('API key').fill('wrong-key');
+  await getButton(page, 'Test connection').click();
+  await expect(getText(page, 'The CRM didn’t accept the API key.')).toBeVisible();
+  await captureScreen(page, 'admin-crm-refused');
+
+  await page.getByLabel('API key').fill('test-key');
+  await getButton(page, 'Connect').click();
+  await expect(getText(page, 'Connected')).toBeVisible();
+  await captureScreen(page, 'admin-crm');
+});

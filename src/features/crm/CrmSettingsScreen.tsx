@@ -1,0 +1,73 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import Unplug from 'lucide-react-native/icons/unplug';
+
+import { disconnectCrm, startCrmSync, type CrmSettingsResponse } from '@/api/generated';
+import { QueryContent } from '@/components/common/QueryContent';
+import { ScrollScreen } from '@/components/common/Screen';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { confirmAction } from '@/components/ui/dialogs';
+import { StackHeader } from '@/components/ui/headers';
+import { Section, SectionRow } from '@/components/ui/Section';
+
+import { CrmConnectionForm } from './CrmConnectionForm';
+import { CrmStatusSection } from './CrmStatusSection';
+import { crmSettingsQuery } from './queries';
+
+export function CrmSettingsScreen() {
+  const queryClient = useQueryClient();
+  const query = useQuery(crmSettingsQuery);
+
+  async function cacheSettings(settings: CrmSettingsResponse) {
+    await queryClient.cancelQueries(crmSettingsQuery);
+    queryClient.setQueryData(crmSettingsQuery.queryKey, settings);
+  }
+
+  const syncing = useMutation({ mutationFn: () => startCrmSync(), onSuccess: cacheSettings });
+  const disconnecting = useMutation({
+    mutationFn: () => disconnectCrm(),
+    onSuccess: cacheSettings,
+  });
+
+  async function confirmDisconnecting() {
+    const isConfirmed = await confirmAction({
+      title: 'Disconnect the CRM?',
+      message:
+        'Contacts stop syncing, and advisors can’t file summaries there. Nothing is deleted on either side.',
+      confirmLabel: 'Disconnect',
+      isDestructive: true,
+    });
+    if (isConfirmed) disconnecting.mutate();
+  }
+
+  return (
+    <ScrollScreen header={<StackHeader title="CRM" />}>
+      <QueryContent query={query}>
+        {({ connection }) => (
+          <>
+            {connection ? (
+              <CrmStatusSection connection={connection} onSync={() => syncing.mutate()} />
+            ) : (
+              <Section footer="Connect your CRM to keep contacts in step both ways and to file approved call summaries as notes.">
+                <SectionRow label="Status" value={<Badge icon={Unplug} label="Not connected" />} />
+              </Section>
+            )}
+            <CrmConnectionForm
+              key={connection?.url}
+              savedUrl={connection?.url}
+              onSaved={cacheSettings}
+            />
+            {connection && (
+              <Button
+                label="Disconnect CRM"
+                variant="secondaryDanger"
+                isBusy={disconnecting.isPending}
+                onPress={confirmDisconnecting}
+              />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </ScrollScreen>
+  );
+}

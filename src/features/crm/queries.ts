@@ -1,0 +1,18 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { getCrmSettings, getCrmStatus } from '@/api/generated';
+import { TEMPORARY_QUERY } from '@/sync/pagedQuery';
+
+export const crmStatusQuery = queryOptions({
+  queryKey: ['crmStatus'],
+  queryFn: ({ signal }) => getCrmStatus({ signal }),
+});
+
+/** Polled while on screen, since a sync's progress has no event. */
+export const crmSettingsQuery = queryOptions({
+  queryKey: ['crmSettings'],
+  queryFn: ({ signal }) => getCrmSettings({ signal }),
+  staleTime: 0,
+  refetchInterval: ({ state }) => (state.data?.connection?.isSyncing ? 1500 : 15_000),
+  ...TEMPORARY_QUERY,
+});
