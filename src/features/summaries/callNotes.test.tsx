@@ -107,7 +107,7 @@ test('Discard asks first, then removes the text', async () => {
   await pressButton('Discard');
   await pressButton('Discard summary');
 
-  expect(screen.getByText('Discarded')).toBeOnTheScreen();
+  expect(await screen.findByText('Discarded')).toBeOnTheScreen();
   expect(screen.queryByText(DRAFT_TEXT)).toBeNull();
 });
 
