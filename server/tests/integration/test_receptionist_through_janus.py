@@ -16,7 +16,7 @@ from tests.support.accounts import get_json
 
 SCRIPT = {"greeting": "Welcome to our office.", "questions": ["Why?", "Your number?"]}
 REASON = "i have a question about the tax form that you sent me in the mail last week"
-SPOKEN_NUMBER = "nine one four, five five five, zero one six eight"
+SPOKEN_NUMBER = "nine one four five five five zero one seven nine"
 SPEECH_PEAK_LEVEL = 1000
 # Longer than a pause between the sentences of one prompt.
 PROMPT_END_SAMPLE_COUNT = SAMPLE_RATE
@@ -79,4 +79,4 @@ def test_caller_hears_the_teams_greeting(finished_call):
 def test_card_has_the_reason_and_the_number_that_the_caller_spoke(finished_call):
     _, message = finished_call
 
-    assert (message["reason"], message["callbackNumber"]) == (REASON, "+19145550168")
+    assert (message["reason"], message["callbackNumber"]) == (REASON, "+19145550179")
