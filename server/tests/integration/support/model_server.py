@@ -43,9 +43,10 @@ def recognize_speech(samples):
         # Doubling each sample gives the model's rate, and mirrors speech into the empty band.
         Path(file.name).write_bytes(np.repeat(samples, 2).tobytes())
         command = [find_program("pocketsphinx_continuous"), "-infile", file.name, "-time", "yes"]
-        output = subprocess.run(
-            [*command, "-jsgf", GRAMMAR_PATH], capture_output=True, text=True, check=True
-        ).stdout
+        command += ["-jsgf", GRAMMAR_PATH]
+        # With the default beams, noise can prune the only path to the end of a phrase.
+        command += ["-beam", "1e-120", "-wbeam", "1e-100", "-pbeam", "1e-120"]
+        output = subprocess.run(command, capture_output=True, text=True, check=True).stdout
     # Each utterance is a line of text, followed by a line of "word start end probability" per word.
     segments = []
     for line in output.splitlines():
