@@ -5,8 +5,12 @@ import { callSync } from '@/features/calls/sync';
 import { contactImportSync } from '@/features/contactImports/sync';
 import { contactSync } from '@/features/contacts/sync';
 import { conversationSync } from '@/features/conversations/sync';
+import { crmSync } from '@/features/crm/sync';
+import { receptionistSync } from '@/features/receptionist/sync';
+import { summarySync } from '@/features/summaries/sync';
 import { teamSync } from '@/features/team/sync';
 import { templateSync } from '@/features/templates/sync';
+import { transcriptSync } from '@/features/transcripts/sync';
 import type { SyncModule } from '@/sync/syncEngine';
 
 export const syncModules: readonly SyncModule[] = [
@@ -17,6 +21,10 @@ export const syncModules: readonly SyncModule[] = [
   contactImportSync,
   contactSync,
   conversationSync,
+  crmSync,
+  receptionistSync,
+  summarySync,
   teamSync,
   templateSync,
+  transcriptSync,
 ];
