@@ -46,11 +46,18 @@ export function AudioRecorderSheet({ onRecorded, onHidden }: AudioRecorderSheetP
   async function stopRecording(shouldKeep: boolean) {
     if (!isOpen) return;
     setIsOpen(false);
-    if (!recorder.getStatus().canRecord) return;
-    await recorder.stop();
-    if (shouldKeep && recorder.uri && durationMs >= MIN_DURATION_MS) {
+    const { canRecord, durationMillis } = recorder.getStatus();
+    if (canRecord) await recorder.stop();
+    // A recorder that the system interrupted can report no duration.
+    const recordedMs = Math.max(durationMillis, durationMs);
+    if (shouldKeep && recorder.uri && recordedMs >= MIN_DURATION_MS) {
       const waveform = resampleWaveform(levels, BAR_COUNT);
-      onRecorded({ uri: recorder.uri, fileName: 'Audio message.m4a', durationMs, waveform });
+      onRecorded({
+        uri: recorder.uri,
+        fileName: 'Audio message.m4a',
+        durationMs: recordedMs,
+        waveform,
+      });
     }
   }
 

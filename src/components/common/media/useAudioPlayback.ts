@@ -51,6 +51,7 @@ class PlaybackController {
   private player?: AudioPlayer;
   private subscription?: { remove(): void };
   private isLoaded = false;
+  private wasPlaying = false;
 
   async play(fetchUri: FetchUri): Promise<void> {
     if (!requestAudioFocus(this.pause)) return;
@@ -69,6 +70,7 @@ class PlaybackController {
   }
 
   pause = (): void => {
+    this.wasPlaying = false;
     this.player?.pause();
     this.store.setState({ isPlaying: false, isLoading: false });
   };
@@ -106,6 +108,10 @@ class PlaybackController {
       this.releasePlayer();
       return this.store.setState({ positionMs: 0 });
     }
+    // The system pauses for an alarm, unplugged headphones or the app going to the background.
+    if (this.wasPlaying && !status.playing && !status.isBuffering && this.player?.paused)
+      this.pause();
+    this.wasPlaying = status.playing;
     if (this.isLoaded) {
       const positionMs = status.currentTime * 1000;
       return this.store.setState({ positionMs, isLoading: status.isBuffering });
