@@ -1,6 +1,7 @@
 import { accountSync } from '@/features/account/sync';
 import { adminSync } from '@/features/admin/sync';
 import { automationSync } from '@/features/automations/sync';
+import { calendarSync } from '@/features/calendar/sync';
 import { callSync } from '@/features/calls/sync';
 import { contactImportSync } from '@/features/contactImports/sync';
 import { contactSync } from '@/features/contacts/sync';
@@ -17,6 +18,7 @@ export const syncModules: readonly SyncModule[] = [
   accountSync,
   adminSync,
   automationSync,
+  calendarSync,
   callSync,
   contactImportSync,
   contactSync,
