@@ -73,6 +73,13 @@ test('transfer', async ({ page }) => {
   await captureScreen(page, 'call-transfer-ringing');
 });
 
+test('call in a conversation', async ({ page }) => {
+  await openSeededApp(page);
+  await getText(page, 'Margaret Okafor').click();
+  await expect(getButton(page, /^Call: Outgoing/)).toBeAttached();
+  await captureScreen(page, 'conversation-call');
+});
+
 test('busy line', async ({ page, advisor }) => {
   await openApp(page, advisor, '/dialer');
   const callId = await dialNumber(page, advisor);

@@ -19,13 +19,15 @@ const KEY_LETTERS: Record<string, string> = {
 };
 const KEY_LABELS: Record<string, string> = { '*': 'Star', '#': 'Pound' };
 
-export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < 740;
+/** True on a small phone, and with large text. */
+export function useIsSpaceLimited(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height < 740 || fontScale > 1.3;
 }
 
 /** The diameter of keys and round call buttons. */
 export function useKeySize(): number {
-  return useIsShortScreen() ? 54 : 68;
+  return useIsSpaceLimited() ? 54 : 68;
 }
 
 interface KeypadProps {

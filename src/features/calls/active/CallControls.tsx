@@ -39,7 +39,7 @@ export function CallControls({ current, onOpenKeypad }: CallControlsProps) {
         <RoundButton
           icon={MicOff}
           label={isMuted ? 'Unmute' : 'Mute'}
-          fill={isMuted && 'textPrimary'}
+          isOn={isMuted}
           onPress={() => controller.setMuted(!isMuted)}
         />
         <RoundButton
@@ -51,7 +51,7 @@ export function CallControls({ current, onOpenKeypad }: CallControlsProps) {
         <RoundButton
           icon={Volume2}
           label={isSpeakerOn ? 'Speaker on' : 'Speaker'}
-          fill={isSpeakerOn && 'textPrimary'}
+          isOn={isSpeakerOn}
           onPress={() => controller.setSpeaker(!isSpeakerOn)}
         />
       </View>
@@ -59,7 +59,7 @@ export function CallControls({ current, onOpenKeypad }: CallControlsProps) {
         <RoundButton
           icon={Pause}
           label={isHolding ? 'Resume' : 'Hold'}
-          fill={isHolding && 'textPrimary'}
+          isOn={isHolding}
           disabled={isLocked || hold.isPending || call?.isHeldByOtherParty}
           onPress={() => hold.mutate(!isHolding)}
         />
@@ -94,7 +94,7 @@ function RecordButton({ callId, isRecording, disabled }: ControlProps & { isReco
       <RoundButton
         icon={CircleDot}
         label={isRecording ? 'Stop recording' : 'Record'}
-        fill={isRecording && 'textPrimary'}
+        isOn={isRecording}
         disabled={disabled || recording.isPending}
         onPress={() => (isRecording ? recording.mutate(false) : setIsDisclosureOpen(true))}
       />

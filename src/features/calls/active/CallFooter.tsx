@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { currentUserQuery } from '@/features/account/queries';
 import { playHaptic } from '@/lib/haptics';
 import { radius, spacing } from '@/theme/tokens';
+import { ColorSchemeContext } from '@/theme/useColors';
 
 import { CallButton } from '../CallButton';
 import { isCallable } from '../labels';
@@ -69,13 +70,16 @@ export function CallFooter({ current, onCloseKeypad }: CallFooterProps) {
       ) : (
         <MoveToCellButton current={current} />
       )}
-      <Button
-        icon={PhoneOff}
-        label="End call"
-        variant="danger"
-        onPress={endCall}
-        style={styles.pill}
-      />
+      {/* The light theme's red, which is the one that people know from a phone. */}
+      <ColorSchemeContext value="light">
+        <Button
+          icon={PhoneOff}
+          label="End call"
+          variant="danger"
+          onPress={endCall}
+          style={styles.pill}
+        />
+      </ColorSchemeContext>
     </Row>
   );
 }
@@ -93,13 +97,13 @@ function JoinButtons({ isIncoming }: { isIncoming: boolean }) {
       <RoundButton
         icon={PhoneOff}
         label={isIncoming ? 'Decline' : 'End call'}
-        fill="accentDanger"
+        accent="accentDanger"
         onPress={() => controller.hangUp()}
       />
       <RoundButton
         icon={Phone}
         label={isIncoming ? 'Answer' : 'Rejoin'}
-        fill="accentSuccess"
+        accent="accentSuccess"
         onPress={joinCall}
       />
     </View>

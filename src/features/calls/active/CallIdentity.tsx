@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { formatPhoneNumber } from '@/lib/phoneNumbers';
 import { spacing } from '@/theme/tokens';
 
-import { useIsShortScreen } from '../Keypad';
+import { useIsSpaceLimited } from '../Keypad';
 import { getPartyName } from '../labels';
 import type { CurrentCall } from '../session/currentCall';
 import { getStatusText } from './callStatus';
@@ -18,8 +18,8 @@ import { CallTimer } from './CallTimer';
 export function CallIdentity({ current, isCompact }: { current: CurrentCall; isCompact: boolean }) {
   const { party, call, phase, outcome } = current;
   const status = getStatusText(current);
-  const isShortScreen = useIsShortScreen();
-  const hasAvatar = !isCompact && (!isShortScreen || phase === 'incoming' || phase === 'ended');
+  const isSpaceLimited = useIsSpaceLimited();
+  const hasAvatar = !isCompact && (!isSpaceLimited || phase === 'incoming' || phase === 'ended');
   return (
     <Column gap="lg" style={[styles.centered, hasAvatar && styles.spaced]}>
       {hasAvatar && <Avatar name={party.name} size={96} />}

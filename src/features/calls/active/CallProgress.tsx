@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -20,12 +20,20 @@ import { spacing } from '@/theme/tokens';
 
 import { useCallRequest } from './useCallRequest';
 
+const FAILURE_DURATION_MS = 10_000;
+
+type Attempt = 'cell' | 'transfer';
+
 /** A transfer or a move to the cell: while it is in progress, and after it has failed. */
 export function CallProgress({ call }: { call: CallResponse }) {
   const userId = useCurrentUserId();
   const { id, transfer, cellLeg } = call;
-  if (cellLeg?.status === 'ringing') return <CellProgress callId={id} />;
-  if (transfer && transfer.status !== 'ended') {
+  const attempt = findPendingAttempt(call);
+  // The server keeps both kinds of failure, and only the later one is news.
+  const [lastAttempt, setLastAttempt] = useState<Attempt>(transfer ? 'transfer' : 'cell');
+  if (attempt && attempt !== lastAttempt) setLastAttempt(attempt);
+  if (attempt === 'cell') return <CellProgress callId={id} />;
+  if (attempt === 'transfer' && transfer) {
     if (transfer.fromUserId === userId) return <TransferProgress callId={id} transfer={transfer} />;
     return (
       <Progress
@@ -35,13 +43,23 @@ export function CallProgress({ call }: { call: CallResponse }) {
       />
     );
   }
+  const failedLeg = lastAttempt === 'cell' ? cellLeg : transfer;
   // A leg that was hung up is one that the user canceled, which needs no explanation.
-  if (cellLeg && cellLeg.endReason !== 'hung_up')
-    return <Failure title="Your cell didn’t answer" />;
-  if (transfer && transfer.endReason !== 'hung_up') {
-    return <Failure title={`${transfer.toName} didn’t take the call`} />;
-  }
-  return null;
+  if (!failedLeg || failedLeg.endReason === 'hung_up') return null;
+  return (
+    <Failure
+      title={
+        'toName' in failedLeg
+          ? `${failedLeg.toName} didn’t take the call`
+          : 'Your cell didn’t answer'
+      }
+    />
+  );
+}
+
+function findPendingAttempt({ cellLeg, transfer }: CallResponse): Attempt | undefined {
+  if (cellLeg?.status === 'ringing') return 'cell';
+  return transfer && transfer.status !== 'ended' ? 'transfer' : undefined;
 }
 
 function CellProgress({ callId }: { callId: string }) {
@@ -116,6 +134,12 @@ function Progress({ children, ...props }: ProgressProps) {
 }
 
 function Failure({ title }: { title: string }) {
+  const [isVisible, setIsVisible] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(false), FAILURE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isVisible) return null;
   return (
     <Banner
       icon={PhoneMissed}

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { playHaptic } from '@/lib/haptics';
-import { radius, spacing, type ColorName } from '@/theme/tokens';
+import { colorsByScheme, radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 import { useKeySize } from '../Keypad';
@@ -13,15 +13,19 @@ import { useKeySize } from '../Keypad';
 interface RoundButtonProps {
   label: string;
   icon: LucideIcon;
-  /** Set for a button that is on, or that stands out. */
-  fill?: ColorName | false;
+  isOn?: boolean;
+  /** Uses the light theme's deeper shade, under a white icon. */
+  accent?: 'accentDanger' | 'accentSuccess';
   disabled?: boolean;
   onPress(): void;
 }
 
-export function RoundButton({ label, icon, fill, disabled, onPress }: RoundButtonProps) {
+export function RoundButton({ label, icon, isOn, accent, disabled, onPress }: RoundButtonProps) {
   const size = useKeySize();
-  const backgroundColor = useColors()[fill || 'controlFill'];
+  const colors = useColors();
+  const backgroundColor = accent
+    ? colorsByScheme.light[accent]
+    : colors[isOn ? 'textPrimary' : 'controlFill'];
   return (
     <Touchable
       disabled={disabled}
@@ -32,7 +36,7 @@ export function RoundButton({ label, icon, fill, disabled, onPress }: RoundButto
       style={styles.button}
     >
       <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
-        <Icon icon={icon} size={26} color={fill ? 'textInverse' : 'textPrimary'} />
+        <Icon icon={icon} size={26} color={isOn ? 'textInverse' : 'textPrimary'} />
       </View>
       <Text variant="secondary" align="center" maxFontSizeMultiplier={1.5}>
         {label}

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import {
@@ -10,14 +12,18 @@ import {
   type TransferKind,
 } from '@/api/generated';
 import { QueryContent } from '@/components/common/QueryContent';
+import { Avatar } from '@/components/ui/Avatar';
 import { StatusLabel } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/placeholders';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { FieldError } from '@/components/ui/TextField';
 import { PRESENCE_STATUSES } from '@/features/account/presence';
 import { teammatesQuery, useCurrentUserId } from '@/features/account/queries';
+import { spacing } from '@/theme/tokens';
 
 import { useCallRequest } from './useCallRequest';
 
@@ -77,17 +83,28 @@ function TeammateList({ teammates, onSelect }: TeammateListProps) {
     return <EmptyState icon={Users} title="No teammates to transfer to" />;
   // Ordered by name and not by presence, so that a row does not move under the user's finger.
   return (
-    <Section footer="Teammates who are away or on a call can’t take a transfer.">
-      {teammates.map(({ id, name, presence }) => (
-        <SectionRow
-          key={id}
-          label={name}
-          value={<StatusLabel {...PRESENCE_STATUSES[presence]} />}
-          disabled={UNREACHABLE_PRESENCES.includes(presence)}
-          onPress={() => onSelect(id)}
-        />
-      ))}
-    </Section>
+    <View style={styles.list}>
+      {teammates.map(({ id, name, presence }) => {
+        const isUnreachable = UNREACHABLE_PRESENCES.includes(presence);
+        return (
+          <ListRow
+            key={id}
+            leading={<Avatar name={name} />}
+            title={name}
+            footer={<StatusLabel {...PRESENCE_STATUSES[presence]} />}
+            trailing={
+              isUnreachable ? (
+                <StatusLabel label="Can’t transfer" />
+              ) : (
+                <Icon icon={ChevronRight} size={18} color="textSecondary" />
+              )
+            }
+            disabled={isUnreachable}
+            onPress={() => onSelect(id)}
+          />
+        );
+      })}
+    </View>
   );
 }
 
@@ -131,3 +148,5 @@ function TransferKinds({ callId, teammate, onStarted }: TransferKindsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ list: { marginHorizontal: -spacing.lg } });
