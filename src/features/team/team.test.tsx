@@ -90,7 +90,7 @@ test('pinning moves a chat to Pinned', async () => {
 
   await chooseMenuItem('client-service', 'Pin');
 
-  expect(screen.getByRole('heading', { name: 'Pinned' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Pinned' })).toBeOnTheScreen();
 });
 
 test('a suggested mention is sent as the full name', async () => {
@@ -146,7 +146,7 @@ test('a deleted message leaves a tombstone', async () => {
   await chooseMenuItem('Sell 100', 'Delete');
   await pressButton('Delete message');
 
-  expect(screen.getByText('Message deleted')).toBeOnTheScreen();
+  expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
 });
 
 test('a reaction appears under its message', async () => {
@@ -154,5 +154,5 @@ test('a reaction appears under its message', async () => {
 
   await chooseMenuItem('Sell 100', 'Thumbs up');
 
-  expect(screen.getByRole('button', { name: 'Thumbs up from You' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Thumbs up from You' })).toBeOnTheScreen();
 });
