@@ -37,8 +37,8 @@ test('team hours', async ({ page }) => {
   await captureScreen(page, 'hours-team');
 });
 
-test('own hours', async ({ page }) => {
-  await openSeededApp(page, '/settings/hours');
+test('own hours', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/settings/hours');
   await expect(getText(page, 'Team hours')).toBeVisible();
   await captureScreen(page, 'hours-own');
 });

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
@@ -11,10 +11,10 @@ import {
   type AutomationResponse,
   type AutomationType,
 } from '@/api/generated';
-import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
+import { showFormError } from '@/components/common/forms';
+import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/dialogs';
-import { navigateBack } from '@/components/ui/headers';
 import { showToast } from '@/components/ui/toasts';
 import { TemplatePreview } from '@/features/templates/TemplatePreview';
 import { templatesQuery } from '@/features/templates/queries';
@@ -65,10 +65,7 @@ export function AutomationForm({ type, automation }: AutomationFormProps) {
     },
   });
   const isFinished = saving.isSuccess || deletion.isSuccess;
-  useDiscardConfirmation(form.formState.isDirty && !isFinished);
-  useEffect(() => {
-    if (isFinished) navigateBack();
-  }, [isFinished]);
+  useFormExit({ isDirty: form.formState.isDirty, isFinished });
 
   async function confirmDeletion(id: string) {
     const isConfirmed = await confirmAction({

@@ -38,7 +38,7 @@ export const AUTOMATION_TYPES = Object.keys(AUTOMATION_LABELS) as AutomationType
 
 export function describeSchedule({ type, sendTime, intervalDays }: AutomationResponse): string {
   if (type === 'business_hours_reply') return 'Outside the team’s hours';
-  const day = type === 'check_in' ? `After ${intervalDays} days without contact` : 'On the day';
+  const day = type === 'check_in' ? `Every ${intervalDays} days` : 'On the day';
   return `${day}, at ${formatTimeOfDay(sendTime)}`;
 }
 

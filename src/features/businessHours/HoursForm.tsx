@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { BusinessHours, TeamResponse } from '@/api/generated';
-import { useDiscardConfirmation } from '@/components/common/forms';
+import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
 import { Section, SectionRow, SwitchRow } from '@/components/ui/Section';
-import { navigateBack } from '@/components/ui/headers';
 import { showToast } from '@/components/ui/toasts';
 import { pickTimezone } from '@/features/account/pickTimezone';
 import { formatTimezone } from '@/features/account/timezones';
@@ -33,10 +32,7 @@ export function HoursForm({ initialValues, team, timezoneFooter, saveHours }: Ho
   const save = useMutation({ mutationFn: saveHours, onSuccess: () => showToast('Hours saved') });
   const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
   const isFinished = save.isSuccess;
-  useDiscardConfirmation(isDirty && !isFinished);
-  useEffect(() => {
-    if (isFinished) navigateBack();
-  }, [isFinished]);
+  useFormExit({ isDirty, isFinished });
 
   async function changeTimezone() {
     const timezone = await pickTimezone(values.timezone);

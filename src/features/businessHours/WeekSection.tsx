@@ -4,7 +4,7 @@ import { Section, SectionRow } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 
 import { DayEditor } from './DayEditor';
-import { formatRange, WEEKDAY_LABELS, WEEKDAYS, type Weekday } from './hours';
+import { describeDay, WEEKDAY_LABELS, WEEKDAYS, type Weekday } from './hours';
 
 interface WeekSectionProps {
   title: string;
@@ -30,7 +30,7 @@ export function WeekSection({ title, footer, hours, onChange }: WeekSectionProps
           label={WEEKDAY_LABELS[day]}
           value={
             <Text variant="secondary" color="textSecondary" style={{ flexShrink: 1 }}>
-              {hours[day].map(formatRange).join('\n') || 'Closed'}
+              {describeDay(hours[day])}
             </Text>
           }
           onPress={onChange && (() => editDay(day))}

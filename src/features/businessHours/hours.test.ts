@@ -16,6 +16,15 @@ test.each([
   expect(summarizeHours(buildHours(openDays))).toBe(expectedSummary);
 });
 
+test('ranges from midnight to midnight are summarized as 24 hours', () => {
+  const ranges = [
+    { start: '00:00', end: '12:00' },
+    { start: '12:00', end: '00:00' },
+  ];
+
+  expect(summarizeHours(buildHours(WEEKDAYS, ranges))).toBe('Mon–Sun, 24 hours');
+});
+
 test('an overnight range says that it ends on the next day', () => {
   expect(formatRange(NIGHT_HOURS)).toBe('9:00 PM – 2:00 AM next day');
 });

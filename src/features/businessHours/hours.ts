@@ -31,6 +31,11 @@ export function formatRange(range: TimeRange): string {
   return isOvernight(range) && range.end !== '00:00' ? `${text} next day` : text;
 }
 
+export function describeDay(ranges: readonly TimeRange[]): string {
+  if (isOpenAllDay(ranges)) return 'Open 24 hours';
+  return ranges.map(formatRange).join('\n') || 'Closed';
+}
+
 /** "Mon–Fri, 9–5" if consecutive days share their hours, otherwise the count of open days. */
 export function summarizeHours(hours: BusinessHours): string {
   const openDays = WEEKDAYS.filter((day) => hours[day].length > 0);
@@ -40,7 +45,9 @@ export function summarizeHours(hours: BusinessHours): string {
   const isConsecutive = WEEKDAYS.indexOf(lastDay) - WEEKDAYS.indexOf(firstDay) < openDays.length;
   if (!isUniform || !isConsecutive) return `${openDays.length} days a week`;
   const dayNames = [...new Set([firstDay, lastDay])].map((day) => WEEKDAY_LABELS[day].slice(0, 3));
-  return `${dayNames.join('–')}, ${hours[firstDay].map(formatShortRange).join(', ')}`;
+  const ranges = hours[firstDay];
+  const times = isOpenAllDay(ranges) ? '24 hours' : ranges.map(formatShortRange).join(', ');
+  return `${dayNames.join('–')}, ${times}`;
 }
 
 /** Returns the range that "Add hours" offers: an hour long, an hour after the last one. */
@@ -62,6 +69,11 @@ export function findRangeError(ranges: readonly TimeRange[]): string | undefined
 
 export function sortRanges(ranges: readonly TimeRange[]): TimeRange[] {
   return [...ranges].sort((first, second) => first.start.localeCompare(second.start));
+}
+
+function isOpenAllDay(ranges: readonly TimeRange[]): boolean {
+  const hasNoGap = ranges.every(({ end }, index) => end === (ranges[index + 1]?.start ?? '00:00'));
+  return ranges[0]?.start === '00:00' && hasNoGap;
 }
 
 function formatShortRange({ start, end }: TimeRange): string {
