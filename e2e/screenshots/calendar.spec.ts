@@ -11,7 +11,7 @@ test('calendar', async ({ page }) => {
   await page.clock.install({ time: wednesdayMorning });
   await openSeededApp(page, '/calendar');
   await page.getByRole('radio', { name: 'Week' }).click();
-  await expect(getText(page, 'Becker annual review')).toBeVisible();
+  await expect(getButton(page, /^Becker annual review/)).toBeVisible();
   await captureScreen(page, 'calendar-week');
 
   await getButton(page, 'Add teammate').click();

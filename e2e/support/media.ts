@@ -1,6 +1,9 @@
 import { expect, getButton } from './fixtures';
 
-const waitForDraft = (page) => expect(getButton(page, /^Remove /).last()).toBeVisible();
+async function waitForDraft(page) {
+  await expect(getButton(page, /^Remove /).last()).toBeVisible();
+  await expect(page.getByText('Preparing attachment…')).toBeHidden();
+}
 
 export async function attachFile(page, menuItem, file) {
   await getButton(page, 'Attach').click();

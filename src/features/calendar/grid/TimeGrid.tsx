@@ -13,6 +13,7 @@ import { HOUR_HEIGHT, MINUTE_HEIGHT } from './dimensions';
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const FIRST_WORKING_HOUR = 8;
 const LATEST_INITIAL_HOUR = 12;
+const LABEL_PROPS = { variant: 'caption', color: 'textSecondary', align: 'right' } as const;
 
 interface TimeGridProps {
   leftMargin: number;
@@ -41,7 +42,13 @@ export function TimeGrid({ leftMargin, rightMargin, now, allDayContent, children
       {allDayContent && (
         <ScrollView style={[styles.allDay, { borderBottomColor: separator }]}>
           <View style={[styles.allDayRow, { paddingRight: rightMargin }]}>
-            <GridLabel width={leftMargin}>All day</GridLabel>
+            <CompactText
+              {...LABEL_PROPS}
+              numberOfLines={2}
+              style={[styles.label, { width: leftMargin }]}
+            >
+              All day
+            </CompactText>
             {allDayContent}
           </View>
         </ScrollView>
@@ -54,11 +61,13 @@ export function TimeGrid({ leftMargin, rightMargin, now, allDayContent, children
         <View>
           {HOURS.map((hour) => (
             <View key={hour} aria-hidden style={styles.hour}>
-              <View style={styles.hourLabel}>
-                <GridLabel width={leftMargin}>
-                  {format(new Date(2001, 0, 1, hour), 'h a')}
-                </GridLabel>
-              </View>
+              <CompactText
+                {...LABEL_PROPS}
+                font="mono"
+                style={[styles.label, styles.hourLabel, { width: leftMargin }]}
+              >
+                {format(new Date(2001, 0, 1, hour), 'h a')}
+              </CompactText>
               <View style={[styles.hourLine, { backgroundColor: separator }]} />
             </View>
           ))}
@@ -85,29 +94,15 @@ export function CurrentTimeLine({ now }: { now: Date }) {
   );
 }
 
-function GridLabel({ width, children }: { width: number; children: string }) {
-  return (
-    <CompactText
-      variant="caption"
-      font="mono"
-      color="textSecondary"
-      align="right"
-      style={[styles.gridLabel, { width }]}
-    >
-      {children}
-    </CompactText>
-  );
-}
-
 const styles = StyleSheet.create({
   grid: { flex: 1, borderTopWidth: 1 },
   allDay: { flexGrow: 0, flexShrink: 0, maxHeight: 112, borderBottomWidth: 1 },
   allDayRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
   content: { paddingVertical: spacing.lg },
   hour: { flexDirection: 'row', height: HOUR_HEIGHT },
-  hourLabel: { marginTop: -8 },
+  hourLabel: { marginTop: -8, letterSpacing: -0.6 },
   hourLine: { flex: 1, height: 1 },
-  gridLabel: { paddingRight: 5, letterSpacing: -1.2 },
+  label: { paddingRight: 6 },
   columns: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
   currentTime: { position: 'absolute', left: 0, right: 0, height: 1.5, pointerEvents: 'none' },
   currentTimeDot: { width: 8, height: 8, marginTop: -3.25, marginLeft: -4, borderRadius: 4 },

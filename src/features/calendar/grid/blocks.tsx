@@ -12,6 +12,7 @@ import { showEventDetails } from '../eventDetails';
 import { parseInterval, type Interval } from '../intervals';
 import { formatEventDays, formatTimeRange, getEventTitle } from '../labels';
 import { MINUTE_HEIGHT } from './dimensions';
+import { NarrowLabel } from './NarrowLabel';
 
 const LINE_HEIGHT = 20;
 
@@ -49,15 +50,22 @@ export function EventBlock({
             { backgroundColor: getTint(colors.accentInfo) },
           ]}
         >
-          <CompactText
-            variant={isNarrow ? 'caption' : 'secondary'}
-            font="medium"
-            color="accentInfo"
-            numberOfLines={hasDetails ? lineCount - 1 : lineCount}
-            style={isNarrow && styles.narrowText}
-          >
-            {getEventTitle(event)}
-          </CompactText>
+          {isNarrow ? (
+            <NarrowLabel
+              text={getEventTitle(event)}
+              color="accentInfo"
+              verticalLength={getVerticalLength(position)}
+            />
+          ) : (
+            <CompactText
+              variant="secondary"
+              font="medium"
+              color="accentInfo"
+              numberOfLines={hasDetails ? lineCount - 1 : lineCount}
+            >
+              {getEventTitle(event)}
+            </CompactText>
+          )}
           {hasDetails && (
             <CompactText variant="caption" color="textSecondary">
               {details}
@@ -77,11 +85,7 @@ export function AvailabilityBlock({
 }: BlockProps & { name: string; isBusy: boolean }) {
   const colors = useColors();
   const state = isBusy ? 'Busy' : 'Free';
-  const textProps = {
-    variant: 'caption',
-    color: isBusy ? 'textPrimary' : 'accentSuccess',
-    style: isNarrow && styles.narrowText,
-  } as const;
+  const color = isBusy ? 'textPrimary' : 'accentSuccess';
   const surface: ViewStyle = isBusy
     ? { backgroundColor: colors.controlFill }
     : {
@@ -97,10 +101,24 @@ export function AvailabilityBlock({
       style={[styles.frame, getFrame(position)]}
     >
       <View style={[styles.block, isNarrow && styles.narrowBlock, surface]}>
-        <CompactText {...textProps} font="medium">
-          {state}
-        </CompactText>
-        {getHeight(position) > 2 * LINE_HEIGHT && <CompactText {...textProps}>{name}</CompactText>}
+        {isNarrow ? (
+          <NarrowLabel
+            text={`${state} ${name}`}
+            color={color}
+            verticalLength={getVerticalLength(position)}
+          />
+        ) : (
+          <>
+            <CompactText variant="caption" font="medium" color={color}>
+              {state}
+            </CompactText>
+            {getHeight(position) > 2 * LINE_HEIGHT && (
+              <CompactText variant="caption" color={color}>
+                {name}
+              </CompactText>
+            )}
+          </>
+        )}
       </View>
     </View>
   );
@@ -128,8 +146,6 @@ export function AllDayEvents({
             variant={isNarrow ? 'caption' : 'secondary'}
             font="medium"
             color="accentInfo"
-            numberOfLines={isNarrow ? 2 : 1}
-            style={isNarrow && styles.narrowText}
           >
             {getEventTitle(event)}
           </CompactText>
@@ -141,6 +157,10 @@ export function AllDayEvents({
 
 function getHeight({ startMinute, endMinute }: BlockPosition): number {
   return (endMinute - startMinute) * MINUTE_HEIGHT;
+}
+
+function getVerticalLength(position: BlockPosition): number | undefined {
+  return position.columnCount > 1 ? getHeight(position) - spacing.md : undefined;
 }
 
 function getFrame(position: BlockPosition): ViewStyle {
@@ -165,7 +185,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   narrowBlock: { paddingHorizontal: 2, paddingVertical: 3, borderRadius: radius.badge },
-  narrowText: { fontSize: 11, lineHeight: 14, letterSpacing: -0.3 },
   free: { borderWidth: 1, borderStyle: 'dashed' },
   allDayEvents: { flex: 1, alignSelf: 'flex-start', gap: 3, paddingHorizontal: 1.5 },
   allDayEvent: {
