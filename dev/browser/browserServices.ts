@@ -15,8 +15,12 @@ const API_URL_KEY = 'ledgerline-dev.apiUrl';
 /** Holds the JSON of a `PushScript`. */
 const PUSH_SCRIPT_KEY = 'ledgerline-dev.pushScript';
 
-// Makes inputs behave as on a phone: multiline ones grow, and none draws a focus ring.
-const PHONE_INPUT_STYLES = 'textarea { field-sizing: content } input, textarea { outline: none }';
+// As on a phone: multiline inputs grow, none draws a focus ring, and a switch's thumb stays white.
+const PHONE_INPUT_STYLES = `
+  textarea { field-sizing: content }
+  input, textarea { outline: none }
+  div:has(+ input[role='switch']) { background-color: #ffffff !important }
+`;
 
 /** Browser equivalents of the phone's services, for the preview. */
 export function createBrowserServices(): Services {

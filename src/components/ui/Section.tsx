@@ -11,6 +11,10 @@ import { Icon } from './Icon';
 import { Card, Column, Row } from './Layout';
 import { Text } from './Text';
 
+// The same in both themes, as on the platforms' own switches.
+const SWITCH_OFF_COLOR = '#8c8c8c';
+const SWITCH_THUMB_COLOR = '#ffffff';
+
 interface SectionProps {
   title?: string;
   footer?: string;
@@ -174,7 +178,8 @@ export function SwitchRow({ isOn, disabled, onChange, ...content }: SwitchRowPro
           value={isOn}
           disabled={disabled}
           onValueChange={onChange}
-          trackColor={{ true: colors.accentSuccess }}
+          trackColor={{ false: SWITCH_OFF_COLOR, true: colors.accentSuccess }}
+          thumbColor={SWITCH_THUMB_COLOR}
         />
       </RowContent>
     </View>
