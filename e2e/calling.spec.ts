@@ -47,3 +47,20 @@ test('a texted code verifies the cell number', async ({ page, advisor }) => {
   await expect(getText(page, 'Verified')).toBeVisible();
   expect((await advisor.callApi('GET', '/me')).cellNumber).toBe(CELL_PHONE);
 });
+
+test('a recorded call plays in Call detail', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/dialer');
+  const callId = await connectCall(page, advisor);
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Start recording').click();
+  await expect(getText(page, 'Recording')).toBeVisible();
+  const text =
+    'I would like to move ten thousand dollars to my Roth IRA before the end of the year.';
+  await callSimulator('POST', '/calls/speech', { callId, text });
+  await callSimulator('POST', '/calls/client-hangs-up', { callId });
+
+  await openApp(page, advisor, `/calls/${callId}`);
+  await getButton(page, 'Play').click();
+
+  await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
+});
