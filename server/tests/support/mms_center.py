@@ -6,21 +6,15 @@ from dataclasses import dataclass
 from uuid import uuid4
 from xml.etree import ElementTree
 
-from ledgerline.providers.mms.mm7 import Mm7Settings
-
 CALLBACK_PASSWORD = "mm7-callback-password-of-32-chars"
 NAMESPACE = "http://www.3gpp.org/ftp/Specs/archive/23_series/23.140/schema/REL-6-MM7-1-4"
-
-
-def create_settings(url):
-    return Mm7Settings(
-        url=url,
-        username="ledgerline",
-        password="secret",
-        vasp_id="harbor",
-        vas_id="texting",
-        callback_password=CALLBACK_PASSWORD,
-    )
+SETTINGS = {
+    "username": "ledgerline",
+    "password": "secret",
+    "vasp_id": "harbor",
+    "vas_id": "texting",
+    "callback_password": CALLBACK_PASSWORD,
+}
 
 
 def build_envelope(operation_name, content):

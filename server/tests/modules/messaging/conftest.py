@@ -2,9 +2,9 @@ from dataclasses import replace
 
 import pytest
 
-from ledgerline.providers.mms.mm7 import Mm7Gateway
+from ledgerline.providers.mms.mm7 import Mm7Gateway, Mm7Settings
 from tests.support.local_gateway import serve_gateway
-from tests.support.mms_center import MmsCenter, create_settings
+from tests.support.mms_center import SETTINGS, MmsCenter
 
 
 @pytest.fixture
@@ -12,5 +12,6 @@ def mms_center(runtime, client):
     """Connects the real MM7 adapter to a local MMS center."""
     center = MmsCenter(client)
     with serve_gateway(center.handle_request) as url:
-        runtime.providers = replace(runtime.providers, mms=Mm7Gateway(create_settings(url)))
+        gateway = Mm7Gateway(Mm7Settings(url=url, **SETTINGS))
+        runtime.providers = replace(runtime.providers, mms=gateway)
         yield center
