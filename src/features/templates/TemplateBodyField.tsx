@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { Chip } from '@/components/ui/Chips';
@@ -32,7 +31,7 @@ export function TemplateBodyField({ value, error, onChange }: TemplateBodyFieldP
         label="Message"
         multiline
         value={value}
-        hint={`${characterCount.toLocaleString('en-US')} of ${formatCount(MAX_BODY_LENGTH, 'character')}`}
+        hint={`${characterCount.toLocaleString('en-US')} of ${formatCount(MAX_BODY_LENGTH, 'character')}. Tap to insert:`}
         error={excessCount > 0 ? `Too long by ${formatCount(excessCount, 'character')}.` : error}
         onChangeText={(text) => {
           // The input reports its new selection next.
@@ -45,7 +44,6 @@ export function TemplateBodyField({ value, error, onChange }: TemplateBodyFieldP
         {VARIABLES.map((variable) => (
           <Chip
             key={variable}
-            icon={Plus}
             label={VARIABLE_LABELS[variable]}
             aria-label={`Insert ${VARIABLE_LABELS[variable].toLowerCase()}`}
             onPress={() => insertVariable(variable)}

@@ -91,6 +91,20 @@ def delete_rule(transaction: Transaction, actor: Actor, rule_id: UUID) -> None:
     transaction.publish(actor.team_id, event, audience=[actor.user_id])
 
 
+@templates.handle_deletion
+def release_template(transaction: Transaction, template_id: UUID) -> None:
+    """Keep a template that an active member's rule uses, so that no rule stops unnoticed."""
+    statement = select(AutomationRule).filter_by(template_id=template_id)
+    for rule in transaction.session.scalars(statement).all():
+        owner = accounts.get_user(transaction, rule.owner_id)
+        if owner.is_active:
+            message = (
+                f"{owner.name} uses this template in an automation, which needs another first."
+            )
+            raise ConflictError("template_in_use", message)
+        transaction.session.delete(rule)
+
+
 def apply_settings(
     transaction: Transaction, actor: Actor, rule: AutomationRule, settings: AutomationSettings
 ) -> None:

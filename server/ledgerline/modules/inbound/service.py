@@ -105,7 +105,7 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
         NotificationKind.CLIENT_MESSAGE,
         title=contact.sort_name,
         path=f"/conversations/{conversation.id}",
-        message_text=inbound.body,
+        message_text=conversation.last_message_preview,
     )
     if conversation.next_scheduled_for:
         scheduled_messages = outbound.list_scheduled_messages(transaction, conversation)

@@ -13,8 +13,6 @@ class TemplateScope(StrEnum):
 
 
 class Template(Base):
-    """A row that needs its template, such as an automation rule, has a foreign key to it."""
-
     __tablename__ = "templates"
 
     id: Mapped[UuidPrimaryKey]

@@ -1,10 +1,10 @@
+from collections.abc import Callable
 from uuid import UUID
 
 from sqlalchemy import Select, or_, select
-from sqlalchemy.exc import IntegrityError
 
 from ledgerline.core.actor import Actor
-from ledgerline.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
+from ledgerline.core.errors import ForbiddenError, InvalidInputError, NotFoundError
 from ledgerline.core.events import EventPayload
 from ledgerline.core.idempotency import is_repeated_write
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
@@ -17,6 +17,10 @@ from ledgerline.modules.templates.schemas import (
     TemplateUpdatedEvent,
     UpdateTemplateRequest,
 )
+
+DeletionHandler = Callable[[Transaction, UUID], None]
+
+deletion_handlers: list[DeletionHandler] = []
 
 
 def find_template(
@@ -67,16 +71,18 @@ def update_template(
 
 
 def delete_template(transaction: Transaction, actor: Actor, template_id: UUID) -> None:
-    """Refuse while a foreign key references the template, so that no automation stops unnoticed."""
     template = _lock_editable_template(transaction, actor, template_id)
-    _publish_event(transaction, template, TemplateDeletedEvent(template_id=template.id))
+    for handler in deletion_handlers:
+        handler(transaction, template.id)
+    transaction.session.flush()
     transaction.session.delete(template)
-    try:
-        transaction.session.flush()
-    except IntegrityError as error:
-        raise ConflictError(
-            "template_in_use", "An automation uses this template. Give it another one first."
-        ) from error
+    _publish_event(transaction, template, TemplateDeletedEvent(template_id=template.id))
+
+
+def handle_deletion(handler: DeletionHandler) -> DeletionHandler:
+    """The handler removes its module's references to a template, or raises to keep it."""
+    deletion_handlers.append(handler)
+    return handler
 
 
 def _select_visible(team_id: UUID, user_id: UUID) -> Select[Template]:

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.automations import create_automation
+from tests.support.members import deactivate_member
 from tests.support.templates import create_template, post_template
 
 
@@ -46,6 +48,23 @@ def test_deleted_template_leaves_the_list(advisor):
     advisor.delete(f"/templates/{create_template(advisor)['id']}")
 
     assert advisor.list_all("/templates") == []
+
+
+def test_template_in_use_names_the_automations_owner(advisor, admin):
+    template = create_template(admin, scope="team")
+    create_automation(advisor, "birthday", templateId=template["id"])
+
+    response = admin.delete(f"/templates/{template['id']}")
+
+    assert response.json()["message"].startswith("Alex Morgan uses this template")
+
+
+def test_deactivated_members_automation_does_not_keep_a_template(advisor, admin):
+    template = create_template(admin, scope="team")
+    create_automation(advisor, "birthday", templateId=template["id"])
+    deactivate_member(admin, advisor, admin)
+
+    assert admin.delete(f"/templates/{template['id']}").status_code == 204
 
 
 @pytest.mark.parametrize(("length", "expected_status"), [(1600, 200), (1601, 422)])

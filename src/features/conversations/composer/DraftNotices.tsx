@@ -20,16 +20,15 @@ interface DraftNoticesProps {
 
 /** What blocks the draft, or else how it will travel. */
 export function DraftNotices({ conversation, draft }: DraftNoticesProps) {
-  if (draft.missingVariables.length > 0) {
-    return draft.missingVariables.map((variable) => {
-      const { message, action } = explainMissingVariable(variable, conversation.contacts);
-      return (
-        <Row key={variable} role="alert">
-          <StatusLabel icon={CircleAlert} color="accentDanger" label={message} />
-          {action && <InlineButton label={action.label} onPress={() => action.onPress()} />}
-        </Row>
-      );
-    });
+  const [missingVariable] = draft.missingVariables;
+  if (missingVariable) {
+    const { message, action } = explainMissingVariable(missingVariable, conversation.contacts);
+    return (
+      <Row role="alert">
+        <StatusLabel icon={CircleAlert} color="accentDanger" label={message} />
+        {action && <InlineButton label={action.label} onPress={() => action.onPress()} />}
+      </Row>
+    );
   }
   const windowEnd = getWindowEnd(conversation);
   if (windowEnd) {

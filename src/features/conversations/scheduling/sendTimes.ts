@@ -32,7 +32,10 @@ export function listPresets(now: Date): { label: string; sendTime: Date }[] {
   );
   return [
     { label: 'In 1 hour', sendTime: getDefaultSendTime(now) },
-    ...mornings.map((sendTime) => ({ label: formatDayAndTime(sendTime, now), sendTime })),
+    ...mornings.map((sendTime) => ({
+      label: formatDayAndTime(sendTime, now).replace(':00', ''),
+      sendTime,
+    })),
   ];
 }
 
