@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -59,7 +59,14 @@ export function Timeline<Item extends TimelineItem>({
     if (!isScrolledUpRef.current) listRef.current?.scrollToEnd({ animated: false });
   }
 
-  if (items.length === 0) return query.data ? emptyState : <QueryPlaceholder query={query} />;
+  if (items.length === 0) {
+    // Scrolls, because large text or the keyboard can leave it less room than it needs.
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {query.data ? emptyState : <QueryPlaceholder query={query} />}
+      </ScrollView>
+    );
+  }
   return (
     <View style={styles.timeline} onLayout={keepLatestVisible}>
       <FlashList
