@@ -2,7 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
+import Database from 'lucide-react-native/icons/database';
 import FileText from 'lucide-react-native/icons/file-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 
 import { ScrollScreen } from '@/components/common/Screen';
@@ -11,6 +13,8 @@ import { StackHeader } from '@/components/ui/headers';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { currentTeamQuery, teammatesQuery } from '@/features/account/queries';
 import { summarizeHours } from '@/features/businessHours/hours';
+import { getCrmConnectionStatus } from '@/features/crm/connectionStatus';
+import { crmSettingsQuery } from '@/features/crm/queries';
 import { templatesQuery } from '@/features/templates/queries';
 
 import { ArchiveAlert } from './archive/ArchiveAlert';
@@ -26,6 +30,11 @@ export function AdminScreen() {
       <ArchiveAlert />
       <TeamSection />
       <Section title="Calls">
+        <SectionRow
+          icon={Sparkles}
+          label="Receptionist"
+          onPress={() => router.push('/admin/receptionist')}
+        />
         <DefaultRegionRow />
       </Section>
       <ConnectionsSection />
@@ -63,8 +72,15 @@ function TeamSection() {
 
 function ConnectionsSection() {
   const health = useQuery(archiveHealthQuery).data;
+  const crm = useQuery(crmSettingsQuery).data;
   return (
     <Section title="Connections">
+      <SectionRow
+        icon={Database}
+        label="CRM"
+        value={crm && <Badge {...getCrmConnectionStatus(crm.connection)} />}
+        onPress={() => router.push('/admin/crm')}
+      />
       <SectionRow
         icon={Archive}
         label="Archiver"

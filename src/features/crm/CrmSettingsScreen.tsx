@@ -1,5 +1,4 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import Unplug from 'lucide-react-native/icons/unplug';
 
 import { disconnectCrm, startCrmSync, type CrmSettingsResponse } from '@/api/generated';
 import { QueryContent } from '@/components/common/QueryContent';
@@ -10,6 +9,7 @@ import { confirmAction } from '@/components/ui/dialogs';
 import { StackHeader } from '@/components/ui/headers';
 import { Section, SectionRow } from '@/components/ui/Section';
 
+import { getCrmConnectionStatus } from './connectionStatus';
 import { CrmConnectionForm } from './CrmConnectionForm';
 import { CrmStatusSection } from './CrmStatusSection';
 import { crmSettingsQuery } from './queries';
@@ -49,7 +49,7 @@ export function CrmSettingsScreen() {
               <CrmStatusSection connection={connection} onSync={() => syncing.mutate()} />
             ) : (
               <Section footer="Connect your CRM to keep contacts in step both ways and to file approved call summaries as notes.">
-                <SectionRow label="Status" value={<Badge icon={Unplug} label="Not connected" />} />
+                <SectionRow label="Status" value={<Badge {...getCrmConnectionStatus(null)} />} />
               </Section>
             )}
             <CrmConnectionForm

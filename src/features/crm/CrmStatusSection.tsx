@@ -1,15 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { CrmConnectionResponse } from '@/api/generated';
-import { Badge, type StatusProps } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/Badge';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/toasts';
 import { formatDayAndTime } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
+
+import { getCrmConnectionStatus } from './connectionStatus';
 
 interface CrmStatusSectionProps {
   connection: CrmConnectionResponse;
@@ -28,7 +28,7 @@ export function CrmStatusSection({ connection, onSync }: CrmStatusSectionProps) 
     <Section footer="Contacts sync both ways every minute. If a detail changes in both places, the CRM’s wins. Syncing never deletes a contact or undoes an opt-out.">
       <SectionRow
         label="Status"
-        value={<Badge {...getConnectionStatus(connection)} />}
+        value={<Badge {...getCrmConnectionStatus(connection)} />}
         description={lastError ?? undefined}
       />
       <SectionRow
@@ -61,10 +61,4 @@ export function CrmStatusSection({ connection, onSync }: CrmStatusSectionProps) 
       />
     </Section>
   );
-}
-
-function getConnectionStatus({ isSyncing, lastError }: CrmConnectionResponse): StatusProps {
-  if (isSyncing) return { label: 'Syncing', icon: RefreshCw, color: 'accentInfo' };
-  if (lastError) return { label: 'Not syncing', icon: TriangleAlert, color: 'accentDanger' };
-  return { label: 'Connected', icon: CircleCheck, color: 'accentSuccess' };
 }
