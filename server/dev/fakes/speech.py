@@ -47,7 +47,7 @@ def create_speech_audio(store: FakeStore, text: str) -> bytes:
 
 
 def list_spoken_lines(store: FakeStore, audio: bytes) -> list[SpokenLine]:
-    """Return what is said in a recording's track, a caller's reply or `create_speech_audio`."""
+    """Return what is said in a recording's track or `create_speech_audio`."""
     with av.open(io.BytesIO(audio), "r") as container:
         title = container.metadata.get("title")
     return [SpokenLine.model_validate(item) for item in store.list_items(f"speech:{title}")]

@@ -140,8 +140,7 @@ class FakeVoiceEngine:
             return
         self.speak(runtime, call_id, Side.ADVISOR, text)
         self.speak(runtime, call_id, Side.REMOTE, reply)
-        reply_audio = speech.create_speech_audio(self._store, reply) if reply else None
-        handle_event(runtime, events.PromptFinished(call_id, UUID(prompt_id), reply_audio))
+        handle_event(runtime, events.PromptFinished(call_id, UUID(prompt_id)))
 
     def _record_samples(
         self, runtime: Runtime, call_id: UUID, side: Side, samples: Samples

@@ -495,32 +495,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "crm_notes",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("author_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("subject", sa.String(length=255), nullable=False),
-        sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
-        sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "pending", "delivered", "failed", name="notestatus", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("queued_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("failure_count", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_crm_notes_author_id")),
-        sa.PrimaryKeyConstraint("id"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-    )
-    op.create_index(
-        op.f("ix_crm_notes_team_id_status"), "crm_notes", ["team_id", "status"], unique=False
-    )
-    op.create_table(
         "forwarded_numbers",
         sa.Column("phone", sa.String(length=16), nullable=False),
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -934,6 +908,35 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "crm_notes",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("subject", sa.String(length=255), nullable=False),
+        sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "delivered", "failed", name="notestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("queued_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_crm_notes_author_id")),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_crm_notes_contact_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_crm_notes_team_id_status"), "crm_notes", ["team_id", "status"], unique=False
+    )
+    op.create_table(
         "media_links",
         sa.Column("token_hash", sa.String(length=64), nullable=False),
         sa.Column("media_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -1184,7 +1187,6 @@ def upgrade() -> None:
         sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("finished_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.Column("reply_storage_key", sa.String(length=255), nullable=True),
         sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_call_prompts_call_id")),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",

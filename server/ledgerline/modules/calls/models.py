@@ -201,7 +201,7 @@ class Call(Base):
 
 
 class CallPrompt(Base):
-    """Something that the receptionist says, and the caller's reply."""
+    """Something that the receptionist says. The caller's reply is in the recording."""
 
     __tablename__ = "call_prompts"
 
@@ -209,5 +209,3 @@ class CallPrompt(Base):
     call_id: Mapped[UUID] = mapped_column(ForeignKey("calls.id"))
     created_at: Mapped[datetime]
     finished_at: Mapped[datetime | None]
-    # A WAV file; NULL if the caller said nothing.
-    reply_storage_key: Mapped[str | None]

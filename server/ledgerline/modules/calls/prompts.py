@@ -1,6 +1,5 @@
-"""How the receptionist speaks to a caller, hears the reply and hangs up."""
+"""How the receptionist speaks to a caller, waits for the reply and hangs up."""
 
-import io
 from uuid import UUID
 
 from ledgerline.core.runtime import Runtime
@@ -34,22 +33,11 @@ def play_prompt(runtime: Runtime, call_id: UUID, prompt: Prompt) -> None:
 
 
 def finish_prompt(runtime: Runtime, event: PromptFinished) -> None:
-    storage_key = None
-    if event.reply_audio:
-        storage_key = f"calls/{event.call_id}/replies/{event.prompt_id}.wav"
-        runtime.providers.storage.write_file(storage_key, io.BytesIO(event.reply_audio))
     with runtime.begin() as transaction:
         prompt = transaction.session.get_one(CallPrompt, event.prompt_id, with_for_update=True)
         if prompt.finished_at is None:
-            prompt.finished_at, prompt.reply_storage_key = transaction.now, storage_key
+            prompt.finished_at = transaction.now
             report_milestone(transaction, Milestone.PROMPT_FINISHED, prompt.id)
-
-
-def read_reply(runtime: Runtime, prompt: CallPrompt) -> bytes | None:
-    """Return the caller's reply to `prompt` as a WAV file."""
-    if prompt.reply_storage_key is None:
-        return None
-    return b"".join(runtime.providers.storage.read_file(prompt.reply_storage_key))
 
 
 def end_receptionist_call(runtime: Runtime, call_id: UUID) -> None:

@@ -61,8 +61,7 @@ class CrmNote(Base):
 
     id: Mapped[UuidPrimaryKey]
     team_id: Mapped[UUID]
-    # No foreign key, since merging two contacts deletes one.
-    contact_id: Mapped[UUID]
+    contact_id: Mapped[UUID] = mapped_column(ForeignKey("contacts.id"))
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     subject: Mapped[str]
     body: Mapped[TextColumn]

@@ -68,8 +68,6 @@ class AppReconnected(EngineEvent):
 @dataclass(frozen=True)
 class PromptFinished(EngineEvent):
     prompt_id: UUID
-    # A WAV file, or None if the prompt captures no reply or the caller said nothing.
-    reply_audio: bytes | None
 
 
 @dataclass(frozen=True)

@@ -82,7 +82,7 @@ class Prompt:
     id: UUID
     # An audio file in any common format.
     audio: bytes
-    # Whether to capture what the caller says next, up to the end of their speech.
+    # Whether PromptFinished waits for the end of what the caller says next.
     captures_reply: bool
     # A reply ends after this much silence, or at `max_reply_seconds`.
     end_silence_seconds: float = 1.2

@@ -1,11 +1,5 @@
-from uuid import uuid4
-
-from dev.fakes import speech
 from ledgerline.core.business_hours import WEEKDAYS
-from ledgerline.modules.calls import prompts
-from ledgerline.modules.calls.models import CallPrompt
 from ledgerline.modules.contacts import service as contacts
-from ledgerline.providers.voice.protocol import Prompt
 from tests.support.accounts import get_json
 from tests.support.calls import CLIENT_NUMBER, receive_call, start_active_call
 
@@ -117,18 +111,3 @@ def test_receptionist_ends_the_call_after_3_minutes(advisor, clock, run_workers)
     run_workers()
 
     assert call.get_plan().legs == ()
-
-
-def test_reply_to_a_prompt_is_stored(advisor, runtime, store):
-    call = receive_call(advisor)
-    call.post("decline")
-    audio = speech.create_speech_audio(store, "Who is calling?")
-    prompt = Prompt(id=uuid4(), audio=audio, captures_reply=True)
-
-    prompts.play_prompt(runtime, call.id, prompt)
-    call.engine.queue_reply(call.id, "Margaret")
-    call.engine.deliver_events(runtime)
-
-    with runtime.begin() as transaction:
-        reply = prompts.read_reply(runtime, transaction.session.get(CallPrompt, prompt.id))
-    assert [line.text for line in speech.list_spoken_lines(store, reply)] == ["Margaret"]

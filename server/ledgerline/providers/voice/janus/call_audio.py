@@ -5,7 +5,7 @@ import time
 from collections.abc import Callable
 
 from ledgerline.providers.voice import events
-from ledgerline.providers.voice.audio import SAMPLE_RATE, WAV, Samples, decode_audio, encode_audio
+from ledgerline.providers.voice.audio import SAMPLE_RATE, Samples, decode_audio
 from ledgerline.providers.voice.janus.detectors import KeyDetector, ReplyDetector
 from ledgerline.providers.voice.janus.rooms import Rooms
 from ledgerline.providers.voice.janus.sounds import Sounds
@@ -114,10 +114,8 @@ class CallAudio:
 
     def _finish_prompt(self) -> None:
         prompt = self._call.pending_prompts.pop(0)
-        speech = self._reply_detector.get_speech() if self._reply_detector else None
         self._prompt_file_id = self._reply_detector = None
-        reply_audio = None if speech is None else encode_audio([speech], WAV)
-        self._report(events.PromptFinished(self._call.id, prompt.id, reply_audio))
+        self._report(events.PromptFinished(self._call.id, prompt.id))
 
     def _detect_key(self, side: Side, frame: Samples) -> None:
         if self._key_detectors[side].add_frame(frame) and self._call.plan:

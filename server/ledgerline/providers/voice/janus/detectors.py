@@ -10,7 +10,6 @@ SPEECH_LEVEL = 300
 # Fewer loud frames than this are a click or a cough.
 MIN_SPEECH_FRAME_COUNT = 6
 NO_SPEECH_TIMEOUT_SECONDS = 7
-LEAD_IN_FRAME_COUNT = 15
 # A key lasts at least 40 ms by ITU-T Q.24.
 MIN_KEY_FRAME_COUNT = 2
 
@@ -53,23 +52,19 @@ class ReplyDetector:
     def __init__(self, end_silence_seconds: float, max_seconds: float) -> None:
         self._end_silence_seconds = end_silence_seconds
         self._max_seconds = max_seconds
-        self._frames: list[Samples] = []
-        self._loud_indexes: list[int] = []
+        self._frame_count = 0
+        self._loud_frame_count = 0
+        self._silent_frame_count = 0
 
     def add_frame(self, frame: Samples) -> bool:
         """Return whether the reply is complete."""
-        if get_level(frame) > SPEECH_LEVEL:
-            self._loud_indexes.append(len(self._frames))
-        self._frames.append(frame)
-        last_loud_index = self._loud_indexes[-1] if self._loud_indexes else -1
-        silence_seconds = (len(self._frames) - 1 - last_loud_index) * FRAME_SECONDS
-        timeout = self._end_silence_seconds if self._has_speech() else NO_SPEECH_TIMEOUT_SECONDS
-        return silence_seconds >= timeout or len(self._frames) * FRAME_SECONDS >= self._max_seconds
-
-    def get_speech(self) -> Samples | None:
-        if not self._has_speech():
-            return None
-        return np.concatenate(self._frames[max(self._loud_indexes[0] - LEAD_IN_FRAME_COUNT, 0) :])
-
-    def _has_speech(self) -> bool:
-        return len(self._loud_indexes) >= MIN_SPEECH_FRAME_COUNT
+        is_loud = get_level(frame) > SPEECH_LEVEL
+        self._frame_count += 1
+        self._loud_frame_count += is_loud
+        self._silent_frame_count = 0 if is_loud else self._silent_frame_count + 1
+        has_speech = self._loud_frame_count >= MIN_SPEECH_FRAME_COUNT
+        timeout = self._end_silence_seconds if has_speech else NO_SPEECH_TIMEOUT_SECONDS
+        return (
+            self._silent_frame_count * FRAME_SECONDS >= timeout
+            or self._frame_count * FRAME_SECONDS >= self._max_seconds
+        )
