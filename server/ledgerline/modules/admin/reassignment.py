@@ -15,11 +15,18 @@ from ledgerline.modules.admin.schemas import ClientsReassignedEvent
 from ledgerline.modules.consent import service as consent
 from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import Contact
+from ledgerline.modules.crm.models import CrmNote
 from ledgerline.modules.messaging import conversations, outbound
 from ledgerline.modules.messaging.models import Conversation, DeliveryAttempt
 
 # The id of each duplicate row, and the id of the row that replaces it.
 Replacements = dict[UUID, UUID]
+
+# Columns that hold a row's id without a foreign key.
+UNCONSTRAINED_REFERENCES = {
+    Contact: Base.metadata.tables[CrmNote.__tablename__].c.contact_id,
+    Conversation: Base.metadata.tables[DeliveryAttempt.__tablename__].c.conversation_id,
+}
 
 
 def reassign_clients(transaction: Transaction, owner: User, successor: User) -> None:
@@ -109,9 +116,6 @@ def _merge_conversations(
         else:
             conversation.participant_key = participant_key
     _replace_rows(transaction, Conversation, replacements)
-    # This column has no foreign key.
-    attempts = Base.metadata.tables[DeliveryAttempt.__tablename__]
-    _replace_references(transaction, attempts.c.conversation_id, replacements)
 
 
 def _merge_conversation(duplicate: Conversation, kept: Conversation) -> None:
@@ -140,6 +144,7 @@ def _replace_rows(
         for key in table.foreign_keys:
             if key.references(target_table):
                 _replace_references(transaction, key.parent, replacements)
+    _replace_references(transaction, UNCONSTRAINED_REFERENCES[model], replacements)
     transaction.session.connection().execute(delete(model).where(model.id.in_(replacements)))
 
 
