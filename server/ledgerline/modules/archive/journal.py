@@ -32,13 +32,24 @@ def render_record(
     messages = []
     for part_number, part in enumerate(parts, start=1):
         message = _create_message(record, content, part_number, len(parts))
-        # Bytes, because set_content(str) normalizes line endings and appends one.
-        message.set_content(part.body, "text", "plain", params={"charset": "utf-8"})
+        _set_body(message, part.body)
         for file in part.files:
             maintype, _, subtype = file.content_type.partition("/")
             message.add_attachment(file.content, maintype, subtype, filename=file.name)
         messages.append(message)
     return messages
+
+
+def render_record_text(record: ArchiveRecord, content: RecordContent) -> EmailMessage:
+    """Return the record as one message of any size, without its attachments."""
+    message = _create_message(record, content)
+    _set_body(message, content.body.encode())
+    return message
+
+
+def _set_body(message: EmailMessage, body: bytes) -> None:
+    # Bytes, because set_content(str) normalizes line endings and appends one.
+    message.set_content(body, "text", "plain", params={"charset": "utf-8"})
 
 
 def _create_message(

@@ -69,7 +69,14 @@ def write_consent_history(
         for change in chain.from_iterable(batches):
             advisor = names.get(change.advisor_id)
             write_row(
-                [change.created_at, change.phone, change.action, change.source, advisor, change.note]
+                [
+                    change.created_at,
+                    change.phone,
+                    change.action,
+                    change.source,
+                    advisor,
+                    change.note,
+                ]
             )
 
 

@@ -85,7 +85,9 @@ def search_clients(
     )
     return fetch_page(
         transaction.session,
-        select(Contact).filter_by(team_id=admin.team_id).where(contacts.build_search_filter(search)),
+        select(Contact)
+        .filter_by(team_id=admin.team_id)
+        .where(contacts.build_search_filter(search)),
         page,
         sort_columns=(Contact.sort_name, Contact.id),
         descending=False,

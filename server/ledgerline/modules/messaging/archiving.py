@@ -4,6 +4,7 @@ from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.archive import service as archive
 from ledgerline.modules.archive.schemas import RecordContent, RecordParticipant
+from ledgerline.modules.flagging import service as flagging
 from ledgerline.modules.media import service as media
 from ledgerline.modules.messaging.models import Channel, Conversation, Message
 
@@ -13,8 +14,23 @@ CHANNEL_LABELS = {Channel.SMS: "Text", Channel.CHAT_NETWORK: "Chat network messa
 
 
 def archive_message(transaction: Transaction, conversation: Conversation, message: Message) -> None:
+    """Every origin passes here once, in its final wording, so this is also where it is flagged."""
     content = _build_content(transaction, conversation, message)
     _add_record(transaction, conversation, message, MESSAGE_SOURCE_TYPE, content)
+    sender_id = message.sender_contact_id
+    flagging.flag_message(
+        transaction,
+        team_id=conversation.team_id,
+        advisor_id=conversation.owner_id,
+        message_id=message.id,
+        is_inbound=sender_id is not None,
+        client_labels=[
+            contact.sort_name
+            for contact in conversation.contacts
+            if sender_id in (None, contact.id)
+        ],
+        body=message.body,
+    )
 
 
 def archive_cancellation(
