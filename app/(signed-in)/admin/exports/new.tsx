@@ -1,0 +1,1 @@
+export { NewExportScreen as default } from '@/features/compliance/exports/NewExportScreen';

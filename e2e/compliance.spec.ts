@@ -1,0 +1,100 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+
+import {
+  callSimulator,
+  CLIENT_PHONE,
+  createFirm,
+  sendClientText,
+  startConversation,
+} from './support/api';
+import { allowMicrophone } from './support/calls';
+import { expect, getButton, getText, openApp, test } from './support/fixtures';
+
+function createClient(member) {
+  const contact = { id: randomUUID(), name: 'Margaret Okafor', phone: CLIENT_PHONE };
+  return member.callApi('POST', '/contacts', contact);
+}
+
+async function openWireRequest(page, advisor) {
+  await createClient(advisor);
+  await openApp(page, advisor, `/conversations/${(await startConversation(advisor)).id}`);
+  await expect(getButton(page, 'Send')).toBeVisible();
+  await sendClientText(advisor, 'Please wire $40,000 today');
+  await expect(getText(page, 'Verify by phone')).toBeVisible();
+}
+
+test('a listed term is pointed out, flagged and escalated', async ({ page, browser }) => {
+  const [admin, advisor] = await createFirm(['Sofia Alvarez', 'Jordan Park']);
+  const advisorPage = await browser.newPage();
+  await openApp(advisorPage, advisor, `/conversations/${(await startConversation(advisor)).id}`);
+  await openApp(page, admin, '/admin');
+  await getButton(page, /Review terms/).click();
+  await page.getByRole('textbox', { name: 'New term' }).fill('moonshot');
+  await getButton(page, 'Add term').click();
+
+  await advisorPage.getByRole('textbox', { name: 'Message', exact: true }).fill('Two moonshots');
+  await expect(getText(advisorPage, 'Texts with “moonshot” go to compliance review.')).toBeVisible();
+  await getButton(advisorPage, 'Send').click();
+  await expect(getText(advisorPage, 'Delivered')).toBeVisible();
+  await advisorPage.close();
+  await getButton(page, 'Back').click();
+  await getButton(page, /Review queue/).click();
+  await getText(page, 'Two moonshots').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Exaggerated claim');
+  await getButton(page, 'Escalate').click();
+
+  await expect(getText(page, 'Nothing to review')).toBeVisible();
+  await page.getByRole('radio', { name: 'Escalated' }).click();
+  await getText(page, 'Two moonshots').click();
+  await expect(getText(page, 'Escalated by Sofia Alvarez')).toBeVisible();
+});
+
+test('a completed call clears “Verify by phone”', async ({ page, advisor }) => {
+  await openWireRequest(page, advisor);
+
+  await allowMicrophone(page);
+  await getButton(page, 'Call to verify').click();
+  await expect(getText(page, 'Ringing…')).toBeVisible();
+  const { items } = await advisor.callApi('GET', '/calls/live');
+  await callSimulator('POST', '/calls/client-answers', { callId: items[0].id });
+  await expect(getButton(page, 'Hold')).toBeEnabled();
+  await getButton(page, 'End call').click();
+
+  await expect(getButton(page, /^Call: Outgoing/)).toBeVisible();
+  await expect(getText(page, 'Verify by phone')).toBeHidden();
+});
+
+test('“Verify by phone” is dismissed only with a reason', async ({ page, advisor }) => {
+  await openWireRequest(page, advisor);
+
+  await getButton(page, 'Dismiss').click();
+  await getButton(page, 'Dismiss warning').click();
+  await expect(getText(page, 'Say why no call is needed.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Confirmed in person');
+  await getButton(page, 'Dismiss warning').click();
+
+  await expect(getText(page, 'Verify by phone')).toBeHidden();
+});
+
+test('an export is saved, passes verification and is logged', async ({ page, advisor }, info) => {
+  await createClient(advisor);
+  await sendClientText(advisor, 'Hello');
+  await openApp(page, advisor, '/admin');
+  await getButton(page, 'Examination exports').click();
+  await getButton(page, 'New export').click();
+  await getButton(page, /^Client/).click();
+  await page.getByRole('textbox', { name: 'Name or number' }).fill('okafor');
+  await getButton(page, /Margaret Okafor/).click();
+  await expect(getButton(page, /^Client.*Margaret Okafor/)).toBeVisible();
+  await getButton(page, 'Create export').click();
+
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Save or share').click();
+
+  const cwd = info.outputPath('export');
+  execFileSync('python3', ['-m', 'zipfile', '-e', await (await download).path(), cwd]);
+  expect(execFileSync('sha256sum', ['-c', 'SHA256SUMS'], { cwd }).toString()).toMatch(/\.eml: OK/);
+  await openApp(page, advisor, '/admin/audit-log');
+  await expect(page.getByText(/^Downloaded an export of Margaret Okafor/)).toBeVisible();
+});

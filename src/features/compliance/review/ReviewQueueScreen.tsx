@@ -1,0 +1,80 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState } from 'react';
+
+import type { FlaggedMessageResponse, ReviewStatus } from '@/api/generated';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge, StatusLabel } from '@/components/ui/Badge';
+import { FilterChips } from '@/components/ui/Chips';
+import { StackHeader } from '@/components/ui/headers';
+import { ListRow } from '@/components/ui/ListRow';
+import { EmptyState } from '@/components/ui/placeholders';
+import { formatListTime } from '@/lib/dates';
+
+import { createReviewQueueQuery } from '../queries';
+import { useMemberNames } from '../useMemberNames';
+import { getParties, REVIEW_STATUSES } from './labels';
+
+const FILTERS = (['open', 'escalated', 'approved'] as const).map((value) => ({
+  value,
+  label: REVIEW_STATUSES[value].label,
+}));
+const EMPTY_TITLES: Record<ReviewStatus, string> = {
+  open: 'Nothing to review',
+  escalated: 'Nothing escalated',
+  approved: 'Nothing approved yet',
+};
+
+export function ReviewQueueScreen() {
+  const [status, setStatus] = useState<ReviewStatus>('open');
+  const queueQuery = useInfiniteQuery(createReviewQueueQuery(status));
+  const subtitle = <StatusLabel label="What you read here is logged" />;
+  return (
+    <Screen header={<StackHeader title="Review queue" subtitle={subtitle} />}>
+      <FilterChips options={FILTERS} value={status} onChange={setStatus} />
+      <PagedList
+        query={queueQuery}
+        items={queueQuery.data}
+        renderItem={({ item }) => <FlaggedRow flagged={item} />}
+        emptyState={
+          <EmptyState
+            icon={REVIEW_STATUSES[status].icon}
+            title={EMPTY_TITLES[status]}
+            description="Client messages with one of your firm’s terms come here for review."
+            action={{ label: 'Edit terms', onPress: () => router.push('/admin/review-terms') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function FlaggedRow({ flagged }: { flagged: FlaggedMessageResponse }) {
+  const getMemberName = useMemberNames();
+  const { sender, recipient } = getParties(flagged, getMemberName(flagged.advisorId));
+  return (
+    <ListRow
+      title={sender}
+      leading={<Avatar name={sender.startsWith('(') || sender.startsWith('+') ? null : sender} />}
+      timestamp={formatListTime(flagged.createdAt)}
+      description={flagged.body}
+      footer={
+        <>
+          <StatusLabel
+            icon={flagged.isInbound ? ArrowDownLeft : ArrowUpRight}
+            label={`To ${recipient}`}
+          />
+          {flagged.terms.map((term) => (
+            <Badge key={term} icon={Flag} color="accentWarning" label={term} />
+          ))}
+        </>
+      }
+      onPress={() => router.push(`/admin/review/${flagged.id}`)}
+    />
+  );
+}

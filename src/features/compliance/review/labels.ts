@@ -1,0 +1,23 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Flag from 'lucide-react-native/icons/flag';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import type { FlaggedMessageResponse, ReviewStatus } from '@/api/generated';
+import type { StatusProps } from '@/components/ui/Badge';
+import { formatPhoneNumber } from '@/lib/phoneNumbers';
+import { joinNames } from '@/lib/text';
+
+export const REVIEW_STATUSES: Record<ReviewStatus, Required<StatusProps>> = {
+  open: { label: 'To review', icon: Flag, color: 'accentWarning' },
+  escalated: { label: 'Escalated', icon: TriangleAlert, color: 'accentDanger' },
+  approved: { label: 'Approved', icon: CircleCheck, color: 'accentSuccess' },
+};
+
+export function getParties(flagged: FlaggedMessageResponse, advisorName: string) {
+  const clients = joinNames(
+    flagged.clientLabels.map((label) => (/^\+\d+$/.test(label) ? formatPhoneNumber(label) : label)),
+  );
+  return flagged.isInbound
+    ? { sender: clients, recipient: advisorName }
+    : { sender: advisorName, recipient: clients };
+}

@@ -1,0 +1,8 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { getReviewTerms } from '@/api/generated';
+
+export const termListQuery = queryOptions({
+  queryKey: ['reviewTerms'],
+  queryFn: ({ signal }) => getReviewTerms({ signal }),
+});
