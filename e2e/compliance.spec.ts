@@ -34,7 +34,9 @@ test('a listed term is pointed out, flagged and escalated', async ({ page, brows
   await getButton(page, 'Add term').click();
 
   await advisorPage.getByRole('textbox', { name: 'Message', exact: true }).fill('Two moonshots');
-  await expect(getText(advisorPage, 'Texts with “moonshot” go to compliance review.')).toBeVisible();
+  await expect(
+    getText(advisorPage, 'Texts with “moonshot” go to compliance review.'),
+  ).toBeVisible();
   await getButton(advisorPage, 'Send').click();
   await expect(getText(advisorPage, 'Delivered')).toBeVisible();
   await advisorPage.close();

@@ -52,9 +52,7 @@ function CheckBanner({ check }: { check: CallbackCheckResponse }) {
               label="Call to verify"
               icon={Phone}
               disabled={isDisabled}
-              onPress={() =>
-                placeCall({ phone: phoneOnFile, name: contactName ?? formatPhoneNumber(phoneOnFile) })
-              }
+              onPress={() => placeCall({ phone: phoneOnFile, name: contactName })}
             />
           )}
           <Button

@@ -4,6 +4,7 @@ import { ThreadLayout } from '@/components/common/messages/ThreadLayout';
 import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/ui/headers';
+import { CallbackBanner } from '@/features/callbackChecks/CallbackBanner';
 
 import { ClientComposer } from './composer/ClientComposer';
 import { ConversationHeader } from './ConversationHeader';
@@ -23,6 +24,7 @@ export function ConversationScreen({ conversationId }: { conversationId: string 
   return (
     <Screen header={<ConversationHeader conversation={conversation} />}>
       <ThreadLayout timeline={<ConversationTimeline conversation={conversation} />}>
+        <CallbackBanner conversationId={conversation.id} />
         <ClientComposer conversation={conversation} />
       </ThreadLayout>
     </Screen>

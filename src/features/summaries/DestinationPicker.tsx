@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Layout';
 import { ChoiceRow, Section, SectionRow } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { TermHint } from '@/features/reviewTerms/TermHint';
 
 import { DESTINATION_LABELS } from './labels';
 import { SummaryText } from './SummaryText';
@@ -71,6 +72,7 @@ export function DestinationPicker({ summary, clientName, onShare }: DestinationP
             {clientName} will receive exactly this
           </Text>
           <SummaryText body={summary.body} />
+          <TermHint text={summary.body} />
         </Card>
       )}
       <Button

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Chip } from '@/components/ui/Chips';
 import { Column, Row } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
+import { TermHint } from '@/features/reviewTerms/TermHint';
 import { countCharacters, formatCount } from '@/lib/text';
 import { replaceSelection, type TextSelection } from '@/lib/textSelection';
 
@@ -40,6 +41,7 @@ export function TemplateBodyField({ value, error, onChange }: TemplateBodyFieldP
         }}
         onSelectionChange={(event) => setSelection(event.nativeEvent.selection)}
       />
+      <TermHint text={value} />
       <Row>
         {VARIABLES.map((variable) => (
           <Chip

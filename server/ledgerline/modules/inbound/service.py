@@ -15,10 +15,12 @@ from ledgerline.modules.accounts.models import User
 from ledgerline.modules.archive import service as archive
 from ledgerline.modules.archive.schemas import RecordContent, RecordParticipant
 from ledgerline.modules.automations import sending as automations
+from ledgerline.modules.callback_checks import service as callback_checks
 from ledgerline.modules.consent import service as consent
 from ledgerline.modules.consent.keywords import Keyword, detect_keyword
 from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import Contact
+from ledgerline.modules.flagging import service as flagging
 from ledgerline.modules.media import service as media
 from ledgerline.modules.media.uploads import store_inbound_media
 from ledgerline.modules.messaging import conversations, messages, outbound
@@ -85,13 +87,22 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
     contact = contacts.lock_contact(transaction, contact.id)
     if contact.blocked:
         _archive_unshown_message(transaction, owner, message_id, inbound, "blocked number")
+        flagging.flag_message(
+            transaction,
+            team_id=owner.team_id,
+            advisor_id=owner.id,
+            message_id=message_id,
+            is_inbound=True,
+            client_labels=[contact.sort_name],
+            body=inbound.body,
+        )
         return
 
     contact.chat_network_id = inbound.sender_chat_network_id or contact.chat_network_id
     conversation = conversations.get_or_create_conversation(
         transaction, inbound.channel, participants
     )
-    messages.add_inbound_message(
+    message = messages.add_inbound_message(
         transaction,
         conversation,
         contact,
@@ -99,6 +110,7 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
         body=inbound.body,
         media_ids=inbound.media_ids,
     )
+    callback_checks.open_check_if_needed(transaction, contact, message)
     notifications.notify_user(
         transaction,
         owner.id,

@@ -16,7 +16,11 @@ import { useMemberNames } from '../useMemberNames';
 import { getParties } from './labels';
 
 /** The flagged message among its neighbors, with the advisor's on the right. */
-export function MessageContext({ review: { flaggedMessage, context } }: { review: ReviewResponse }) {
+export function MessageContext({
+  review: { flaggedMessage, context },
+}: {
+  review: ReviewResponse;
+}) {
   const getMemberName = useMemberNames();
   const { sender, recipient } = getParties(flaggedMessage, getMemberName(flaggedMessage.advisorId));
   return (

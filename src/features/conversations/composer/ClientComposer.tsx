@@ -5,6 +5,7 @@ import { DraftAttachments } from '@/components/common/media/DraftAttachments';
 import { useIsPreparingAttachments } from '@/components/common/media/useDraftAttachments';
 import { Composer } from '@/components/common/messages/Composer';
 import { IconButton } from '@/components/ui/Button';
+import { TermHint } from '@/features/reviewTerms/TermHint';
 import { MAX_BODY_LENGTH } from '@/features/templates/variables';
 import { countCharacters } from '@/lib/text';
 
@@ -51,7 +52,14 @@ export function ClientComposer({ conversation }: { conversation: ConversationRes
         isSendBlocked={isSendBlocked}
         hasAttachments={draft.hasAttachments}
         header={<DraftAttachments threadId={conversation.id} />}
-        notices={!lacksConsent && <DraftNotices conversation={conversation} draft={draft} />}
+        notices={
+          !lacksConsent && (
+            <>
+              <TermHint text={draft.text} />
+              <DraftNotices conversation={conversation} draft={draft} />
+            </>
+          )
+        }
         tools={<ComposerTools conversationId={conversation.id} draft={draft} />}
         sendOptions={
           <IconButton

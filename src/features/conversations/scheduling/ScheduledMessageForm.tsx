@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -15,6 +15,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { navigateBack } from '@/components/ui/headers';
 import { FormTextField } from '@/components/ui/TextField';
+import { TermHint } from '@/features/reviewTerms/TermHint';
 import { MAX_BODY_LENGTH } from '@/features/templates/variables';
 import { countCharacters, formatCount } from '@/lib/text';
 
@@ -49,6 +50,7 @@ export function ScheduledMessageForm({ message, scheduledFor }: ScheduledMessage
       schedule: { sendTime: new Date(scheduledFor), cancelsOnReply: message.cancelsOnReply },
     },
   });
+  const editedBody = useWatch({ control: form.control, name: 'body' });
   const saving = useMutation({
     mutationFn: (body: EditScheduledMessageRequest) =>
       editScheduledMessage({ path: { message_id: message.id }, body }),
@@ -82,6 +84,7 @@ export function ScheduledMessageForm({ message, scheduledFor }: ScheduledMessage
         />
       )}
       <FormTextField control={form.control} name="body" label="Message" multiline />
+      <TermHint text={editedBody} />
       <Controller
         control={form.control}
         name="schedule"
