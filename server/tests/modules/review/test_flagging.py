@@ -69,7 +69,7 @@ def test_blocked_number_is_flagged(advisor, admin):
 def test_scheduled_message_is_flagged_in_its_final_wording(advisor, admin, clock, run_workers):
     message = schedule_message(advisor, start_conversation(advisor), "A sure thing")
     edit = {"body": "I guarantee it", "scheduledFor": message["scheduledFor"]}
-    get_json(advisor.patch(f"/messages/{message['id']}", json=edit))
+    get_json(advisor.put(f"/messages/{message['id']}", json=edit))
 
     clock.advance(minutes=10)
     run_workers()
