@@ -66,7 +66,7 @@ The SHA-256 of {manifest} itself is shown with this export in Ledgerline.
 
 
 class ContentWriter:
-    """Counts what it writes in the detached `export`, and calls `report_progress` per batch."""
+    """Counts what it writes in the detached `export`, and calls `report_progress` as it goes."""
 
     def __init__(
         self, runtime: Runtime, export: Export, bundle: Bundle, report_progress: Callable[[], None]
@@ -115,6 +115,8 @@ class ContentWriter:
             self._bundle.add_file(path, chunks)
             message["X-Ledgerline-Attachment"] = path
             attachment_paths.append(path)
+            # A batch of long recordings could otherwise outlast the lease.
+            self._report_progress()
         message_path = f"messages/{stem}.eml"
         self._bundle.add_file(message_path, [message.as_bytes()])
         return [

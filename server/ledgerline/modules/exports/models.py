@@ -35,7 +35,7 @@ class Export(Base):
 
     status: Mapped[ExportStatus] = mapped_column(default=ExportStatus.BUILDING)
     attempt_count: Mapped[int] = mapped_column(default=0)
-    # The worker that builds it renews this with each batch.
+    # The worker that builds it renews this as it makes progress.
     lease_expires_at: Mapped[datetime | None]
     record_count: Mapped[int] = mapped_column(default=0)
     written_count: Mapped[int] = mapped_column(default=0)
