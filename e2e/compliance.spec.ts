@@ -28,8 +28,8 @@ test('a listed term is pointed out, flagged and escalated', async ({ page, brows
   const [admin, advisor] = await createFirm(['Sofia Alvarez', 'Jordan Park']);
   const advisorPage = await browser.newPage();
   await openApp(advisorPage, advisor, `/conversations/${(await startConversation(advisor)).id}`);
-  await openApp(page, admin, '/admin');
-  await getButton(page, /Review terms/).click();
+  await openApp(page, admin, '/admin/review');
+  await getButton(page, 'Edit terms').click();
   await page.getByRole('textbox', { name: 'New term' }).fill('moonshot');
   await getButton(page, 'Add term').click();
 
@@ -40,8 +40,7 @@ test('a listed term is pointed out, flagged and escalated', async ({ page, brows
   await getButton(advisorPage, 'Send').click();
   await expect(getText(advisorPage, 'Delivered')).toBeVisible();
   await advisorPage.close();
-  await getButton(page, 'Back').click();
-  await getButton(page, /Review queue/).click();
+  await openApp(page, admin, '/admin/review');
   await getText(page, 'Two moonshots').click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Exaggerated claim');
   await getButton(page, 'Escalate').click();
@@ -82,8 +81,7 @@ test('“Verify by phone” is dismissed only with a reason', async ({ page, adv
 test('an export is saved, passes verification and is logged', async ({ page, advisor }, info) => {
   await createClient(advisor);
   await sendClientText(advisor, 'Hello');
-  await openApp(page, advisor, '/admin');
-  await getButton(page, 'Examination exports').click();
+  await openApp(page, advisor, '/admin/exports');
   await getButton(page, 'New export').click();
   await getButton(page, /^Client/).click();
   await page.getByRole('textbox', { name: 'Name or number' }).fill('okafor');
