@@ -112,6 +112,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_events_created_at"), "events", ["created_at"], unique=False)
     op.create_table(
+        "flagged_messages",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("advisor_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("message_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("is_inbound", sa.Boolean(), nullable=False),
+        sa.Column("client_labels", sa.JSON(), nullable=False),
+        sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("terms", sa.JSON(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "escalated", "approved", name="reviewstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_flagged_messages_message_id"), "flagged_messages", ["message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_flagged_messages_team_id_status_created_at_id"),
+        "flagged_messages",
+        ["team_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "idempotency_keys",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("content_hash", sa.String(length=64), nullable=False),
@@ -258,6 +289,51 @@ def upgrade() -> None:
         op.f("ix_crm_connections_next_sync_at"), "crm_connections", ["next_sync_at"], unique=False
     )
     op.create_table(
+        "exports",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("requested_by_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("client_phone", sa.String(length=16), nullable=True),
+        sa.Column("client_name", sa.String(length=255), nullable=True),
+        sa.Column("advisor_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("timezone", sa.String(length=255), nullable=False),
+        sa.Column("includes_team_chats", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "building",
+                "ready",
+                "failed",
+                "expired",
+                name="exportstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("lease_expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("record_count", sa.Integer(), nullable=False),
+        sa.Column("written_count", sa.Integer(), nullable=False),
+        sa.Column("acknowledged_count", sa.Integer(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("manifest_sha256", sa.String(length=64), nullable=True),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_exports_team_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_exports_team_id_created_at_id"),
+        "exports",
+        ["team_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "receptionist_settings",
         sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("greeting", mysql.MEDIUMTEXT(), nullable=False),
@@ -265,6 +341,38 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["team_id"], ["teams.id"], name=op.f("fk_receptionist_settings_team_id")
         ),
+        sa.PrimaryKeyConstraint("team_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "review_decisions",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("flagged_message_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("reviewer_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum("approved", "escalated", name="reviewaction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("note", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("is_self_review", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["flagged_message_id"],
+            ["flagged_messages.id"],
+            name=op.f("fk_review_decisions_flagged_message_id"),
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "term_lists",
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("terms", sa.JSON(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_term_lists_team_id")),
         sa.PrimaryKeyConstraint("team_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
@@ -686,6 +794,54 @@ def upgrade() -> None:
         op.f("ix_calendar_events_user_id_start"),
         "calendar_events",
         ["user_id", "start"],
+        unique=False,
+    )
+    op.create_table(
+        "callback_checks",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("message_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "money_movement", "bank_details", name="requestkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("phone_on_file", sa.String(length=16), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "verified", "dismissed", name="checkstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("resolved_by_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("dismissal_reason", mysql.MEDIUMTEXT(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_callback_checks_contact_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_callback_checks_conversation_id"),
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_callback_checks_message_id"), "callback_checks", ["message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_callback_checks_team_id_status"),
+        "callback_checks",
+        ["team_id", "status"],
         unique=False,
     )
     op.create_table(

@@ -13,6 +13,7 @@ import { StackHeader } from '@/components/ui/headers';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { currentTeamQuery, teammatesQuery } from '@/features/account/queries';
 import { summarizeHours } from '@/features/businessHours/hours';
+import { ComplianceSection } from '@/features/compliance/ComplianceSection';
 import { getCrmConnectionStatus } from '@/features/crm/connectionStatus';
 import { crmSettingsQuery } from '@/features/crm/queries';
 import { templatesQuery } from '@/features/templates/queries';
@@ -29,6 +30,7 @@ export function AdminScreen() {
     <ScrollScreen header={<StackHeader title="Admin Settings" subtitle={subtitle} />}>
       <ArchiveAlert />
       <TeamSection />
+      <ComplianceSection />
       <Section title="Calls">
         <SectionRow
           icon={Sparkles}
