@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Mail from 'lucide-react-native/icons/mail';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import Users from 'lucide-react-native/icons/users';
 
 import type { ConversationResponse } from '@/api/generated';
@@ -9,6 +12,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge, StatusLabel } from '@/components/ui/Badge';
 import { showMenu } from '@/components/ui/dialogs';
 import { ListRow } from '@/components/ui/ListRow';
+import { SelectionMark } from '@/components/ui/Section';
 import { SwipeAction } from '@/components/ui/SwipeAction';
 import { OptedOutBadge } from '@/features/contacts/ContactRow';
 import { getScheduledStatus } from '@/features/conversations/history/deliveryStatus';
@@ -22,10 +26,14 @@ import { useOutboxEntries } from '@/sync/outbox';
 
 interface InboxRowProps {
   conversation: ConversationResponse;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  onToggleSelected(conversation: ConversationResponse): void;
+  onSetUnread(conversation: ConversationResponse, isUnread: boolean): void;
   onStopBlockDelete(conversation: ConversationResponse): void;
 }
 
-export function InboxRow({ conversation, onStopBlockDelete }: InboxRowProps) {
+export function InboxRow({ conversation, isSelected, onToggleSelected, onSetUnread, onStopBlockDelete }: InboxRowProps) {
   const { id, contacts, lastMessageAt, lastMessageDirection, lastMessagePreview } = conversation;
   const draft = useDraft(id).trim();
   const title = getConversationTitle(conversation);
@@ -36,21 +44,31 @@ export function InboxRow({ conversation, onStopBlockDelete }: InboxRowProps) {
     icon: Ban,
     onPress: () => onStopBlockDelete(conversation),
   };
-  const openMenu = () => showMenu(title, [{ ...stopBlockDelete, isDestructive: true }]);
+  const isUnread = conversation.unreadCount > 0;
+  const content = {
+    leading: contacts.length > 1 ? <Avatar icon={Users} /> : <Avatar name={contacts[0]?.name} />,
+    title,
+    timestamp: lastMessageAt ? formatListTime(lastMessageAt) : undefined,
+    description: draft ? `Draft: ${draft}` : preview,
+    isEmphasized: isUnread,
+    footer: <ConversationBadges conversation={conversation} />,
+  };
+  const toggleSelected = () => onToggleSelected(conversation);
+  const openMenu = () => showMenu(title, [
+    { label: isUnread ? 'Mark read' : 'Mark unread', icon: isUnread ? MailOpen : Mail, onPress: () => onSetUnread(conversation, !isUnread) },
+    { label: 'Select', icon: CircleCheck, onPress: toggleSelected },
+    { ...stopBlockDelete, isDestructive: true }]);
+
+  if (isSelected !== undefined) {
+    return <ListRow {...content} role="checkbox" aria-checked={isSelected} trailing={<SelectionMark isSelected={isSelected} />} onPress={toggleSelected} />;
+  }
   return (
     // Keyed, because the list recycles rows and would carry an open swipe to another one.
     <SwipeAction key={id} {...stopBlockDelete}>
       {(isRevealed) => (
         <ListRow
+          {...content}
           disabled={isRevealed}
-          leading={
-            contacts.length > 1 ? <Avatar icon={Users} /> : <Avatar name={contacts[0]?.name} />
-          }
-          title={title}
-          timestamp={lastMessageAt ? formatListTime(lastMessageAt) : undefined}
-          description={draft ? `Draft: ${draft}` : preview}
-          isEmphasized={conversation.unreadCount > 0}
-          footer={<ConversationBadges conversation={conversation} />}
           onPress={() => router.push(getConversationHref(id))}
           onLongPress={openMenu}
           accessibilityActions={[{ name: 'longpress', label: 'Conversation actions' }]}

@@ -9,9 +9,11 @@ import { useState } from 'react';
 import type { InboxFilter } from '@/api/generated';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
-import { IconButton } from '@/components/ui/Button';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button, IconButton } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/Chips';
 import { TabHeader } from '@/components/ui/headers';
+import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/placeholders';
 import { SearchField } from '@/components/ui/SearchField';
 import { createInboxQuery } from '@/features/conversations/queries';
@@ -20,6 +22,8 @@ import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { InboxAlerts } from './InboxAlerts';
 import { InboxRow } from './InboxRow';
+import { SelectionBar } from './SelectionBar';
+import { useInboxSelection, useSetReadState } from './useInboxSelection';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -42,7 +46,10 @@ export function InboxScreen() {
   const search = useDebouncedValue(searchText.trim());
   const inboxQuery = useInfiniteQuery(createInboxQuery(filter, search));
   const stopBlockDelete = useStopBlockDelete();
-  const actions = (
+  const { mutate: setReadState } = useSetReadState();
+  const { selection, toggleConversation, clearSelection } = useInboxSelection();
+  const isSelecting = selection.length > 0;
+  const actions = isSelecting ? <Button label="Done" variant="secondary" onPress={clearSelection} /> : (
     <>
       <IconButton
         icon={Contact}
@@ -59,7 +66,7 @@ export function InboxScreen() {
     </>
   );
   return (
-    <Screen header={<TabHeader title="Inbox" actions={actions} />}>
+    <Screen header={<TabHeader title={isSelecting ? `${selection.length} selected` : 'Inbox'} actions={actions} />}>
       <SearchField
         placeholder="Search clients and messages"
         value={searchText}
@@ -69,14 +76,20 @@ export function InboxScreen() {
       <PagedList
         query={inboxQuery}
         items={inboxQuery.data}
-        ListHeaderComponent={InboxAlerts}
+        extraData={selection}
+ ListHeaderComponent={search && !isSelecting ? <SearchEverythingRow search={search} /> : <InboxAlerts />}
         renderItem={({ item }) => (
-          <InboxRow conversation={item} onStopBlockDelete={stopBlockDelete} />
+          <InboxRow conversation={item} isSelected={isSelecting ? selection.some(({ id }) => id === item.id) : undefined} onToggleSelected={toggleConversation} onSetUnread={(conversation, isUnread) => setReadState({ conversations: [conversation], isUnread })} onStopBlockDelete={stopBlockDelete} />
         )}
         emptyState={<EmptyInbox filter={filter} search={search} />}
       />
+      {isSelecting && <SelectionBar conversations={selection} onFinish={clearSelection} />}
     </Screen>
   );
+}
+
+function SearchEverythingRow({ search }: { search: string }) {
+  return <ListRow leading={<Avatar icon={Search} />} title={`Search everything for “${search}”`} description="Contacts, texts, team chats and transcripts" onPress={() => router.push({ pathname: '/search', params: { text: search } })} />;
 }
 
 function EmptyInbox({ filter, search }: { filter: InboxFilter; search: string }) {
@@ -84,7 +97,7 @@ function EmptyInbox({ filter, search }: { filter: InboxFilter; search: string })
     return (
       <EmptyState
         icon={Search}
-        title={`No results for “${search}”`}
+        title={`No conversations match “${search}”`}
         description="Try a name, a number or a word from a message."
       />
     );

@@ -8,7 +8,7 @@ export function matchesWordStart(name: string, prefix: string): boolean {
   return normalizeText(` ${name}`).includes(normalizeText(` ${prefix}`));
 }
 
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -1,15 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
+import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 
 import type { TemplateResponse } from '@/api/generated';
 import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/headers';
 import { EmptyState } from '@/components/ui/placeholders';
 import { currentUserQuery } from '@/features/account/queries';
+import { getBulkSendHref } from '@/features/bulkSend/navigation';
 
 import { templatesQuery } from './queries';
 import { TemplateForm } from './TemplateForm';
@@ -43,16 +47,17 @@ export function TemplateScreen({ templateId }: { templateId: string }) {
       </ScrollScreen>
     );
   }
+  const sendButton = <IconButton icon={Send} label="Send to contacts" variant="secondary" onPress={() => router.push(getBulkSendHref(templateId))} />;
   if (template.scope === 'team' && !isAdmin) {
     return (
-      <ScrollScreen header={<StackHeader title={template.name} />}>
+      <ScrollScreen header={<StackHeader title={template.name} actions={sendButton} />}>
         <Banner icon={Lock} color="textSecondary" title="Only admins can edit team templates." />
         <TemplatePreview body={template.body} />
       </ScrollScreen>
     );
   }
   return (
-    <ScrollScreen header={<StackHeader title="Edit template" />}>
+    <ScrollScreen header={<StackHeader title="Edit template" actions={sendButton} />}>
       <TemplateForm template={template} isAdmin={isAdmin} />
     </ScrollScreen>
   );

@@ -23,26 +23,17 @@ interface TranscriptLinesProps {
 }
 
 export function TranscriptLines({ lines, playback }: TranscriptLinesProps) {
-  const { isPlaying, positionMs, seekTo, play } = playback;
   const [pageCount, setPageCount] = useState(1);
-  const hasStarted = isPlaying || positionMs > 0;
-  const currentIndex = hasStarted
-    ? lines.filter(({ startMs }) => startMs <= positionMs + SEEK_TOLERANCE_MS).length - 1
-    : -1;
+  const currentIndex = findCurrentLineIndex(lines, playback);
   const currentPageCount = Math.floor(currentIndex / PAGE_LINE_COUNT) + 1;
   const visiblePageCount = Math.max(pageCount, currentPageCount);
   const visibleLines = lines.slice(0, visiblePageCount * PAGE_LINE_COUNT);
-
-  function playFrom(startMs: number) {
-    seekTo(startMs);
-    play();
-  }
 
   return (
     <>
       <View style={styles.lines}>
         {visibleLines.map((line, index) => (
-          <Line key={index} line={line} isCurrent={index === currentIndex} onPlay={playFrom} />
+          <PlayableLine key={index} line={line} isCurrent={index === currentIndex} playback={playback} />
         ))}
       </View>
       {visibleLines.length < lines.length && (
@@ -56,13 +47,19 @@ export function TranscriptLines({ lines, playback }: TranscriptLinesProps) {
   );
 }
 
-interface LineProps {
-  line: TranscriptLine;
-  isCurrent: boolean;
-  onPlay(startMs: number): void;
+/** Returns -1 before playback starts. */
+export function findCurrentLineIndex(lines: readonly TranscriptLine[], { isPlaying, positionMs }: AudioPlayback): number {
+  if (!isPlaying && positionMs === 0) return -1;
+  return lines.filter(({ startMs }) => startMs <= positionMs + SEEK_TOLERANCE_MS).length - 1;
 }
 
-function Line({ line, isCurrent, onPlay }: LineProps) {
+interface PlayableLineProps {
+  line: TranscriptLine;
+  isCurrent: boolean;
+  playback: AudioPlayback;
+}
+
+export function PlayableLine({ line, isCurrent, playback }: PlayableLineProps) {
   const colors = useColors();
   const time = formatPlaybackTime(line.startMs);
   return (
@@ -70,7 +67,7 @@ function Line({ line, isCurrent, onPlay }: LineProps) {
       role="button"
       aria-label={`${line.speakerName}, ${isCurrent ? 'current line' : time}: ${line.text}`}
       accessibilityHint="Plays the recording from here"
-      onPress={() => onPlay(line.startMs)}
+      onPress={() => { playback.seekTo(line.startMs); playback.play(); }}
       style={({ pressed }) => [
         styles.line,
         (pressed || isCurrent) && { backgroundColor: colors.controlFill },

@@ -12,7 +12,7 @@ from ledgerline.modules.calls import archiving, recordings
 from ledgerline.modules.calls.changes import lock_call
 from ledgerline.modules.calls.models import Call
 from ledgerline.modules.transcripts import service
-from ledgerline.modules.transcripts.models import Transcript, TranscriptStatus
+from ledgerline.modules.transcripts.models import SearchableLine, Transcript, TranscriptStatus
 from ledgerline.modules.transcripts.schemas import Speaker, TranscriptSegment
 from ledgerline.providers.errors import ProviderError
 from ledgerline.providers.transcription.protocol import Transcription
@@ -80,6 +80,10 @@ def _store_transcriptions(
     ]
     segments.sort(key=lambda segment: segment.start_ms)
     transcript.segments = [segment.model_dump(mode="json") for segment in segments]
+    transaction.session.add_all(
+        SearchableLine(call_id=call.id, line_index=line_index, text=segment.text)
+        for line_index, segment in enumerate(segments)
+    )
     transcript.language = (
         transcriptions[Side.REMOTE].language or transcriptions[Side.ADVISOR].language
     )

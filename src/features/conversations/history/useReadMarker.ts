@@ -23,7 +23,8 @@ export function useReadMarker(
   const isInForeground = useIsInForeground();
   const isOffline = useIsOffline();
   const inboundMessages = newestFirstMessages.filter(({ direction }) => direction === 'in');
-  const readThrough = inboundMessages[0]?.occurredAt;
+  // A conversation that was marked unread can lack an inbound message.
+  const readThrough = (inboundMessages[0] ?? newestFirstMessages.at(-1))?.occurredAt;
   const shouldMarkRead = unreadCount > 0 && isFocused && isInForeground && !isOffline;
 
   useEffect(() => {

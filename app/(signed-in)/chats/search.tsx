@@ -1,1 +1,0 @@
-export { TeamSearchScreen as default } from '@/features/team/list/TeamSearchScreen';

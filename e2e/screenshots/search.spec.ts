@@ -1,0 +1,40 @@
+import { expect, getButton, getText, longPress, test } from '../support/fixtures';
+import { captureScreen, openSeededApp } from './capture';
+
+test('search', async ({ page }) => {
+  await openSeededApp(page, '/search?text=roth');
+  await expect(getButton(page, /Roth/).first()).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await captureScreen(page, 'search');
+});
+
+for (const [filter, name] of [
+  ['Texts', 'search-conversation'],
+  ['Transcripts', 'search-transcript'],
+]) {
+  test(`a search result from ${filter}`, async ({ page }) => {
+    await openSeededApp(page, '/search?text=roth');
+    await page.getByRole('radio', { name: filter }).click();
+    await getButton(page, /Roth/).first().click();
+    await expect(page.getByTestId('highlight')).toBeInViewport();
+    await captureScreen(page, name);
+  });
+}
+
+test('selection and bulk send', async ({ page }) => {
+  await openSeededApp(page);
+  await longPress(getText(page, 'Margaret Okafor'));
+  await getButton(page, 'Select').click();
+  for (const name of ['Daniel Reyes', 'Walter Hughes'])
+    await page.getByRole('checkbox', { name }).first().click();
+  await captureScreen(page, 'inbox-selection');
+
+  await getButton(page, 'Send template').click();
+  await getButton(page, /^Check-in/).click();
+  await expect(getText(page, 'Skipped · 1')).toBeVisible();
+  await captureScreen(page, 'bulk-send');
+
+  await getButton(page, /^Recipients/).click();
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await captureScreen(page, 'bulk-send-recipients');
+});
