@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { CLIENT_LABEL, CLIENT_PHONE, createFirm, listCarrierTexts, sendClientText, startConversation } from './support/api';
+import {
+  CLIENT_LABEL,
+  CLIENT_PHONE,
+  createFirm,
+  listCarrierTexts,
+  sendClientText,
+  startConversation,
+} from './support/api';
 import { createChat, sendChatMessage } from './support/chats';
 import { expect, getButton, getText, longPress, openApp, test } from './support/fixtures';
 import { makeRecordedCall, waitForSummaryStatus } from './support/summaries';
@@ -74,7 +81,10 @@ test('a transcript opens at the line that matched', async ({ page, advisor }) =>
   await expectHighlight(page, 'I will send a conversion estimate by Friday.');
 });
 
-test('a conversation without a reply stays marked unread until opened', async ({ page, advisor }) => {
+test('a conversation without a reply stays marked unread until opened', async ({
+  page,
+  advisor,
+}) => {
   const { id } = await startConversation(advisor);
   await advisor.callApi('POST', `/conversations/${id}/messages`, { id: randomUUID(), body: 'Hi' });
   await openApp(page, advisor);

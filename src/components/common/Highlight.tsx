@@ -12,11 +12,17 @@ export function useHighlightedId(): string | undefined {
 }
 
 /** Marks a search result among its neighbors, without moving it sideways. */
-export function Highlight({ isActive, children }: Pick<ViewProps, 'children'> & { isActive: boolean }) {
+export function Highlight({
+  isActive,
+  children,
+}: Pick<ViewProps, 'children'> & { isActive: boolean }) {
   const colors = useColors();
   if (!isActive) return children;
   return (
-    <View testID="highlight" style={[styles.frame, { backgroundColor: getTint(colors.accentInfo) }]}>
+    <View
+      testID="highlight"
+      style={[styles.frame, { backgroundColor: getTint(colors.accentInfo) }]}
+    >
       <StatusLabel icon={Search} color="accentInfo" label="Search result" />
       <View>{children}</View>
     </View>

@@ -97,7 +97,12 @@ export function BulkSendScreen({ initialTemplateId, initialPhones }: BulkSendScr
   return (
     <ScrollScreen header={<StackHeader title="Send a template" />}>
       <Section>
-        <SectionRow icon={FileText} label="Template" value={template?.name} onPress={changeTemplate} />
+        <SectionRow
+          icon={FileText}
+          label="Template"
+          value={template?.name}
+          onPress={changeTemplate}
+        />
         <SectionRow
           icon={Users}
           label="Recipients"

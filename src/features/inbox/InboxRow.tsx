@@ -33,7 +33,13 @@ interface InboxRowProps {
   onStopBlockDelete(conversation: ConversationResponse): void;
 }
 
-export function InboxRow({ conversation, isSelected, onToggleSelected, onSetUnread, onStopBlockDelete }: InboxRowProps) {
+export function InboxRow({
+  conversation,
+  isSelected,
+  onToggleSelected,
+  onSetUnread,
+  onStopBlockDelete,
+}: InboxRowProps) {
   const { id, contacts, lastMessageAt, lastMessageDirection, lastMessagePreview } = conversation;
   const draft = useDraft(id).trim();
   const title = getConversationTitle(conversation);
@@ -54,13 +60,27 @@ export function InboxRow({ conversation, isSelected, onToggleSelected, onSetUnre
     footer: <ConversationBadges conversation={conversation} />,
   };
   const toggleSelected = () => onToggleSelected(conversation);
-  const openMenu = () => showMenu(title, [
-    { label: isUnread ? 'Mark read' : 'Mark unread', icon: isUnread ? MailOpen : Mail, onPress: () => onSetUnread(conversation, !isUnread) },
-    { label: 'Select', icon: CircleCheck, onPress: toggleSelected },
-    { ...stopBlockDelete, isDestructive: true }]);
+  const openMenu = () =>
+    showMenu(title, [
+      {
+        label: isUnread ? 'Mark read' : 'Mark unread',
+        icon: isUnread ? MailOpen : Mail,
+        onPress: () => onSetUnread(conversation, !isUnread),
+      },
+      { label: 'Select', icon: CircleCheck, onPress: toggleSelected },
+      { ...stopBlockDelete, isDestructive: true },
+    ]);
 
   if (isSelected !== undefined) {
-    return <ListRow {...content} role="checkbox" aria-checked={isSelected} trailing={<SelectionMark isSelected={isSelected} />} onPress={toggleSelected} />;
+    return (
+      <ListRow
+        {...content}
+        role="checkbox"
+        aria-checked={isSelected}
+        trailing={<SelectionMark isSelected={isSelected} />}
+        onPress={toggleSelected}
+      />
+    );
   }
   return (
     // Keyed, because the list recycles rows and would carry an open swipe to another one.

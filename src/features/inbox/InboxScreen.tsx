@@ -49,7 +49,9 @@ export function InboxScreen() {
   const { mutate: setReadState } = useSetReadState();
   const { selection, toggleConversation, clearSelection } = useInboxSelection();
   const isSelecting = selection.length > 0;
-  const actions = isSelecting ? <Button label="Done" variant="secondary" onPress={clearSelection} /> : (
+  const actions = isSelecting ? (
+    <Button label="Done" variant="secondary" onPress={clearSelection} />
+  ) : (
     <>
       <IconButton
         icon={Contact}
@@ -66,7 +68,14 @@ export function InboxScreen() {
     </>
   );
   return (
-    <Screen header={<TabHeader title={isSelecting ? `${selection.length} selected` : 'Inbox'} actions={actions} />}>
+    <Screen
+      header={
+        <TabHeader
+          title={isSelecting ? `${selection.length} selected` : 'Inbox'}
+          actions={actions}
+        />
+      }
+    >
       <SearchField
         placeholder="Search clients and messages"
         value={searchText}
@@ -77,9 +86,19 @@ export function InboxScreen() {
         query={inboxQuery}
         items={inboxQuery.data}
         extraData={selection}
- ListHeaderComponent={search && !isSelecting ? <SearchEverythingRow search={search} /> : <InboxAlerts />}
+        ListHeaderComponent={
+          search && !isSelecting ? <SearchEverythingRow search={search} /> : <InboxAlerts />
+        }
         renderItem={({ item }) => (
-          <InboxRow conversation={item} isSelected={isSelecting ? selection.some(({ id }) => id === item.id) : undefined} onToggleSelected={toggleConversation} onSetUnread={(conversation, isUnread) => setReadState({ conversations: [conversation], isUnread })} onStopBlockDelete={stopBlockDelete} />
+          <InboxRow
+            conversation={item}
+            isSelected={isSelecting ? selection.some(({ id }) => id === item.id) : undefined}
+            onToggleSelected={toggleConversation}
+            onSetUnread={(conversation, isUnread) =>
+              setReadState({ conversations: [conversation], isUnread })
+            }
+            onStopBlockDelete={stopBlockDelete}
+          />
         )}
         emptyState={<EmptyInbox filter={filter} search={search} />}
       />
@@ -89,7 +108,14 @@ export function InboxScreen() {
 }
 
 function SearchEverythingRow({ search }: { search: string }) {
-  return <ListRow leading={<Avatar icon={Search} />} title={`Search everything for “${search}”`} description="Contacts, texts, team chats and transcripts" onPress={() => router.push({ pathname: '/search', params: { text: search } })} />;
+  return (
+    <ListRow
+      leading={<Avatar icon={Search} />}
+      title={`Search everything for “${search}”`}
+      description="Contacts, texts, team chats and transcripts"
+      onPress={() => router.push({ pathname: '/search', params: { text: search } })}
+    />
+  );
 }
 
 function EmptyInbox({ filter, search }: { filter: InboxFilter; search: string }) {

@@ -42,8 +42,20 @@ export function SelectionBar({ conversations, onFinish }: SelectionBarProps) {
 
   return (
     <Row justify="center" style={[styles.bar, { borderTopColor: colors.separator }]}>
-      <Chip icon={MailOpen} label="Read" aria-label="Mark read" disabled={isPending} onPress={() => setReadState(false)} />
-      <Chip icon={Mail} label="Unread" aria-label="Mark unread" disabled={isPending} onPress={() => setReadState(true)} />
+      <Chip
+        icon={MailOpen}
+        label="Read"
+        aria-label="Mark read"
+        disabled={isPending}
+        onPress={() => setReadState(false)}
+      />
+      <Chip
+        icon={Mail}
+        label="Unread"
+        aria-label="Mark unread"
+        disabled={isPending}
+        onPress={() => setReadState(true)}
+      />
       <Chip icon={FileText} label="Send template" disabled={isPending} onPress={openBulkSend} />
     </Row>
   );

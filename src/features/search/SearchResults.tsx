@@ -10,7 +10,12 @@ import { ListHeading } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/placeholders';
 import { spacing } from '@/theme/tokens';
 
-import { GROUP_TITLES, useResultGroups, type ResultGroup, type ResultKind } from './useResultGroups';
+import {
+  GROUP_TITLES,
+  useResultGroups,
+  type ResultGroup,
+  type ResultKind,
+} from './useResultGroups';
 
 const OVERVIEW_ROW_COUNT = 3;
 

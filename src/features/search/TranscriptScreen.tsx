@@ -42,7 +42,9 @@ export function TranscriptScreen({ callId, lineIndex }: { callId: string; lineIn
   );
   return (
     <Screen header={header}>
-      <View style={styles.recording}>{call && <RecordingCard call={call} playback={playback} />}</View>
+      <View style={styles.recording}>
+        {call && <RecordingCard call={call} playback={playback} />}
+      </View>
       <QueryContent query={transcriptQuery}>
         {({ segments }) => (
           <FlashList
@@ -53,7 +55,11 @@ export function TranscriptScreen({ callId, lineIndex }: { callId: string; lineIn
             renderItem={({ item, index }) => (
               <View style={styles.line}>
                 <Highlight isActive={index === lineIndex}>
-                  <PlayableLine line={item} isCurrent={index === currentIndex} playback={playback} />
+                  <PlayableLine
+                    line={item}
+                    isCurrent={index === currentIndex}
+                    playback={playback}
+                  />
                 </Highlight>
               </View>
             )}

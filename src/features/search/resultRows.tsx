@@ -29,7 +29,9 @@ export function TextResult({ match, search }: ResultProps<MessageMatch>) {
       leading={contacts.length > 1 ? <Avatar icon={Users} /> : <Avatar name={contacts[0]?.name} />}
       title={getConversationTitle(conversation)}
       timestamp={formatListTime(occurredAt)}
-      footer={<ExcerptText prefix={direction === 'out' ? 'You: ' : ''} text={body} search={search} />}
+      footer={
+        <ExcerptText prefix={direction === 'out' ? 'You: ' : ''} text={body} search={search} />
+      }
       onPress={() => router.push({ pathname: '/conversations/[conversationId]', params })}
     />
   );

@@ -47,7 +47,14 @@ export function TemplateScreen({ templateId }: { templateId: string }) {
       </ScrollScreen>
     );
   }
-  const sendButton = <IconButton icon={Send} label="Send to contacts" variant="secondary" onPress={() => router.push(getBulkSendHref(templateId))} />;
+  const sendButton = (
+    <IconButton
+      icon={Send}
+      label="Send to contacts"
+      variant="secondary"
+      onPress={() => router.push(getBulkSendHref(templateId))}
+    />
+  );
   if (template.scope === 'team' && !isAdmin) {
     return (
       <ScrollScreen header={<StackHeader title={template.name} actions={sendButton} />}>

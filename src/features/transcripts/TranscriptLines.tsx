@@ -33,7 +33,12 @@ export function TranscriptLines({ lines, playback }: TranscriptLinesProps) {
     <>
       <View style={styles.lines}>
         {visibleLines.map((line, index) => (
-          <PlayableLine key={index} line={line} isCurrent={index === currentIndex} playback={playback} />
+          <PlayableLine
+            key={index}
+            line={line}
+            isCurrent={index === currentIndex}
+            playback={playback}
+          />
         ))}
       </View>
       {visibleLines.length < lines.length && (
@@ -48,7 +53,10 @@ export function TranscriptLines({ lines, playback }: TranscriptLinesProps) {
 }
 
 /** Returns -1 before playback starts. */
-export function findCurrentLineIndex(lines: readonly TranscriptLine[], { isPlaying, positionMs }: AudioPlayback): number {
+export function findCurrentLineIndex(
+  lines: readonly TranscriptLine[],
+  { isPlaying, positionMs }: AudioPlayback,
+): number {
   if (!isPlaying && positionMs === 0) return -1;
   return lines.filter(({ startMs }) => startMs <= positionMs + SEEK_TOLERANCE_MS).length - 1;
 }
@@ -67,7 +75,10 @@ export function PlayableLine({ line, isCurrent, playback }: PlayableLineProps) {
       role="button"
       aria-label={`${line.speakerName}, ${isCurrent ? 'current line' : time}: ${line.text}`}
       accessibilityHint="Plays the recording from here"
-      onPress={() => { playback.seekTo(line.startMs); playback.play(); }}
+      onPress={() => {
+        playback.seekTo(line.startMs);
+        playback.play();
+      }}
       style={({ pressed }) => [
         styles.line,
         (pressed || isCurrent) && { backgroundColor: colors.controlFill },
