@@ -9,9 +9,11 @@ import { formatDay } from '@/lib/dates';
 import { getTint, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
+import { Highlight, useHighlightedId } from '../Highlight';
 import { fetchNextPage, NextPageStatus, type PagedQuery } from '../PagedList';
 import { QueryPlaceholder } from '../QueryContent';
 import { buildTimelineRows, type TimelineItem, type TimelineRow } from './timelineRows';
+import { useHighlightedItem } from './useHighlightedItem';
 
 const JUMP_BUTTON_DISTANCE = 400;
 
@@ -27,7 +29,7 @@ interface TimelineProps<Item> {
   renderRow(row: TimelineRow<Item>): ReactElement;
 }
 
-/** The history of a conversation or chat, which opens at its latest item. */
+/** The history of a conversation or chat, which opens at its latest item or at a search result. */
 export function Timeline<Item extends TimelineItem>({
   query,
   items,
@@ -38,7 +40,9 @@ export function Timeline<Item extends TimelineItem>({
 }: TimelineProps<Item>) {
   const listRef = useRef<FlashListRef<TimelineRow<Item>>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const isScrolledUpRef = useRef(false);
+  // A search result counts as scrolled up until the first scroll event says otherwise.
+  const isScrolledUpRef = useRef(useHighlightedId() !== undefined);
+  const { highlightedIndex, isLoading } = useHighlightedItem(query, items);
 
   useEffect(() => {
     if (lastSentId) listRef.current?.scrollToEnd();
@@ -59,6 +63,12 @@ export function Timeline<Item extends TimelineItem>({
     if (!isScrolledUpRef.current) listRef.current?.scrollToEnd({ animated: false });
   }
 
+  function centerHighlightedItem() {
+    if (highlightedIndex === undefined) return;
+    void listRef.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.5 });
+  }
+
+  if (isLoading) return <QueryPlaceholder query={query} />;
   if (items.length === 0) {
     // Scrolls, because large text or the keyboard can leave it less room than it needs.
     return (
@@ -73,11 +83,14 @@ export function Timeline<Item extends TimelineItem>({
         ref={listRef}
         data={buildTimelineRows(items)}
         keyExtractor={(row) => row.item.id}
-        renderItem={({ item: row }) => (
+        initialScrollIndex={highlightedIndex}
+        onLoad={centerHighlightedItem}
+        extraData={highlightedIndex}
+        renderItem={({ item: row, index }) => (
           <View style={[styles.row, row.isLastInGroup && styles.groupEnd]}>
             {row.isFirstOfDay && <DayLabel date={row.item.occurredAt} />}
             {row.item.id === firstUnreadId && <UnreadMarker />}
-            {renderRow(row)}
+            <Highlight isActive={index === highlightedIndex}>{renderRow(row)}</Highlight>
           </View>
         )}
         maintainVisibleContentPosition={{
