@@ -9,7 +9,7 @@ test('search', async ({ page }) => {
 });
 
 for (const [filter, name] of [
-  ['Texts', 'search-conversation'],
+  ['Messages', 'search-conversation'],
   ['Transcripts', 'search-transcript'],
 ]) {
   test(`a search result from ${filter}`, async ({ page }) => {

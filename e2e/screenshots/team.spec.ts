@@ -59,3 +59,10 @@ test('channels', async ({ page }) => {
   await expect(getText(page, 'operations')).toBeVisible();
   await captureScreen(page, 'team-channels');
 });
+
+test('team search', async ({ page }) => {
+  await openSeededApp(page, '/chats/search');
+  await page.getByRole('searchbox').fill('okafor');
+  await expect(getText(page, 'Messages')).toBeVisible();
+  await captureScreen(page, 'team-search');
+});

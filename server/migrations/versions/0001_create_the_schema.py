@@ -68,6 +68,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "bulk_sends",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("document", mysql.MEDIUMTEXT(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "carrier_messages",
         sa.Column("id", sa.String(length=255, collation="utf8mb4_bin"), nullable=False),
         sa.Column("attempt_id", sa.Uuid(native_uuid=False), nullable=True),
@@ -1549,6 +1557,20 @@ def upgrade() -> None:
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_transcripts_call_id")),
         sa.PrimaryKeyConstraint("call_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "searchable_transcript_lines",
+        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("line_index", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("text", mysql.MEDIUMTEXT(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"],
+            ["transcripts.call_id"],
+            name=op.f("fk_searchable_transcript_lines_call_id"),
+        ),
+        sa.PrimaryKeyConstraint("call_id", "line_index"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )

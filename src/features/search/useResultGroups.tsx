@@ -17,7 +17,7 @@ import { ChatMessageResult, TextResult, TranscriptResult } from './resultRows';
 
 export const GROUP_TITLES = {
   contacts: 'Contacts',
-  texts: 'Texts',
+  texts: 'Messages',
   team: 'Team chats',
   transcripts: 'Transcripts',
 };

@@ -80,7 +80,7 @@ function TeamActions() {
         icon={Search}
         label="Search team chats"
         variant="secondary"
-        onPress={() => router.push('/search')}
+        onPress={() => router.push('/chats/search')}
       />
       <IconButton icon={Plus} label="New chat" variant="primary" onPress={showNewChatMenu} />
     </>
