@@ -30,7 +30,9 @@ def decline_call(transaction: Transaction, call: Call, user_id: UUID) -> None:
 
 
 def hang_up_call(transaction: Transaction, call: Call, user_id: UUID) -> None:
-    if leg := find_live_leg(call, user_id):
+    """Ends only an app leg: the app's request can arrive after the cell has taken the call."""
+    leg = find_live_leg(call, user_id)
+    if leg and leg.kind is LegKind.APP:
         reason = EndReason.HUNG_UP if leg.is_answered else EndReason.DECLINED
         state_machine.end_leg(transaction, call, leg, reason)
 
@@ -43,7 +45,8 @@ def set_held(call: Call, user_id: UUID, is_held: bool) -> None:
     leg = get_party_leg(call, user_id)
     if call.held_side is leg.side:
         raise ConflictError("held_by_other_party", "The other person has put you on hold.")
-    if is_held and call.state is CallState.ACTIVE:
+    # A cell leg has no Resume control, so a request that arrives after the move is ignored.
+    if is_held and call.state is CallState.ACTIVE and leg.kind is LegKind.APP:
         state_machine.hold_call(call, leg)
     elif not is_held and call.state is CallState.ON_HOLD:
         state_machine.resume_call(call)

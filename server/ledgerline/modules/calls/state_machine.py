@@ -58,6 +58,9 @@ def answer_leg(transaction: Transaction, call: Call, leg: CallLeg) -> None:
     if leg.role is LegRole.CELL:
         call.moved_to_cell = True
         _replace_party(call, leg, EndReason.MOVED_TO_CELL)
+        # The phone can hold the app's call to answer the cell, which has no Resume control.
+        if call.state is CallState.ON_HOLD and call.held_side is not leg.side:
+            resume_call(call)
     elif leg.role is LegRole.PARTY:
         call.answered_at = call.answered_at or transaction.now
         _connect_remote_party(transaction, call)

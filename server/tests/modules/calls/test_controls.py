@@ -155,6 +155,33 @@ def test_call_survives_the_phone_ending_the_app_leg_to_answer_the_cell(advisor):
     assert call.fetch()["state"] == "active"
 
 
+def test_late_hang_up_from_the_app_leaves_the_cell_connected(advisor):
+    call = start_move_to_cell(advisor)
+    call.report(events.KeyPressed, call.get_cell_leg())
+
+    get_json(call.post("hang-up"))
+
+    assert call.fetch()["state"] == "active"
+
+
+def test_move_to_cell_resumes_a_held_client(advisor):
+    call = start_move_to_cell(advisor)
+    get_json(call.toggle("hold"))
+
+    call.report(events.KeyPressed, call.get_cell_leg())
+
+    assert call.get_client_leg().room is Room.CONVERSATION
+
+
+def test_late_hold_from_the_app_leaves_the_client_with_the_cell(advisor):
+    call = start_move_to_cell(advisor)
+    call.report(events.KeyPressed, call.get_cell_leg())
+
+    get_json(call.toggle("hold"))
+
+    assert call.get_client_leg().room is Room.CONVERSATION
+
+
 def test_call_ends_if_neither_the_app_nor_the_cell_stays(advisor):
     call = start_move_to_cell(advisor)
 
