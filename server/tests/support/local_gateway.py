@@ -20,13 +20,19 @@ def serve_gateway(handle_request):
 
     class Handler(BaseHTTPRequestHandler):
         def do_POST(self):
-            body = self.rfile.read(int(self.headers["Content-Length"]))
+            body = self.rfile.read(int(self.headers.get("Content-Length", 0)))
             if response := handle_request(ReceivedRequest(self.path, self.headers, body)):
                 status, content = response
                 self.send_response(status)
                 self.send_header("Content-Type", "text/xml")
                 self.end_headers()
                 self.wfile.write(content.encode())
+
+        def do_GET(self):
+            self.do_POST()
+
+        def log_message(self, *arguments):
+            pass
 
     with ThreadingHTTPServer(("127.0.0.1", 0), Handler) as server:
         threading.Thread(target=server.serve_forever, args=[0.01]).start()

@@ -67,7 +67,7 @@ router = APIRouter(prefix="/webhooks/chat-network")
 
 @router.post("/messages", status_code=HTTPStatus.NO_CONTENT)
 def receive_chat_network_message(runtime: CurrentRuntime, body: SignedBody) -> None:
-    message = _parse_payload(ChatNetworkMessage, body)
+    message = parse_payload(ChatNetworkMessage, body)
     inbound = InboundMessage(
         provider_message_id=message.id,
         channel=Channel.CHAT_NETWORK,
@@ -82,12 +82,12 @@ def receive_chat_network_message(runtime: CurrentRuntime, body: SignedBody) -> N
 
 @router.post("/reports", status_code=HTTPStatus.NO_CONTENT)
 def receive_chat_network_report(runtime: CurrentRuntime, body: SignedBody) -> None:
-    report = _parse_payload(ChatNetworkReport, body)
+    report = parse_payload(ChatNetworkReport, body)
     with runtime.begin() as transaction:
         reports.record_report(transaction, report.attempt_id, AttemptStatus(report.status))
 
 
-def _parse_payload(payload_type: type[PayloadT], body: bytes) -> PayloadT:
+def parse_payload(payload_type: type[PayloadT], body: bytes) -> PayloadT:
     """Parsed here, because FastAPI would parse a declared body before the signature check."""
     try:
         return payload_type.model_validate_json(body)

@@ -54,11 +54,14 @@ class Deployment:
             working_directory=SERVER_DIRECTORY,
         )
 
-    def start(self):
+    def initialize_database(self):
         self.run_command("migrate")
         team = ["--name", "Lakeside", "--timezone", "America/New_York"]
         admin = ["--admin-name", "Dana Whitfield", "--admin-email", ADMIN_EMAIL]
         self.run_command("create-team", *team, *admin, "--business-number", BUSINESS_NUMBER)
+
+    def start(self):
+        self.initialize_database()
         self.start_process("worker", "worker")
         self.start_process("beat", "beat")
         self.start_process("api", "api", "--port", self.port, port=self.port)
@@ -73,13 +76,14 @@ class Deployment:
         client.headers["Authorization"] = f"Bearer {token}"
         return client
 
-    def connect_archiver(self, admin_client):
+    def connect_archiver(self, admin_client, **changes):
         connection = {
             "host": "127.0.0.1",
             "port": self.mailpit.smtp_port,
             "security": "starttls",
             "fromAddress": "ledgerline@example.com",
             "journalAddress": JOURNAL_ADDRESS,
+            **changes,
         }
         admin_client.put("/admin/archive/connection", json=connection).raise_for_status()
 
