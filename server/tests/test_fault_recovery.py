@@ -59,7 +59,9 @@ def test_socket_is_told_to_reconnect_during_a_database_fault(advisor, runtime, m
         assert socket.receive()["code"] == 1013
 
 
-def test_inbound_file_is_refused_as_temporary_without_storage(client, advisor, runtime, monkeypatch):
+def test_inbound_file_is_refused_as_temporary_without_storage(
+    client, advisor, runtime, monkeypatch
+):
     gateway = Mm7Gateway(create_settings("http://127.0.0.1"))
     runtime.providers = replace(runtime.providers, mms=gateway)
     monkeypatch.setattr(runtime.providers.storage, "write_file", raise_error(ProviderError()))

@@ -7,11 +7,16 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pymysql.constants import ER
-from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.exc import IntegrityError, InterfaceError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from ledgerline.core.errors import ApiError
 from ledgerline.core.schemas import ErrorResponse
+from ledgerline.providers.errors import ProviderError
+
+UNAVAILABLE_MESSAGE = "Ledgerline is unavailable right now. Try again in a moment."
 
 logger = structlog.get_logger()
 
@@ -42,10 +47,21 @@ def install_error_handlers(app: FastAPI) -> None:
         return render_error(HTTPStatus.CONFLICT, "already_exists", "This already exists.")
 
     @app.exception_handler(OperationalError)
-    async def handle_database_outage(request: Request, error: OperationalError) -> JSONResponse:
-        logger.error("database_unavailable", error=str(error.orig))
-        message = "Ledgerline is unavailable right now. Try again in a moment."
-        return render_error(HTTPStatus.SERVICE_UNAVAILABLE, "unavailable", message)
+    @app.exception_handler(InterfaceError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
+        logger.error("database_unavailable", error=str(getattr(error, "orig", error)))
+        return render_error(HTTPStatus.SERVICE_UNAVAILABLE, "unavailable", UNAVAILABLE_MESSAGE)
+
+    @app.exception_handler(ProviderError)
+    async def handle_provider_outage(request: Request, error: ProviderError) -> JSONResponse:
+        logger.error("provider_unavailable", error=str(error))
+        return render_error(HTTPStatus.SERVICE_UNAVAILABLE, "unavailable", UNAVAILABLE_MESSAGE)
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(request: Request, error: ClientDisconnect) -> JSONResponse:
+        message = "The request was interrupted."
+        return render_error(HTTPStatus.BAD_REQUEST, "incomplete_request", message)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

@@ -10,7 +10,14 @@ from ledgerline.modules.archive.schemas import RecordAttachment, RecordContent
 from tests.support.archive import build_record
 from tests.support.fuzzing import fuzz_settings, join_tokens
 
-HEADER_TOKENS = ["=?utf-8?q?=0ABcc:_x?=", "=?utf-8?q?", "?=", "é" * 40, "x" * 90, *'"(\\,:;<@. \n\0']
+HEADER_TOKENS = [
+    "=?utf-8?q?=0ABcc:_x?=",
+    "=?utf-8?q?",
+    "?=",
+    "é" * 40,
+    "x" * 90,
+    *'"(\\,:;<@. \n\0',
+]
 
 
 class SingleByteStorage:

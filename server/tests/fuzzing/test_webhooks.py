@@ -65,7 +65,10 @@ def test_any_sender_is_refused_or_becomes_e164(sender):
 
 @pytest.mark.parametrize(
     ("payload_type", "payload"),
-    [(chat_network.ChatNetworkMessage, CHAT_MESSAGE), (chat_network.ChatNetworkReport, CHAT_REPORT)],
+    [
+        (chat_network.ChatNetworkMessage, CHAT_MESSAGE),
+        (chat_network.ChatNetworkReport, CHAT_REPORT),
+    ],
     ids=["message", "report"],
 )
 @fuzz_settings
@@ -89,7 +92,9 @@ def test_arbitrary_signature_is_invalid(body, timestamp, signature):
 
 
 @fuzz_settings
-@given(mutate_json(mutate_fields(CRM_CONTACT).map(lambda item: {"items": [item], "hasMore": False})))
+@given(
+    mutate_json(mutate_fields(CRM_CONTACT).map(lambda item: {"items": [item], "hasMore": False}))
+)
 @example(DEEP_JSON)
 def test_any_page_that_a_crm_webhook_announces_is_parsed_or_refused(content):
     response = SimpleNamespace(is_success=True, content=content)

@@ -83,7 +83,9 @@ def test_text_of_a_killed_worker_is_not_sent_again(cluster, traffic):
     text_count = len(cluster.carrier.texts)
     with traffic.run():
         with cluster.carrier.inject_fault(Fault.TIMEOUT):
-            wait_until(lambda: any(not text.is_reported for text in cluster.carrier.texts[text_count:]))
+            wait_until(
+                lambda: any(not text.is_reported for text in cluster.carrier.texts[text_count:])
+            )
             # Either one may be the sender.
             for worker in cluster.workers:
                 worker.kill()

@@ -1,5 +1,6 @@
 """At-least-once delivery of archive records. The records table is its own queue."""
 
+import threading
 import time
 from datetime import timedelta
 from uuid import UUID
@@ -18,11 +19,24 @@ from ledgerline.providers.errors import ProviderError
 
 LEASE = timedelta(minutes=2)
 RETRY_PERIOD = timedelta(hours=24)
+# Per process. A run starts each second and blocks for as long as an archiver takes to time out,
+# so without a limit the runs would occupy the threads that send messages.
+MAX_CONCURRENT_RUNS = 4
+
+_run_semaphore = threading.BoundedSemaphore(MAX_CONCURRENT_RUNS)
 
 logger = structlog.get_logger()
 
 
 def deliver_due_records(runtime: Runtime) -> None:
+    if _run_semaphore.acquire(blocking=False):
+        try:
+            _deliver_records_in_turn(runtime)
+        finally:
+            _run_semaphore.release()
+
+
+def _deliver_records_in_turn(runtime: Runtime) -> None:
     """Deliver one record per team in turn, so that one team's backlog delays no other."""
     deadline = time.monotonic() + POLL_DURATION_SECONDS
     with runtime.begin() as transaction:
@@ -52,6 +66,11 @@ def _deliver_next_record(runtime: Runtime, connection: ArchiverConnection) -> bo
         logger.warning("archive_delivery_failed", record_id=str(record.id), error=str(error))
         with runtime.begin() as transaction:
             _record_failure(transaction, record.id, str(error))
+    except Exception:
+        # Recorded like a refusal, so that the record reaches the admin's alert and blocks no other.
+        logger.exception("archive_record_failed", record_id=str(record.id))
+        with runtime.begin() as transaction:
+            _record_failure(transaction, record.id, "A record could not be prepared for delivery.")
     else:
         with runtime.begin() as transaction:
             _record_acknowledgement(transaction, record.id)

@@ -1,5 +1,6 @@
 """Renders an archive record as RFC 5322 messages: one, or numbered parts if it is too large."""
 
+import re
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import SMTP
@@ -13,6 +14,7 @@ from ledgerline.providers.storage.protocol import FileStorage
 RECORD_DOMAIN = "ledgerline.invalid"
 # For the headers that numbering and relaying servers add.
 HEADER_MARGIN_BYTES = 10_000
+_CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f]")
 
 
 def render_record(
@@ -21,7 +23,7 @@ def render_record(
     content = RecordContent.model_validate_json(record.content)
     files = [
         RecordFile(
-            _collapse_whitespace(attachment.file_name),
+            _sanitize_header_text(attachment.file_name),
             attachment.content_type,
             b"".join(storage.read_file(attachment.storage_key)),
         )
@@ -58,7 +60,7 @@ def _create_message(
     message = EmailMessage(policy=SMTP)
     # Derived from the record, so that the archiver can drop a repeated delivery.
     message_id = str(record.id)
-    subject = _collapse_whitespace(content.subject)
+    subject = _sanitize_header_text(content.subject)
     if part_count > 1:
         message_id += f".{part_number}-{part_count}"
         subject += f" (part {part_number} of {part_count})"
@@ -76,9 +78,12 @@ def _create_message(
 
 def _format_address(participant: RecordParticipant) -> Address:
     username, _, domain = participant.address.partition("@")
-    return Address(_collapse_whitespace(participant.name or ""), username, domain or RECORD_DOMAIN)
+    return Address(_sanitize_header_text(participant.name or ""), username, domain or RECORD_DOMAIN)
 
 
-def _collapse_whitespace(text: str) -> str:
-    """Make user text safe for a header, which cannot contain line breaks."""
-    return " ".join(text.split())
+def _sanitize_header_text(text: str) -> str:
+    """Remove line breaks and other control characters, which a header cannot contain.
+
+    "=?" is split too: `email` would decode it as an RFC 2047 encoded word, line breaks included.
+    """
+    return " ".join(_CONTROL_CHARACTER.sub(" ", text).replace("=?", "= ?").split())

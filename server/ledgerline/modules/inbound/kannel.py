@@ -45,10 +45,7 @@ def receive_kannel_message(
     recipient: Annotated[str, Query(alias="to", max_length=100)],
     coding: int = 0,
 ) -> None:
-    # Kannel percent-encodes the text's own bytes, while FastAPI's parser assumes UTF-8.
-    encoding = "utf-16-be" if coding == UCS2_CODING else "utf-8"
-    raw_body = parse_qs(request.url.query, encoding="latin-1").get("body", [""])[0]
-    body = raw_body.encode("latin-1", "replace").decode(encoding, "replace")
+    body = decode_body(request.scope["query_string"], coding)
     inbound = InboundMessage(
         provider_message_id=provider_message_id, sender=sender, recipient=recipient, body=body
     )
@@ -65,3 +62,10 @@ def receive_kannel_report(
     if status := STATUS_BY_REPORT_TYPE.get(report_type):
         with runtime.begin() as transaction:
             reports.record_report(transaction, attempt_id, status)
+
+
+def decode_body(query: bytes, coding: int) -> str:
+    """Kannel percent-encodes the text's own bytes, while FastAPI's parser assumes UTF-8."""
+    encoding = "utf-16-be" if coding == UCS2_CODING else "utf-8"
+    raw_body = parse_qs(query.decode("latin-1"), encoding="latin-1").get("body", [""])[0]
+    return raw_body.encode("latin-1").decode(encoding, "replace")

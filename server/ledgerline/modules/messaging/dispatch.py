@@ -10,6 +10,7 @@ from uuid import UUID
 import structlog
 from sqlalchemy import select
 
+from ledgerline.core.jobs import enqueue_job
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.messaging import chat_window, conversations, outbound, reports
@@ -58,6 +59,13 @@ def _claim_next_attempt(
         outbound.cancel_unsent_messages(transaction, conversation)
         return None
     in_conversation = select(DeliveryAttempt).filter_by(conversation_id=conversation.id).limit(1)
+    attempt = transaction.session.scalar(
+        in_conversation.where(DeliveryAttempt.status == AttemptStatus.QUEUED).order_by(
+            DeliveryAttempt.created_at, DeliveryAttempt.attempt_index
+        )
+    )
+    if attempt is None:
+        return None
     attempt_in_flight = transaction.session.scalar(
         in_conversation.where(
             DeliveryAttempt.status == AttemptStatus.SENDING,
@@ -65,15 +73,12 @@ def _claim_next_attempt(
         )
     )
     if attempt_in_flight:
-        # The worker that is sending it continues with the rest, which keeps them in order.
+        # The worker that is sending it continues with the rest, which keeps them in order. This
+        # job covers the case that the worker has crashed or could not store the outcome.
+        run_at = transaction.now + MAX_SENDING_DURATION
+        enqueue_job(transaction, outbound.DISPATCH_JOB, conversation.id, run_at=run_at)
         return None
-    attempt = transaction.session.scalar(
-        in_conversation.where(DeliveryAttempt.status == AttemptStatus.QUEUED).order_by(
-            DeliveryAttempt.created_at, DeliveryAttempt.attempt_index
-        )
-    )
-    if attempt:
-        attempt.status, attempt.started_at = AttemptStatus.SENDING, transaction.now
+    attempt.status, attempt.started_at = AttemptStatus.SENDING, transaction.now
     return attempt
 
 

@@ -3,7 +3,9 @@
 import asyncio
 from typing import Literal
 
+import structlog
 from fastapi import WebSocket, status
+from sqlalchemy.exc import SQLAlchemyError
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.errors import UnauthorizedError
@@ -21,6 +23,8 @@ MAX_REPLAYED_EVENTS = 20_000
 UNAUTHORIZED_CLOSE_CODE = 4401
 
 _SESSION_REVOKED_PAYLOAD = SessionRevokedEvent().model_dump_json()
+
+logger = structlog.get_logger()
 
 
 class EventStream:
@@ -43,6 +47,9 @@ class EventStream:
                 await self._send_live_events(subscription)
         except UnauthorizedError:
             await self._socket.close(UNAUTHORIZED_CLOSE_CODE)
+        except SQLAlchemyError as error:
+            logger.warning("event_stream_failed", error=str(error))
+            await self._socket.close(status.WS_1013_TRY_AGAIN_LATER)
         else:
             await self._socket.close(status.WS_1013_TRY_AGAIN_LATER)
 

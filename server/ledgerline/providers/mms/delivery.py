@@ -3,13 +3,17 @@
 import mimetypes
 import re
 from dataclasses import dataclass
-from email.message import Message
 from xml.etree.ElementTree import Element
 
-from ledgerline.providers.mms.soap import Envelope, Mm7FormatError, get_part_content
+from ledgerline.providers.mms.soap import Envelope, MimePart, Mm7FormatError
 from ledgerline.providers.submission import MessageFile
 
-_PLACEHOLDER_SUBJECT = re.compile(r"\W*(no ?subject)?\W*", re.IGNORECASE)
+MAX_ADDRESS_LENGTH = 254
+MAX_RECIPIENT_COUNT = 100
+MAX_TEXT_LENGTH = 65_536
+
+# Possessive quantifiers keep matching linear in the subject's length.
+_PLACEHOLDER_SUBJECT = re.compile(r"\W*+(no ?subject)?\W*+", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -30,17 +34,20 @@ def parse_delivery(envelope: Envelope) -> DeliveredMms:
     message_id = envelope.get_text("LinkedID") or envelope.transaction_id
     if sender_element is None or not number_elements or not message_id:
         raise Mm7FormatError("DeliverReq needs a TransactionID, a Sender and Recipients")
+    if len(number_elements) > MAX_RECIPIENT_COUNT:
+        raise Mm7FormatError(f"Recipients exceeds MAX_RECIPIENT_COUNT={MAX_RECIPIENT_COUNT}")
     sender = _get_address(sender_element)
     subject = envelope.get_text("Subject")
     texts = [] if _PLACEHOLDER_SUBJECT.fullmatch(subject) else [subject]
     files = []
     for part in envelope.parts:
-        if part.get_content_type() == "text/plain":
-            texts.append(
-                get_part_content(part).decode(part.get_content_charset("utf-8"), "replace")
-            )
-        elif part.get_content_type() != "application/smil":
+        if (text := _read_text(part)) is not None:
+            texts.append(text)
+        elif part.content_type != "application/smil":
             files.append(_read_file(part))
+    body = "\n".join(texts)
+    if len(body) > MAX_TEXT_LENGTH:
+        raise Mm7FormatError(f"the text exceeds MAX_TEXT_LENGTH={MAX_TEXT_LENGTH}")
     return DeliveredMms(
         # MM7 does not promise that an id is never used again.
         provider_message_id=f"{sender}:{envelope.get_text('TimeStamp')}:{message_id}",
@@ -51,17 +58,30 @@ def parse_delivery(envelope: Envelope) -> DeliveredMms:
             for element in number_elements
             if element.get("displayOnly") not in ("true", "1")
         ],
-        body="\n".join(texts),
+        body=body,
         files=files,
     )
 
 
 def _get_address(element: Element) -> str:
-    return (element.text or "").strip().removesuffix("/TYPE=PLMN")
+    address = (element.text or "").strip().removesuffix("/TYPE=PLMN")
+    if len(address) > MAX_ADDRESS_LENGTH:
+        raise Mm7FormatError(f"an address exceeds MAX_ADDRESS_LENGTH={MAX_ADDRESS_LENGTH}")
+    return address
 
 
-def _read_file(part: Message) -> MessageFile:
-    content_type = part.get_content_type()
-    default_name = f"Attachment{mimetypes.guess_extension(content_type) or ''}"
-    file_name = part.get_filename() or part.get("Content-Location", default_name)
-    return MessageFile(str(file_name), content_type, get_part_content(part))
+def _read_text(part: MimePart) -> str | None:
+    """Return None also for text in an unknown charset, which is then archived intact as a file."""
+    if part.content_type != "text/plain":
+        return None
+    try:
+        text = part.content.decode(part.charset, "replace")
+    except (LookupError, ValueError):
+        return None
+    # UTF-7 can decode to a lone surrogate, which MySQL cannot store.
+    return text.encode(errors="replace").decode()
+
+
+def _read_file(part: MimePart) -> MessageFile:
+    default_name = f"Attachment{mimetypes.guess_extension(part.content_type) or ''}"
+    return MessageFile(part.file_name or default_name, part.content_type, part.content)

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from email import policy
+from email.headerregistry import BaseHeader, HeaderRegistry
 from email.message import Message
 from email.parser import BytesParser
 from xml.etree.ElementTree import Element, ParseError, SubElement, tostring
@@ -12,10 +13,32 @@ SOAP_NAMESPACE = "http://schemas.xmlsoap.org/soap/envelope/"
 MM7_NAMESPACE = "http://www.3gpp.org/ftp/Specs/archive/23_series/23.140/schema/REL-6-MM7-1-4"
 MM7_VERSION = "6.8.0"
 SUCCESS_STATUS_CODE = "1000"
+MAX_PART_COUNT = 100
+# The time to parse a header grows with the square of its length.
+MAX_HEADER_LENGTH = 2000
 
 
 class Mm7FormatError(ValueError):
     pass
+
+
+@dataclass(frozen=True)
+class MimePart:
+    content_id: str
+    content_type: str
+    charset: str
+    file_name: str
+    content: bytes
+
+
+class _LimitedHeaderRegistry(HeaderRegistry):
+    def __call__(self, name: str, value: str) -> BaseHeader:
+        if len(value) > MAX_HEADER_LENGTH:
+            raise Mm7FormatError(f"a header exceeds MAX_HEADER_LENGTH={MAX_HEADER_LENGTH}")
+        return super().__call__(name, value)
+
+
+_MIME_POLICY = policy.HTTP.clone(header_factory=_LimitedHeaderRegistry())
 
 
 @dataclass(frozen=True)
@@ -26,7 +49,7 @@ class Envelope:
     # The child of the SOAP body, such as DeliverReq.
     operation: Element
     # The leaves of the MIME tree, without the envelope itself.
-    parts: list[Message]
+    parts: list[MimePart]
 
     @property
     def operation_name(self) -> str:
@@ -39,19 +62,18 @@ class Envelope:
 
 
 def parse_envelope(content_type: str, body: bytes) -> Envelope:
-    header = f"Content-Type: {content_type}\r\n\r\n".encode()
-    message = BytesParser(policy=policy.HTTP).parsebytes(header + body)
-    parts: list[Message] = [part for part in message.walk() if not part.is_multipart()]
-    if not parts:
-        raise Mm7FormatError("body has no MIME part")
-    start_id = str(message.get_param("start", "")).strip("<>")
-    root_part = next(
-        (part for part in parts if start_id and part.get("Content-ID", "").strip("<>") == start_id),
-        parts[0],
-    )
     try:
-        root = fromstring(get_part_content(root_part), forbid_dtd=True)
-    except (ParseError, ValueError) as error:
+        start_id, parts = _parse_mime(content_type, body)
+    except Mm7FormatError:
+        raise
+    # On malformed input `email` raises IndexError, RecursionError and other undocumented types.
+    except Exception as error:
+        raise Mm7FormatError(f"body is not valid MIME: {type(error).__name__}") from None
+    root_part = next((part for part in parts if start_id and part.content_id == start_id), parts[0])
+    try:
+        root = fromstring(root_part.content, forbid_dtd=True)
+    # LookupError is for an unknown encoding in the XML declaration.
+    except (ParseError, ValueError, LookupError) as error:
         raise Mm7FormatError(f"envelope is not valid XML: {error}") from None
     operation = root.find("{*}Body/*")
     if operation is None:
@@ -60,9 +82,25 @@ def parse_envelope(content_type: str, body: bytes) -> Envelope:
     return Envelope(transaction_id, operation, [part for part in parts if part is not root_part])
 
 
-def get_part_content(part: Message) -> bytes:
+def _parse_mime(content_type: str, body: bytes) -> tuple[str, list[MimePart]]:
+    """Return the Content-ID of the envelope, if it is declared, and the leaves of the MIME tree."""
+    header = f"Content-Type: {content_type}\r\n\r\n".encode()
+    message = BytesParser(policy=_MIME_POLICY).parsebytes(header + body)
+    leaves = [part for part in message.walk() if not part.is_multipart()]
+    if not 0 < len(leaves) <= MAX_PART_COUNT:
+        raise Mm7FormatError(f"part_count={len(leaves)} is not between 1 and {MAX_PART_COUNT}")
+    return str(message.get_param("start", "")).strip("<>"), [_read_part(leaf) for leaf in leaves]
+
+
+def _read_part(part: Message) -> MimePart:
     content = part.get_payload(decode=True)
-    return content if isinstance(content, bytes) else b""
+    return MimePart(
+        content_id=part.get("Content-ID", "").strip("<>"),
+        content_type=part.get_content_type(),
+        charset=part.get_content_charset("utf-8"),
+        file_name=str(part.get_filename() or part.get("Content-Location", "")),
+        content=content if isinstance(content, bytes) else b"",
+    )
 
 
 def create_operation(name: str) -> Element:
