@@ -12,11 +12,11 @@ from ledgerline.modules.archive import delivery
 from ledgerline.modules.archive.models import ArchiveRecord
 from ledgerline.modules.messaging import reports
 from ledgerline.providers.errors import ProviderError
-from ledgerline.providers.mms.mm7 import Mm7Gateway
+from ledgerline.providers.mms.mm7 import Mm7Gateway, Mm7Settings
 from ledgerline.worker import load_handlers
 from tests.support.accounts import get_json
 from tests.support.messaging import get_message, send_message, start_conversation
-from tests.support.mms_center import MmsCenter, create_settings
+from tests.support.mms_center import SETTINGS, MmsCenter
 
 DATABASE_ERRORS = [
     exc.OperationalError(None, None, Exception(1213, "Deadlock found")),
@@ -62,7 +62,7 @@ def test_socket_is_told_to_reconnect_during_a_database_fault(advisor, runtime, m
 def test_inbound_file_is_refused_as_temporary_without_storage(
     client, advisor, runtime, monkeypatch
 ):
-    gateway = Mm7Gateway(create_settings("http://127.0.0.1"))
+    gateway = Mm7Gateway(Mm7Settings(url="http://127.0.0.1", **SETTINGS))
     runtime.providers = replace(runtime.providers, mms=gateway)
     monkeypatch.setattr(runtime.providers.storage, "write_file", raise_error(ProviderError()))
 
@@ -96,6 +96,8 @@ def test_unrenderable_record_delays_no_other(advisor, clock, run_workers, unrend
     clock.advance(seconds=1)
     message = send_message(advisor, start_conversation(advisor))
 
+    # Twice, because a run ends after POLL_DURATION_SECONDS even if more records are due.
+    run_workers()
     run_workers()
 
     assert get_message(advisor, message)["archivedAt"] is not None

@@ -1,7 +1,10 @@
 """A request runs the same number of SQL statements however many rows it lists or follows."""
 
+from uuid import UUID
+
 import pytest
 
+from ledgerline.modules.messaging.dispatch import dispatch_conversation
 from tests.support.accounts import create_member, get_json
 from tests.support.calls import start_active_call
 from tests.support.chats import create_chat, send_chat_message
@@ -90,20 +93,19 @@ def test_list_takes_no_statement_per_row(runtime, advisor, row_factories, path):
     assert len(pages[1]) == len(pages[0]) + ADDED_ROW_COUNT
 
 
-@pytest.mark.parametrize("action_name", ["send", "receive", "dispatch"])
-def test_text_takes_no_statement_per_earlier_message(runtime, advisor, run_workers, action_name):
+def test_texts_take_no_statement_per_earlier_message(runtime, advisor):
     conversation = start_conversation(advisor)
-    actions = {
-        "send": lambda: send_message(advisor, conversation),
-        "receive": lambda: receive_text(advisor, "Hello"),
-        "dispatch": run_workers,
-    }
+    actions = [
+        lambda: schedule_message(advisor, conversation),
+        lambda: send_message(advisor, conversation),
+        lambda: dispatch_conversation(runtime, UUID(conversation["id"])),
+        lambda: receive_text(advisor, "Hello"),
+    ]
 
-    def exchange_texts():
-        schedule_message(advisor, conversation)
-        return {name: count_statements(runtime, action) for name, action in actions.items()}
-
-    counts = [exchange_texts()[action_name] for _ in range(ADDED_ROW_COUNT + 1)]
+    counts = [
+        [count_statements(runtime, action) for action in actions]
+        for _ in range(ADDED_ROW_COUNT + 1)
+    ]
 
     # The first exchange also creates rows that later ones reuse.
-    assert set(counts[1:]) == {counts[1]}
+    assert counts[1:] == [counts[1]] * ADDED_ROW_COUNT
