@@ -61,6 +61,8 @@ class TeamResponse(ApiModel):
     timezone: str
     business_hours: BusinessHours
     region_default: str | None
+    crm_connected: bool
+    archiver_connected: bool
 
 
 class UserUpdatedEvent(EventPayload):

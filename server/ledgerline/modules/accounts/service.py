@@ -12,8 +12,6 @@ from ledgerline.modules.accounts.schemas import (
     NewUser,
     PresenceChangedEvent,
     TeammateResponse,
-    TeamResponse,
-    TeamUpdatedEvent,
     UserResponse,
     UserUpdatedEvent,
 )
@@ -109,8 +107,3 @@ def publish_user(transaction: Transaction, user: User) -> None:
     transaction.publish(user.team_id, user_event, audience=[user.id])
     team_event = PresenceChangedEvent(teammate=TeammateResponse.model_validate(user))
     transaction.publish(user.team_id, team_event, audience=None)
-
-
-def publish_team(transaction: Transaction, team: Team) -> None:
-    event = TeamUpdatedEvent(team=TeamResponse.model_validate(team))
-    transaction.publish(team.id, event, audience=None)

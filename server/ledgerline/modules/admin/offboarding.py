@@ -13,6 +13,7 @@ from ledgerline.modules.accounts.models import User
 from ledgerline.modules.admin.reassignment import reassign_clients
 from ledgerline.modules.auth import sessions
 from ledgerline.modules.automations.models import AutomationRule
+from ledgerline.modules.receptionist.messages import reassign_unhandled_messages
 
 REASSIGN_LATE_CLIENTS = JobType("admin.reassign_late_clients", lease=timedelta(minutes=5))
 # Longer than any request that was in flight during the deactivation.
@@ -22,6 +23,7 @@ LATE_CLIENTS_DELAY = timedelta(minutes=1)
 def offboard_user(transaction: Transaction, user: User, successor: User) -> None:
     """The caller holds the locks on both users."""
     reassign_clients(transaction, user, successor)
+    reassign_unhandled_messages(transaction, user, successor)
     # Turned off, so that they stay paused if the user is reactivated.
     transaction.session.execute(
         update(AutomationRule)
@@ -38,9 +40,10 @@ def offboard_user(transaction: Transaction, user: User, successor: User) -> None
 
 
 def reassign_late_clients(transaction: Transaction, user_id: UUID) -> None:
-    """Hand over the contacts that a concurrent text, call or import created for the user."""
+    """Reassign the contacts and messages that a concurrent text, call or import created."""
     user = successor = accounts.lock_user(transaction, user_id)
     while successor.successor_id:
         successor = accounts.lock_user(transaction, successor.successor_id)
     if successor is not user:
         reassign_clients(transaction, user, successor)
+        reassign_unhandled_messages(transaction, user, successor)

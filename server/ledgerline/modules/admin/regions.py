@@ -2,12 +2,13 @@ from ledgerline.core.actor import Actor
 from ledgerline.core.errors import InvalidInputError
 from ledgerline.core.runtime import Runtime
 from ledgerline.modules.accounts import service as accounts
-from ledgerline.modules.accounts.models import Team
+from ledgerline.modules.accounts.schemas import TeamResponse
 from ledgerline.modules.audit import service as audit
 from ledgerline.modules.calls.engine import get_engine
+from ledgerline.modules.profile import teams
 
 
-def set_default_region(runtime: Runtime, admin: Actor, region_id: str) -> Team:
+def set_default_region(runtime: Runtime, admin: Actor, region_id: str) -> TeamResponse:
     region_names = {region.id: region.name for region in get_engine(runtime).list_regions()}
     if region_id not in region_names:
         raise InvalidInputError("unknown_region", "Choose a listed region.", field="regionId")
@@ -16,4 +17,4 @@ def set_default_region(runtime: Runtime, admin: Actor, region_id: str) -> Team:
         team.region_default = region_id
         description = f"Set the default region to {region_names[region_id]}"
         audit.record_action(transaction, admin, "team.region_changed", description)
-        return team
+        return teams.publish_team(transaction, team)

@@ -63,6 +63,4 @@ def release_forwarded_number(
 def set_default_region(
     runtime: CurrentRuntime, admin: CurrentAdmin, request: SetDefaultRegionRequest
 ) -> TeamResponse:
-    return TeamResponse.model_validate(
-        regions.set_default_region(runtime, admin, request.region_id)
-    )
+    return regions.set_default_region(runtime, admin, request.region_id)

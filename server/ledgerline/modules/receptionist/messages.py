@@ -10,7 +10,8 @@ from ledgerline.core.errors import NotFoundError
 from ledgerline.core.jobs import JobType, enqueue_job
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.calls import archiving
+from ledgerline.modules.accounts.models import User
+from ledgerline.modules.calls import archiving, legs, views
 from ledgerline.modules.calls.changes import lock_call
 from ledgerline.modules.calls.models import Call
 from ledgerline.modules.notifications import service as notifications
@@ -117,6 +118,21 @@ def set_handled(
         message.handled = handled
         _publish_message(transaction, call, message)
     return message
+
+
+def reassign_unhandled_messages(transaction: Transaction, owner: User, successor: User) -> None:
+    """Each message's call joins the successor's history, because the card opens it."""
+    statement = select(ReceptionistMessage).filter_by(owner_id=owner.id, handled=False)
+    for message in transaction.session.scalars(statement.order_by("call_id")).all():
+        call = lock_call(transaction, message.call_id)
+        transaction.session.refresh(message)
+        message.owner_id = successor.id
+        legs.add_participant(call, successor)
+        # The recording of an answered call holds the owner's own speech, so it stays theirs.
+        if call.answered_at is None:
+            call.user_id = successor.id
+        views.publish_call(transaction, call)
+        _publish_message(transaction, call, message)
 
 
 def _publish_message(transaction: Transaction, call: Call, message: ReceptionistMessage) -> None:

@@ -14,4 +14,4 @@ def set_team_hours(
     runtime: CurrentRuntime, actor: CurrentAdmin, request: TeamHoursRequest
 ) -> TeamResponse:
     with runtime.begin() as transaction:
-        return TeamResponse.model_validate(service.set_team_hours(transaction, actor, request))
+        return service.set_team_hours(transaction, actor, request)

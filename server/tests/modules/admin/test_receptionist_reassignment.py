@@ -1,0 +1,50 @@
+from tests.support.accounts import get_json
+from tests.support.members import deactivate_member
+from tests.support.summaries import fetch_transcript, reach_receptionist
+
+REASON = "I need to confirm the withdrawal date for my closing."
+REPLIES = ("My name is Helen Brandt.", REASON, "Call 212-555-0174.", "Yes, it is urgent.")
+
+
+def list_reasons(member):
+    return [message["reason"] for message in member.list_all("/receptionist-messages")]
+
+
+def test_successor_gets_an_unhandled_message(admin, advisor, teammate):
+    reach_receptionist(advisor, *REPLIES)
+
+    deactivate_member(admin, advisor, teammate)
+
+    assert list_reasons(teammate) == [REASON]
+
+
+def test_successor_can_read_the_transcript_of_the_message(admin, advisor, teammate):
+    call = reach_receptionist(advisor, *REPLIES)
+
+    deactivate_member(admin, advisor, teammate)
+
+    assert REASON in [line["text"] for line in fetch_transcript(call, teammate)["segments"]]
+
+
+def test_handled_message_is_not_reassigned(admin, advisor, teammate):
+    reach_receptionist(advisor, *REPLIES)
+    [message] = advisor.list_all("/receptionist-messages")
+    get_json(advisor.put(f"/receptionist-messages/{message['id']}/handled", json={"handled": True}))
+
+    deactivate_member(admin, advisor, teammate)
+
+    assert list_reasons(teammate) == []
+
+
+def test_successor_gets_a_message_from_a_call_that_was_live(
+    admin, advisor, teammate, clock, run_workers
+):
+    call = reach_receptionist(advisor, REASON)
+    deactivate_member(admin, advisor, teammate)
+    call.hang_up_as_client()
+    run_workers()
+
+    clock.advance(minutes=1)
+    run_workers()
+
+    assert list_reasons(teammate) == [REASON]
