@@ -37,7 +37,8 @@ class ArchiveRecord(Base):
 
     __tablename__ = "archive_records"
     __table_args__ = (
-        Index(None, "team_id", "status", "next_attempt_at"),
+        # Status comes first, because the metrics count by it across teams.
+        Index(None, "status", "team_id", "next_attempt_at"),
         Index(None, "team_id", "created_at"),
         TABLE_OPTIONS,
     )

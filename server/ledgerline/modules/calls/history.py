@@ -17,7 +17,8 @@ _IS_OWNER = Call.user_id == CallParticipant.user_id
 _IS_OUTGOING = and_(_IS_OWNER, Call.direction != CallDirection.IN)
 FILTER_CONDITIONS: dict[CallFilter, ColumnElement[bool]] = {
     CallFilter.ALL: true(),
-    CallFilter.MISSED: CallParticipant.is_missed.is_(True),
+    # MySQL uses no index for IS TRUE.
+    CallFilter.MISSED: CallParticipant.is_missed == true(),
     CallFilter.INCOMING: ~_IS_OUTGOING,
     CallFilter.OUTGOING: _IS_OUTGOING,
     CallFilter.RECORDED: and_(

@@ -98,6 +98,8 @@ class CallParticipant(Base):
     __tablename__ = "call_participants"
     __table_args__ = (
         Index(None, "user_id", "started_at", "call_id"),
+        Index(None, "user_id", "is_missed", "started_at", "call_id"),
+        Index(None, "user_id", "summary_badge", "started_at", "call_id"),
         Index(None, "user_id", "is_unseen"),
         TABLE_OPTIONS,
     )
@@ -144,7 +146,11 @@ class RecordingSegment(Base):
 
 class Call(Base):
     __tablename__ = "calls"
-    __table_args__ = (Index(None, "team_id", "started_at"), TABLE_OPTIONS)
+    __table_args__ = (
+        Index(None, "team_id", "started_at"),
+        Index(None, "user_id", "receptionist_answered_at"),
+        TABLE_OPTIONS,
+    )
 
     id: Mapped[UuidPrimaryKey]
     team_id: Mapped[UUID] = mapped_column(ForeignKey("teams.id"))
