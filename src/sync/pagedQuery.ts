@@ -29,6 +29,9 @@ export function createPagedQuery<Item extends { id: string }>(
     },
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
+    // It compares by index, so an item added at the top would replace every later one with a copy
+    // and render its row again. Cache updates keep the identity of unchanged items themselves.
+    structuralSharing: false,
   });
 }
 

@@ -37,15 +37,15 @@ def upgrade() -> None:
         op.f("ix_archive_records_source_id"), "archive_records", ["source_id"], unique=False
     )
     op.create_index(
-        op.f("ix_archive_records_team_id_created_at"),
+        op.f("ix_archive_records_status_team_id_next_attempt_at"),
         "archive_records",
-        ["team_id", "created_at"],
+        ["status", "team_id", "next_attempt_at"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_archive_records_team_id_status_next_attempt_at"),
+        op.f("ix_archive_records_team_id_created_at"),
         "archive_records",
-        ["team_id", "status", "next_attempt_at"],
+        ["team_id", "created_at"],
         unique=False,
     )
     op.create_table(
@@ -939,6 +939,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_calls_team_id_started_at"), "calls", ["team_id", "started_at"], unique=False
     )
+    op.create_index(
+        op.f("ix_calls_user_id_receptionist_answered_at"),
+        "calls",
+        ["user_id", "receptionist_answered_at"],
+        unique=False,
+    )
     op.create_table(
         "consent_changes",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
@@ -1334,6 +1340,12 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(
+        op.f("ix_call_participants_user_id_is_missed_started_at_call_id"),
+        "call_participants",
+        ["user_id", "is_missed", "started_at", "call_id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_call_participants_user_id_is_unseen"),
         "call_participants",
         ["user_id", "is_unseen"],
@@ -1343,6 +1355,12 @@ def upgrade() -> None:
         op.f("ix_call_participants_user_id_started_at_call_id"),
         "call_participants",
         ["user_id", "started_at", "call_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_call_participants_user_id_summary_badge_started_at_call_id"),
+        "call_participants",
+        ["user_id", "summary_badge", "started_at", "call_id"],
         unique=False,
     )
     op.create_table(

@@ -6,6 +6,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 
 import type { ConversationResponse } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
@@ -19,28 +20,31 @@ import { getScheduledStatus } from '@/features/conversations/history/deliverySta
 import { CHANNEL_LABELS, getConversationTitle } from '@/features/conversations/labels';
 import { getConversationHref } from '@/features/conversations/navigation';
 import { clientMessageKind } from '@/features/conversations/outbox';
-import { STOP_BLOCK_DELETE_LABEL } from '@/features/conversations/useStopBlockDelete';
+import {
+  STOP_BLOCK_DELETE_LABEL,
+  useStopBlockDelete,
+} from '@/features/conversations/useStopBlockDelete';
 import { formatListTime } from '@/lib/dates';
 import { useDraft } from '@/sync/drafts';
 import { useOutboxEntries } from '@/sync/outbox';
+
+import { useSetReadState } from './useInboxSelection';
 
 interface InboxRowProps {
   conversation: ConversationResponse;
   /** Undefined outside selection mode. */
   isSelected?: boolean;
   onToggleSelected(conversation: ConversationResponse): void;
-  onSetUnread(conversation: ConversationResponse, isUnread: boolean): void;
-  onStopBlockDelete(conversation: ConversationResponse): void;
 }
 
-export function InboxRow({
+export const InboxRow = memo(function InboxRow({
   conversation,
   isSelected,
   onToggleSelected,
-  onSetUnread,
-  onStopBlockDelete,
 }: InboxRowProps) {
   const { id, contacts, lastMessageAt, lastMessageDirection, lastMessagePreview } = conversation;
+  const confirmStopBlockDelete = useStopBlockDelete();
+  const { mutate: setReadState } = useSetReadState();
   const draft = useDraft(id).trim();
   const title = getConversationTitle(conversation);
   const preview =
@@ -48,7 +52,7 @@ export function InboxRow({
   const stopBlockDelete = {
     label: STOP_BLOCK_DELETE_LABEL,
     icon: Ban,
-    onPress: () => onStopBlockDelete(conversation),
+    onPress: () => confirmStopBlockDelete(conversation),
   };
   const isUnread = conversation.unreadCount > 0;
   const content = {
@@ -65,7 +69,7 @@ export function InboxRow({
       {
         label: isUnread ? 'Mark read' : 'Mark unread',
         icon: isUnread ? MailOpen : Mail,
-        onPress: () => onSetUnread(conversation, !isUnread),
+        onPress: () => setReadState({ conversations: [conversation], isUnread: !isUnread }),
       },
       { label: 'Select', icon: CircleCheck, onPress: toggleSelected },
       { ...stopBlockDelete, isDestructive: true },
@@ -97,7 +101,7 @@ export function InboxRow({
       )}
     </SwipeAction>
   );
-}
+});
 
 function ConversationBadges({ conversation }: { conversation: ConversationResponse }) {
   const entries = useOutboxEntries(clientMessageKind, conversation.id);

@@ -17,13 +17,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/placeholders';
 import { SearchField } from '@/components/ui/SearchField';
 import { createInboxQuery } from '@/features/conversations/queries';
-import { useStopBlockDelete } from '@/features/conversations/useStopBlockDelete';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { InboxAlerts } from './InboxAlerts';
 import { InboxRow } from './InboxRow';
 import { SelectionBar } from './SelectionBar';
-import { useInboxSelection, useSetReadState } from './useInboxSelection';
+import { useInboxSelection } from './useInboxSelection';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -45,8 +44,6 @@ export function InboxScreen() {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const inboxQuery = useInfiniteQuery(createInboxQuery(filter, search));
-  const stopBlockDelete = useStopBlockDelete();
-  const { mutate: setReadState } = useSetReadState();
   const { selection, toggleConversation, clearSelection } = useInboxSelection();
   const isSelecting = selection.length > 0;
   const actions = isSelecting ? (
@@ -94,10 +91,6 @@ export function InboxScreen() {
             conversation={item}
             isSelected={isSelecting ? selection.some(({ id }) => id === item.id) : undefined}
             onToggleSelected={toggleConversation}
-            onSetUnread={(conversation, isUnread) =>
-              setReadState({ conversations: [conversation], isUnread })
-            }
-            onStopBlockDelete={stopBlockDelete}
           />
         )}
         emptyState={<EmptyInbox filter={filter} search={search} />}

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CallResponse, ConversationResponse, MessageResponse } from '@/api/generated';
@@ -45,7 +45,7 @@ export function useConversationCalls(
 }
 
 /** A call between the messages of a conversation. */
-export function ConversationCall({ call }: { call: CallResponse }) {
+export const ConversationCall = memo(function ConversationCall({ call }: { call: CallResponse }) {
   const colors = useColors();
   const { label, icon, color } = getCallSummaryStatus(call);
   const time = formatTime(call.startedAt);
@@ -69,7 +69,7 @@ export function ConversationCall({ call }: { call: CallResponse }) {
       <Icon icon={ChevronRight} size={16} color="textSecondary" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   call: {

@@ -3,6 +3,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Zap from 'lucide-react-native/icons/zap';
+import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import type { ContactResponse, MessageKind, MessageResponse } from '@/api/generated';
 import { MessageAttachments } from '@/components/common/media/MessageAttachments';
@@ -29,7 +31,7 @@ interface ClientMessageProps {
   isLastInGroup: boolean;
 }
 
-export function ClientMessage({
+export const ClientMessage = memo(function ClientMessage({
   message,
   contacts,
   isFirstInGroup,
@@ -78,4 +80,15 @@ export function ClientMessage({
       onOpenMenu={openMenu}
     />
   );
+}, arePropsEqual);
+
+/** Each message changes its contact's `lastContactAt`, but a bubble only shows contacts' names. */
+function arePropsEqual(previous: ClientMessageProps, next: ClientMessageProps): boolean {
+  const replaceContactsWithNames = ({ contacts, ...props }: ClientMessageProps) => ({
+    ...props,
+    names: contacts
+      .flatMap(({ id, name, firstName, phone }) => [id, name, firstName, phone])
+      .join(),
+  });
+  return shallow(replaceContactsWithNames(previous), replaceContactsWithNames(next));
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChatMessageResponse } from '@/api/generated';
@@ -38,7 +39,7 @@ interface TeamMessageProps {
   onEdit(message: ChatMessageResponse): void;
 }
 
-export function TeamMessage({
+export const TeamMessage = memo(function TeamMessage({
   message,
   isInThread,
   isFirstInGroup,
@@ -97,7 +98,7 @@ export function TeamMessage({
       {isInThread && !message.parentId && <ReplyDivider replyCount={message.replyCount} />}
     </>
   );
-}
+});
 
 export function UnsentTeamMessage({ entry }: { entry: OutboxEntry<TeamMessagePayload> }) {
   const { body } = entry.payload;
