@@ -1,15 +1,15 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { useIsOffline } from '@/sync/connection';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 import { QueryPlaceholder } from './QueryContent';
+import { usePullToRefresh } from './usePullToRefresh';
 
 export type PagedQuery = UseInfiniteQueryResult<unknown>;
 
@@ -31,14 +31,7 @@ export function PagedList<Item extends { id: string }>({
   ...props
 }: PagedListProps<Item>) {
   const insets = useSafeAreaInsets();
-  const isOffline = useIsOffline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(() => query.refetch());
 
   return (
     <FlashList
@@ -47,8 +40,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       onEndReached={() => fetchNextPage(query)}
       onEndReachedThreshold={1.5}
-      refreshing={isRefreshing && !isOffline}
-      onRefresh={refreshList}
+      {...refreshProps}
       // New rows belong at the top, in view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -12,6 +12,7 @@ import { fetchAllPages } from '@/sync/pagedQuery';
 export const SEARCH_DAY_COUNT = 14;
 
 export const calendarKeys = {
+  all: ['calendar'],
   own: ['calendar', 'own'],
   teammates: ['calendar', 'teammates'],
 } as const;

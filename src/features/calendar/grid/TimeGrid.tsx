@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { CompactText } from '@/components/ui/Text';
 import { formatTime } from '@/lib/dates';
@@ -8,6 +8,7 @@ import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 import { getMinuteOfDay } from '../dayLayout';
+import { useCalendarRefresh } from '../useCalendarRefresh';
 import { HOUR_HEIGHT, MINUTE_HEIGHT } from './dimensions';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
@@ -28,6 +29,7 @@ interface TimeGridProps {
 /** Twenty-four scrolling hours. It opens on the working day, near the current time. */
 export function TimeGrid({ leftMargin, rightMargin, now, allDayContent, children }: TimeGridProps) {
   const { separator } = useColors();
+  const refreshProps = useCalendarRefresh();
   const scrollView = useRef<ScrollView>(null);
   const [initialHour] = useState(() =>
     Math.min(Math.max(now.getHours() - 2, FIRST_WORKING_HOUR), LATEST_INITIAL_HOUR),
@@ -55,6 +57,7 @@ export function TimeGrid({ leftMargin, rightMargin, now, allDayContent, children
       )}
       <ScrollView
         ref={scrollView}
+        refreshControl={<RefreshControl {...refreshProps} />}
         onContentSizeChange={() => setHasLayout(true)}
         contentContainerStyle={styles.content}
       >

@@ -8,10 +8,10 @@ import Pin from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 
 import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
+import { usePullToRefresh } from '@/components/common/usePullToRefresh';
 import { IconButton } from '@/components/ui/Button';
 import { showMenu } from '@/components/ui/dialogs';
 import { TabHeader } from '@/components/ui/headers';
@@ -20,7 +20,6 @@ import { EmptyState } from '@/components/ui/placeholders';
 import { PRESENCE_STATUSES } from '@/features/account/presence';
 import { currentUserQuery, teammatesQuery } from '@/features/account/queries';
 import { usePresencePicker } from '@/features/account/usePresencePicker';
-import { useIsOffline } from '@/sync/connection';
 
 import { chatsQuery } from '../queries';
 import { ChatRow } from './ChatRow';
@@ -30,15 +29,10 @@ import { TeammateCards } from './TeammateCards';
 export function TeamScreen() {
   const queryClient = useQueryClient();
   const chatListQuery = useQuery(chatsQuery);
-  const isOffline = useIsOffline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const chats = chatListQuery.data;
-
-  async function refreshTeam() {
-    setIsRefreshing(true);
-    await Promise.all([chatListQuery.refetch(), queryClient.refetchQueries(teammatesQuery)]);
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([chatListQuery.refetch(), queryClient.refetchQueries(teammatesQuery)]),
+  );
 
   return (
     <Screen header={<TabHeader title="Team" actions={<TeamActions />} />}>
@@ -47,8 +41,7 @@ export function TeamScreen() {
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.kind}
         renderItem={renderListItem}
-        refreshing={isRefreshing && !isOffline}
-        onRefresh={refreshTeam}
+        {...refreshProps}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={TeammateCards}
         ListEmptyComponent={chats ? <NoChats /> : <QueryPlaceholder query={chatListQuery} />}
