@@ -47,7 +47,8 @@ class SeedContext:
     def deliver_messages(self) -> None:
         """Send the queued messages and report their delivery, at the clock's time."""
         worker.load_handlers()
-        jobs.poll_due_jobs(self.runtime)
+        while jobs.run_next_job(self.runtime):
+            pass
         deliver_carrier_reports(self.runtime)
 
     def run_background_work(self) -> None:

@@ -1,1 +1,0 @@
-export { SearchScreen as default } from '@/features/search/SearchScreen';
