@@ -21,7 +21,8 @@ async def stream_events(
     receiver = asyncio.create_task(_wait_for_disconnect(socket))
     try:
         finished, _ = await asyncio.wait([sender, receiver], return_when=asyncio.FIRST_COMPLETED)
-        with suppress(WebSocketDisconnect):
+        # Uvicorn raises RuntimeError for a frame that is sent after its own ping timeout.
+        with suppress(WebSocketDisconnect, RuntimeError):
             finished.pop().result()
     finally:
         sender.cancel()
