@@ -73,7 +73,7 @@ function TeamActions() {
         icon={Search}
         label="Search team chats"
         variant="secondary"
-        onPress={() => router.push('/chats/search')}
+        onPress={() => router.push('/search')}
       />
       <IconButton icon={Plus} label="New chat" variant="primary" onPress={showNewChatMenu} />
     </>
