@@ -50,6 +50,8 @@ def update_member(
 ) -> User:
     admins = _lock_admins_and_members(transaction, admin, user_id)
     user = get_member(transaction, admin, user_id)
+    if not user.is_active and not request.reactivate:
+        raise ConflictError("already_deactivated", f"{user.name} has been deactivated.")
     if request.role is not Role.ADMIN:
         _require_another_admin(admins, user)
     previous_fields = _get_audited_fields(user)

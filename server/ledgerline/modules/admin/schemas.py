@@ -13,7 +13,8 @@ class AddMemberRequest(NewUser):
 
 
 class UpdateMemberRequest(NewUser):
-    """Saving a deactivated member reactivates them."""
+    # Explicit, so that an edit begun earlier cannot undo another admin's deactivation.
+    reactivate: bool = False
 
 
 class DeactivateMemberRequest(ApiModel):

@@ -138,10 +138,16 @@ def test_successor_from_another_firm_is_refused(admin, advisor, other_firm_admin
     assert post_deactivation(admin, advisor, other_firm_admin).json()["code"] == "invalid_successor"
 
 
+def test_edit_does_not_undo_a_deactivation(admin, advisor):
+    deactivate_member(admin, advisor, admin)
+
+    assert put_member(admin, advisor).status_code == 409
+
+
 def test_reactivation_does_not_revive_old_tokens(admin, advisor):
     deactivate_member(admin, advisor, admin)
 
-    member = get_json(put_member(admin, advisor))
+    member = get_json(put_member(admin, advisor, reactivate=True))
 
     assert (member["isActive"], advisor.get("/me").status_code) == (True, 401)
 

@@ -187,7 +187,7 @@ def test_automations_stay_paused_after_a_reactivation(
     create_automation(advisor, "birthday")
     deactivate_advisor()
 
-    put_member(admin, advisor)
+    put_member(admin, advisor, reactivate=True)
 
     with runtime.begin() as transaction:
         token = create_session(transaction, advisor.user, None).token

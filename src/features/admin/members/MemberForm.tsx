@@ -55,7 +55,10 @@ export function MemberForm({ member }: { member?: MemberResponse }) {
   const saving = useMutation({
     mutationFn: (body: UpdateMemberRequest) =>
       member
-        ? updateMember({ path: { user_id: member.id }, body })
+        ? updateMember({
+            path: { user_id: member.id },
+            body: { ...body, reactivate: !member.isActive },
+          })
         : addMember({ body: { ...body, id: newId } }),
     onSuccess(savedMember) {
       cacheMember(queryClient, savedMember);
