@@ -5,6 +5,8 @@ from contextlib import suppress
 from dataclasses import dataclass, replace
 from uuid import NAMESPACE_URL, UUID, uuid5
 
+from sqlalchemy import select
+
 from ledgerline.core.errors import NotFoundError
 from ledgerline.core.idempotency import IdempotencyKey, is_repeated_write
 from ledgerline.core.phone_numbers import InvalidPhoneNumberError, normalize_phone_number
@@ -81,7 +83,8 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
     contact = next(participant for participant in participants if participant.phone == phone)
     keyword = detect_keyword(inbound.body)
     if keyword is Keyword.STOP:
-        consent.record_client_stop(transaction, owner.team_id, phone, inbound.body)
+        for sender_phone in _list_sender_phones(transaction, owner, inbound):
+            consent.record_client_stop(transaction, owner.team_id, sender_phone, inbound.body)
     elif keyword is Keyword.START:
         consent.record_client_start(transaction, owner.team_id, phone, inbound.body)
     contact = contacts.lock_contact(transaction, contact.id)
@@ -151,6 +154,19 @@ def _get_participant_phones(owner: User, inbound: InboundMessage) -> set[str]:
             phones.add(normalize_phone_number(address))
     # The two differ for a number that is forwarded to `owner`.
     return phones - {owner.get_business_number(), normalize_phone_number(inbound.recipient)}
+
+
+def _list_sender_phones(
+    transaction: Transaction, owner: User, inbound: InboundMessage
+) -> list[str]:
+    """Include each number under which the team has stored the sender's chat network id."""
+    phones = {normalize_phone_number(inbound.sender)}
+    if inbound.sender_chat_network_id:
+        statement = select(Contact.phone).filter_by(
+            team_id=owner.team_id, chat_network_id=inbound.sender_chat_network_id
+        )
+        phones.update(transaction.session.scalars(statement))
+    return sorted(phones)
 
 
 def _get_or_create_participants(

@@ -16,6 +16,7 @@ from tests.support.local_gateway import serve_gateway
 from tests.support.media import upload_file
 from tests.support.messaging import (
     CLIENT_PHONE,
+    OTHER_CLIENT_PHONE,
     create_contact,
     get_message,
     get_only_contact,
@@ -122,6 +123,12 @@ def test_stop_also_covers_sms(advisor, conversation, network):
     network.deliver("STOP")
 
     assert send_message(advisor, start_conversation(advisor))["status"] == "canceled"
+
+
+def test_stop_from_a_new_number_covers_the_contact_with_that_id(advisor, conversation, network):
+    network.deliver("STOP", sender={"phone": OTHER_CLIENT_PHONE, "chatNetworkId": "margaret.o"})
+
+    assert send_message(advisor, conversation)["status"] == "canceled"
 
 
 @pytest.mark.parametrize("options", [{"secret": "wrong"}, {"age_seconds": 301}], ids=str)

@@ -7,6 +7,7 @@ from tests.support.concurrency import run_concurrently
 from tests.support.messaging import (
     CLIENT_PHONE,
     OTHER_CLIENT_PHONE,
+    create_contact,
     get_message,
     list_messages,
     post_message,
@@ -178,6 +179,16 @@ def test_stop_in_a_group_opts_out_only_its_sender(advisor, write_to_group):
 
     opted_out = [item["phone"] for item in advisor.list_all("/contacts") if item["optedOut"]]
     assert opted_out == [CLIENT_PHONE]
+
+
+def test_stop_in_a_group_covers_a_teammates_chat_network_conversation(teammate, write_to_group):
+    create_contact(teammate, chat_network_id="margaret.o")
+    request = {"id": str(uuid4()), "phones": [CLIENT_PHONE], "channel": "chat_network"}
+    conversation = teammate.post("/conversations", json=request).json()
+
+    write_to_group("STOP")
+
+    assert send_message(teammate, conversation)["status"] == "canceled"
 
 
 def test_help_in_a_group_is_answered_privately(write_to_group, carrier, run_workers):
