@@ -133,6 +133,12 @@ def test_count_separates_blocked_contacts(advisor):
         ("Tom Becker, Jr.", "Tom"),
         ("Mr. and Mrs. Becker", None),
         ("Mrs. Feldman", None),
+        ("De Luca, Maria", "Maria"),
+        ("van der Berg, Anna", "Anna"),
+        ("Ruth Feldman, Trustee", "Ruth"),
+        ("R. Feldman", None),
+        ("The Feldman Family", None),
+        ("Feldman Family Trust", None),
         (None, None),
     ],
 )
