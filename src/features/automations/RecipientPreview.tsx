@@ -12,7 +12,7 @@ import { getContactHref } from '@/features/contacts/navigation';
 import { formatDay, formatShortDay } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 
-import { describeMissingVariables } from './labels';
+import { describeSkipCause } from './labels';
 import { createPreviewQuery } from './queries';
 
 /** From this many texts on one day, the count is a warning instead of a footnote. */
@@ -45,7 +45,7 @@ export function RecipientPreview({ draft }: { draft: AutomationDraft }) {
           {preview.incompleteCount > 0 && (
             <Section
               title="Will be skipped"
-              footer={`The template needs a value that is missing for ${formatCount(preview.incompleteCount, 'contact')}.`}
+              footer={`${formatCount(preview.incompleteCount, 'contact')} in all.`}
             >
               {preview.nextIncomplete.map(renderRecipient)}
             </Section>
@@ -69,13 +69,13 @@ function LargeRunBanner({ preview }: { preview: AutomationPreview }) {
   );
 }
 
-function renderRecipient({ contact, sendOn, missingVariables }: UpcomingRecipient) {
+function renderRecipient({ contact, sendOn, ...cause }: UpcomingRecipient) {
   return (
     <SectionRow
       key={contact.id}
       label={getContactName(contact)}
       value={formatShortDay(parseISO(sendOn))}
-      description={describeMissingVariables(missingVariables)}
+      description={describeSkipCause(cause)}
       onPress={() => router.push(getContactHref(contact.id))}
     />
   );

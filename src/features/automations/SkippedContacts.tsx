@@ -8,7 +8,7 @@ import { getContactName } from '@/features/contacts/contactName';
 import { getContactHref } from '@/features/contacts/navigation';
 import { formatListTime } from '@/lib/dates';
 
-import { describeMissingVariables } from './labels';
+import { describeSkipCause } from './labels';
 import { createSkippedContactsQuery } from './queries';
 
 export function SkippedContacts({ automationId }: { automationId: string }) {
@@ -17,12 +17,12 @@ export function SkippedContacts({ automationId }: { automationId: string }) {
     <Section title="Skipped in the last 30 days" footer="These contacts didn’t get the text.">
       <QueryContent query={skipsQuery}>
         {(skips) =>
-          skips.map(({ contact, skippedAt, missingVariables }) => (
+          skips.map(({ contact, skippedAt, ...cause }) => (
             <SectionRow
               key={contact.id}
               label={getContactName(contact)}
               value={formatListTime(skippedAt)}
-              description={describeMissingVariables(missingVariables)}
+              description={describeSkipCause(cause)}
               onPress={() => router.push(getContactHref(contact.id))}
             />
           ))

@@ -80,6 +80,16 @@ test('a skipped contact is shown with the missing field', async () => {
   );
 });
 
+test('a skipped contact whose text was too long is shown with the limit', async () => {
+  const skip = { contact: buildContact(), skippedAt: '2027-01-13T14:00:00Z', isTooLong: true };
+  server.on('GET /automations', () => buildPage([{ ...CHECK_IN, skippedCount: 1 }]));
+  server.on('GET /automations/:id/skipped-contacts', () => buildPage([{ id: '1', ...skip }]));
+
+  await renderApp(server, { path: '/automations/check_in' });
+
+  expect(await screen.findByText('Over 1,600 characters once filled in')).toBeVisible();
+});
+
 test('an admin saves overnight team hours', async () => {
   server.user = buildUser({ role: 'admin' });
   server.on('PUT /admin/hours', ({ body }) => ({ ...TEAM, ...body }));

@@ -53,9 +53,10 @@ class AutomationRecord(Base):
     type: Mapped[AutomationType] = mapped_column(primary_key=True)
     # The owner's local date.
     sent_on: Mapped[date | None]
-    # NULL unless the last attempt was skipped for `missing_variables`.
+    # NULL unless the last attempt was skipped, for `missing_variables` or `is_too_long`.
     skipped_at: Mapped[datetime | None]
     missing_variables: Mapped[list[str]] = mapped_column(JSON, default=list)
+    is_too_long: Mapped[bool] = mapped_column(default=False)
 
     contact: Mapped[Contact] = relationship(lazy="raise")
 

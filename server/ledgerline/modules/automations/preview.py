@@ -36,34 +36,30 @@ def preview_rule(
             .filter_by(owner_id=owner.id)
         )
     )
-    upcoming = []
+    complete: list[UpcomingRecipient] = []
+    incomplete: list[UpcomingRecipient] = []
     for contact in transaction.session.scalars(
         select(Contact).filter_by(owner_id=owner.id).order_by(Contact.sort_name)
     ):
         start_date = first_date + ONE_DAY if contact.id in already_sent_ids else first_date
         if send_on := get_next_send_date(rule, schedule, contact, start_date):
             values = rendering.get_variable_values(owner, [contact])
-            upcoming.append((send_on, contact, rendering.list_missing_variables(body, values)))
-    upcoming.sort(key=lambda entry: entry[0])
-    complete = [(day, contact, missing) for day, contact, missing in upcoming if not missing]
-    incomplete = [(day, contact, missing) for day, contact, missing in upcoming if missing]
-    next_recipients, next_incomplete = (
-        [
-            UpcomingRecipient(
+            recipient = UpcomingRecipient(
                 contact=ContactResponse.model_validate(contact),
-                send_on=day,
-                missing_variables=missing,
+                send_on=send_on,
+                missing_variables=rendering.list_missing_variables(body, values),
+                is_too_long=rendering.is_too_long(body, values),
             )
-            for day, contact, missing in entries[:LISTED_RECIPIENT_COUNT]
-        ]
-        for entries in (complete, incomplete)
-    )
+            is_skipped = recipient.missing_variables or recipient.is_too_long
+            (incomplete if is_skipped else complete).append(recipient)
+    for recipients in (complete, incomplete):
+        recipients.sort(key=lambda recipient: recipient.send_on)
     return AutomationPreview(
         recipient_count=len(complete),
-        first_date_count=sum(day == next_recipients[0].send_on for day, _, _ in complete),
-        next_recipients=next_recipients,
+        first_date_count=sum(recipient.send_on == complete[0].send_on for recipient in complete),
+        next_recipients=complete[:LISTED_RECIPIENT_COUNT],
         incomplete_count=len(incomplete),
-        next_incomplete=next_incomplete,
+        next_incomplete=incomplete[:LISTED_RECIPIENT_COUNT],
     )
 
 

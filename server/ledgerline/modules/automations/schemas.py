@@ -39,7 +39,7 @@ class AutomationResponse(ApiModel):
     send_time: str
     interval_days: int | None
     enabled: bool
-    # Contacts who were recently skipped for a variable without a value.
+    # Contacts who were recently skipped for a variable without a value or a text over the limit.
     skipped_count: int = 0
     version: int
 
@@ -49,6 +49,7 @@ class UpcomingRecipient(ApiModel):
     # In the owner's timezone.
     send_on: date
     missing_variables: list[TemplateVariable]
+    is_too_long: bool
 
 
 class AutomationPreview(ApiModel):
@@ -56,7 +57,7 @@ class AutomationPreview(ApiModel):
     # Recipients on the date of the first one.
     first_date_count: int
     next_recipients: list[UpcomingRecipient]
-    # Contacts who would be skipped for a variable without a value.
+    # Contacts who would be skipped for a variable without a value or a text over the limit.
     incomplete_count: int
     next_incomplete: list[UpcomingRecipient]
 
@@ -66,6 +67,7 @@ class SkippedContact(ApiModel):
     contact: ContactResponse
     skipped_at: datetime
     missing_variables: list[TemplateVariable]
+    is_too_long: bool
 
 
 class AutomationUpdatedEvent(EventPayload):

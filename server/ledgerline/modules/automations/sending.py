@@ -152,8 +152,10 @@ def _render_or_record_skip(
     owner = accounts.get_user(transaction, rule.owner_id)
     values = rendering.get_variable_values(owner, recipients)
     record.missing_variables = list(rendering.list_missing_variables(body, values))
-    record.skipped_at = transaction.now if record.missing_variables else None
-    return None if record.missing_variables else rendering.render_body(body, values)
+    record.is_too_long = rendering.is_too_long(body, values)
+    is_skipped = record.missing_variables or record.is_too_long
+    record.skipped_at = transaction.now if is_skipped else None
+    return None if is_skipped else rendering.render_body(body, values)
 
 
 def _has_recent_auto_reply(transaction: Transaction, conversation: Conversation) -> bool:

@@ -24,11 +24,11 @@ def prepare_body(
     if not rendering.list_variables(body):
         return body
     owner = accounts.get_user(transaction, conversation.owner_id)
-    body = rendering.render_body(body, rendering.get_variable_values(owner, conversation.contacts))
-    if len(body) > rendering.MAX_BODY_LENGTH:
+    values = rendering.get_variable_values(owner, conversation.contacts)
+    if rendering.is_too_long(body, values):
         message = f"Filled in, this is longer than {rendering.MAX_BODY_LENGTH:,} characters."
         raise InvalidInputError("message_too_long", message, field="body")
-    return body
+    return rendering.render_body(body, values)
 
 
 def check_group_size(conversation: Conversation) -> None:

@@ -55,6 +55,13 @@ def render_body(body: str, values: VariableValues) -> str:
     return _VARIABLE.sub(lambda match: values[TemplateVariable(match[1])] or "", body)
 
 
+def is_too_long(body: str, values: VariableValues) -> bool:
+    """Return whether `body` exceeds MAX_BODY_LENGTH when filled in; False if it cannot be."""
+    if list_missing_variables(body, values):
+        return False
+    return len(render_body(body, values)) > MAX_BODY_LENGTH
+
+
 def validate_variables(body: str) -> str:
     """Refuse a misspelled variable, which clients would receive with its braces."""
     for braced_text in _BRACED_TEXT.findall(body):

@@ -24,6 +24,8 @@ from tests.support.messaging import (
 
 TODAYS_BIRTHDAY = date(1961, 1, 13)
 GREETING = "Hi Margaret"
+# 1,600 characters, and more once the 14 of the variable become a longer name.
+LONGEST_BODY = "{advisor_name}".ljust(1600, "!")
 
 
 @pytest.fixture
@@ -162,6 +164,25 @@ def test_owner_sees_the_skipped_contact_and_field(advisor, rule, run_at):
     [skip] = advisor.list_all(f"/automations/{rule['id']}/skipped-contacts")
     assert skip["contact"]["phone"] == OTHER_CLIENT_PHONE
     assert skip["missingVariables"] == ["first_name"]
+
+
+def test_text_over_the_limit_once_filled_in_is_skipped(advisor, run_at):
+    advisor.patch("/me", json={"name": "Alexandra Morgan-Whitfield"})
+    create_contact(advisor, birthday=TODAYS_BIRTHDAY)
+    rule = create_automation(advisor, "birthday", LONGEST_BODY)
+
+    assert run_at("2027-01-13 11:00") == []
+    [skip] = advisor.list_all(f"/automations/{rule['id']}/skipped-contacts")
+    assert skip["isTooLong"]
+
+
+def test_preview_shows_a_text_over_the_limit(advisor):
+    advisor.patch("/me", json={"name": "Alexandra Morgan-Whitfield"})
+    create_contact(advisor, birthday=TODAYS_BIRTHDAY)
+
+    [recipient] = preview_automation(advisor, "birthday", body=LONGEST_BODY)["nextIncomplete"]
+
+    assert recipient["isTooLong"]
 
 
 def test_skip_reaches_the_owner_as_an_event(advisor, rule, run_at):
