@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildContact, buildConversation, buildMessage } from '@/testing/factories';
 import { buildErrorResponse, FakeServer } from '@/testing/FakeServer';
@@ -78,6 +79,41 @@ test('a 401 keeps the outbox for the next sign-in', async () => {
   await openConversation();
 
   expect(listSentBodies()).toEqual(['Hello']);
+});
+
+describe('signing out with an unsent text', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await openConversation();
+    act(() => services.connectivity.setHasNetwork(false));
+    await sendText('Hello');
+    act(() => router.navigate('/more'));
+    await pressButton('Sign out');
+  });
+
+  test('asks first', () => {
+    expect(screen.getByText(/^1 message on this phone will be deleted/)).toBeVisible();
+  });
+
+  test('keeps the text when canceled', async () => {
+    await pressButton('Cancel');
+
+    act(() => services.connectivity.setHasNetwork(true));
+    await advanceTime(500);
+
+    expect(listSentBodies()).toEqual(['Hello']);
+  });
+
+  test('deletes the text when confirmed', async () => {
+    await pressButton('Delete and sign out');
+    await screen.findByLabelText('Work email');
+    screen.unmount();
+
+    await openConversation();
+
+    expect(listSentBodies()).toEqual([]);
+  });
 });
 
 test('a draft survives a restart', async () => {

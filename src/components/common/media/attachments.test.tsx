@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { NO_PROGRESS_TIMEOUT_MS } from '@/sync/uploads';
 import { buildConversation, buildMessage } from '@/testing/factories';
 import { FakeServer } from '@/testing/FakeServer';
-import { advanceTime, pressButton, renderApp } from '@/testing/renderApp';
+import { advanceTime, pressButton, renderApp, typeText } from '@/testing/renderApp';
 
 const SEND_ROUTE = 'POST /conversations/:id/messages';
 
@@ -139,6 +139,19 @@ describe('sending', () => {
     await attachFiles(...Array.from({ length: 11 }, (_, index) => `Page ${index}.pdf`));
 
     expect(screen.getAllByRole('button', { name: /^Remove / })).toHaveLength(10);
+  });
+
+  test('Send is disabled while a video is being compressed', async () => {
+    services.mediaPicker.recordVideo.mockResolvedValueOnce([{ uri: 'a.mp4', fileName: 'a.mp4' }]);
+    services.compressVideo.mockReturnValueOnce(new Promise(() => {}));
+    await typeText('Message', 'Here is the walkthrough');
+
+    await pressButton('Attach');
+    await pressButton(/^Record video/);
+    await advanceTime(500);
+
+    expect(screen.getByText('Preparing attachment…')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
   test('a denied camera leads to Settings', async () => {

@@ -23,7 +23,6 @@ export function TeamComposer({ chat, rootId }: { chat: ChatResponse; rootId: str
   const placeholder = rootId ? 'Reply in thread' : `Message ${getChatTitle(directory, chat)}`;
 
   async function sendDraft() {
-    if (isPreparing) return showToast('The attachment is still being prepared.', 'error');
     saveDraft(threadId, '');
     const payload = { chatId: chat.id, parentId: rootId, body: draft.trim() };
     await addToOutbox(teamMessageKind, threadId, payload, attachments).catch(() => {
@@ -38,6 +37,7 @@ export function TeamComposer({ chat, rootId }: { chat: ChatResponse; rootId: str
       text={draft}
       placeholder={isDeactivated ? 'This teammate is no longer on your team' : placeholder}
       isDisabled={isDeactivated}
+      isSendBlocked={isPreparing}
       hasAttachments={attachments.length > 0}
       header={<DraftAttachments threadId={threadId} />}
       tools={
