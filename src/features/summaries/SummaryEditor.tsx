@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { editSummary, type SummaryResponse } from '@/api/generated';
+import { ApiError } from '@/api/errors';
+import { editSummary, type EditSummaryRequest, type SummaryResponse } from '@/api/generated';
 import { confirmDiscard, useDiscardConfirmation } from '@/components/common/forms';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -20,14 +21,17 @@ const summarySchema = z.object({
 });
 
 export function SummaryEditor({ summary, onClose }: { summary: SummaryResponse; onClose(): void }) {
-  const [previousBody] = useState(summary.body);
+  const [initialBody] = useState(summary.body);
   const form = useForm({
     resolver: zodResolver(summarySchema),
-    defaultValues: { body: previousBody },
+    defaultValues: { body: initialBody },
   });
-  const saving = useSummaryMutation(summary, (path, body: string) =>
-    editSummary({ path, body: { body, previousBody } }),
+  const saving = useSummaryMutation(summary, (path, body: EditSummaryRequest) =>
+    editSummary({ path, body }),
   );
+  // The user has been told of the other device's edit, so saving again replaces it.
+  const hasConflict = saving.error instanceof ApiError && saving.error.status === 409;
+  const previousBody = hasConflict ? summary.body : initialBody;
   const { isDirty } = form.formState;
   useDiscardConfirmation(isDirty);
 
@@ -50,7 +54,9 @@ export function SummaryEditor({ summary, onClose }: { summary: SummaryResponse; 
         <Button
           label="Save draft"
           isBusy={saving.isPending}
-          onPress={form.handleSubmit(({ body }) => saving.mutate(body, { onSuccess: onClose }))}
+          onPress={form.handleSubmit(({ body }) =>
+            saving.mutate({ body, previousBody }, { onSuccess: onClose }),
+          )}
         />
       </ButtonRow>
     </>
