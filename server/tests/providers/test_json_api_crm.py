@@ -85,6 +85,7 @@ def test_note_is_put_under_its_id():
     [
         (401, protocol.CrmUnauthorizedError),
         (410, protocol.CrmContactMissingError),
+        (400, protocol.CrmRejectedError),
         (422, protocol.CrmRejectedError),
         (404, ProviderError),
         (429, ProviderError),

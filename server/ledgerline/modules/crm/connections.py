@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.encryption import decrypt_secret, encrypt_secret
@@ -12,6 +12,7 @@ from ledgerline.core.settings import Settings
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts.models import Team
 from ledgerline.modules.audit import service as audit
+from ledgerline.modules.contacts.models import Contact
 from ledgerline.modules.crm.models import CrmConnection, CrmLink, CrmNote, NoteStatus
 from ledgerline.modules.crm.schemas import (
     CrmConnectionRequest,
@@ -73,6 +74,7 @@ def save_connection(transaction: Transaction, admin: Actor, target: CrmTarget) -
     connection = _lock_team_connection(transaction, admin.team_id)
     if connection and connection.url != target.url:
         _delete_connection(transaction, connection)
+        _clear_external_ids(transaction, admin.team_id)
         connection = None
     connection = connection or CrmConnection(team_id=admin.team_id, url=target.url)
     connection.encrypted_api_key = encrypt_secret(transaction.settings, target.api_key)
@@ -125,6 +127,15 @@ def _lock_team_connection(transaction: Transaction, team_id: UUID) -> CrmConnect
 def _delete_connection(transaction: Transaction, connection: CrmConnection) -> None:
     transaction.session.execute(delete(CrmLink).filter_by(connection_id=connection.id))
     transaction.session.execute(delete(CrmConnection).filter_by(id=connection.id))
+
+
+def _clear_external_ids(transaction: Transaction, team_id: UUID) -> None:
+    """The previous CRM's ids would show contacts as synced with the new one."""
+    transaction.session.execute(
+        update(Contact)
+        .where(Contact.team_id == team_id, Contact.crm_external_id.is_not(None))
+        .values(crm_external_id=None, version=Contact.version + 1)
+    )
 
 
 def _publish_status(transaction: Transaction, team_id: UUID) -> None:

@@ -25,6 +25,7 @@ from ledgerline.providers.json_responses import parse_response
 
 # A 404 is absent, since a wrong address causes it too and must not unlink contacts.
 ERRORS_BY_STATUS_CODE: dict[int, type[ProviderError]] = {
+    HTTPStatus.BAD_REQUEST: CrmRejectedError,
     HTTPStatus.UNAUTHORIZED: CrmUnauthorizedError,
     HTTPStatus.FORBIDDEN: CrmUnauthorizedError,
     HTTPStatus.GONE: CrmContactMissingError,

@@ -4,6 +4,7 @@ import pytest
 
 from dev.fakes.crm import CRM_URL, REFUSED_API_KEY, CrmBehavior
 from tests.support.accounts import get_json
+from tests.support.messaging import create_contact, get_only_contact
 from tests.support.summaries import CRM_API_KEY, connect_crm
 
 
@@ -35,6 +36,15 @@ def test_stored_key_is_used_only_for_the_stored_address(admin):
     assert admin.post("/admin/crm/test", json={"url": f"{CRM_URL}/"}).status_code == 204
     response = admin.post("/admin/crm/test", json={"url": "https://other.example.com"})
     assert response.json()["code"] == "api_key_required"
+
+
+def test_contact_is_not_synced_after_the_address_changes(admin):
+    connect_crm(admin)
+    create_contact(admin, crm_external_id="previous-id")
+
+    get_json(admin.put("/admin/crm", json={"url": "https://other.example.com", "apiKey": "key"}))
+
+    assert get_only_contact(admin)["crmExternalId"] is None
 
 
 def test_key_is_never_returned(admin):
