@@ -25,5 +25,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 120_000,
+  // With an empty cache, the first screen test compiles the whole app.
+  testTimeout: 300_000,
 };

@@ -116,6 +116,38 @@ describe('an active call', () => {
     expect(screen.getByRole('button', { name: /Jordan Park/ })).toBeDisabled();
   });
 
+  test('ends once a teammate answers a cold transfer', async () => {
+    const teammate = buildUser({ id: 'user-2', name: 'Jordan Park' });
+    server.on('GET /teammates', () => buildPage([server.user, teammate]));
+    server.on('POST /calls/:id/transfer', () => routes.changeCall({ state: 'transferring' }));
+    await startActiveCall();
+    await pressButton('Transfer');
+    await pressButton(/Jordan Park/);
+    await pressButton(/Cold transfer/);
+
+    await changeCall({
+      state: 'active',
+      ownLeg: buildCallLeg({ status: 'ended', endReason: 'transferred' }),
+      transferredToName: teammate.name,
+    });
+
+    const [request] = server.listRequests('POST /calls/:id/transfer');
+    expect(request.body).toEqual({ teammateId: teammate.id, kind: 'cold' });
+    expect(screen.getByText('Transferred to Jordan Park')).toBeOnTheScreen();
+  });
+
+  test('sends keypad digits in order', async () => {
+    server.on('POST /calls/:id/digits', () => undefined);
+    await startActiveCall();
+    await pressButton('Keypad');
+
+    await pressButton('4');
+    await pressButton('Pound');
+
+    const requests = server.listRequests('POST /calls/:id/digits');
+    expect(requests.map(({ body }) => body.digits)).toEqual(['4', '#']);
+  });
+
   test('asks for a verified number before it moves to the cell', async () => {
     await startActiveCall();
 
