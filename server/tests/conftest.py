@@ -5,18 +5,18 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import text
 
 from dev.background_work import run_background_work
 from dev.fakes.manual_clock import ManualClock
 from dev.fakes.providers import create_fake_providers
 from dev.fakes.store import FakeStore
 from ledgerline.application import create_application
-from ledgerline.core.database import Base, execute_on_server
+from ledgerline.core.database import execute_on_server
 from ledgerline.core.migrations import migrate_database
 from ledgerline.core.runtime import Runtime
 from ledgerline.modules.accounts.models import Role
 from tests.support.accounts import create_member, create_team
+from tests.support.database import delete_all_rows
 from tests.support.settings import create_test_settings
 
 # A Wednesday, 10:00 in New York.
@@ -64,11 +64,7 @@ def runtime(application, settings, store):
     runtime.providers = create_fake_providers(store, settings.storage_directory)
     yield runtime
     store.clear()
-    with runtime.engine.begin() as connection:
-        connection.execute(text("SET foreign_key_checks = 0"))
-        for table in Base.metadata.tables.values():
-            connection.execute(table.delete())
-        connection.execute(text("SET foreign_key_checks = 1"))
+    delete_all_rows(runtime.engine)
 
 
 @pytest.fixture
