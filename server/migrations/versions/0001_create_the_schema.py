@@ -728,6 +728,7 @@ def upgrade() -> None:
         sa.Column("sent_on", sa.Date(), nullable=True),
         sa.Column("skipped_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("missing_variables", sa.JSON(), nullable=False),
+        sa.Column("is_too_long", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["contact_id"],
             ["contacts.id"],

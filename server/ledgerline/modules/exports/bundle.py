@@ -2,6 +2,7 @@
 
 import csv
 import hashlib
+import io
 import re
 import tempfile
 from collections.abc import Callable, Iterable, Iterator, Sequence
@@ -32,12 +33,15 @@ class Bundle:
     def open_table(self, path: str, column_names: Sequence[str]) -> Iterator[RowWriter]:
         """Yield a function that writes one row. Other files can be added in the meantime."""
         # Excel reads UTF-8 only after a byte order mark.
-        with tempfile.TemporaryFile("w+", encoding="utf-8-sig", newline="") as file:
-            writer = csv.writer(file, quoting=csv.QUOTE_ALL)
+        with (
+            tempfile.TemporaryFile() as file,
+            io.TextIOWrapper(file, encoding="utf-8-sig", newline="") as text_file,
+        ):
+            writer = csv.writer(text_file, quoting=csv.QUOTE_ALL)
             writer.writerow(column_names)
             yield lambda cells: writer.writerow(map(format_cell, cells))
-            file.flush()
-            self.add_file(path, _read_chunks(file.buffer))
+            text_file.flush()
+            self.add_file(path, _read_chunks(file))
 
     def finish(self) -> str:
         """Write the manifest, complete the ZIP, and return the manifest's own SHA-256."""
