@@ -11,6 +11,7 @@ import { ScrollScreen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/ui/headers';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { currentUserQuery } from '@/features/account/queries';
+import { SignOutSection } from '@/features/account/SignOutSection';
 import { usePresencePicker } from '@/features/account/usePresencePicker';
 import { ArchiveAlertBadge } from '@/features/admin/archive/ArchiveAlert';
 import { automationsQuery } from '@/features/automations/queries';
@@ -45,6 +46,7 @@ export function MoreScreen() {
           />
         </Section>
       )}
+      <SignOutSection />
     </ScrollScreen>
   );
 }

@@ -4,7 +4,6 @@ import Ban from 'lucide-react-native/icons/ban';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import User from 'lucide-react-native/icons/user';
 
@@ -14,8 +13,8 @@ import { StackHeader } from '@/components/ui/headers';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { PRESENCE_STATUSES } from '@/features/account/presence';
 import { currentUserQuery } from '@/features/account/queries';
+import { SignOutSection } from '@/features/account/SignOutSection';
 import { usePresencePicker } from '@/features/account/usePresencePicker';
-import { useSignOut } from '@/features/account/useSignOut';
 import { OwnHoursRow } from '@/features/businessHours/OwnHoursRow';
 import { calendarConnectionQuery } from '@/features/calendar/queries';
 import { contactCountQuery } from '@/features/contacts/queries';
@@ -26,23 +25,13 @@ import { DisplaySection } from './DisplaySection';
 import { SecuritySection } from './SecuritySection';
 
 export function SettingsScreen() {
-  const signOut = useSignOut();
   return (
     <ScrollScreen header={<StackHeader title="Settings" />}>
       <AccountSection />
       <ClientsSection />
       <DisplaySection />
       <SecuritySection />
-      <Section>
-        <SectionRow
-          icon={LogOut}
-          label="Sign out"
-          color="accentDanger"
-          hasChevron={false}
-          disabled={signOut.isPending}
-          onPress={() => signOut.mutate()}
-        />
-      </Section>
+      <SignOutSection />
     </ScrollScreen>
   );
 }
