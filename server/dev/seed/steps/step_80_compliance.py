@@ -52,6 +52,9 @@ def seed(context: SeedContext) -> None:
             review.read_review(transaction, sofia, flagged_id)
             request = ReviewDecisionRequest(id=uuid4(), action=action, note=note)
             review.record_decision(transaction, sofia, flagged_id, request)
+    # The export counts the records that the archiver has acknowledged.
+    context.clock.time = context.now
+    context.run_background_work()
     with context.begin_at(context.get_past_time(1, "16:30")) as transaction:
         end_date = transaction.now.date()
         export_request = CreateExportRequest(
