@@ -59,4 +59,3 @@ test('channels', async ({ page }) => {
   await expect(getText(page, 'operations')).toBeVisible();
   await captureScreen(page, 'team-channels');
 });
-
