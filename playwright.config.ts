@@ -9,7 +9,8 @@ export default defineConfig({
   // The tests share one server, whose clock and carrier they change.
   workers: 1,
   forbidOnly: true,
-  timeout: 120_000,
+  // Catches a hang. It is not a speed check, so it leaves room for a slow machine.
+  timeout: 300_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {

@@ -16,6 +16,8 @@ import { buildTimelineRows, type TimelineItem, type TimelineRow } from './timeli
 import { useHighlightedItem } from './useHighlightedItem';
 
 const JUMP_BUTTON_DISTANCE = 400;
+/** FlashList keeps returning to its initial index for 100 ms after it loads. */
+const CENTERING_DELAY_MS = 150;
 
 interface TimelineProps<Item> {
   /** Its next page holds older items. */
@@ -65,7 +67,8 @@ export function Timeline<Item extends TimelineItem>({
 
   function centerHighlightedItem() {
     if (highlightedIndex === undefined) return;
-    void listRef.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.5 });
+    const target = { index: highlightedIndex, viewPosition: 0.5 };
+    setTimeout(() => listRef.current?.scrollToIndex(target), CENTERING_DELAY_MS);
   }
 
   if (isLoading) return <QueryPlaceholder query={query} />;
@@ -83,7 +86,7 @@ export function Timeline<Item extends TimelineItem>({
         ref={listRef}
         data={buildTimelineRows(items)}
         keyExtractor={(row) => row.item.id}
-        initialScrollIndex={highlightedIndex}
+        initialScrollIndex={highlightedIndex && highlightedIndex - 1}
         onLoad={centerHighlightedItem}
         extraData={highlightedIndex}
         renderItem={({ item: row, index }) => (
