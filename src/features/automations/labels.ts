@@ -4,7 +4,12 @@ import Heart from 'lucide-react-native/icons/heart';
 import Moon from 'lucide-react-native/icons/moon';
 import Repeat from 'lucide-react-native/icons/repeat';
 
-import type { AutomationResponse, AutomationType, SkippedContact } from '@/api/generated';
+import type {
+  AutomationResponse,
+  AutomationType,
+  SkippedContact,
+  TemplateVariable,
+} from '@/api/generated';
 import { MAX_BODY_LENGTH, VARIABLE_LABELS } from '@/features/templates/variables';
 import { formatCount, joinNames } from '@/lib/text';
 import { formatTimeOfDay } from '@/lib/timeOfDay';
@@ -42,12 +47,18 @@ export function describeSchedule({ type, sendTime, intervalDays }: AutomationRes
   return `${day}, at ${formatTimeOfDay(sendTime)}`;
 }
 
-/** "No first name", "No first name and no meeting link", or "" for a contact who is not skipped. */
+/** "No first name" or "No first name and no meeting link" */
+export function describeMissingVariables(variables: readonly TemplateVariable[]): string {
+  const labels = variables.map((name) => `no ${VARIABLE_LABELS[`{${name}}`].toLowerCase()}`);
+  return joinNames(labels).replace(/^n/, 'N');
+}
+
+/** Returns "" for a contact who is not skipped. */
 export function describeSkipCause({
   missingVariables,
   isTooLong,
 }: Pick<SkippedContact, 'missingVariables' | 'isTooLong'>): string {
-  if (isTooLong) return `Over ${formatCount(MAX_BODY_LENGTH, 'character')} once filled in`;
-  const labels = missingVariables.map((name) => `no ${VARIABLE_LABELS[`{${name}}`].toLowerCase()}`);
-  return joinNames(labels).replace(/^n/, 'N');
+  return isTooLong
+    ? `Over ${formatCount(MAX_BODY_LENGTH, 'character')} once filled in`
+    : describeMissingVariables(missingVariables);
 }
