@@ -49,7 +49,7 @@ def _register_tasks(runtime: Runtime) -> Celery:
     }
 
     def run_job(job_id: str) -> None:
-        jobs.run_next_job(runtime, UUID(job_id))
+        jobs.run_job(runtime, UUID(job_id))
 
     def run_periodic_handler(handler_name: str) -> None:
         handlers[handler_name](runtime)

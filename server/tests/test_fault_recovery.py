@@ -80,7 +80,7 @@ def test_queued_text_leaves_after_the_previous_outcome_was_not_stored(
         clock.advance(seconds=1)
     load_handlers()
     with monkeypatch.context() as patch:
-        patch.setattr(reports, "record_attempt_status", raise_error(DATABASE_ERRORS[0]))
+        patch.setattr(reports, "record_submissions", raise_error(DATABASE_ERRORS[0]))
         run_next_job(runtime)
     # The job is retried before the first text's report arrives.
     clock.advance(seconds=2)

@@ -37,15 +37,21 @@ class _HostTlsContext(ssl.SSLContext):
         return super().wrap_socket(sock, server_hostname=self.host)
 
 
+def create_tls_context(host: str) -> ssl.SSLContext:
+    tls_context = _HostTlsContext(ssl.PROTOCOL_TLS_CLIENT)
+    tls_context.host = host
+    tls_context.load_default_certs()
+    return tls_context
+
+
 @contextmanager
-def connect_smtp(server: SmtpServer, *, ip_address: str | None = None) -> Iterator[smtplib.SMTP]:
+def connect_smtp(
+    server: SmtpServer, tls_context: ssl.SSLContext, *, ip_address: str | None = None
+) -> Iterator[smtplib.SMTP]:
     """Yield an encrypted, authenticated connection. Any failure becomes a ProviderError.
 
     `ip_address` replaces the DNS lookup of `server.host`.
     """
-    tls_context = _HostTlsContext(ssl.PROTOCOL_TLS_CLIENT)
-    tls_context.host = server.host
-    tls_context.load_default_certs()
     try:
         with _open_connection(server, ip_address or server.host, tls_context) as connection:
             if server.security is SmtpSecurity.STARTTLS:

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -53,6 +54,13 @@ def get_team(transaction: Transaction, team_id: UUID) -> Team:
 
 def get_user(transaction: Transaction, user_id: UUID) -> User:
     return transaction.session.get_one(User, user_id)
+
+
+def preload_users(transaction: Transaction, user_ids: Collection[UUID]) -> None:
+    """Load `user_ids` in one statement, so that `get_user` needs none for them."""
+    users = transaction.session.scalars(select(User).where(User.id.in_(user_ids))).all()
+    # The session's identity map holds only weak references.
+    transaction.session.info["preloaded_users"] = users
 
 
 def lock_user(transaction: Transaction, user_id: UUID) -> User:

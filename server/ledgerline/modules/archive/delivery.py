@@ -2,13 +2,13 @@
 
 import threading
 import time
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import bindparam, exists, select
 
-from ledgerline.core.jobs import POLL_DURATION_SECONDS, get_retry_delay
+from ledgerline.core.jobs import POLL_DURATION_SECONDS, get_retry_delay, has_job_backlog
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.archive.connections import build_journal_target
@@ -22,6 +22,15 @@ RETRY_PERIOD = timedelta(hours=24)
 # Per process. A run starts each second and blocks for as long as an archiver takes to time out,
 # so without a limit the runs would occupy the threads that send messages.
 MAX_CONCURRENT_RUNS = 4
+# For this long a due record yields the CPU to a backlog of jobs, such as a burst of texts.
+MAX_DEFERRAL = timedelta(seconds=30)
+
+_IS_DUE = (ArchiveRecord.status == RecordStatus.PENDING) & (
+    ArchiveRecord.next_attempt_at <= bindparam("due_by")
+)
+_SELECT_CONNECTIONS_WITH_DUE_RECORDS = select(ArchiverConnection).where(
+    exists().where(ArchiveRecord.team_id == ArchiverConnection.team_id, _IS_DUE)
+)
 
 _run_semaphore = threading.BoundedSemaphore(MAX_CONCURRENT_RUNS)
 
@@ -39,22 +48,22 @@ def deliver_due_records(runtime: Runtime) -> None:
 def _deliver_records_in_turn(runtime: Runtime) -> None:
     """Deliver one record per team in turn, so that one team's backlog delays no other."""
     deadline = time.monotonic() + POLL_DURATION_SECONDS
-    with runtime.begin() as transaction:
-        has_due_record = exists().where(
-            ArchiveRecord.team_id == ArchiverConnection.team_id, _is_due(transaction)
-        )
-        connections = list(
-            transaction.session.scalars(select(ArchiverConnection).where(has_due_record))
-        )
+    with runtime.read() as transaction:
+        connections = transaction.session.scalars(
+            _SELECT_CONNECTIONS_WITH_DUE_RECORDS, {"due_by": transaction.now}
+        ).all()
     while connections and time.monotonic() < deadline:
-        connections = [
-            connection for connection in connections if _deliver_next_record(runtime, connection)
-        ]
+        due_by = runtime.clock.get_time()
+        if has_job_backlog(runtime):
+            due_by -= MAX_DEFERRAL
+        connections = [each for each in connections if _deliver_next_record(runtime, each, due_by)]
 
 
-def _deliver_next_record(runtime: Runtime, connection: ArchiverConnection) -> bool:
+def _deliver_next_record(
+    runtime: Runtime, connection: ArchiverConnection, due_by: datetime
+) -> bool:
     """Return whether a record was claimed."""
-    record = _claim_record(runtime, connection.team_id)
+    record = _claim_record(runtime, connection.team_id, due_by)
     if record is None:
         return False
     try:
@@ -77,21 +86,15 @@ def _deliver_next_record(runtime: Runtime, connection: ArchiverConnection) -> bo
     return True
 
 
-def _is_due(transaction: Transaction) -> ColumnElement[bool]:
-    return and_(
-        ArchiveRecord.status == RecordStatus.PENDING,
-        ArchiveRecord.next_attempt_at <= transaction.now,
-    )
-
-
-def _claim_record(runtime: Runtime, team_id: UUID) -> ArchiveRecord | None:
+def _claim_record(runtime: Runtime, team_id: UUID, due_by: datetime) -> ArchiveRecord | None:
     with runtime.begin() as transaction:
         record = transaction.session.scalar(
             select(ArchiveRecord)
-            .where(ArchiveRecord.team_id == team_id, _is_due(transaction))
+            .where(ArchiveRecord.team_id == team_id, _IS_DUE)
             .order_by(ArchiveRecord.next_attempt_at)
             .limit(1)
-            .with_for_update(skip_locked=True)
+            .with_for_update(skip_locked=True),
+            {"due_by": due_by},
         )
         if record is not None:
             record.next_attempt_at = transaction.now + LEASE

@@ -8,7 +8,7 @@ from ledgerline.modules.automations import sending
 
 @run_periodically(timedelta(seconds=5))
 def start_due_automations(runtime: Runtime) -> None:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         rule_ids = sending.list_due_rule_ids(transaction)
     for rule_id in rule_ids:
         with runtime.begin() as transaction:

@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
+from functools import lru_cache
 
 # Accents, apostrophes and invisible characters, none of which separates words.
 IGNORED_PATTERN = re.compile(r"[\u0300-\u036f'’\u00ad\u200b-\u200f\u2060\ufeff]")
@@ -19,9 +20,10 @@ def normalize_text(text: str) -> str:
 def find_terms(text: str, terms: Iterable[str]) -> list[str]:
     """Match whole words, ignoring case, accents, punctuation and common endings."""
     words = f" {normalize_text(text)} "
-    return [term for term in terms if re.search(_build_pattern(term), words)]
+    return [term for term in terms if _compile_pattern(term).search(words)]
 
 
-def _build_pattern(term: str) -> str:
+@lru_cache(maxsize=4096)
+def _compile_pattern(term: str) -> re.Pattern[str]:
     phrase = " ?".join(map(re.escape, normalize_text(term).split()))
-    return f" {phrase}{INFLECTION} "
+    return re.compile(f" {phrase}{INFLECTION} ")

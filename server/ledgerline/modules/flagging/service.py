@@ -50,7 +50,11 @@ def flag_message(
     body: str,
 ) -> None:
     """Queue the message for review if it has a listed term. Call this where it is archived."""
-    if terms := find_terms(body, get_term_list(transaction, team_id).terms):
+    # A transaction can queue many messages of one team.
+    terms_by_team_id = transaction.session.info.setdefault("terms_by_team_id", {})
+    if team_id not in terms_by_team_id:
+        terms_by_team_id[team_id] = get_term_list(transaction, team_id).terms
+    if terms := find_terms(body, terms_by_team_id[team_id]):
         transaction.session.add(
             FlaggedMessage(
                 team_id=team_id,

@@ -47,13 +47,17 @@ def lock_own_conversation(
 
 
 def lock_conversation(transaction: Transaction, conversation_id: UUID) -> Conversation:
+    return lock_conversations(transaction, [conversation_id])[0]
+
+
+def lock_conversations(
+    transaction: Transaction, conversation_ids: Collection[UUID]
+) -> list[Conversation]:
     participant_ids = select(ConversationParticipant.contact_id).where(
-        ConversationParticipant.conversation_id == conversation_id
+        ConversationParticipant.conversation_id.in_(conversation_ids)
     )
     contacts.lock_contacts(transaction, Contact.id.in_(participant_ids))
-    return transaction.session.get_one(
-        Conversation, conversation_id, with_for_update=True, populate_existing=True
-    )
+    return _lock_conversation_rows(transaction, conversation_ids)
 
 
 def lock_conversations_of_contact(transaction: Transaction, contact: Contact) -> list[Conversation]:
@@ -63,9 +67,7 @@ def lock_conversations_of_contact(transaction: Transaction, contact: Contact) ->
             ConversationParticipant.contact_id == contact.id
         )
     ).all()
-    statement = select(Conversation).where(Conversation.id.in_(conversation_ids))
-    statement = statement.order_by(Conversation.id).with_for_update()
-    return list(transaction.session.scalars(statement.execution_options(populate_existing=True)))
+    return _lock_conversation_rows(transaction, conversation_ids)
 
 
 def get_or_create_conversation(
@@ -183,6 +185,14 @@ def publish_conversation(transaction: Transaction, conversation: Conversation) -
     conversation.version += 1
     event = ConversationUpdatedEvent(conversation=ConversationResponse.model_validate(conversation))
     transaction.publish(conversation.team_id, event, audience=[conversation.owner_id])
+
+
+def _lock_conversation_rows(
+    transaction: Transaction, conversation_ids: Collection[UUID]
+) -> list[Conversation]:
+    statement = select(Conversation).where(Conversation.id.in_(conversation_ids))
+    statement = statement.order_by(Conversation.id).with_for_update()
+    return list(transaction.session.scalars(statement.execution_options(populate_existing=True)))
 
 
 def _require_owner(actor: Actor, conversation: Conversation | None) -> Conversation:

@@ -34,7 +34,8 @@ from ledgerline.modules.messaging.models import (
 from ledgerline.modules.messaging.schemas import EditScheduledMessageRequest, SendMessageRequest
 
 DISPATCH_JOB = JobType("dispatch_conversation")
-QUEUE_SCHEDULED_JOB = JobType("queue_scheduled_message")
+# A batch is also the number of provider calls at once, whose outcomes a crash leaves unknown.
+SEND_SCHEDULED_JOB = JobType("send_scheduled_message", batch_size=20)
 
 
 def send_message(
@@ -103,10 +104,11 @@ def add_outbound_message(
         _schedule_message(transaction, message, scheduled_for)
     else:
         _queue_message(transaction, conversation, message)
+        enqueue_job(transaction, DISPATCH_JOB, conversation.id)
     if conversation.last_message_at is None:
         messages.set_last_message(transaction, conversation, message)
     messages.publish_new_message(transaction, conversation, message)
-    _publish_conversation(transaction, conversation)
+    _publish_conversations(transaction, [conversation])
     return message
 
 
@@ -161,16 +163,19 @@ def cancel_on_reply(
             _publish_change(transaction, conversation, message)
 
 
-def queue_scheduled_message(transaction: Transaction, message_id: UUID) -> None:
-    """Do nothing if the message was canceled, or moved to a later time that has its own job."""
-    conversation, message = messages.lock_message(transaction, message_id)
-    if message.status is not MessageStatus.SCHEDULED or message.occurred_at > transaction.now:
-        return
-    if conversation.can_be_messaged:
-        _queue_message(transaction, conversation, message)
-    else:
-        _mark_canceled(transaction, message, StatusReason.OPTED_OUT)
-    _publish_change(transaction, conversation, message)
+def queue_due_messages(
+    transaction: Transaction, due_messages: Sequence[tuple[Conversation, Message]]
+) -> None:
+    """Queue one scheduled message in each locked conversation. The caller dispatches them."""
+    # One flush at the end groups the statements of all messages.
+    with transaction.session.no_autoflush:
+        for conversation, message in due_messages:
+            if conversation.can_be_messaged:
+                _queue_message(transaction, conversation, message)
+            else:
+                _mark_canceled(transaction, message, StatusReason.OPTED_OUT)
+            messages.publish_message_change(transaction, conversation, message)
+    _publish_conversations(transaction, [conversation for conversation, _ in due_messages])
 
 
 def retry_message(
@@ -190,6 +195,7 @@ def retry_message(
         if delivery.status is MessageStatus.FAILED
     ]
     _add_attempts(transaction, message, failed_contact_ids)
+    enqueue_job(transaction, DISPATCH_JOB, conversation.id)
     messages.update_delivery_status(transaction, conversation, message)
     return message
 
@@ -212,7 +218,7 @@ def cancel_unsent_messages(transaction: Transaction, conversation: Conversation)
             messages.publish_message_change(transaction, conversation, message)
         else:
             _cancel_queued_attempts(transaction, conversation, message)
-    _publish_conversation(transaction, conversation)
+    _publish_conversations(transaction, [conversation])
 
 
 def _cancel_queued_attempts(
@@ -228,7 +234,7 @@ def _cancel_queued_attempts(
 def _schedule_message(transaction: Transaction, message: Message, send_time: datetime) -> None:
     validation.check_send_time(send_time, transaction.now)
     message.scheduled_for = message.occurred_at = send_time.astimezone(transaction.now.tzinfo)
-    enqueue_job(transaction, QUEUE_SCHEDULED_JOB, message.id, run_at=send_time)
+    enqueue_job(transaction, SEND_SCHEDULED_JOB, message.id, run_at=send_time)
 
 
 def _queue_message(transaction: Transaction, conversation: Conversation, message: Message) -> None:
@@ -252,7 +258,6 @@ def _add_attempts(transaction: Transaction, message: Message, contact_ids: Itera
             created_at=transaction.now,
         )
         message.attempts.append(attempt)
-    enqueue_job(transaction, DISPATCH_JOB, message.conversation_id)
 
 
 def _mark_canceled(transaction: Transaction, message: Message, reason: StatusReason) -> None:
@@ -267,13 +272,19 @@ def _require_scheduled(message: Message) -> None:
 
 def _publish_change(transaction: Transaction, conversation: Conversation, message: Message) -> None:
     messages.publish_message_change(transaction, conversation, message)
-    _publish_conversation(transaction, conversation)
+    _publish_conversations(transaction, [conversation])
 
 
-def _publish_conversation(transaction: Transaction, conversation: Conversation) -> None:
-    conversation.next_scheduled_for = transaction.session.scalar(
-        select(func.min(Message.scheduled_for)).where(
-            Message.conversation_id == conversation.id, Message.status == MessageStatus.SCHEDULED
+def _publish_conversations(transaction: Transaction, changed: Sequence[Conversation]) -> None:
+    rows = transaction.session.execute(
+        select(Message.conversation_id, func.min(Message.scheduled_for))
+        .where(
+            Message.conversation_id.in_([conversation.id for conversation in changed]),
+            Message.status == MessageStatus.SCHEDULED,
         )
+        .group_by(Message.conversation_id)
     )
-    conversations.publish_conversation(transaction, conversation)
+    next_send_times = dict(rows.all())
+    for conversation in changed:
+        conversation.next_scheduled_for = next_send_times.get(conversation.id)
+        conversations.publish_conversation(transaction, conversation)

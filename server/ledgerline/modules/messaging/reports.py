@@ -1,9 +1,10 @@
 """Outcomes of delivery attempts, which can arrive repeated, late and out of order."""
 
+from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.mysql import insert
 
 from ledgerline.core.jobs import enqueue_job
@@ -20,6 +21,11 @@ from ledgerline.modules.messaging.models import (
 REPORT_TIMEOUT = timedelta(minutes=5)
 
 _AWAITING_REPORT = (AttemptStatus.SENDING, AttemptStatus.SUBMITTED)
+_MARK_SUBMITTED = (
+    update(DeliveryAttempt)
+    .filter_by(id=bindparam("attempt_id"), status=AttemptStatus.SENDING)
+    .values(status=AttemptStatus.SUBMITTED)
+)
 
 
 def record_attempt_status(
@@ -39,8 +45,17 @@ def record_attempt_status(
     if _get_progress(status, reason) <= _get_progress(attempt.status, attempt.status_reason):
         return
     attempt.status, attempt.status_reason = status, reason
-    if status is not AttemptStatus.SUBMITTED:
-        messages.update_delivery_status(transaction, conversation, message)
+    messages.update_delivery_status(transaction, conversation, message)
+
+
+def record_submissions(transaction: Transaction, attempt_ids: Collection[UUID]) -> None:
+    """Mark the attempts that have no outcome yet as submitted.
+
+    This changes no message, so it needs no lock on the conversations.
+    """
+    # One statement per id, because for a list MySQL may choose and lock the index on `status`.
+    for attempt_id in attempt_ids:
+        transaction.session.connection().execute(_MARK_SUBMITTED, {"attempt_id": attempt_id})
 
 
 def record_report(transaction: Transaction, attempt_id: UUID, status: AttemptStatus) -> None:

@@ -1,27 +1,27 @@
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from ledgerline.core.jobs import handle_job, run_periodically
+from ledgerline.core.jobs import handle_job, handle_job_batch, run_periodically
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.archive import service as archive
-from ledgerline.modules.messaging import archiving, dispatch, messages, outbound, reports
+from ledgerline.modules.messaging import archiving, dispatch, messages, outbound, reports, scheduled
 
 
 @handle_job(outbound.DISPATCH_JOB)
 def dispatch_conversation(runtime: Runtime, conversation_id: UUID) -> None:
-    dispatch.dispatch_conversation(runtime, conversation_id)
+    dispatch.dispatch_conversations(runtime, [conversation_id])
 
 
-@handle_job(outbound.QUEUE_SCHEDULED_JOB)
-def queue_scheduled_message(runtime: Runtime, message_id: UUID) -> None:
-    with runtime.begin() as transaction:
-        outbound.queue_scheduled_message(transaction, message_id)
+@handle_job_batch(outbound.SEND_SCHEDULED_JOB)
+def send_scheduled_messages(runtime: Runtime, message_ids: Sequence[UUID]) -> None:
+    scheduled.send_due_messages(runtime, message_ids)
 
 
 @run_periodically(timedelta(seconds=5))
 def expire_unreported_attempts(runtime: Runtime) -> None:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         attempts = reports.list_overdue_attempts(transaction)
     for attempt in attempts:
         with runtime.begin() as transaction:

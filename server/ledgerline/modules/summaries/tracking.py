@@ -6,6 +6,7 @@ Polling keeps the three modules unaware of summaries, and also notices a retry m
 from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -72,8 +73,8 @@ STATUS_SOURCES = {
 
 def track_deliveries(runtime: Runtime) -> None:
     for destination, source in STATUS_SOURCES.items():
-        statement = _select_changes(destination, source)
-        with runtime.begin() as transaction:
+        statement = _select_changes(destination)
+        with runtime.read() as transaction:
             summary_ids = transaction.session.scalars(statement).all()
         for summary_id in summary_ids:
             with runtime.begin() as transaction:
@@ -95,7 +96,9 @@ def update_summary_status(transaction: Transaction, call: Call, summary: CallSum
     service.publish_summary(transaction, call, summary)
 
 
-def _select_changes(destination: Destination, source: StatusSource) -> Select[UUID, Any]:
+@cache
+def _select_changes(destination: Destination) -> Select[UUID, Any]:
+    source = STATUS_SOURCES[destination]
     differences = [
         and_(source.status_column == source_status, SummaryDelivery.status != delivery_status)
         for source_status, delivery_status in source.delivery_statuses.items()

@@ -4,7 +4,7 @@ from email.utils import formatdate, make_msgid
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from ledgerline.providers.smtp import SmtpSecurity, SmtpServer, connect_smtp
+from ledgerline.providers.smtp import SmtpSecurity, SmtpServer, connect_smtp, create_tls_context
 
 
 class SmtpSettings(BaseSettings):
@@ -34,5 +34,5 @@ class SmtpEmailSender:
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=self._from_address.rpartition("@")[2])
         message.set_content(text)
-        with connect_smtp(self._server) as connection:
+        with connect_smtp(self._server, create_tls_context(self._server.host)) as connection:
             connection.send_message(message)

@@ -3,8 +3,10 @@ from sqlalchemy import select
 
 from dev.fakes.archiver import ArchiverBehavior
 from dev.seed.firms import connect_archiver
+from ledgerline.modules.archive.delivery import deliver_due_records
 from ledgerline.modules.archive.models import ArchiverConnection
 from ledgerline.providers.errors import ProviderError
+from ledgerline.worker import load_handlers
 from tests.support.accounts import create_member, create_team
 from tests.support.messaging import (
     create_contact,
@@ -112,3 +114,16 @@ def test_password_is_encrypted_at_rest(admin, runtime):
         assert "s3cret-value" not in transaction.session.scalar(
             select(ArchiverConnection.encrypted_password)
         )
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected_count"), [(29, 0), (30, 1)])
+def test_record_yields_to_a_job_backlog_for_a_limited_time(
+    advisor, runtime, archiver, clock, elapsed_seconds, expected_count
+):
+    load_handlers()
+    send_message(advisor, start_conversation(advisor))
+    clock.advance(seconds=elapsed_seconds)
+
+    deliver_due_records(runtime)
+
+    assert len(archiver.list_records()) == expected_count

@@ -2,6 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from ledgerline.modules.messaging import dispatch
+from ledgerline.modules.messaging.outbound import SEND_SCHEDULED_JOB
 from tests.support.concurrency import run_concurrently
 from tests.support.messaging import (
     get_message,
@@ -65,6 +67,53 @@ def test_exactly_one_of_cancel_and_dispatch_wins(advisor, message, clock, carrie
     run_workers()
 
     assert (response.status_code, len(carrier.list_texts())) in [(200, 0), (409, 1)]
+
+
+def test_texts_due_together_go_out_once_each(advisor, clock, carrier, run_workers):
+    phones = [f"+164655501{index:02d}" for index in range(SEND_SCHEDULED_JOB.batch_size + 1)]
+    for phone in phones:
+        schedule_message(advisor, start_conversation(advisor, phone), minutes=10)
+    clock.advance(minutes=10)
+
+    run_concurrently(run_workers, run_workers)
+
+    assert sorted(text.to for text in carrier.list_texts()) == phones
+
+
+def test_overdue_texts_of_a_conversation_go_out_in_order(
+    advisor, clock, carrier, run_workers, monkeypatch
+):
+    conversation = start_conversation(advisor)
+    for minutes in (13, 10, 12, 11):
+        schedule_message(advisor, conversation, str(minutes), minutes=minutes)
+    clock.advance(minutes=15)
+
+    def get_advancing_time():
+        clock.advance(microseconds=1)
+        return clock.time
+
+    monkeypatch.setattr(clock, "get_time", get_advancing_time)
+    run_workers()
+
+    assert [text.body for text in carrier.list_texts()] == ["10", "11", "12", "13"]
+
+
+def test_text_goes_out_after_a_crash_between_queueing_and_dispatch(
+    message, clock, carrier, run_workers, monkeypatch
+):
+    def crash(runtime, conversation_ids):
+        raise SystemExit
+
+    clock.advance(minutes=10)
+    with monkeypatch.context() as patch:
+        patch.setattr(dispatch, "dispatch_conversations", crash)
+        with pytest.raises(SystemExit):
+            run_workers()
+
+    clock.advance(minutes=1)
+    run_workers()
+
+    assert len(carrier.list_texts()) == 1
 
 
 def test_message_that_was_scheduled_offline_is_never_sent_late(advisor):

@@ -5,7 +5,7 @@ from sqlalchemy import select, update
 
 from dev.fakes.carrier import CALLBACK_SECRET, CarrierMode
 from ledgerline.modules.contacts.models import Contact
-from ledgerline.modules.messaging.dispatch import dispatch_conversation
+from ledgerline.modules.messaging.dispatch import dispatch_conversations
 from ledgerline.modules.messaging.models import DeliveryAttempt
 from tests.support.concurrency import run_concurrently
 from tests.support.messaging import get_message, post_message, send_message, start_conversation
@@ -156,7 +156,7 @@ def test_crash_during_the_provider_call_never_resends(
     with monkeypatch.context() as patch:
         patch.setattr(carrier, "send_text", crash)
         with pytest.raises(SystemExit):
-            dispatch_conversation(runtime, UUID(conversation["id"]))
+            dispatch_conversations(runtime, [UUID(conversation["id"])])
 
     clock.advance(minutes=5)
     run_workers()
