@@ -12,8 +12,8 @@ def list_flagged_messages(admin, status="open"):
     return admin.list_all("/admin/flagged-messages", status=status)
 
 
-def send_flagged_message(author, admin, body="Returns are guaranteed"):
-    send_message(author, start_conversation(author), body)
+def send_flagged_message(author, admin, body="Returns are guaranteed", **fields):
+    send_message(author, start_conversation(author), body, **fields)
     return next(item for item in list_flagged_messages(admin) if item["body"] == body)
 
 

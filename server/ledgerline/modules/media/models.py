@@ -51,4 +51,6 @@ class MediaLink(Base):
     media_id: Mapped[UUID] = mapped_column(ForeignKey("media.id", ondelete="CASCADE"))
     # The session whose access is checked on each request. NULL for a link sent to a client.
     session_id: Mapped[UUID | None]
+    # Whether that access is the admin role, instead of access to the file's message.
+    is_for_review: Mapped[bool] = mapped_column(default=False)
     expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -4,6 +4,8 @@ from sqlalchemy import select
 
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.flagging.models import FlaggedMessage
+from ledgerline.modules.media import service as media
+from ledgerline.modules.media.schemas import MediaResponse
 from ledgerline.modules.messaging.models import Message, MessageDirection, MessageStatus
 from ledgerline.modules.review.schemas import ContextMessageResponse
 
@@ -13,13 +15,14 @@ NEIGHBOR_COUNT = 3
 def list_context(transaction: Transaction, flagged: FlaggedMessage) -> list[ContextMessageResponse]:
     message = transaction.session.get(Message, flagged.message_id)
     if message is None:
+        attachments = media.list_attachments(transaction, [flagged.message_id])[flagged.message_id]
         return [
             ContextMessageResponse(
                 id=flagged.message_id,
                 is_inbound=flagged.is_inbound,
                 is_flagged=True,
                 body=flagged.body,
-                attachment_names=[],
+                attachments=[MediaResponse.model_validate(item) for item in attachments],
                 occurred_at=flagged.created_at,
             )
         ]
@@ -42,7 +45,7 @@ def list_context(transaction: Transaction, flagged: FlaggedMessage) -> list[Cont
             is_inbound=each.direction is MessageDirection.IN,
             is_flagged=each is message,
             body=each.body,
-            attachment_names=[media.file_name for media in each.attachments],
+            attachments=[MediaResponse.model_validate(item) for item in each.attachments],
             occurred_at=each.occurred_at,
         )
         for each in [*reversed(earlier_messages), message, *later_messages]

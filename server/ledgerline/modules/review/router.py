@@ -6,12 +6,14 @@ from ledgerline.core.dependencies import CurrentRuntime, PageQuery
 from ledgerline.core.pagination import Page
 from ledgerline.modules.auth.dependencies import CurrentAdmin
 from ledgerline.modules.flagging.models import ReviewStatus
+from ledgerline.modules.media.schemas import MediaLinkResponse
 from ledgerline.modules.review import service
 from ledgerline.modules.review.schemas import (
     FlaggedMessageResponse,
     ReviewCountsResponse,
     ReviewDecisionRequest,
     ReviewDecisionResponse,
+    ReviewLinkRequest,
     ReviewResponse,
 )
 
@@ -41,6 +43,19 @@ def get_review(
 ) -> ReviewResponse:
     with runtime.begin() as transaction:
         return service.read_review(transaction, admin, flagged_message_id)
+
+
+@router.post("/{flagged_message_id}/attachment-links")
+def create_review_attachment_link(
+    runtime: CurrentRuntime,
+    admin: CurrentAdmin,
+    flagged_message_id: UUID,
+    request: ReviewLinkRequest,
+) -> MediaLinkResponse:
+    with runtime.begin() as transaction:
+        return service.create_attachment_link(
+            transaction, admin, flagged_message_id, request.media_id
+        )
 
 
 @router.post("/{flagged_message_id}/decisions")

@@ -7,6 +7,7 @@ from pydantic import StringConstraints
 
 from ledgerline.core.schemas import ApiModel
 from ledgerline.modules.flagging.models import ReviewStatus
+from ledgerline.modules.media.schemas import MediaResponse
 from ledgerline.modules.review.models import ReviewAction
 
 
@@ -48,7 +49,7 @@ class ContextMessageResponse(ApiModel):
     is_inbound: bool
     is_flagged: bool
     body: str
-    attachment_names: list[str]
+    attachments: list[MediaResponse]
     occurred_at: datetime
 
 
@@ -58,6 +59,10 @@ class ReviewResponse(ApiModel):
     context: list[ContextMessageResponse]
     decisions: list[ReviewDecisionResponse]
     permission: ReviewPermission
+
+
+class ReviewLinkRequest(ApiModel):
+    media_id: UUID
 
 
 class ReviewCountsResponse(ApiModel):

@@ -13,6 +13,9 @@ from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.accounts.models import Role, User
 from ledgerline.modules.audit import service as audit
 from ledgerline.modules.flagging.models import FlaggedMessage, ReviewStatus
+from ledgerline.modules.media import links
+from ledgerline.modules.media.models import Media
+from ledgerline.modules.media.schemas import MediaLinkResponse
 from ledgerline.modules.review.context import list_context
 from ledgerline.modules.review.models import ReviewAction, ReviewDecision
 from ledgerline.modules.review.schemas import (
@@ -71,6 +74,20 @@ def read_review(transaction: Transaction, admin: Actor, flagged_message_id: UUID
         decisions=[ReviewDecisionResponse.model_validate(decision) for decision in decisions],
         permission=_get_permission(transaction, admin, flagged),
     )
+
+
+def create_attachment_link(
+    transaction: Transaction, admin: Actor, flagged_message_id: UUID, media_id: UUID
+) -> MediaLinkResponse:
+    """`media_id` is an attachment of the flagged message, or of a neighbor shown with it."""
+    flagged = _get_flagged_message(transaction, admin, flagged_message_id)
+    context = list_context(transaction, flagged)
+    if not any(item.id == media_id for message in context for item in message.attachments):
+        raise NotFoundError("This attachment is no longer available.")
+    media = transaction.session.get_one(Media, media_id)
+    description = f"Opened “{media.file_name}” to review {_describe_message(transaction, flagged)}"
+    audit.record_action(transaction, admin, "attachment.read", description, subject_id=media.id)
+    return links.create_review_link(transaction, admin, media)
 
 
 def record_decision(

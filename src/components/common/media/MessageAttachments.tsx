@@ -19,7 +19,7 @@ interface MessageAttachmentsProps {
   /** A message's `attachments`, or an outbox entry's. */
   attachments: readonly Attachment[] | undefined;
   variant: BubbleVariant;
-  onOpenMenu(): void;
+  onOpenMenu?(): void;
 }
 
 /** For the `attachments` of a MessageBubble. */
@@ -45,7 +45,7 @@ function VisualAttachment({
   onOpenMenu,
 }: {
   attachment: Attachment;
-  onOpenMenu(): void;
+  onOpenMenu?(): void;
 }) {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const videoUri = useMutation({ mutationFn: useFetchAttachmentUri(attachment) });

@@ -1,9 +1,9 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 
 import { DeviceError, getErrorMessage } from '@/api/errors';
-import { createMediaLink, type MediaResponse } from '@/api/generated';
+import { createMediaLink, type MediaLinkResponse, type MediaResponse } from '@/api/generated';
 import { useServices } from '@/services/context';
-import type { FileStorage } from '@/services/fileStorage';
 import type { LocalAttachment } from '@/sync/attachments';
 import { TEMPORARY_QUERY } from '@/sync/pagedQuery';
 
@@ -12,15 +12,21 @@ const LINK_STALE_TIME_MS = 60 * 60_000;
 
 export type Attachment = MediaResponse | LocalAttachment;
 
-function createUrisQuery(attachment: Attachment, storage: FileStorage) {
+/** Creates the link to a file. A screen that shows other members' files provides its own. */
+export const MediaLinkContext = createContext(
+  (mediaId: string): Promise<MediaLinkResponse> => createMediaLink({ path: { media_id: mediaId } }),
+);
+
+function useUrisQueryOptions(attachment: Attachment) {
+  const storage = useServices().fileStorage;
+  const createLink = use(MediaLinkContext);
   return queryOptions({
     ...TEMPORARY_QUERY,
     queryKey: ['attachment-uris', attachment.id, 'storageKey' in attachment],
     staleTime: LINK_STALE_TIME_MS,
     networkMode: 'always',
     async queryFn(): Promise<{ url: string; thumbnailUrl: string | null }> {
-      if (!('storageKey' in attachment))
-        return createMediaLink({ path: { media_id: attachment.id } });
+      if (!('storageKey' in attachment)) return createLink(attachment.id);
       const url = await storage.getUri(attachment.storageKey);
       if (!url) throw new DeviceError('This file is no longer on this phone.');
       return { url, thumbnailUrl: attachment.kind === 'image' ? url : null };
@@ -29,13 +35,13 @@ function createUrisQuery(attachment: Attachment, storage: FileStorage) {
 }
 
 export function useAttachmentUris(attachment: Attachment) {
-  return useQuery(createUrisQuery(attachment, useServices().fileStorage));
+  return useQuery(useUrisQueryOptions(attachment));
 }
 
 /** Returns a function that resolves to a URI that is valid now. */
 export function useFetchAttachmentUri(attachment: Attachment): () => Promise<string> {
   const queryClient = useQueryClient();
-  const query = createUrisQuery(attachment, useServices().fileStorage);
+  const query = useUrisQueryOptions(attachment);
   return async () => (await queryClient.fetchQuery(query)).url;
 }
 

@@ -1,11 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import { StyleSheet, View } from 'react-native';
 
-import type { ContextMessageResponse, ReviewResponse } from '@/api/generated';
+import { createReviewAttachmentLink, type ContextMessageResponse, type ReviewResponse } from '@/api/generated';
+import { MediaLinkContext } from '@/components/common/media/attachment';
+import { MessageAttachments } from '@/components/common/media/MessageAttachments';
 import { getBubbleSurface, getBubbleTextColor } from '@/components/common/messages/bubbleStyle';
 import { MessageTime } from '@/components/common/messages/MessageBubble';
-import { Badge, StatusLabel } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/Badge';
 import { Card, Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatDayAndTime } from '@/lib/dates';
@@ -23,11 +24,14 @@ export function MessageContext({
 }) {
   const getMemberName = useMemberNames();
   const { sender, recipient } = getParties(flaggedMessage, getMemberName(flaggedMessage.advisorId));
+  const createLink = (mediaId: string) =>
+    createReviewAttachmentLink({ path: { flagged_message_id: flaggedMessage.id }, body: { mediaId } });
   return (
     <Card>
       <Text role="heading" font="medium">
         {sender} to {recipient}
       </Text>
+<MediaLinkContext value={createLink}>
       {context.map((message) => (
         <ContextMessage
           key={message.id}
@@ -35,7 +39,7 @@ export function MessageContext({
           terms={message.isFlagged ? flaggedMessage.terms : []}
         />
       ))}
-    </Card>
+</MediaLinkContext></Card>
   );
 }
 
@@ -45,6 +49,7 @@ function ContextMessage({ message, terms }: { message: ContextMessageResponse; t
   const alignment = message.isInbound ? 'flex-start' : 'flex-end';
   return (
     <Column gap="xs" style={{ alignItems: alignment }}>
+<MessageAttachments attachments={message.attachments} variant={variant} />
       {message.body !== '' && (
         <View style={[styles.bubble, getBubbleSurface(variant, colors)]}>
           <Text selectable color={getBubbleTextColor(variant)}>
@@ -56,9 +61,6 @@ function ContextMessage({ message, terms }: { message: ContextMessageResponse; t
         <MessageTime>
           {`${message.isInbound ? 'Received' : 'Sent'} ${formatDayAndTime(message.occurredAt)}`}
         </MessageTime>
-        {message.attachmentNames.map((name, index) => (
-          <StatusLabel key={index} icon={Paperclip} label={name} />
-        ))}
         {terms.map((term) => (
           <Badge key={term} icon={Flag} color="accentWarning" label={term} />
         ))}
