@@ -22,6 +22,8 @@ module.exports = {
     allowBackup: false,
     // For WebRTC's audio mode and network monitor.
     permissions: ['MODIFY_AUDIO_SETTINGS', 'ACCESS_NETWORK_STATE'],
+    // Expo's template requests it for drawing over other apps. Calls use a full-screen intent.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
