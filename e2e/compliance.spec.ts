@@ -51,6 +51,20 @@ test('a listed term is pointed out, flagged and escalated', async ({ page, brows
   await expect(getText(page, 'Escalated by Sofia Alvarez')).toBeVisible();
 });
 
+test('a reviewer opens a flagged message’s photo, and the read is logged', async ({ page }) => {
+  const [admin, advisor] = await createFirm(['Sofia Alvarez', 'Jordan Park']);
+  const message = { from: CLIENT_PHONE, to: advisor.businessNumber, body: 'My complaint' };
+  await callSimulator('POST', '/inbound-messages', { ...message, hasPhoto: true });
+  await openApp(page, admin, '/admin/review');
+
+  await getText(page, 'My complaint').click();
+
+  const photo = getButton(page, 'View photo').locator('img');
+  await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+  await openApp(page, admin, '/admin/audit-log');
+  await expect(page.getByText(/^Opened “Photo.jpg”/)).toBeVisible();
+});
+
 test('a completed call clears “Verify by phone”', async ({ page, advisor }) => {
   await openWireRequest(page, advisor);
 
