@@ -1112,6 +1112,7 @@ def upgrade() -> None:
         sa.Column("token_hash", sa.String(length=64), nullable=False),
         sa.Column("media_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("session_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("is_for_review", sa.Boolean(), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["media_id"], ["media.id"], name=op.f("fk_media_links_media_id"), ondelete="CASCADE"

@@ -2,6 +2,7 @@ import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query'
 
 import { listCallRegions, type CallRegionResponse } from '@/api/generated';
 import type { IceServer } from '@/services/callAudio';
+import { fetchQueryData } from '@/sync/fetchQueryData';
 import { TEMPORARY_QUERY } from '@/sync/pagedQuery';
 
 const PROBE_TIMEOUT_MS = 1500;
@@ -21,7 +22,7 @@ export const regionsQuery = queryOptions({
 export function createLatenciesQuery(queryClient: QueryClient) {
   return queryOptions({
     queryKey: ['regionLatencies'],
-    queryFn: async () => measureLatencies((await queryClient.fetchQuery(regionsQuery)).items),
+    queryFn: async () => measureLatencies((await fetchQueryData(queryClient, regionsQuery)).items),
     // Short, because the nearest region changes with the phone's network.
     staleTime: 30_000,
     networkMode: 'always',
@@ -56,7 +57,7 @@ export async function fetchIceServers(
   queryClient: QueryClient,
   regionId: string | undefined,
 ): Promise<IceServer[]> {
-  const { items, defaultRegion } = await queryClient.fetchQuery(regionsQuery);
+  const { items, defaultRegion } = await fetchQueryData(queryClient, regionsQuery);
   const iceServers = items.find(({ id }) => id === (regionId ?? defaultRegion))?.iceServers ?? [];
   return iceServers.map(({ urls, username, credential }) =>
     username && credential ? { urls, username, credential } : { urls },

@@ -5,6 +5,7 @@ import { DeviceError, getErrorMessage } from '@/api/errors';
 import { createMediaLink, type MediaLinkResponse, type MediaResponse } from '@/api/generated';
 import { useServices } from '@/services/context';
 import type { LocalAttachment } from '@/sync/attachments';
+import { fetchQueryData } from '@/sync/fetchQueryData';
 import { TEMPORARY_QUERY } from '@/sync/pagedQuery';
 
 /** Well below the lifetime of a link. */
@@ -13,8 +14,8 @@ const LINK_STALE_TIME_MS = 60 * 60_000;
 export type Attachment = MediaResponse | LocalAttachment;
 
 /** Creates the link to a file. A screen that shows other members' files provides its own. */
-export const MediaLinkContext = createContext(
-  (mediaId: string): Promise<MediaLinkResponse> => createMediaLink({ path: { media_id: mediaId } }),
+export const MediaLinkContext = createContext((mediaId: string): Promise<MediaLinkResponse> =>
+  createMediaLink({ path: { media_id: mediaId } }),
 );
 
 function useUrisQueryOptions(attachment: Attachment) {
@@ -42,7 +43,7 @@ export function useAttachmentUris(attachment: Attachment) {
 export function useFetchAttachmentUri(attachment: Attachment): () => Promise<string> {
   const queryClient = useQueryClient();
   const query = useUrisQueryOptions(attachment);
-  return async () => (await queryClient.fetchQuery(query)).url;
+  return async () => (await fetchQueryData(queryClient, query)).url;
 }
 
 export function useShareAttachment(attachment: Attachment) {

@@ -11,6 +11,7 @@ import { useAudioPlayback, type AudioPlayback } from '@/components/common/media/
 import { StatusLabel, type StatusProps } from '@/components/ui/Badge';
 import { InlineButton } from '@/components/ui/Button';
 import { Card, Row } from '@/components/ui/Layout';
+import { fetchQueryData } from '@/sync/fetchQueryData';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
 
 import { createRecordingQuery } from '../queries';
@@ -19,7 +20,7 @@ import { createRecordingQuery } from '../queries';
 export function useRecordingPlayback(callId: string): AudioPlayback {
   const queryClient = useQueryClient();
   return useAudioPlayback(
-    async () => (await queryClient.fetchQuery(createRecordingQuery(callId))).url,
+    async () => (await fetchQueryData(queryClient, createRecordingQuery(callId))).url,
   );
 }
 

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { configureApi } from '@/api/client';
+import { refetchCachedQueries } from '@/sync/cacheUpdates';
 import { API_URL, buildErrorResponse, FakeServer } from '@/testing/FakeServer';
 import {
   buildCallLeg,
@@ -16,7 +17,7 @@ import { useCurrentCallStore } from './currentCall';
 
 const PARTY = { name: 'Margaret Okafor', phone: '+12125550134' };
 
-let server, routes, controller, callAudio, systemCalls, stopController;
+let server, queryClient, routes, controller, callAudio, systemCalls, stopController;
 
 const getCurrent = () => useCurrentCallStore.getState().current;
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
@@ -42,7 +43,7 @@ beforeEach(() => {
   routes = new FakeCallRoutes(server);
   globalThis.fetch = server.fetch;
   configureApi({ apiUrl: API_URL, getToken: () => 'token', onUnauthorized() {} });
-  const queryClient = new QueryClient();
+  queryClient = new QueryClient();
   server.publish = ({ call }) => cacheCall(queryClient, call);
   callAudio = createTestCallAudio();
   systemCalls = createTestSystemCalls();
@@ -69,6 +70,16 @@ describe('an outgoing call', () => {
     await advanceTime(200);
 
     expect(callAudio.connections[0].iceServers).toEqual([{ urls: ['stun:us-west.example.com'] }]);
+  });
+
+  test('survives a cache reset while the regions are measured', async () => {
+    server.on('GET /probes/us-east', () => new Promise((resolve) => setTimeout(resolve, 80)));
+    await placeCall();
+
+    refetchCachedQueries(queryClient);
+    await advanceTime(200);
+
+    expect(getCurrent().phase).toBe('connected');
   });
 
   test('uses the default region when no probe responds', async () => {

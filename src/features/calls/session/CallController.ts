@@ -7,6 +7,7 @@ import type { CallConnectionResponse, CallResponse } from '@/api/generated';
 import { setIsCallInProgress } from '@/components/common/media/audioFocus';
 import type { CallParty, SystemCallEvent, SystemEndReason } from '@/services/systemCalls';
 import type { Services } from '@/services/types';
+import { fetchQueryData } from '@/sync/fetchQueryData';
 
 import { cacheCall, subscribeToCalls } from '../cache';
 import { getCallParty } from '../labels';
@@ -81,7 +82,7 @@ export class CallController {
     const id = randomUUID();
     const callee = party.teammateId ? { teammateId: party.teammateId } : { phone: party.phone };
     void this.connectCall(this.beginCall(id, party, 'connecting'), async () => {
-      const latenciesMs = await queryClient.fetchQuery(createLatenciesQuery(queryClient));
+      const latenciesMs = await fetchQueryData(queryClient, createLatenciesQuery(queryClient));
       return {
         regionId: findNearestRegionId(latenciesMs),
         sendOffer: (offerSdp) => api.placeCall({ body: { id, ...callee, offerSdp, latenciesMs } }),

@@ -1,7 +1,11 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 
-import { createReviewAttachmentLink, type ContextMessageResponse, type ReviewResponse } from '@/api/generated';
+import {
+  createReviewAttachmentLink,
+  type ContextMessageResponse,
+  type ReviewResponse,
+} from '@/api/generated';
 import { MediaLinkContext } from '@/components/common/media/attachment';
 import { MessageAttachments } from '@/components/common/media/MessageAttachments';
 import { getBubbleSurface, getBubbleTextColor } from '@/components/common/messages/bubbleStyle';
@@ -25,21 +29,25 @@ export function MessageContext({
   const getMemberName = useMemberNames();
   const { sender, recipient } = getParties(flaggedMessage, getMemberName(flaggedMessage.advisorId));
   const createLink = (mediaId: string) =>
-    createReviewAttachmentLink({ path: { flagged_message_id: flaggedMessage.id }, body: { mediaId } });
+    createReviewAttachmentLink({
+      path: { flagged_message_id: flaggedMessage.id },
+      body: { mediaId },
+    });
   return (
     <Card>
       <Text role="heading" font="medium">
         {sender} to {recipient}
       </Text>
-<MediaLinkContext value={createLink}>
-      {context.map((message) => (
-        <ContextMessage
-          key={message.id}
-          message={message}
-          terms={message.isFlagged ? flaggedMessage.terms : []}
-        />
-      ))}
-</MediaLinkContext></Card>
+      <MediaLinkContext value={createLink}>
+        {context.map((message) => (
+          <ContextMessage
+            key={message.id}
+            message={message}
+            terms={message.isFlagged ? flaggedMessage.terms : []}
+          />
+        ))}
+      </MediaLinkContext>
+    </Card>
   );
 }
 
@@ -49,7 +57,7 @@ function ContextMessage({ message, terms }: { message: ContextMessageResponse; t
   const alignment = message.isInbound ? 'flex-start' : 'flex-end';
   return (
     <Column gap="xs" style={{ alignItems: alignment }}>
-<MessageAttachments attachments={message.attachments} variant={variant} />
+      <MessageAttachments attachments={message.attachments} variant={variant} />
       {message.body !== '' && (
         <View style={[styles.bubble, getBubbleSurface(variant, colors)]}>
           <Text selectable color={getBubbleTextColor(variant)}>
