@@ -23,6 +23,8 @@ REFUSED_API_KEY = "wrong-key"
 class CrmBehavior(ApiModel):
     is_down: bool = False
     is_rejecting_writes: bool = False
+    # Saving a contact with this name fails as with a 500.
+    failing_contact_name: str | None = None
     # Stores a note, and then fails as if the response had timed out.
     is_losing_responses: bool = False
 
@@ -48,6 +50,8 @@ class FakeCrm:
 
     def save_contact(self, target: CrmTarget, change: CrmContactChange) -> str:
         self._require_write_access(target)
+        if change.fields.name and change.fields.name == self._get_behavior().failing_contact_name:
+            raise ProviderError("The CRM responded with status_code=500")
         if change.id:
             contact = self._get_contact(target.url, change.id)
         else:

@@ -27,6 +27,10 @@ from ledgerline.providers.errors import ProviderError
 from ledgerline.providers.json_responses import InvalidResponseError
 
 
+class UnsavedContactsError(ProviderError):
+    """The CRM lists its contacts, but failed to save some of ours."""
+
+
 def find_connection(transaction: Transaction, team_id: UUID) -> CrmConnection | None:
     return transaction.session.scalar(select(CrmConnection).filter_by(team_id=team_id))
 
@@ -66,6 +70,8 @@ def describe_error(error: ProviderError) -> str:
             return "Use a public address that starts with https://."
         case InvalidResponseError():
             return "This address answered, but not with a list of contacts."
+        case UnsavedContactsError():
+            return "The CRM couldn’t save some contacts. They’re sent again every minute."
         case _:
             return "The CRM isn’t responding at this address."
 

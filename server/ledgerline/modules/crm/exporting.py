@@ -37,6 +37,8 @@ def list_changed_contact_ids(
             CrmLink.synced_version.is_distinct_from(Contact.version),
             is_eligible,
         )
+        # NULL sorts first.
+        .order_by(CrmLink.export_failed_at)
         .limit(limit)
     )
     return list(transaction.session.scalars(statement))
@@ -71,6 +73,7 @@ def export_contact(runtime: Runtime, connection: CrmConnection, contact_id: UUID
     with runtime.begin() as transaction:
         if locked := _lock_link(transaction, connection, contact_id):
             link, contact = locked
+            link.export_failed_at = None
             if external_id:
                 link.crm_fields = link.crm_fields | changes
                 link.local_fields = link.local_fields | changes
@@ -81,6 +84,13 @@ def export_contact(runtime: Runtime, connection: CrmConnection, contact_id: UUID
                 links.set_external_id(transaction, link, contact, link.external_id)
                 link.synced_version = contact.version
     return external_id or change.id
+
+
+def record_export_failure(runtime: Runtime, connection: CrmConnection, contact_id: UUID) -> None:
+    with runtime.begin() as transaction:
+        if locked := _lock_link(transaction, connection, contact_id):
+            link, _ = locked
+            link.export_failed_at = transaction.now
 
 
 def unlink_contact(runtime: Runtime, connection: CrmConnection, contact_id: UUID) -> None:

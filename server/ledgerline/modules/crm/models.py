@@ -53,6 +53,8 @@ class CrmLink(Base):
     local_fields: Mapped[dict[str, Any]] = mapped_column(JSON, default=dict)
     # The contact's version at which nothing was left to send.
     synced_version: Mapped[int | None]
+    # The last temporary failure to send the contact. It then waits behind the other contacts.
+    export_failed_at: Mapped[datetime | None]
 
 
 class CrmNote(Base):

@@ -11,6 +11,7 @@ from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.crm import connections, exporting, importing
 from ledgerline.modules.crm.models import CrmConnection
+from ledgerline.providers.crm.protocol import CrmUnauthorizedError
 from ledgerline.providers.errors import ProviderError
 
 SYNC_JOB = JobType("crm.sync", lease=timedelta(minutes=10))
@@ -80,6 +81,18 @@ def _export_batch(runtime: Runtime, connection: CrmConnection) -> bool:
     """Return whether another batch may follow."""
     with runtime.begin() as transaction:
         contact_ids = exporting.list_changed_contact_ids(transaction, connection, EXPORT_BATCH_SIZE)
+    failure_count = 0
     for contact_id in contact_ids:
-        exporting.export_contact(runtime, connection, contact_id)
-    return len(contact_ids) == EXPORT_BATCH_SIZE
+        try:
+            exporting.export_contact(runtime, connection, contact_id)
+        except CrmUnauthorizedError:
+            raise
+        except ProviderError as error:
+            logger.warning("crm_export_failed", contact_id=str(contact_id), error=str(error))
+            exporting.record_export_failure(runtime, connection, contact_id)
+            failure_count += 1
+    # Failed contacts are listed last, so the sync ends once a batch holds nothing else.
+    has_more = len(contact_ids) == EXPORT_BATCH_SIZE and failure_count < EXPORT_BATCH_SIZE
+    if failure_count and not has_more:
+        raise connections.UnsavedContactsError(f"failure_count={failure_count}")
+    return has_more

@@ -225,3 +225,35 @@ def test_contacts_are_sent_to_a_new_crm(advisor, admin, crm, put_record, run_syn
 
     [record] = crm.list_contacts("https://other.example.com")
     assert get_only_contact(advisor)["crmExternalId"] == record.id != "C1"
+
+
+def test_contacts_that_fail_with_a_500_do_not_block_the_others(advisor, crm, run_sync, monkeypatch):
+    monkeypatch.setattr(sync, "EXPORT_BATCH_SIZE", 2)
+    crm.set_behavior(CrmBehavior(failing_contact_name="Tom Becker"))
+    for index in range(2):
+        create_contact(advisor, name="Tom Becker", phone=f"+1212555011{index}")
+    run_sync()
+    for index in range(3):
+        create_contact(advisor, phone=f"+1212555012{index}")
+
+    run_sync()
+
+    assert [record.name for record in crm.list_contacts()] == ["Margaret Okafor"] * 3
+
+
+def test_admin_is_told_of_a_contact_that_failed_with_a_500(advisor, admin, crm, run_sync):
+    crm.set_behavior(CrmBehavior(failing_contact_name=create_contact(advisor).name))
+
+    run_sync()
+
+    assert "save some contacts" in get_json(admin.get("/admin/crm"))["connection"]["lastError"]
+
+
+def test_contact_that_failed_with_a_500_is_sent_again(advisor, crm, run_sync):
+    crm.set_behavior(CrmBehavior(failing_contact_name=create_contact(advisor).name))
+    run_sync()
+    crm.set_behavior(CrmBehavior())
+
+    run_sync()
+
+    assert len(crm.list_contacts()) == 1
