@@ -1,7 +1,9 @@
+from unittest.mock import patch
 from uuid import UUID, uuid4
 
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.calls.engine_events import handle_event
+from ledgerline.providers.errors import ProviderError
 from ledgerline.providers.voice import events
 from ledgerline.providers.voice.events import EndReason
 from ledgerline.providers.voice.protocol import LegKind, Room, Side
@@ -33,6 +35,12 @@ class SimulatedCall:
 
     def answer(self, member=None):
         return self.post("answer", member, **OFFER)
+
+    def answer_without_audio(self, member=None):
+        """Answer while the engine refuses the device's offer."""
+        error = ProviderError("offer_sdp was refused")
+        with patch.object(self.engine, "connect_app_leg", side_effect=error):
+            return self.answer(member)
 
     def transfer(self, teammate, kind):
         return self.post("transfer", teammateId=teammate.id, kind=kind)

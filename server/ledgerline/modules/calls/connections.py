@@ -9,11 +9,10 @@ from ledgerline.core.errors import ConflictError, UnavailableError
 from ledgerline.core.runtime import Runtime
 from ledgerline.modules.calls import engine, state_machine, views
 from ledgerline.modules.calls.changes import CallNotFoundError, change_call
-from ledgerline.modules.calls.models import Call, CallLeg, LegStatus
+from ledgerline.modules.calls.models import Call, CallLeg
 from ledgerline.modules.calls.schemas import CallConnectionResponse
 from ledgerline.providers.errors import ProviderError
 from ledgerline.providers.voice.events import EndReason
-from ledgerline.providers.voice.protocol import LegKind
 
 logger = structlog.get_logger()
 
@@ -35,14 +34,17 @@ def get_live_leg(call: Call, user_id: UUID) -> CallLeg:
 def answer_call(
     runtime: Runtime, actor: Actor, call_id: UUID, offer_sdp: str
 ) -> CallConnectionResponse:
-    with change_call(runtime, call_id, sends_plan=False) as (transaction, call):
+    """The leg rings until its audio is set up, so that a failure counts as an unanswered call."""
+    with change_call(runtime, call_id) as (transaction, call):
         leg = get_live_leg(call, actor.user_id)
-        if leg.status is LegStatus.RINGING:
-            leg.session_id = actor.session_id
-            state_machine.answer_leg(transaction, call, leg)
         _require_own_device(leg, actor)
+        state_machine.claim_leg(transaction, leg, actor.session_id)
+    answer_sdp = connect_new_leg(runtime, call, actor.user_id, offer_sdp).answer_sdp
+    with change_call(runtime, call_id) as (transaction, call):
+        leg = get_live_leg(call, actor.user_id)
+        state_machine.answer_leg(transaction, call, leg)
         state_machine.mark_reconnected(transaction, leg)
-    return connect_new_leg(runtime, call, actor.user_id, offer_sdp)
+    return _build_connection(call, actor.user_id, answer_sdp)
 
 
 def reconnect_call(
@@ -50,7 +52,10 @@ def reconnect_call(
 ) -> CallConnectionResponse:
     """A failure leaves the leg as it is, so the app can try again until the leg's deadline."""
     with change_call(runtime, call_id) as (_, call):
-        _require_own_device(get_live_leg(call, actor.user_id), actor)
+        leg = get_live_leg(call, actor.user_id)
+        _require_own_device(leg, actor)
+        if not leg.is_answered:
+            raise ConflictError("call_not_connected", "Answer the call first.")
     answer_sdp = _exchange_sdp(runtime, call, actor.user_id, offer_sdp)
     with change_call(runtime, call_id) as (transaction, call):
         state_machine.mark_reconnected(transaction, get_live_leg(call, actor.user_id))
@@ -70,7 +75,7 @@ def connect_new_leg(
 
 
 def _require_own_device(leg: CallLeg, actor: Actor) -> None:
-    if leg.kind is not LegKind.APP or leg.session_id != actor.session_id:
+    if leg.is_on_other_device(actor.session_id):
         raise ConflictError("answered_elsewhere", "This call is on another device.")
 
 

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from ledgerline.core.actor import Actor
 from ledgerline.core.errors import ConflictError
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
@@ -22,17 +23,17 @@ from ledgerline.providers.voice.events import EndReason
 from ledgerline.providers.voice.protocol import LegKind, RecordingMode, Side
 
 
-def decline_call(transaction: Transaction, call: Call, user_id: UUID) -> None:
+def decline_call(transaction: Transaction, call: Call, actor: Actor) -> None:
     """Does nothing once another device has answered."""
-    leg = find_live_leg(call, user_id)
+    leg = find_live_leg(call, actor.user_id)
     if leg and leg.status is LegStatus.RINGING:
-        state_machine.end_leg(transaction, call, leg, EndReason.DECLINED)
+        hang_up_call(transaction, call, actor)
 
 
-def hang_up_call(transaction: Transaction, call: Call, user_id: UUID) -> None:
-    """Ends only an app leg: the app's request can arrive after the cell has taken the call."""
-    leg = find_live_leg(call, user_id)
-    if leg and leg.kind is LegKind.APP:
+def hang_up_call(transaction: Transaction, call: Call, actor: Actor) -> None:
+    """Does nothing once the cell or another device has taken the call."""
+    leg = find_live_leg(call, actor.user_id)
+    if leg and not leg.is_on_other_device(actor.session_id):
         reason = EndReason.HUNG_UP if leg.is_answered else EndReason.DECLINED
         state_machine.end_leg(transaction, call, leg, reason)
 

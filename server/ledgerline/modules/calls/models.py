@@ -72,7 +72,7 @@ class CallLeg(Base):
     status: Mapped[LegStatus]
     # NULL for a client's leg.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    # The signed-in device that holds an app leg.
+    # The signed-in device that holds an app leg, or that is answering it while it rings.
     session_id: Mapped[UUID | None]
     # Set for an outbound phone leg.
     dialed_number: Mapped[PhoneColumn | None]
@@ -90,6 +90,9 @@ class CallLeg(Base):
     @property
     def is_answered(self) -> bool:
         return self.status in (LegStatus.CONNECTED, LegStatus.RECONNECTING)
+
+    def is_on_other_device(self, session_id: UUID) -> bool:
+        return self.kind is not LegKind.APP or self.session_id not in (None, session_id)
 
 
 class CallParticipant(Base):

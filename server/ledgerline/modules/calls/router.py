@@ -107,7 +107,7 @@ def reconnect_call(
 @router.post("/calls/{call_id}/decline")
 def decline_call(runtime: CurrentRuntime, actor: CurrentActor, call_id: UUID) -> CallResponse:
     with change_call(runtime, call_id) as (transaction, call):
-        controls.decline_call(transaction, call, actor.user_id)
+        controls.decline_call(transaction, call, actor)
     return views.build_response(call, actor.user_id)
 
 
@@ -115,7 +115,7 @@ def decline_call(runtime: CurrentRuntime, actor: CurrentActor, call_id: UUID) ->
 def hang_up_call(runtime: CurrentRuntime, actor: CurrentActor, call_id: UUID) -> CallResponse:
     """During a transfer or a move to the cell, this ends only the user's app leg."""
     with change_call(runtime, call_id) as (transaction, call):
-        controls.hang_up_call(transaction, call, actor.user_id)
+        controls.hang_up_call(transaction, call, actor)
     return views.build_response(call, actor.user_id)
 
 

@@ -4,6 +4,7 @@ An input that arrives too late, such as the second of two hang-ups, changes noth
 """
 
 from datetime import timedelta
+from uuid import UUID
 
 from ledgerline.core.jobs import JobType, enqueue_job
 from ledgerline.core.transaction import Transaction
@@ -46,6 +47,13 @@ EXPIRY_REASONS = {
 
 ASSEMBLE_RECORDING_JOB = JobType("calls.assemble_recording", lease=timedelta(minutes=15))
 LAST_SEGMENT_TIMEOUT = timedelta(minutes=15)
+
+
+def claim_leg(transaction: Transaction, leg: CallLeg, session_id: UUID) -> None:
+    """Reserve a ringing app leg for one device, with time to set up its audio."""
+    if leg.session_id is None:
+        leg.session_id = session_id
+        legs.set_status(transaction, leg, LegStatus.RINGING, legs.ANSWER_TIMEOUT)
 
 
 def answer_leg(transaction: Transaction, call: Call, leg: CallLeg) -> None:
@@ -177,6 +185,8 @@ def _set_state(call: Call, state: CallState, *, held_side: Side | None = None) -
 
 def _close_leg(call: Call, leg: CallLeg, reason: EndReason) -> None:
     if leg.kind is LegKind.APP and leg.status is LegStatus.RINGING:
+        # The device may have claimed the leg, but it never connected.
+        leg.session_id = None
         participant = get_participant(call, leg.user_id)
         has_spoken = any(each.user_id == leg.user_id and each.session_id for each in call.legs)
         participant.is_missed = not has_spoken

@@ -75,6 +75,20 @@ def test_declined_call_goes_to_the_receptionist(advisor):
     assert get_json(receive_call(advisor).post("decline"))["state"] == "receptionist"
 
 
+def test_call_goes_to_the_receptionist_when_the_audio_fails_while_answering(advisor):
+    call = receive_call(advisor)
+
+    call.answer_without_audio()
+
+    assert call.fetch()["state"] == "receptionist"
+
+
+def test_call_whose_audio_failed_while_answering_counts_as_missed(advisor):
+    receive_call(advisor).answer_without_audio()
+
+    assert get_missed_count(advisor) == 1
+
+
 def test_receptionist_answers_at_once_for_a_user_who_is_away(advisor):
     advisor.patch("/me", json={"chosenPresence": "away"})
 

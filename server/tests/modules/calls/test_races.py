@@ -25,6 +25,16 @@ def prepare_client_hang_up(call):
     return partial(call.report, events.PhoneEnded, call.get_client_leg(), EndReason.HUNG_UP)
 
 
+def run_during_audio_setup(call, monkeypatch, action):
+    connect_app_leg = call.engine.connect_app_leg
+
+    def connect_after_action(*arguments):
+        action()
+        return connect_app_leg(*arguments)
+
+    monkeypatch.setattr(call.engine, "connect_app_leg", connect_after_action)
+
+
 def list_status_codes(responses):
     return sorted(response.status_code for response in responses)
 
@@ -54,6 +64,36 @@ def test_late_decline_on_another_device_leaves_the_call_connected(advisor):
     response = get_json(call.post("decline", sign_in_second_device(advisor)))
 
     assert response["state"] == "active"
+
+
+def test_hang_up_on_another_device_leaves_the_call_connected(advisor):
+    call = receive_call(advisor)
+    call.answer()
+
+    response = get_json(call.post("hang-up", sign_in_second_device(advisor)))
+
+    assert response["state"] == "active"
+
+
+def test_decline_on_another_device_during_the_audio_setup_is_ignored(advisor, monkeypatch):
+    call = receive_call(advisor)
+    tablet = sign_in_second_device(advisor)
+    run_during_audio_setup(call, monkeypatch, partial(call.post, "decline", tablet))
+
+    assert get_json(call.answer())["call"]["state"] == "active"
+
+
+def test_ring_timeout_during_the_audio_setup_is_ignored(advisor, clock, run_workers, monkeypatch):
+    call = receive_call(advisor)
+    clock.advance(seconds=19)
+
+    def pass_ring_timeout():
+        clock.advance(seconds=2)
+        run_workers()
+
+    run_during_audio_setup(call, monkeypatch, pass_ring_timeout)
+
+    assert get_json(call.answer())["call"]["state"] == "active"
 
 
 def test_answer_racing_the_callers_hang_up_leaves_nobody_on_a_call(advisor):

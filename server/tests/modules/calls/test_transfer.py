@@ -114,3 +114,13 @@ def test_former_party_cannot_end_a_transferred_call(advisor, teammate):
     call.post("hang-up")
 
     assert call.fetch(teammate)["state"] == "active"
+
+
+def test_cold_transfer_returns_when_the_teammates_audio_fails(advisor, teammate):
+    call = start_active_call(advisor)
+    call.transfer(teammate, "cold")
+
+    call.answer_without_audio(teammate)
+
+    response = call.fetch()
+    assert (response["state"], response["ownLeg"]["status"]) == ("active", "connected")
