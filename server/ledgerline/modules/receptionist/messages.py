@@ -10,6 +10,7 @@ from ledgerline.core.errors import NotFoundError
 from ledgerline.core.jobs import JobType, enqueue_job
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
+from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.accounts.models import User
 from ledgerline.modules.calls import archiving, legs, views
 from ledgerline.modules.calls.changes import lock_call
@@ -44,6 +45,12 @@ def get_or_create_message(transaction: Transaction, call: Call) -> ReceptionistM
             received_at=call.started_at,
         )
     )
+    # The call can outlast its owner's membership.
+    owner = accounts.get_user(transaction, call.user_id)
+    while owner.successor_id:
+        owner = accounts.get_user(transaction, owner.successor_id)
+    if owner.id != call.user_id:
+        _reassign_message(transaction, call, message, owner)
     _publish_message(transaction, call, message)
     deadline = transaction.now + PROCESSING_TIMEOUT
     enqueue_job(transaction, COMPLETE_MESSAGE_JOB, call.id, run_at=deadline)
@@ -121,18 +128,24 @@ def set_handled(
 
 
 def reassign_unhandled_messages(transaction: Transaction, owner: User, successor: User) -> None:
-    """Each message's call joins the successor's history, because the card opens it."""
     statement = select(ReceptionistMessage).filter_by(owner_id=owner.id, handled=False)
     for message in transaction.session.scalars(statement.order_by("call_id")).all():
         call = lock_call(transaction, message.call_id)
         transaction.session.refresh(message)
-        message.owner_id = successor.id
-        legs.add_participant(call, successor)
-        # The recording of an answered call holds the owner's own speech, so it stays theirs.
-        if call.answered_at is None:
-            call.user_id = successor.id
-        views.publish_call(transaction, call)
+        _reassign_message(transaction, call, message, successor)
         _publish_message(transaction, call, message)
+
+
+def _reassign_message(
+    transaction: Transaction, call: Call, message: ReceptionistMessage, successor: User
+) -> None:
+    """The call joins the successor's history, because the card opens it."""
+    message.owner_id = successor.id
+    legs.add_participant(call, successor)
+    # The recording of an answered call holds the owner's own speech, so it stays theirs.
+    if call.answered_at is None:
+        call.user_id = successor.id
+    views.publish_call(transaction, call)
 
 
 def _publish_message(transaction: Transaction, call: Call, message: ReceptionistMessage) -> None:

@@ -48,3 +48,17 @@ def test_successor_gets_a_message_from_a_call_that_was_live(
     run_workers()
 
     assert list_reasons(teammate) == [REASON]
+
+
+def test_successor_gets_a_message_that_ends_minutes_after_the_deactivation(
+    admin, advisor, teammate, clock, run_workers
+):
+    call = reach_receptionist(advisor, REASON)
+    deactivate_member(admin, advisor, teammate)
+    clock.advance(minutes=2)
+    run_workers()
+
+    call.hang_up_as_client()
+    run_workers()
+
+    assert list_reasons(teammate) == [REASON]
