@@ -13,6 +13,7 @@ from tests.support.fuzzing import fuzz_settings, join_tokens, mutate_bytes
 START, END = datetime(2027, 1, 1, tzinfo=UTC), datetime(2027, 4, 1, tzinfo=UTC)
 NUMBERS = ["1", "2", "0", "-1", "31", "366", "9" * 30, "1,2", "MO", "-1FR", "20270301", ""]
 RULE_PARTS = ["INTERVAL", "COUNT", "UNTIL", "WKST", "BYMONTH", "BYMONTHDAY", "BYDAY", "BYSETPOS"]
+RULE_PARTS += ["BYWEEKNO", "BYHOUR"]
 
 times = st.sampled_from(
     ["20270113T150000Z", "20270314T023000", "20270113", "00010101T000000", "99991231T235959Z"]
@@ -20,7 +21,7 @@ times = st.sampled_from(
 timezones = st.sampled_from(["", ";TZID=Custom", ";TZID=Pacific/Kiritimati", ';TZID="../UTC"'])
 rules = st.builds(
     lambda frequency, parts: f"RRULE:FREQ={frequency};" + ";".join(map("=".join, parts.items())),
-    st.sampled_from(["DAILY", "WEEKLY", "MONTHLY", "YEARLY", "SECONDLY"]),
+    st.sampled_from(["DAILY", "WEEKLY", "MONTHLY", "YEARLY", "HOURLY", "SECONDLY"]),
     st.dictionaries(st.sampled_from(RULE_PARTS), st.sampled_from(NUMBERS), max_size=3),
 )
 time_names = st.sampled_from(["DTEND", "RDATE", "EXDATE", "RECURRENCE-ID"])

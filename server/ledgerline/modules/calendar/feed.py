@@ -12,6 +12,8 @@ from ledgerline.modules.calendar.timezones import FeedTimezones
 from ledgerline.providers.calendar.protocol import CalendarFeedError
 
 MAX_OCCURRENCE_COUNT = 10_000
+# A series above this, such as an hourly reminder, is skipped so that the other events stay.
+MAX_SERIES_OCCURRENCE_COUNT = 5000
 MAX_TITLE_LENGTH = 255
 MAX_DESCRIPTION_LENGTH = 2000
 ONE_DAY = timedelta(days=1)
@@ -145,11 +147,12 @@ class _FeedReader:
                 until = self._read_time(Property(until_value, None), timezone_id)
         from_date, to_date = (self._start - duration - ONE_DAY).date(), (until + ONE_DAY).date()
         starts = {}
-        for day in expand_rule(rule, from_date, to_date, self._limit):
-            wall_time = datetime.combine(day, first_time.time())
+        for wall_time in expand_rule(rule, from_date, to_date, self._limit):
             start = self._convert_to_utc(wall_time, timezone_id)
             if start <= until:
                 starts[start] = wall_time
+            if len(starts) > MAX_SERIES_OCCURRENCE_COUNT:
+                raise ValueError("RRULE has more than MAX_SERIES_OCCURRENCE_COUNT instances")
         return starts
 
     def _get_timezone_id(self, time: Property, default_timezone_id: str) -> str:

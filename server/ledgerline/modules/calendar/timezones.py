@@ -62,8 +62,7 @@ class FeedTimezones:
         if rule_text := observance.get_text("RRULE"):
             rule = parse_rule(rule_text, start)
             until_date = parse_wall_time(rule.until).date() if rule.until else self._to_date
-            dates = expand_rule(rule, self._from_date, min(until_date, self._to_date), self._limit)
-            times += [datetime.combine(day, start.time()) for day in dates]
+            times += expand_rule(rule, self._from_date, min(until_date, self._to_date), self._limit)
         return [(time, offset or timedelta()) for time in times]
 
 

@@ -112,6 +112,24 @@ def test_until_is_inclusive(until, expected_count):
     assert len(list_occurrences(event)) == expected_count
 
 
+@pytest.mark.parametrize(
+    ("rule", "expected_starts"),
+    [
+        ("FREQ=HOURLY;INTERVAL=3;COUNT=2", ["03-08 14:00", "03-08 17:00"]),
+        ("FREQ=MINUTELY;INTERVAL=45;UNTIL=20270308T150000Z", ["03-08 14:00", "03-08 14:45"]),
+        ("FREQ=DAILY;BYHOUR=9,16;COUNT=3", ["03-08 14:00", "03-08 21:00", "03-09 14:00"]),
+    ],
+)
+def test_series_repeats_within_a_day(rule, expected_starts):
+    assert list_starts(build_event(NEW_YORK_START, f"RRULE:{rule}")) == expected_starts
+
+
+def test_series_by_week_number_keeps_its_first_weekday():
+    event = build_event(NEW_YORK_START, "RRULE:FREQ=YEARLY;BYWEEKNO=10,20")
+
+    assert list_starts(event) == ["03-08 14:00", "05-17 13:00"]
+
+
 def test_additional_date_is_an_instance():
     event = build_event(NEW_YORK_START, "RDATE;TZID=America/New_York:20270401T100000")
 
@@ -149,6 +167,7 @@ def test_transparent_event_is_not_busy(line):
         ["DTSTART:20271345T090000Z"],
         ["DTSTART;TZID=../../etc/passwd:20270113T090000"],
         [NEW_YORK_START, "RRULE:FREQ=SECONDLY"],
+        [NEW_YORK_START, "RRULE:FREQ=MINUTELY"],
         [NEW_YORK_START, "RRULE:FREQ=DAILY;INTERVAL=0"],
         [NEW_YORK_START, "DURATION:P99999999999999D"],
     ],

@@ -22,6 +22,12 @@ PATTERNS = [
     "FREQ=YEARLY;BYMONTH=11;BYDAY=TH;BYSETPOS=4",
     "FREQ=YEARLY;BYDAY=20MO,-3WE",
     "FREQ=YEARLY;BYYEARDAY=100,-1",
+    "FREQ=YEARLY;BYWEEKNO=1,20,-1;BYDAY=MO,SU",
+    "FREQ=YEARLY;BYWEEKNO=2,-3;BYDAY=FR,SU;WKST=SU",
+    "FREQ=DAILY;BYHOUR=9,14;BYMINUTE=0,30",
+    "FREQ=MONTHLY;BYDAY=MO;BYHOUR=9,14;BYSETPOS=2,-1",
+    "FREQ=HOURLY;BYMONTHDAY=1",
+    "FREQ=HOURLY;BYMONTHDAY=1;BYHOUR=8,9,10,11;BYMINUTE=15,45",
 ]
 
 
@@ -35,10 +41,13 @@ PATTERNS = [
 )
 def test_expansion_agrees_with_dateutil(pattern, interval, count, first_date, from_date):
     text = f"{pattern};INTERVAL={interval}" + (f";COUNT={count}" if count else "")
-    start, from_time = datetime.combine(first_date, time()), datetime.combine(from_date, time())
-    to_time = from_time + timedelta(days=455)
+    start, from_time = (
+        datetime.combine(first_date, time(9, 30)),
+        datetime.combine(from_date, time()),
+    )
+    to_time = from_time + timedelta(days=455, seconds=-1)
 
-    dates = expand_rule(parse_rule(text, start), from_date, to_time.date(), WorkLimit())
+    wall_times = expand_rule(parse_rule(text, start), from_date, to_time.date(), WorkLimit())
 
     expected_times = rrulestr(text, dtstart=start).between(from_time, to_time, inc=True)
-    assert list(dates) == [expected_time.date() for expected_time in expected_times]
+    assert list(wall_times) == expected_times
