@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query
 from ledgerline.core.dependencies import CurrentRuntime, PageQuery
 from ledgerline.core.pagination import Page
 from ledgerline.core.rate_limits import RateLimit, enforce_rate_limit
+from ledgerline.modules.audit import service as audit
 from ledgerline.modules.auth.dependencies import CurrentActor, CurrentAdmin
 from ledgerline.modules.receptionist import messages, scripts
 from ledgerline.modules.receptionist.schemas import (
@@ -67,6 +68,8 @@ def save_receptionist_settings(
 ) -> ReceptionistSettingsResponse:
     with runtime.begin() as transaction:
         scripts.save_script(transaction, admin.team_id, script)
+        description = "Changed the receptionist’s greeting and questions"
+        audit.record_action(transaction, admin, "receptionist.changed", description)
     return get_receptionist_settings(runtime, admin)
 
 

@@ -9,6 +9,7 @@ from ledgerline.core.events import EventPayload
 from ledgerline.core.idempotency import is_repeated_write
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
+from ledgerline.modules.audit import service as audit
 from ledgerline.modules.templates.models import Template, TemplateScope
 from ledgerline.modules.templates.schemas import (
     CreateTemplateRequest,
@@ -58,6 +59,7 @@ def create_template(
     _require_editor(actor, template)
     _set_content(template, request)
     _publish_update(transaction, transaction.insert(template))
+    _audit_team_template(transaction, actor, template, "added")
     return template
 
 
@@ -67,6 +69,7 @@ def update_template(
     template = _lock_editable_template(transaction, actor, template_id)
     _set_content(template, request)
     _publish_update(transaction, template)
+    _audit_team_template(transaction, actor, template, "changed")
     return template
 
 
@@ -77,6 +80,7 @@ def delete_template(transaction: Transaction, actor: Actor, template_id: UUID) -
     transaction.session.flush()
     transaction.session.delete(template)
     _publish_event(transaction, template, TemplateDeletedEvent(template_id=template.id))
+    _audit_team_template(transaction, actor, template, "deleted")
 
 
 def handle_deletion(handler: DeletionHandler) -> DeletionHandler:
@@ -125,6 +129,15 @@ def _set_content(template: Template, request: UpdateTemplateRequest) -> None:
         )
     template.name, template.body = request.name, request.body
     template.approved_name = request.approved_name
+
+
+def _audit_team_template(
+    transaction: Transaction, actor: Actor, template: Template, verb: str
+) -> None:
+    if template.scope is TemplateScope.TEAM:
+        action = f"template.{verb}"
+        description = f"{verb.capitalize()} the team template “{template.name}”"
+        audit.record_action(transaction, actor, action, description, subject_id=template.id)
 
 
 def _publish_update(transaction: Transaction, template: Template) -> None:
