@@ -1062,6 +1062,7 @@ def upgrade() -> None:
         sa.Column("crm_fields", sa.JSON(), nullable=False),
         sa.Column("local_fields", sa.JSON(), nullable=False),
         sa.Column("synced_version", sa.Integer(), nullable=True),
+        sa.Column("export_failed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(
             ["contact_id"],
             ["contacts.id"],
