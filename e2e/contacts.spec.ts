@@ -1,5 +1,5 @@
 import { CLIENT_LABEL, sendClientText } from './support/api';
-import { chooseCsvFile } from './support/contacts';
+import { chooseCsvFile, createContact } from './support/contacts';
 import { expect, getButton, getText, openApp, test } from './support/fixtures';
 
 const ROW_COUNT = 5000;
@@ -35,6 +35,23 @@ test('unblocking returns the conversation to the Inbox', async ({ page, advisor 
   await expect(getText(page, 'No blocked contacts')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getText(page, 'Hello')).toBeVisible();
+});
+
+test('the list keeps its scroll position beneath another screen', async ({ page, advisor }) => {
+  for (let index = 10; index < 50; index += 1)
+    await createContact(advisor, { name: `Client ${index}`, phone: `+121255501${index}` });
+  await openApp(page, advisor, '/contacts');
+  await getText(page, 'Client 10').hover();
+  await page.mouse.wheel(0, 5000);
+
+  await getText(page, 'Client 49').click();
+  await getButton(page, 'Edit contact').click();
+  await page.getByLabel('Full name').fill('Client 50');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Edit contact')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^Client 50/)).toBeInViewport();
 });
 
 test('a 5,000-row file is previewed and imported', async ({ page, advisor }) => {
