@@ -26,9 +26,16 @@ test.describe('with the microphone and camera allowed', () => {
 
     await context.setOffline(false);
     await expect(getText(page, 'Delivered')).toBeVisible();
+    // Records every position, because the slider returns to zero when playback ends.
+    const positions = await page.getByRole('slider').evaluateHandle((slider) => {
+      const values = [];
+      const observer = new MutationObserver(() => values.push(Number(slider.ariaValueNow)));
+      observer.observe(slider, { attributeFilter: ['aria-valuenow'] });
+      return values;
+    });
     await getButton(page, 'Play').click();
 
-    await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
+    await expect.poll(() => positions.evaluate((values) => Math.max(...values))).toBeGreaterThan(0);
   });
 
   test('a recorded video is sent and plays inline', async ({ page, advisor }) => {
@@ -40,7 +47,9 @@ test.describe('with the microphone and camera allowed', () => {
     await getButton(page, /^Play video/).click();
 
     await expect
-      .poll(() => page.locator('video').evaluate((video) => video.currentTime))
+      .poll(() =>
+        page.locator('video').evaluate((video) => video.played.length && video.played.end(0)),
+      )
       .toBeGreaterThan(0.5);
   });
 });

@@ -35,8 +35,13 @@ export async function sendMessage(page, text) {
   await getButton(page, 'Send').click();
 }
 
-export function longPress(locator) {
-  return locator.click({ delay: 800 });
+/** Presses `locator` until its menu opens. */
+export async function longPress(locator) {
+  const page = locator.page();
+  await locator.hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
 }
 
 export async function swipeLeft(page, locator) {
