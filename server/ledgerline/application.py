@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from functools import reduce
 from importlib.metadata import version
 from operator import or_
+from types import ModuleType
 from typing import Any, Literal
 
 from anyio import to_thread
@@ -24,6 +25,8 @@ from ledgerline.modules.realtime.schemas import ControlFrame
 
 # More threads contend for the GIL and lower throughput.
 REQUEST_THREAD_COUNT = 8
+# Routes are matched one by one, so the busiest domains come first.
+BUSIEST_DOMAINS = ("chats", "messaging")
 
 
 def create_application(runtime: Runtime) -> FastAPI:
@@ -67,9 +70,14 @@ def _create_routed_application() -> FastAPI:
     install_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
-    for module in import_from_each_module("router"):
+    modules = import_from_each_module("router")
+    for module in sorted(modules, key=lambda module: not _is_busy_domain(module)):
         app.include_router(module.router)
     return app
+
+
+def _is_busy_domain(module: ModuleType) -> bool:
+    return module.__name__.split(".")[-2] in BUSIEST_DOMAINS
 
 
 def _get_operation_id(route: APIRoute) -> str:

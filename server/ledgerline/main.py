@@ -1,5 +1,7 @@
 """The production entry point: real providers, configured by the environment."""
 
+import gc
+
 from fastapi import FastAPI
 
 from ledgerline.application import create_application
@@ -73,7 +75,10 @@ def create_runtime() -> Runtime:
 
 
 def create_app() -> FastAPI:
-    return create_application(create_runtime())
+    app = create_application(create_runtime())
+    # Startup's objects live as long as the process; scanning them would pause requests.
+    gc.freeze()
+    return app
 
 
 cli = create_cli(create_runtime, "ledgerline.main:create_app")

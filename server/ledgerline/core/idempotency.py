@@ -26,7 +26,7 @@ def is_repeated_write(transaction: Transaction, write_id: UUID, *content: object
     waits on the primary key until the first transaction ends.
     """
     content_hash = hashlib.sha256(to_json(content)).hexdigest()
-    result = transaction.session.connection().execute(
+    result = transaction.connection.execute(
         insert(IdempotencyKey).prefix_with("IGNORE"),
         {"id": write_id, "content_hash": content_hash, "created_at": transaction.now},
     )

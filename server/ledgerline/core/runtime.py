@@ -1,5 +1,6 @@
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, closing, contextmanager
+from uuid import UUID
 
 import structlog
 from celery import Celery
@@ -7,10 +8,11 @@ from kombu.exceptions import OperationalError as BrokerError
 from redis import Redis, RedisError
 from redis.backoff import NoBackoff
 from redis.retry import Retry
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection
 
 from ledgerline.core.clock import Clock
 from ledgerline.core.database import create_database_engine
+from ledgerline.core.events import TeamEvent, encode_signal
 from ledgerline.core.settings import Settings
 from ledgerline.core.transaction import Transaction
 from ledgerline.providers.container import Providers
@@ -42,23 +44,30 @@ class Runtime:
     @contextmanager
     def begin(self) -> Iterator[Transaction]:
         """Commit the block's changes, jobs and events together, or none of them if it raises."""
-        with Session(self.engine, expire_on_commit=False) as session, session.begin():
-            transaction = Transaction(session, self.clock.get_time(), self.settings)
+        with self.engine.begin() as connection, self._open_transaction(connection) as transaction:
             yield transaction
-            transaction.store_events()
-        self._signal_commit(transaction)
+            events_by_team = transaction.store_changes()
+        self._signal_commit(transaction, events_by_team)
 
     @contextmanager
     def read(self) -> Iterator[Transaction]:
         """Like `begin`, with one round trip less, for a block that neither writes nor locks."""
-        with Session(self.read_only_engine) as session:
-            yield Transaction(session, self.clock.get_time(), self.settings)
+        with (
+            self.read_only_engine.connect() as connection,
+            self._open_transaction(connection) as transaction,
+        ):
+            yield transaction
 
-    def _signal_commit(self, transaction: Transaction) -> None:
+    def _open_transaction(self, connection: Connection) -> AbstractContextManager[Transaction]:
+        return closing(Transaction(connection, self.clock.get_time(), self.settings))
+
+    def _signal_commit(
+        self, transaction: Transaction, events_by_team: dict[UUID, list[TeamEvent]]
+    ) -> None:
         # Signals only cut latency: API processes and workers also poll MySQL.
         try:
-            for team_id in transaction.pending_events:
-                self.redis.publish(self.event_channel, str(team_id))
+            for team_id, events in events_by_team.items():
+                self.redis.publish(self.event_channel, encode_signal(team_id, events))
             for job_id in transaction.due_job_ids:
                 self.celery.send_task(RUN_JOB_TASK_NAME, args=[str(job_id)], retry=False)
         except (RedisError, BrokerError) as error:

@@ -9,7 +9,6 @@ from uuid import UUID, uuid4
 import httpx
 import pytest
 from redis import Redis
-from sqlalchemy.orm import Session
 from websockets.exceptions import ConnectionClosed
 
 from dev.sample_media import PDF
@@ -229,8 +228,8 @@ def test_client_that_stops_reading_is_dropped_while_another_gets_every_event(clu
     ):
         stalled_socket.recv(60)
         wait_until(lambda: reader.reset_count)
-        with Session(cluster.engine) as session, session.begin():
-            append_events(session, team_id, [event] * event_count, datetime.now(UTC))
+        with cluster.engine.begin() as connection:
+            append_events(connection, team_id, [event] * event_count, datetime.now(UTC))
         wait_until(lambda: len(reader.event_ids) >= event_count)
         with suppress(ConnectionClosed):
             while buffered_count < event_count:

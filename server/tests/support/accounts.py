@@ -43,7 +43,7 @@ class Member:
     def list_events(self, event_type=None):
         """Return the payloads of the stored events that this user may receive."""
         with self.runtime.begin() as transaction:
-            events = read_events(transaction.session, self.user.team_id, after=0, limit=100_000)
+            events = read_events(transaction.connection, self.user.team_id, after=0, limit=100_000)
         payloads = [
             json.loads(event.payload) for event in events if event.is_visible_to(self.user.id)
         ]

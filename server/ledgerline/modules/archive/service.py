@@ -32,7 +32,7 @@ def add_record(
     content: RecordContent,
 ) -> None:
     """Call this in the transaction that writes the source, so that neither exists alone."""
-    transaction.session.connection().execute(
+    transaction.connection.execute(
         _INSERT_RECORD,
         {
             "id": uuid4(),

@@ -8,6 +8,7 @@ from ledgerline.core.actor import Actor
 from ledgerline.core.dependencies import CurrentRuntime
 from ledgerline.core.errors import ForbiddenError, UnauthorizedError
 from ledgerline.core.rate_limits import RateLimit, enforce_rate_limit
+from ledgerline.core.transaction import Transaction
 from ledgerline.modules.auth.sessions import authenticate_token
 
 # A whole office can share one address.
@@ -23,11 +24,17 @@ def limit_sign_in_requests(runtime: CurrentRuntime, request: Request) -> None:
     enforce_rate_limit(runtime, REQUESTS_PER_ADDRESS, client_address)
 
 
-def get_actor(runtime: CurrentRuntime, credentials: BearerCredentials) -> Actor:
+def authenticate_request(
+    transaction: Transaction, credentials: HTTPAuthorizationCredentials | None
+) -> Actor:
     if credentials is None:
         raise UnauthorizedError
+    return authenticate_token(transaction, credentials.credentials)
+
+
+def get_actor(runtime: CurrentRuntime, credentials: BearerCredentials) -> Actor:
     with runtime.read() as transaction:
-        return authenticate_token(transaction, credentials.credentials)
+        return authenticate_request(transaction, credentials)
 
 
 CurrentActor = Annotated[Actor, Depends(get_actor)]

@@ -57,7 +57,7 @@ def authenticate_token(transaction: Transaction, token: str) -> Actor:
 
 def authenticate_session(transaction: Transaction, session_id: UUID) -> Actor:
     parameters = {"session_id": session_id, "now": transaction.now}
-    row = transaction.session.connection().execute(_SELECT_ACTOR, parameters).first()
+    row = transaction.connection.execute(_SELECT_ACTOR, parameters).first()
     if row is None:
         raise UnauthorizedError
     return Actor(row.id, row.team_id, session_id, is_admin=row.role is Role.ADMIN)

@@ -47,7 +47,7 @@ def render_message_page(
         "before_sequence": _decode_cursor(page.cursor),
         "row_count": page.limit + 1,
     }
-    rows = transaction.session.connection().execute(_SELECT_PAGE, parameters).all()
+    rows = transaction.connection.execute(_SELECT_PAGE, parameters).all()
     if not rows:
         # Raises for a non-member, for whom the statement also returns no row.
         membership.get_member(transaction, actor, chat_id)

@@ -52,7 +52,7 @@ class Roster:
 
 def load_roster(transaction: Transaction, chat_id: UUID) -> Roster:
     """Call this while holding the chat's lock, so that a removed member is never in it."""
-    rows = transaction.session.connection().execute(_SELECT_ROSTER, {"chat_id": chat_id}).all()
+    rows = transaction.connection.execute(_SELECT_ROSTER, {"chat_id": chat_id}).all()
     chat_type, chat_name, member_count, last_sequence, version, *_ = rows[0]
     members = {user_id: RosterMember(name, email) for *_, user_id, name, email in rows}
     return Roster(chat_type, chat_name, member_count, last_sequence, version, members)

@@ -6,7 +6,11 @@ from fastapi import APIRouter, Query, Response
 
 from ledgerline.core.dependencies import CurrentRuntime, PageQuery, SearchQuery
 from ledgerline.core.pagination import Page
-from ledgerline.modules.auth.dependencies import CurrentActor
+from ledgerline.modules.auth.dependencies import (
+    BearerCredentials,
+    CurrentActor,
+    authenticate_request,
+)
 from ledgerline.modules.chats import history, membership, messages, sending, service
 from ledgerline.modules.chats.schemas import (
     AddChatMembersRequest,
@@ -28,21 +32,27 @@ JSON_MEDIA_TYPE = "application/json"
 router = APIRouter(tags=["chats"])
 
 
+# The two busiest routes authenticate in their own transaction, which saves a thread switch.
 @router.get("/chats/{chat_id}/messages", response_model=Page[ChatMessageResponse])
 def list_chat_messages(
-    runtime: CurrentRuntime, actor: CurrentActor, chat_id: UUID, page: PageQuery
+    runtime: CurrentRuntime, credentials: BearerCredentials, chat_id: UUID, page: PageQuery
 ) -> Response:
     with runtime.read() as transaction:
+        actor = authenticate_request(transaction, credentials)
         content = history.render_message_page(transaction, actor, chat_id, page)
     return Response(content, media_type=JSON_MEDIA_TYPE)
 
 
 @router.post("/chats/{chat_id}/messages", response_model=ChatMessageResponse)
 def send_chat_message(
-    runtime: CurrentRuntime, actor: CurrentActor, chat_id: UUID, request: SendChatMessageRequest
+    runtime: CurrentRuntime,
+    credentials: BearerCredentials,
+    chat_id: UUID,
+    request: SendChatMessageRequest,
 ) -> Response:
     try:
         with runtime.begin() as transaction:
+            actor = authenticate_request(transaction, credentials)
             message = sending.send_message(transaction, actor, chat_id, request)
     except sending.DuplicateMessageError:
         with runtime.begin() as transaction:

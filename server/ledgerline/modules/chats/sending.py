@@ -109,7 +109,7 @@ def get_repeated_message(
 
 def _advance_chat(transaction: Transaction, chat_id: UUID, last_message: LastChatMessage) -> Roster:
     parameters = {"target_id": chat_id, "now": transaction.now, **dict(last_message)}
-    if transaction.session.connection().execute(_ADVANCE_CHAT, parameters).rowcount == 0:
+    if transaction.connection.execute(_ADVANCE_CHAT, parameters).rowcount == 0:
         raise ChatNotFoundError
     return load_roster(transaction, chat_id)
 
@@ -162,7 +162,7 @@ def _insert_message(
         "document": message.model_dump_json(),
     }
     try:
-        transaction.session.connection().execute(_INSERT_MESSAGE, values)
+        transaction.connection.execute(_INSERT_MESSAGE, values)
     except IntegrityError as error:
         raise DuplicateMessageError from error
 

@@ -1,11 +1,11 @@
 """Push notifications. Any module calls these in the transaction that causes the notification."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import asdict
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, delete, or_, select
+from sqlalchemy import bindparam, delete, or_, select
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.jobs import JobType, enqueue_job
@@ -41,6 +41,13 @@ DEFAULT_BODIES = {
     NotificationKind.SUMMARY_READY: "Call summary ready to review",
 }
 
+SELECT_VALID_PUSH_TOKENS = (
+    select(PushToken).join(UserSession).where(is_session_valid(bindparam("now")))
+)
+_SELECT_USER_TOKEN_IDS = SELECT_VALID_PUSH_TOKENS.with_only_columns(PushToken.id).where(
+    UserSession.user_id == bindparam("user_id"), PushToken.type == bindparam("push_type")
+)
+
 
 def notify_user(
     transaction: Transaction,
@@ -56,21 +63,21 @@ def notify_user(
     `title` names the sender, chat or caller. `path` is the app's route that a tap opens.
     `message_text` leaves the server only for a user who turned message text on.
     """
-    push_tokens = _list_push_tokens(transaction, user_id, PushType.ALERT)
-    if not push_tokens:
+    token_ids = _list_token_ids(transaction, user_id, PushType.ALERT)
+    if not token_ids:
         return
     preferences = get_preferences(transaction, user_id)
     if kind in preferences.muted_kinds:
         return
     body = message_text if preferences.shows_message_text and message_text else DEFAULT_BODIES[kind]
     alert = PushAlert(title[:MAX_TEXT_LENGTH], body[:MAX_TEXT_LENGTH], path)
-    _enqueue_pushes(transaction, push_tokens, asdict(alert), ALERT_LIFETIME)
+    _enqueue_pushes(transaction, token_ids, asdict(alert), ALERT_LIFETIME)
 
 
 def send_voip_push(transaction: Transaction, user_id: UUID, payload: Mapping[str, object]) -> None:
     """Wake the user's devices for a call with `payload`, which holds JSON values only."""
-    push_tokens = _list_push_tokens(transaction, user_id, PushType.VOIP)
-    _enqueue_pushes(transaction, push_tokens, payload, VOIP_LIFETIME)
+    token_ids = _list_token_ids(transaction, user_id, PushType.VOIP)
+    _enqueue_pushes(transaction, token_ids, payload, VOIP_LIFETIME)
 
 
 def register_push_token(
@@ -101,28 +108,20 @@ def save_preferences(
     )
 
 
-def select_valid_push_tokens(transaction: Transaction) -> Select[PushToken]:
-    return select(PushToken).join(UserSession).where(is_session_valid(transaction.now))
-
-
-def _list_push_tokens(
-    transaction: Transaction, user_id: UUID, push_type: PushType
-) -> list[PushToken]:
-    statement = select_valid_push_tokens(transaction).where(
-        UserSession.user_id == user_id, PushToken.type == push_type
-    )
-    return list(transaction.session.scalars(statement))
+def _list_token_ids(transaction: Transaction, user_id: UUID, push_type: PushType) -> Sequence[UUID]:
+    parameters = {"user_id": user_id, "push_type": push_type, "now": transaction.now}
+    return transaction.connection.scalars(_SELECT_USER_TOKEN_IDS, parameters).all()
 
 
 def _enqueue_pushes(
     transaction: Transaction,
-    push_tokens: list[PushToken],
+    token_ids: Sequence[UUID],
     payload: Mapping[str, object],
     lifetime: timedelta,
 ) -> None:
-    for push_token in push_tokens:
+    for token_id in token_ids:
         push = PendingPush(
-            push_token_id=push_token.id,
+            push_token_id=token_id,
             payload=dict(payload),
             expires_at=transaction.now + lifetime,
         )

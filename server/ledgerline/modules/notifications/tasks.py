@@ -17,7 +17,8 @@ def send_push(runtime: Runtime, push_id: UUID) -> None:
         if push is None:
             return
         push_token = transaction.session.scalar(
-            service.select_valid_push_tokens(transaction).where(PushToken.id == push.push_token_id)
+            service.SELECT_VALID_PUSH_TOKENS.where(PushToken.id == push.push_token_id),
+            {"now": transaction.now},
         )
     gateway = runtime.providers.push
     if gateway and push_token and push.expires_at > transaction.now:

@@ -1,11 +1,11 @@
 """Fans each team's events out to the sockets of one API process.
 
-Redis only says which team has news. The events themselves are read from MySQL in sequence, so a
-lost signal delays them until the next poll and never drops or reorders one.
+A Redis signal carries a commit's events. They are delivered only if they continue the team's
+sequence; otherwise MySQL is read. So a lost or late signal never drops or reorders an event.
 """
 
 import asyncio
-from collections.abc import AsyncIterator, Collection
+from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from uuid import UUID
@@ -38,6 +38,8 @@ class Subscription:
     has_overflowed: bool = False
 
     def offer_event(self, event: TeamEvent) -> None:
+        if event.sequence <= self.start_sequence or not event.is_visible_to(self.user_id):
+            return
         if self.queue.full():
             self.has_overflowed = True
         elif not self.has_overflowed:
@@ -48,8 +50,18 @@ class Subscription:
 class TeamFeed:
     last_sequence: int
     subscriptions: set[Subscription] = field(default_factory=set)
-    has_news: asyncio.Event = field(default_factory=asyncio.Event)
+    is_behind: asyncio.Event = field(default_factory=asyncio.Event)
     reader: asyncio.Task[None] | None = None
+
+    def deliver_events(self, batch: Sequence[TeamEvent]) -> None:
+        """Skip the events of `batch` that were delivered, and wake the reader at a gap."""
+        for event in batch:
+            if event.sequence > self.last_sequence + 1:
+                self.is_behind.set()
+            elif event.sequence == self.last_sequence + 1:
+                self.last_sequence = event.sequence
+                for subscription in self.subscriptions:
+                    subscription.offer_event(event)
 
 
 class EventHub:
@@ -72,7 +84,7 @@ class EventHub:
         last_sequence = (await asyncio.to_thread(self._get_last_sequences, [team_id]))[team_id]
         feed = self._feeds.setdefault(team_id, TeamFeed(last_sequence))
         feed.reader = feed.reader or asyncio.create_task(self._read_feed(team_id, feed))
-        feed.has_news.set()
+        feed.is_behind.set()
         subscription = Subscription(user_id, max(feed.last_sequence, last_sequence))
         feed.subscriptions.add(subscription)
         try:
@@ -83,31 +95,17 @@ class EventHub:
                 feed.reader.cancel()
                 del self._feeds[team_id]
 
-    async def read_events(self, team_id: UUID, after: int) -> list[TeamEvent]:
-        def read_batch() -> list[TeamEvent]:
-            with self._runtime.read() as transaction:
-                return events.read_events(
-                    transaction.session, team_id, after=after, limit=READ_BATCH_SIZE
-                )
-
-        return await asyncio.to_thread(read_batch)
-
     async def _read_feed(self, team_id: UUID, feed: TeamFeed) -> None:
-        while await feed.has_news.wait():
-            feed.has_news.clear()
+        while await feed.is_behind.wait():
+            feed.is_behind.clear()
             try:
-                batch = await self.read_events(team_id, feed.last_sequence)
+                batch = await asyncio.to_thread(self._read_events, team_id, feed.last_sequence)
             except SQLAlchemyError as error:
                 logger.warning("event_read_failed", error=str(error))
                 continue
-            for event in batch:
-                feed.last_sequence = event.sequence
-                for subscription in feed.subscriptions:
-                    is_new = event.sequence > subscription.start_sequence
-                    if is_new and event.is_visible_to(subscription.user_id):
-                        subscription.offer_event(event)
+            feed.deliver_events(batch)
             if len(batch) == READ_BATCH_SIZE:
-                feed.has_news.set()
+                feed.is_behind.set()
 
     async def _follow_signals(self) -> None:
         while True:
@@ -118,8 +116,9 @@ class EventHub:
                 ):
                     await signals.subscribe(self._runtime.event_channel)
                     async for signal in signals.listen():
-                        if feed := self._feeds.get(UUID(signal["data"].decode())):
-                            feed.has_news.set()
+                        team_id, batch = events.decode_signal(signal["data"])
+                        if feed := self._feeds.get(team_id):
+                            feed.deliver_events(batch)
             except (RedisError, OSError) as error:
                 logger.warning("event_signals_interrupted", error=str(error))
                 await asyncio.sleep(POLL_INTERVAL_SECONDS)
@@ -137,8 +136,14 @@ class EventHub:
             for team_id, last_sequence in sequences.items():
                 feed = self._feeds.get(team_id)
                 if feed and feed.last_sequence < last_sequence:
-                    feed.has_news.set()
+                    feed.is_behind.set()
 
-    def _get_last_sequences(self, team_ids: Collection[UUID]) -> dict[UUID, int]:
+    def _get_last_sequences(self, team_ids: Sequence[UUID]) -> dict[UUID, int]:
         with self._runtime.read() as transaction:
-            return events.get_last_sequences(transaction.session, team_ids)
+            return events.get_last_sequences(transaction.connection, team_ids)
+
+    def _read_events(self, team_id: UUID, after: int) -> list[TeamEvent]:
+        with self._runtime.read() as transaction:
+            return events.read_events(
+                transaction.connection, team_id, after=after, limit=READ_BATCH_SIZE
+            )

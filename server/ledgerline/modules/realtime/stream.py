@@ -9,7 +9,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.errors import UnauthorizedError
-from ledgerline.core.events import TeamEvent
+from ledgerline.core.events import TeamEvent, read_user_events
 from ledgerline.core.runtime import Runtime
 from ledgerline.modules.auth.schemas import SessionRevokedEvent
 from ledgerline.modules.auth.sessions import authenticate_token
@@ -20,6 +20,7 @@ HEARTBEAT_INTERVAL_SECONDS = 20
 REAUTHENTICATION_INTERVAL_SECONDS = 3600
 # Refetching is cheaper than replaying more than this.
 MAX_REPLAYED_EVENTS = 20_000
+REPLAY_BATCH_SIZE = 1000
 UNAUTHORIZED_CLOSE_CODE = 4401
 
 _SESSION_REVOKED_PAYLOAD = SessionRevokedEvent().model_dump_json()
@@ -58,14 +59,20 @@ class EventStream:
         if not 0 <= self._last_sequence - after <= MAX_REPLAYED_EVENTS:
             return False
         while after < self._last_sequence:
-            batch = await self._hub.read_events(actor.team_id, after)
-            if not batch or batch[0].sequence != after + 1:
+            through = min(after + REPLAY_BATCH_SIZE, self._last_sequence)
+            batch = await asyncio.to_thread(self._read_missed_events, actor, after, through)
+            if batch is None:
                 return False
             for event in batch:
-                if event.sequence <= self._last_sequence and event.is_visible_to(actor.user_id):
-                    await self._send_event(event)
-            after = batch[-1].sequence
+                await self._send_event(event)
+            after = through
         return True
+
+    def _read_missed_events(self, actor: Actor, after: int, through: int) -> list[TeamEvent] | None:
+        with self._runtime.read() as transaction:
+            return read_user_events(
+                transaction.connection, actor.team_id, actor.user_id, after=after, through=through
+            )
 
     async def _send_live_events(self, subscription: Subscription) -> None:
         loop = asyncio.get_running_loop()

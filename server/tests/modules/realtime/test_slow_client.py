@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import pytest
 from fastapi import status
 
-from ledgerline.core.events import PendingEvent, append_events
+from ledgerline.core.events import PendingEvent
 from ledgerline.modules.realtime import hub
 from ledgerline.modules.realtime.stream import EventStream
 
@@ -41,8 +41,7 @@ class Outcome:
 
 def publish_event(runtime, team_id):
     with runtime.begin() as transaction:
-        append_events(transaction.session, team_id, [PendingEvent("{}", None)], transaction.now)
-    runtime.redis.publish(runtime.event_channel, str(team_id))
+        transaction.pending_events[team_id].append(PendingEvent("{}", None))
 
 
 @pytest.fixture

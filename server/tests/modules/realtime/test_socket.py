@@ -43,6 +43,41 @@ def test_event_arrives_by_polling_when_its_signal_is_lost(advisor, runtime, monk
         assert read_next_body(socket) == "Hello"
 
 
+def test_event_whose_signal_was_lost_precedes_the_next_one(advisor, runtime, monkeypatch):
+    with advisor.connect_socket() as socket:
+        socket.receive_json()
+        with monkeypatch.context() as patch:
+            patch.setattr(runtime.redis, "publish", lambda channel, message: None)
+            receive_text(advisor, "First")
+
+        receive_text(advisor, "Second")
+
+        assert [read_next_body(socket), read_next_body(socket)] == ["First", "Second"]
+
+
+def test_repeated_signal_delivers_its_event_once(advisor, runtime, monkeypatch):
+    publish = runtime.redis.publish
+    monkeypatch.setattr(
+        runtime.redis, "publish", lambda *arguments: (publish(*arguments), publish(*arguments))
+    )
+    with advisor.connect_socket() as socket:
+        socket.receive_json()
+
+        receive_text(advisor, "First")
+        receive_text(advisor, "Second")
+
+        assert [read_next_body(socket), read_next_body(socket)] == ["First", "Second"]
+
+
+def test_teammates_text_is_not_replayed(advisor, teammate):
+    last_event_id = get_last_event_id(advisor)
+    receive_text(teammate, "For Jordan")
+    receive_text(advisor, "For Alex")
+
+    with advisor.connect_socket(after=last_event_id) as socket:
+        assert read_next_body(socket) == "For Alex"
+
+
 def test_teammates_text_is_not_sent(advisor, teammate):
     with advisor.connect_socket() as socket:
         socket.receive_json()
