@@ -65,7 +65,7 @@ test('a reviewer opens a flagged message’s photo, and the read is logged', asy
   await expect(page.getByText(/^Opened “Photo.jpg”/)).toBeVisible();
 });
 
-test('a completed call clears “Verify by phone”', async ({ page, advisor }) => {
+test('a completed call and a confirmation clear “Verify by phone”', async ({ page, advisor }) => {
   await openWireRequest(page, advisor);
 
   await allowMicrophone(page);
@@ -77,6 +77,8 @@ test('a completed call clears “Verify by phone”', async ({ page, advisor }) 
   await getButton(page, 'End call').click();
 
   await expect(getButton(page, /^Call: Outgoing/)).toBeVisible();
+  await getButton(page, 'Client confirmed').click();
+
   await expect(getText(page, 'Verify by phone')).toBeHidden();
 });
 

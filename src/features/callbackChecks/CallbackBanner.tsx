@@ -1,16 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import type { CallbackCheckResponse, RequestKind } from '@/api/generated';
+import {
+  confirmCallbackCheck,
+  type CallbackCheckResponse,
+  type RequestKind,
+} from '@/api/generated';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { showDialog } from '@/components/ui/dialogs';
 import { Row } from '@/components/ui/Layout';
 import { usePlaceCall } from '@/features/calls/usePlaceCall';
 import { formatPhoneNumber } from '@/lib/phoneNumbers';
+import { refetchCachedQueries } from '@/sync/cacheUpdates';
 import { spacing } from '@/theme/tokens';
 
 import { DismissalForm } from './DismissalForm';
@@ -32,9 +38,14 @@ function CheckBanner({ check }: { check: CallbackCheckResponse }) {
   const { placeCall, isDisabled } = usePlaceCall();
   // Only the title stays while typing, so that the messages remain in view.
   const isCollapsed = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { phoneOnFile, contactName } = check;
+  const { phoneOnFile, contactName, isCalledBack } = check;
+  const queryClient = useQueryClient();
+  const confirmation = useMutation({
+    mutationFn: () => confirmCallbackCheck({ path: { callback_check_id: check.id } }),
+    onSuccess: () => refetchCachedQueries(queryClient, callbackChecksQuery.queryKey),
+  });
   const promptDismissal = () =>
-    showDialog('Dismiss without a call?', (close) => (
+    showDialog('Dismiss without verifying?', (close) => (
       <DismissalForm checkId={check.id} onDone={() => close()} />
     ));
   return (
@@ -47,9 +58,18 @@ function CheckBanner({ check }: { check: CallbackCheckResponse }) {
     >
       {!isCollapsed && (
         <Row style={styles.actions}>
+          {isCalledBack && (
+            <Button
+              label="Client confirmed"
+              icon={Check}
+              isBusy={confirmation.isPending}
+              onPress={() => confirmation.mutate()}
+            />
+          )}
           {phoneOnFile && (
             <Button
-              label="Call to verify"
+              label={isCalledBack ? 'Call again' : 'Call to verify'}
+              variant={isCalledBack ? 'plain' : 'primary'}
               icon={Phone}
               disabled={isDisabled}
               onPress={() => placeCall({ phone: phoneOnFile, name: contactName })}
@@ -66,8 +86,10 @@ function CheckBanner({ check }: { check: CallbackCheckResponse }) {
   );
 }
 
-function describeCheck({ kind, phoneOnFile }: CallbackCheckResponse): string {
+function describeCheck({ kind, phoneOnFile, isCalledBack }: CallbackCheckResponse): string {
   const request = REQUEST_LABELS[kind];
+  if (isCalledBack)
+    return `On your call, did the client confirm the request to ${request}? Voicemail doesn’t count.`;
   return phoneOnFile
     ? `Before you ${request}, confirm the request at ${formatPhoneNumber(phoneOnFile)}.`
     : `A number that wasn’t on file asked to ${request}. Call the client at a number you trust.`;

@@ -38,6 +38,7 @@ class CallbackCheck(Base):
     created_at: Mapped[datetime]
     resolved_at: Mapped[datetime | None]
     resolved_by_id: Mapped[UUID | None]
+    # The latest answered call to `phone_on_file` since the request.
     call_id: Mapped[UUID | None]
     dismissal_reason: Mapped[TextColumn | None]
 
@@ -46,3 +47,7 @@ class CallbackCheck(Base):
     @property
     def contact_name(self) -> str | None:
         return self.contact.name
+
+    @property
+    def is_called_back(self) -> bool:
+        return self.call_id is not None

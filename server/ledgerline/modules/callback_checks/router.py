@@ -24,6 +24,14 @@ def list_callback_checks(
         return service.list_open_checks(transaction, actor, page)
 
 
+@router.post("/{callback_check_id}/confirm", status_code=HTTPStatus.NO_CONTENT)
+def confirm_callback_check(
+    runtime: CurrentRuntime, actor: CurrentActor, callback_check_id: UUID
+) -> None:
+    with runtime.begin() as transaction:
+        service.confirm_check(transaction, actor, callback_check_id)
+
+
 @router.post("/{callback_check_id}/dismiss", status_code=HTTPStatus.NO_CONTENT)
 def dismiss_callback_check(
     runtime: CurrentRuntime,

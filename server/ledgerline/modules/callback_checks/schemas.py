@@ -15,6 +15,8 @@ class CallbackCheckResponse(ApiModel):
     contact_name: str | None
     kind: RequestKind
     phone_on_file: str | None
+    # An answered call to `phoneOnFile` has ended, so the user can confirm the request.
+    is_called_back: bool
     created_at: datetime
 
 

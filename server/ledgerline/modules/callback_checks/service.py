@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, select
 
 from ledgerline.core.actor import Actor
-from ledgerline.core.errors import NotFoundError
+from ledgerline.core.errors import ConflictError, NotFoundError
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.audit import service as audit
@@ -48,20 +48,33 @@ def list_open_checks(
     )
 
 
-def dismiss_check(transaction: Transaction, actor: Actor, check_id: UUID, reason: str) -> None:
-    """Also dismiss the sender's earlier requests in the conversation, but none that came later."""
-    check = transaction.session.get(CallbackCheck, check_id)
-    if check is None or check.contact.owner_id != actor.user_id:
-        raise NotFoundError("This request was not found.")
-    dismissed_checks = _resolve_checks(
-        transaction,
-        actor.team_id,
-        actor.user_id,
-        CheckStatus.DISMISSED,
-        CallbackCheck.conversation_id == check.conversation_id,
-        CallbackCheck.contact_id == check.contact_id,
-        CallbackCheck.created_at <= check.created_at,
+def record_callback(transaction: Transaction, call_id: UUID) -> None:
+    """Only an answered outbound call counts, because an inbound caller id can be forged."""
+    call = transaction.session.get_one(Call, call_id)
+    if call.direction is not CallDirection.OUT or call.answered_at is None:
+        return
+    statement = _select_open_checks(call.team_id, call.user_id).where(
+        CallbackCheck.phone_on_file == call.remote_number,
+        CallbackCheck.created_at <= call.started_at,
     )
+    checks = transaction.session.scalars(statement.with_for_update()).all()
+    for check in checks:
+        check.call_id = call.id
+    if checks:
+        _publish_change(transaction, call.team_id, call.user_id)
+
+
+def confirm_check(transaction: Transaction, actor: Actor, check_id: UUID) -> None:
+    """A call alone verifies nothing, because the network reports voicemail as an answer."""
+    check = _get_own_check(transaction, actor, check_id)
+    if not check.is_called_back:
+        raise ConflictError("callback_required", "Call the number on file first.")
+    _resolve_checks(transaction, check, CheckStatus.VERIFIED, CallbackCheck.call_id.is_not(None))
+
+
+def dismiss_check(transaction: Transaction, actor: Actor, check_id: UUID, reason: str) -> None:
+    check = _get_own_check(transaction, actor, check_id)
+    dismissed_checks = _resolve_checks(transaction, check, CheckStatus.DISMISSED)
     for dismissed_check in dismissed_checks:
         dismissed_check.dismissal_reason = reason
     if dismissed_checks:
@@ -70,21 +83,11 @@ def dismiss_check(transaction: Transaction, actor: Actor, check_id: UUID, reason
         audit.record_action(transaction, actor, action, description, subject_id=check.id)
 
 
-def verify_checks(transaction: Transaction, call_id: UUID) -> None:
-    """Only an answered outbound call counts, because an inbound caller id can be forged."""
-    call = transaction.session.get_one(Call, call_id)
-    if call.direction is not CallDirection.OUT or call.answered_at is None:
-        return
-    verified_checks = _resolve_checks(
-        transaction,
-        call.team_id,
-        call.user_id,
-        CheckStatus.VERIFIED,
-        CallbackCheck.phone_on_file == call.remote_number,
-        CallbackCheck.created_at <= call.started_at,
-    )
-    for check in verified_checks:
-        check.call_id = call.id
+def _get_own_check(transaction: Transaction, actor: Actor, check_id: UUID) -> CallbackCheck:
+    check = transaction.session.get(CallbackCheck, check_id)
+    if check is None or check.contact.owner_id != actor.user_id:
+        raise NotFoundError("This request was not found.")
+    return check
 
 
 def _select_open_checks(team_id: UUID, owner_id: UUID) -> Select[CallbackCheck]:
@@ -97,13 +100,19 @@ def _select_open_checks(team_id: UUID, owner_id: UUID) -> Select[CallbackCheck]:
 
 def _resolve_checks(
     transaction: Transaction,
-    team_id: UUID,
-    owner_id: UUID,
+    last_check: CallbackCheck,
     status: CheckStatus,
     *conditions: ColumnElement[bool],
 ) -> Sequence[CallbackCheck]:
-    statement = _select_open_checks(team_id, owner_id).where(*conditions).with_for_update()
-    checks = transaction.session.scalars(statement).all()
+    """Resolve `last_check` and the sender's earlier requests in its conversation."""
+    team_id, owner_id = last_check.team_id, last_check.contact.owner_id
+    statement = _select_open_checks(team_id, owner_id).where(
+        CallbackCheck.conversation_id == last_check.conversation_id,
+        CallbackCheck.contact_id == last_check.contact_id,
+        CallbackCheck.created_at <= last_check.created_at,
+        *conditions,
+    )
+    checks = transaction.session.scalars(statement.with_for_update()).all()
     for check in checks:
         check.status, check.resolved_at, check.resolved_by_id = status, transaction.now, owner_id
     if checks:

@@ -6,6 +6,6 @@ from ledgerline.modules.calls.milestones import Milestone, subscribe
 
 
 @subscribe(Milestone.CALL_ENDED)
-def verify_checks(runtime: Runtime, call_id: UUID) -> None:
+def record_callback(runtime: Runtime, call_id: UUID) -> None:
     with runtime.begin() as transaction:
-        service.verify_checks(transaction, call_id)
+        service.record_callback(transaction, call_id)

@@ -23,6 +23,10 @@ def list_checks_after(advisor, run_workers):
     return end_call_and_list_checks
 
 
+def confirm_check(member, check):
+    return member.post(f"/callback-checks/{check['id']}/confirm")
+
+
 def dismiss_check(member, check, reason="Confirmed in person"):
     return member.post(f"/callback-checks/{check['id']}/dismiss", json={"reason": reason})
 
@@ -53,26 +57,50 @@ def test_request_is_recognized(body, expected_kind):
     assert detect_request(body) == expected_kind
 
 
-def test_completed_call_to_the_number_on_file_verifies(advisor, check, list_checks_after):
-    assert list_checks_after(start_active_call(advisor)) == []
+def test_answered_call_alone_leaves_the_check_open(advisor, check, list_checks_after):
+    assert list_checks_after(start_active_call(advisor)) == [check | {"isCalledBack": True}]
 
 
-def test_unanswered_call_does_not_verify(advisor, check, list_checks_after):
+def test_confirmation_after_a_callback_verifies(advisor, check, list_checks_after):
+    list_checks_after(start_active_call(advisor))
+
+    confirm_check(advisor, check)
+
+    assert advisor.list_all("/callback-checks") == []
+
+
+def test_confirmation_without_a_callback_is_refused(advisor, check):
+    assert confirm_check(advisor, check).json()["code"] == "callback_required"
+
+
+def test_confirmation_leaves_a_request_after_the_call_open(
+    advisor, check, clock, list_checks_after
+):
+    list_checks_after(start_active_call(advisor))
+    clock.advance(minutes=1)
+    later_check = receive_wire_request(advisor)
+
+    confirm_check(advisor, check)
+
+    assert advisor.list_all("/callback-checks") == [later_check]
+
+
+def test_unanswered_call_is_not_a_callback(advisor, check, list_checks_after):
     assert list_checks_after(place_call(advisor)) == [check]
 
 
-def test_call_to_another_number_does_not_verify(advisor, check, list_checks_after):
+def test_call_to_another_number_is_not_a_callback(advisor, check, list_checks_after):
     assert list_checks_after(start_active_call(advisor, OTHER_CLIENT_PHONE)) == [check]
 
 
-def test_inbound_call_does_not_verify(advisor, check, list_checks_after):
+def test_inbound_call_is_not_a_callback(advisor, check, list_checks_after):
     call = receive_call(advisor)
     call.answer()
 
     assert list_checks_after(call) == [check]
 
 
-def test_call_that_began_before_the_request_does_not_verify(advisor, clock, list_checks_after):
+def test_call_that_began_before_the_request_is_not_a_callback(advisor, clock, list_checks_after):
     create_contact(advisor)
     call = start_active_call(advisor)
     clock.advance(seconds=5)
@@ -81,7 +109,7 @@ def test_call_that_began_before_the_request_does_not_verify(advisor, clock, list
     assert list_checks_after(call) == [check]
 
 
-def test_calling_an_unknown_sender_back_does_not_verify(advisor, list_checks_after):
+def test_calling_an_unknown_sender_back_is_not_a_callback(advisor, list_checks_after):
     check = receive_wire_request(advisor)
 
     assert list_checks_after(start_active_call(advisor)) == [check]
