@@ -9,6 +9,7 @@ const FIELD_LABELS: Record<ImportField, string> = {
   last_name: 'Last name',
   birthday: 'Birthday',
   anniversary: 'Anniversary',
+  chat_network_id: 'Chat network ID',
   opted_out: 'Do not text',
 };
 const FIELDS = Object.keys(FIELD_LABELS) as ImportField[];

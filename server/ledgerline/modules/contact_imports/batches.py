@@ -8,7 +8,7 @@ from sqlalchemy.dialects.mysql import insert
 
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.consent import service as consent
-from ledgerline.modules.contact_imports import merging, service
+from ledgerline.modules.contact_imports import chat_network_ids, merging, service
 from ledgerline.modules.contact_imports.models import (
     ContactImport,
     ContactImportRow,
@@ -35,8 +35,12 @@ def import_next_batch(transaction: Transaction, import_id: UUID) -> bool:
             ContactImportRow.outcome.in_([RowOutcome.NEW, RowOutcome.UPDATE]),
         )
     ).all()
-    if rows:
-        _apply_rows(transaction, contact_import, rows)
+    chat_network_ids.flag_conflicts(transaction, contact_import.team_id, rows)
+    for row in rows:
+        if row.problem:
+            row.outcome = RowOutcome.REJECTED
+    if valid_rows := [row for row in rows if not row.problem]:
+        _apply_rows(transaction, contact_import, valid_rows)
     contact_import.processed_count = end_index
     if end_index == contact_import.row_count:
         contact_import.status = ImportStatus.COMPLETED
@@ -87,6 +91,7 @@ def _insert_missing_contacts(
                 "sort_name": row.name or row.phone,
                 "birthday": row.birthday,
                 "anniversary": row.anniversary,
+                "chat_network_id": row.chat_network_id,
                 "created_at": transaction.now,
             }
             for contact_id, row in rows_by_id.items()

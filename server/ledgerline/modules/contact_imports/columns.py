@@ -12,6 +12,7 @@ class ImportField(StrEnum):
     LAST_NAME = "last_name"
     BIRTHDAY = "birthday"
     ANNIVERSARY = "anniversary"
+    CHAT_NETWORK_ID = "chat_network_id"
     OPTED_OUT = "opted_out"
 
 
@@ -30,6 +31,7 @@ _HEADER_PATTERNS = {
     ImportField.LAST_NAME: (r"(last|family|sur|l)name|last",),
     ImportField.BIRTHDAY: (r"birthday|birthdate|dateofbirth|dob|bday|born",),
     ImportField.ANNIVERSARY: (r"(wedding)?anniversary(date)?|weddingdate",),
+    ImportField.CHAT_NETWORK_ID: (r"chat(network)?(id|handle|username)|chatnetwork",),
     ImportField.OPTED_OUT: (
         r"donot(text|sms)|(sms|text)opt(ed)?out",
         r"opt(ed)?out|donotcontact|unsubscribed",

@@ -6,7 +6,7 @@ from ledgerline.modules.contacts.models import Contact
 
 ALREADY_A_CONTACT = "Already in your contacts."
 
-_FILLED_ATTRIBUTES = ("name", "first_name", "birthday", "anniversary")
+_FILLED_ATTRIBUTES = ("name", "first_name", "birthday", "anniversary", "chat_network_id")
 
 
 def has_additions(row: ParsedRow | ContactImportRow, contact: Contact) -> bool:

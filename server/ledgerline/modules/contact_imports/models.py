@@ -64,6 +64,7 @@ class ContactImportRow(Base):
     phone: Mapped[PhoneColumn | None]
     birthday: Mapped[date | None]
     anniversary: Mapped[date | None]
+    chat_network_id: Mapped[str | None]
     opted_out: Mapped[bool]
 
     @property

@@ -21,6 +21,7 @@ class ParsedRow:
     phone: str | None = None
     birthday: date | None = None
     anniversary: date | None = None
+    chat_network_id: str | None = None
     opted_out: bool = False
     # Why the row cannot be imported.
     problem: str | None = None
@@ -65,10 +66,13 @@ def _parse_row(
         parsed.problem = "It has more values than the header has columns. Check for a stray comma."
     elif max(len(name), len(first_name)) > MAX_TEXT_LENGTH:
         parsed.problem = f"The name is over {MAX_TEXT_LENGTH} characters long."
+    elif len(values[ImportField.CHAT_NETWORK_ID]) > MAX_TEXT_LENGTH:
+        parsed.problem = f"The chat network ID is over {MAX_TEXT_LENGTH} characters long."
     elif not values[ImportField.PHONE]:
         parsed.problem = "It has no phone number."
     else:
         parsed.first_name = first_name or None
+        parsed.chat_network_id = values[ImportField.CHAT_NETWORK_ID] or None
         try:
             parsed.phone = cells.parse_phone(values[ImportField.PHONE])
             parsed.opted_out = cells.parse_flag(values[ImportField.OPTED_OUT])

@@ -13,7 +13,7 @@ from ledgerline.core.idempotency import is_repeated_write
 from ledgerline.core.jobs import JobType, enqueue_job
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.contact_imports import cells, merging, parsing
+from ledgerline.modules.contact_imports import cells, chat_network_ids, merging, parsing
 from ledgerline.modules.contact_imports.cells import DateOrder
 from ledgerline.modules.contact_imports.columns import ColumnMapping, ImportField
 from ledgerline.modules.contact_imports.models import (
@@ -156,6 +156,7 @@ def _store_preview(
     contact_import.columns = [column.model_dump() for column in _describe_columns(table, mapping)]
     contact_import.version += 1
     rows = parsing.parse_rows(table, mapping, contact_import.date_order, transaction.now.date())
+    chat_network_ids.flag_conflicts(transaction, contact_import.team_id, rows)
     outcomes = _classify_rows(transaction, contact_import.owner_id, rows)
     connection = transaction.session.connection()
     connection.execute(delete(ContactImportRow).filter_by(import_id=contact_import.id))

@@ -17,6 +17,7 @@ from tests.support.messaging import (
 )
 
 MARGARET_FILE = "Name,Phone,DOB\nMargaret Okafor,(212) 555-0134,1961-06-14"
+CHAT_FILE = "Name,Phone,Chat Network ID\nMargaret Okafor,(212) 555-0134,margaret.o"
 AMBIGUOUS_FILE = "Name,Phone,DOB\nMargaret Okafor,(212) 555-0134,3/7/1958"
 
 
@@ -211,3 +212,30 @@ def test_import_is_erased_after_a_day(advisor, clock, run_workers):
     run_workers()
 
     assert advisor.get(f"/contact-imports/{contact_import['id']}").status_code == 404
+
+
+def test_import_sets_the_chat_network_id(advisor, import_csv):
+    import_csv(CHAT_FILE)
+
+    assert get_only_contact(advisor)["chatNetworkId"] == "margaret.o"
+
+
+def test_import_fills_a_missing_chat_network_id(advisor, import_csv):
+    add_contact(advisor)
+
+    import_csv(CHAT_FILE)
+
+    assert get_only_contact(advisor)["chatNetworkId"] == "margaret.o"
+
+
+def test_chat_network_id_of_an_earlier_row_is_rejected(advisor):
+    contact_import = upload_csv(advisor, f"{CHAT_FILE}\nTom Becker,914-555-0121,Margaret.O")
+
+    assert [row["name"] for row in list_rows(advisor, contact_import, "rejected")] == ["Tom Becker"]
+
+
+def test_chat_network_id_taken_after_the_preview_is_rejected(advisor, teammate, finish_import):
+    contact_import = upload_csv(advisor, CHAT_FILE)
+    add_contact(teammate, phone="+19145550121", chatNetworkId="margaret.o")
+
+    assert finish_import(contact_import)["outcomeCounts"]["rejected"] == 1
