@@ -45,6 +45,7 @@ export function buildCall(overrides = {}) {
     cellLeg: null,
     movedToCell: false,
     isRecording: false,
+    recordingUrl: null,
     recordingStatus: null,
     summaryBadge: null,
     version: 1,

@@ -100,6 +100,9 @@ class CallResponse(ApiModel):
     )
     moved_to_cell: bool
     is_recording: bool
+    recording_url: str | None = Field(
+        description="The recording's path in this API, once this user can play it."
+    )
     recording_status: RecordingStatus | None = Field(
         description="Null if there is no recording that this user may play."
     )

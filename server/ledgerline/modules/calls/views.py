@@ -31,6 +31,8 @@ def build_response(call: Call, user_id: UUID) -> CallResponse:
     cell_leg = last_own_leg if last_own_leg and last_own_leg.role is LegRole.CELL else None
     teammate = _find_other_teammate(call, user_id)
     transferred_to = call.find_participant(call.transferred_to_user_id)
+    recording_status = get_recording_status(call, user_id)
+    is_playable = recording_status is RecordingStatus.READY
     return CallResponse(
         id=call.id,
         team_id=call.team_id,
@@ -58,7 +60,8 @@ def build_response(call: Call, user_id: UUID) -> CallResponse:
         cell_leg=CallLegResponse.model_validate(cell_leg) if cell_leg else None,
         moved_to_cell=call.moved_to_cell,
         is_recording=call.recording_mode is not RecordingMode.OFF,
-        recording_status=get_recording_status(call, user_id),
+        recording_url=f"/calls/{call.id}/recording" if is_playable else None,
+        recording_status=recording_status,
         summary_badge=participant.summary_badge,
         version=call.version,
     )

@@ -143,3 +143,11 @@ def test_history_filters_select_their_calls(advisor, clock):
     }
 
     assert listed_ids == expected_ids
+
+
+def test_recording_url_leads_to_the_stored_recording(advisor, run_workers):
+    call = make_recorded_call(advisor)
+
+    run_workers()
+
+    assert get_json(advisor.get(call.fetch()["recordingUrl"]))["durationMs"] > 0
