@@ -212,6 +212,8 @@ def upgrade() -> None:
         sa.Column("timezone", sa.String(length=255), nullable=False),
         sa.Column("business_hours", sa.JSON(), nullable=False),
         sa.Column("region_default", sa.String(length=255), nullable=True),
+        sa.Column("crm_connected", sa.Boolean(), nullable=False),
+        sa.Column("archiver_connected", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
@@ -1014,6 +1016,7 @@ def upgrade() -> None:
         sa.Column("phone", sa.String(length=16), nullable=True),
         sa.Column("birthday", sa.Date(), nullable=True),
         sa.Column("anniversary", sa.Date(), nullable=True),
+        sa.Column("chat_network_id", sa.String(length=255), nullable=True),
         sa.Column("opted_out", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["import_id"],

@@ -7,7 +7,6 @@ import { callSync } from '@/features/calls/sync';
 import { contactImportSync } from '@/features/contactImports/sync';
 import { contactSync } from '@/features/contacts/sync';
 import { conversationSync } from '@/features/conversations/sync';
-import { crmSync } from '@/features/crm/sync';
 import { receptionistSync } from '@/features/receptionist/sync';
 import { reviewTermSync } from '@/features/reviewTerms/sync';
 import { summarySync } from '@/features/summaries/sync';
@@ -26,7 +25,6 @@ export const syncModules: readonly SyncModule[] = [
   contactImportSync,
   contactSync,
   conversationSync,
-  crmSync,
   receptionistSync,
   reviewTermSync,
   summarySync,

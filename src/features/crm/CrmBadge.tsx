@@ -4,13 +4,12 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 
 import type { ContactResponse } from '@/api/generated';
 import { StatusLabel } from '@/components/ui/Badge';
-
-import { crmStatusQuery } from './queries';
+import { currentTeamQuery } from '@/features/account/queries';
 
 /** Whether `contacts` are in the CRM. A firm without a CRM sees nothing. */
 export function CrmBadge({ contacts }: { contacts: readonly ContactResponse[] }) {
-  const { data: status } = useQuery(crmStatusQuery);
-  if (!status?.isConnected) return null;
+  const { data: team } = useQuery(currentTeamQuery);
+  if (!team?.crmConnected) return null;
   const syncedCount = contacts.filter((contact) => contact.crmExternalId).length;
   if (syncedCount === contacts.length)
     return <StatusLabel icon={CircleCheck} label="CRM synced" color="accentSuccess" />;

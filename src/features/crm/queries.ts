@@ -1,12 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { getCrmSettings, getCrmStatus } from '@/api/generated';
+import { getCrmSettings } from '@/api/generated';
 import { TEMPORARY_QUERY } from '@/sync/pagedQuery';
-
-export const crmStatusQuery = queryOptions({
-  queryKey: ['crmStatus'],
-  queryFn: ({ signal }) => getCrmStatus({ signal }),
-});
 
 /** Polled while on screen, since a sync's progress has no event. */
 export const crmSettingsQuery = queryOptions({

@@ -31,6 +31,9 @@ class Team(Base):
         BusinessHoursType, default=DEFAULT_BUSINESS_HOURS
     )
     region_default: Mapped[str | None]
+    # Set by the CRM and archive modules, in the transaction that saves or deletes the connection.
+    crm_connected: Mapped[bool] = mapped_column(default=False)
+    archiver_connected: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
 
 

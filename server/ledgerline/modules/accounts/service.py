@@ -13,6 +13,8 @@ from ledgerline.modules.accounts.schemas import (
     NewUser,
     PresenceChangedEvent,
     TeammateResponse,
+    TeamResponse,
+    TeamUpdatedEvent,
     UserResponse,
     UserUpdatedEvent,
 )
@@ -108,6 +110,12 @@ def list_teammates(
         descending=False,
         serialize=TeammateResponse.model_validate,
     )
+
+
+def publish_team(transaction: Transaction, team: Team) -> TeamResponse:
+    response = TeamResponse.model_validate(team)
+    transaction.publish(team.id, TeamUpdatedEvent(team=response), audience=None)
+    return response
 
 
 def publish_user(transaction: Transaction, user: User) -> None:

@@ -4,12 +4,13 @@ from fastapi import APIRouter
 
 from ledgerline.core.dependencies import CurrentRuntime
 from ledgerline.modules.accounts.schemas import TeamResponse
-from ledgerline.modules.admin import members, regions
+from ledgerline.modules.admin import members, team_settings
 from ledgerline.modules.admin.schemas import (
     AddMemberRequest,
     DeactivateMemberRequest,
     MemberResponse,
     SetDefaultRegionRequest,
+    TeamHoursRequest,
     UpdateMemberRequest,
 )
 from ledgerline.modules.auth.dependencies import CurrentAdmin
@@ -59,8 +60,16 @@ def release_forwarded_number(
         return members.describe_member(transaction, user)
 
 
+@router.put("/hours")
+def set_team_hours(
+    runtime: CurrentRuntime, admin: CurrentAdmin, request: TeamHoursRequest
+) -> TeamResponse:
+    with runtime.begin() as transaction:
+        return team_settings.set_team_hours(transaction, admin, request)
+
+
 @router.put("/default-region")
 def set_default_region(
     runtime: CurrentRuntime, admin: CurrentAdmin, request: SetDefaultRegionRequest
 ) -> TeamResponse:
-    return regions.set_default_region(runtime, admin, request.region_id)
+    return team_settings.set_default_region(runtime, admin, request.region_id)

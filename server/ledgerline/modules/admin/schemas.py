@@ -3,9 +3,10 @@ from uuid import UUID
 
 from pydantic import Field
 
+from ledgerline.core.business_hours import BusinessHours
 from ledgerline.core.events import EventPayload
 from ledgerline.core.schemas import ApiModel
-from ledgerline.modules.accounts.schemas import NewUser, TeammateResponse
+from ledgerline.modules.accounts.schemas import NewUser, TeammateResponse, TimezoneName
 
 
 class AddMemberRequest(NewUser):
@@ -24,6 +25,11 @@ class DeactivateMemberRequest(ApiModel):
 class MemberResponse(TeammateResponse):
     contact_count: int
     forwarded_numbers: list[str]
+
+
+class TeamHoursRequest(ApiModel):
+    business_hours: BusinessHours
+    timezone: TimezoneName
 
 
 class SetDefaultRegionRequest(ApiModel):

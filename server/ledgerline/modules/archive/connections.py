@@ -11,6 +11,7 @@ from ledgerline.core.errors import InvalidInputError
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.settings import Settings
 from ledgerline.core.transaction import Transaction
+from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.archive.journal import RECORD_DOMAIN
 from ledgerline.modules.archive.models import ArchiverConnection
 from ledgerline.modules.archive.schemas import SaveArchiverConnectionRequest
@@ -27,12 +28,15 @@ def find_connection(transaction: Transaction, team_id: UUID) -> ArchiverConnecti
 def save_connection(
     transaction: Transaction, team_id: UUID, request: SaveArchiverConnectionRequest
 ) -> ArchiverConnection:
-    return transaction.session.merge(_build_connection(transaction, team_id, request))
+    connection = transaction.session.merge(_build_connection(transaction, team_id, request))
+    _set_connected(transaction, team_id, is_connected=True)
+    return connection
 
 
 def delete_connection(transaction: Transaction, team_id: UUID) -> None:
     """Records keep accumulating, and are delivered once an archiver is connected again."""
     transaction.session.execute(delete(ArchiverConnection).filter_by(team_id=team_id))
+    _set_connected(transaction, team_id, is_connected=False)
 
 
 def send_test_message(
@@ -70,6 +74,12 @@ def build_journal_target(settings: Settings, connection: ArchiverConnection) -> 
         connection.host, connection.port, connection.security, connection.username, password
     )
     return JournalTarget(server, connection.from_address, connection.journal_address)
+
+
+def _set_connected(transaction: Transaction, team_id: UUID, *, is_connected: bool) -> None:
+    team = accounts.get_team(transaction, team_id)
+    team.archiver_connected = is_connected
+    accounts.publish_team(transaction, team)
 
 
 def _build_connection(

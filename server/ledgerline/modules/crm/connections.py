@@ -10,6 +10,7 @@ from ledgerline.core.errors import InvalidInputError
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.settings import Settings
 from ledgerline.core.transaction import Transaction
+from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.accounts.models import Team
 from ledgerline.modules.audit import service as audit
 from ledgerline.modules.contacts.models import Contact
@@ -18,8 +19,6 @@ from ledgerline.modules.crm.schemas import (
     CrmConnectionRequest,
     CrmConnectionResponse,
     CrmSettingsResponse,
-    CrmStatusEvent,
-    CrmStatusResponse,
 )
 from ledgerline.providers.address_guard import ForbiddenAddressError
 from ledgerline.providers.crm.protocol import CrmTarget, CrmUnauthorizedError
@@ -33,10 +32,6 @@ class UnsavedContactsError(ProviderError):
 
 def find_connection(transaction: Transaction, team_id: UUID) -> CrmConnection | None:
     return transaction.session.scalar(select(CrmConnection).filter_by(team_id=team_id))
-
-
-def is_connected(transaction: Transaction, team_id: UUID) -> bool:
-    return find_connection(transaction, team_id) is not None
 
 
 def build_target(settings: Settings, connection: CrmConnection) -> CrmTarget:
@@ -87,7 +82,7 @@ def save_connection(transaction: Transaction, admin: Actor, target: CrmTarget) -
     connection.next_sync_at, connection.last_error = transaction.now, None
     transaction.insert(connection)
     audit.record_action(transaction, admin, "crm.connected", f"Connected the CRM at {target.url}")
-    _publish_status(transaction, admin.team_id)
+    _set_connected(transaction, admin.team_id, is_connected=True)
 
 
 def disconnect(transaction: Transaction, admin: Actor) -> None:
@@ -95,7 +90,7 @@ def disconnect(transaction: Transaction, admin: Actor) -> None:
     if connection := _lock_team_connection(transaction, admin.team_id):
         _delete_connection(transaction, connection)
         audit.record_action(transaction, admin, "crm.disconnected", "Disconnected the CRM")
-        _publish_status(transaction, admin.team_id)
+        _set_connected(transaction, admin.team_id, is_connected=False)
 
 
 def describe_settings(transaction: Transaction, team_id: UUID) -> CrmSettingsResponse:
@@ -144,6 +139,7 @@ def _clear_external_ids(transaction: Transaction, team_id: UUID) -> None:
     )
 
 
-def _publish_status(transaction: Transaction, team_id: UUID) -> None:
-    status = CrmStatusResponse(is_connected=is_connected(transaction, team_id))
-    transaction.publish(team_id, CrmStatusEvent(status=status), audience=None)
+def _set_connected(transaction: Transaction, team_id: UUID, *, is_connected: bool) -> None:
+    team = accounts.get_team(transaction, team_id)
+    team.crm_connected = is_connected
+    accounts.publish_team(transaction, team)

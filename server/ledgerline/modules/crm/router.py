@@ -8,25 +8,18 @@ from fastapi import APIRouter, Depends, Header, Request
 from ledgerline.core.dependencies import CurrentRuntime
 from ledgerline.core.errors import UnauthorizedError
 from ledgerline.core.rate_limits import RateLimit, enforce_rate_limit
-from ledgerline.modules.auth.dependencies import CurrentActor, CurrentAdmin
+from ledgerline.modules.auth.dependencies import CurrentAdmin
 from ledgerline.modules.crm import connections, sync
 from ledgerline.modules.crm.models import CrmConnection
 from ledgerline.modules.crm.schemas import (
     CrmConnectionRequest,
     CrmSettingsResponse,
-    CrmStatusResponse,
 )
 from ledgerline.providers.webhook_signatures import is_signature_valid
 
 CHECK_LIMIT = RateLimit("crm-check", 30, timedelta(minutes=10))
 
 router = APIRouter(tags=["crm"])
-
-
-@router.get("/crm/status")
-def get_crm_status(runtime: CurrentRuntime, actor: CurrentActor) -> CrmStatusResponse:
-    with runtime.begin() as transaction:
-        return CrmStatusResponse(is_connected=connections.is_connected(transaction, actor.team_id))
 
 
 @router.get("/admin/crm")

@@ -1,9 +1,8 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated
 
 from pydantic import AfterValidator, Field, HttpUrl, StringConstraints
 
-from ledgerline.core.events import EventPayload
 from ledgerline.core.schemas import ApiModel
 from ledgerline.modules.crm.models import MAX_URL_LENGTH
 
@@ -49,12 +48,3 @@ class CrmConnectionResponse(ApiModel):
 
 class CrmSettingsResponse(ApiModel):
     connection: CrmConnectionResponse | None
-
-
-class CrmStatusResponse(ApiModel):
-    is_connected: bool
-
-
-class CrmStatusEvent(EventPayload):
-    type: Literal["crm.status"] = "crm.status"
-    status: CrmStatusResponse

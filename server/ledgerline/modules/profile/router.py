@@ -7,7 +7,7 @@ from ledgerline.core.pagination import Page
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.accounts.schemas import TeammateResponse, TeamResponse, UserResponse
 from ledgerline.modules.auth.dependencies import CurrentActor
-from ledgerline.modules.profile import service, teams
+from ledgerline.modules.profile import service
 from ledgerline.modules.profile.schemas import UpdateProfileRequest
 
 router = APIRouter(tags=["profile"])
@@ -30,7 +30,7 @@ def update_current_user(
 @router.get("/team")
 def get_current_team(runtime: CurrentRuntime, actor: CurrentActor) -> TeamResponse:
     with runtime.begin() as transaction:
-        return teams.describe_team(transaction, accounts.get_team(transaction, actor.team_id))
+        return TeamResponse.model_validate(accounts.get_team(transaction, actor.team_id))
 
 
 @router.get("/teammates")

@@ -8,7 +8,6 @@ from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.calls import archiving
 from ledgerline.modules.calls.models import Call
-from ledgerline.modules.crm import connections as crm_connections
 from ledgerline.modules.crm import notes
 from ledgerline.modules.crm.models import CrmNote
 from ledgerline.modules.messaging import conversations, outbound
@@ -104,7 +103,7 @@ def _get_unavailable_reason(
     if call.contact is None or call.contact.owner_id != summary.owner_id:
         return "This call isn’t with one of your contacts."
     if destination is Destination.CRM:
-        is_connected = crm_connections.is_connected(transaction, call.team_id)
+        is_connected = accounts.get_team(transaction, call.team_id).crm_connected
         return None if is_connected else "No CRM is connected. Ask your administrator."
     if not call.contact.can_be_messaged:
         return "Contact is blocked." if call.contact.blocked else "Contact opted out."

@@ -98,3 +98,10 @@ def test_retry_delivers_a_failed_record(admin, archiver, refused_text, clock, ru
     run_workers()
 
     assert [record.body for record in archiver.list_records()] == ["Hello"]
+
+
+def test_members_learn_of_connecting_and_disconnecting(admin, advisor):
+    admin.delete("/admin/archive/connection")
+
+    events = advisor.list_events("team.updated")
+    assert [event["team"]["archiverConnected"] for event in events] == [True, False]

@@ -68,8 +68,8 @@ def test_members_learn_of_connecting_and_disconnecting(admin, advisor):
     connect_crm(admin)
     get_json(admin.delete("/admin/crm"))
 
-    statuses = [event["status"]["isConnected"] for event in advisor.list_events("crm.status")]
-    assert statuses == [True, False]
+    events = advisor.list_events("team.updated")[-2:]
+    assert [event["team"]["crmConnected"] for event in events] == [True, False]
 
 
 def test_signed_webhook_starts_a_sync(admin, client, clock, run_workers):
