@@ -1,9 +1,12 @@
 """Renders an archive record as RFC 5322 messages: one, or numbered parts if it is too large."""
 
 import re
-from email.headerregistry import Address
+from email.headerregistry import Address, BaseHeader, HeaderRegistry
 from email.message import EmailMessage
-from email.policy import SMTP
+from email.policy import EmailPolicy
+from email.utils import format_datetime
+from functools import lru_cache
+from typing import Any
 
 from ledgerline.modules.archive.models import ArchiveRecord
 from ledgerline.modules.archive.parts import RecordFile, split_into_parts
@@ -15,6 +18,33 @@ RECORD_DOMAIN = "ledgerline.invalid"
 # For the headers that numbering and relaying servers add.
 HEADER_MARGIN_BYTES = 10_000
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f]")
+
+
+class _CachingHeaderRegistry(HeaderRegistry):
+    """The base class creates a class at each lookup, and parses a header at each read."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self._get_header_class = lru_cache(super().__getitem__)
+        self._parse_header = lru_cache(maxsize=1024)(super().__call__)
+
+    def __getitem__(self, name: str) -> type[BaseHeader]:
+        return self._get_header_class(name)
+
+    def __call__(self, name: str, value: Any) -> BaseHeader:
+        return self._parse_header(name, value)
+
+
+class _RecordPolicy(EmailPolicy):
+    """Parses a header only to encode or fold it, since parsing is most of an export's CPU time."""
+
+    def header_store_parse(self, name: str, value: Any) -> tuple[str, Any]:
+        if isinstance(value, str) and value.isascii() and value.isprintable():
+            return name, value
+        return super().header_store_parse(name, value)
+
+
+_POLICY = _RecordPolicy(linesep="\r\n", header_factory=_CachingHeaderRegistry())
 
 
 def render_record(
@@ -57,7 +87,7 @@ def _set_body(message: EmailMessage, body: bytes) -> None:
 def _create_message(
     record: ArchiveRecord, content: RecordContent, part_number: int = 1, part_count: int = 1
 ) -> EmailMessage:
-    message = EmailMessage(policy=SMTP)
+    message = EmailMessage(policy=_POLICY)
     # Derived from the record, so that the archiver can drop a repeated delivery.
     message_id = str(record.id)
     subject = _sanitize_header_text(content.subject)
@@ -67,18 +97,19 @@ def _create_message(
         message["X-Ledgerline-Part"] = f"{part_number}/{part_count}"
     message["Message-ID"] = f"<{message_id}@{RECORD_DOMAIN}>"
     message["References"] = f"<{content.thread_id}@{RECORD_DOMAIN}>"
-    message["Date"] = record.created_at
+    message["Date"] = format_datetime(record.created_at)
     message["From"] = _format_address(content.sender)
-    message["To"] = [_format_address(recipient) for recipient in content.recipients]
+    message["To"] = ", ".join(map(_format_address, content.recipients))
     message["Subject"] = subject
     message["X-Ledgerline-Record-Type"] = record.source_type
     message["X-Ledgerline-Source-Id"] = str(record.source_id)
     return message
 
 
-def _format_address(participant: RecordParticipant) -> Address:
+def _format_address(participant: RecordParticipant) -> str:
     username, _, domain = participant.address.partition("@")
-    return Address(_sanitize_header_text(participant.name or ""), username, domain or RECORD_DOMAIN)
+    display_name = _sanitize_header_text(participant.name or "")
+    return str(Address(display_name, username, domain or RECORD_DOMAIN))
 
 
 def _sanitize_header_text(text: str) -> str:
