@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select, true
+from sqlalchemy import ColumnElement, and_, func, select, true
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
@@ -21,11 +21,7 @@ FILTER_CONDITIONS: dict[CallFilter, ColumnElement[bool]] = {
     CallFilter.MISSED: CallParticipant.is_missed == true(),
     CallFilter.INCOMING: ~_IS_OUTGOING,
     CallFilter.OUTGOING: _IS_OUTGOING,
-    CallFilter.RECORDED: and_(
-        Call.recording.has(),
-        Call.answered_at.is_not(None),
-        or_(_IS_OWNER, CallParticipant.has_recorded),
-    ),
+    CallFilter.RECORDED: CallParticipant.is_listed_as_recorded == true(),
     CallFilter.RECEPTIONIST: and_(_IS_OWNER, Call.receptionist_answered_at.is_not(None)),
     CallFilter.TO_REVIEW: CallParticipant.summary_badge == SummaryBadge.DRAFT,
 }

@@ -102,6 +102,7 @@ class CallParticipant(Base):
     __table_args__ = (
         Index(None, "user_id", "started_at", "call_id"),
         Index(None, "user_id", "is_missed", "started_at", "call_id"),
+        Index(None, "user_id", "is_listed_as_recorded", "started_at", "call_id"),
         Index(None, "user_id", "summary_badge", "started_at", "call_id"),
         Index(None, "user_id", "is_unseen"),
         TABLE_OPTIONS,
@@ -115,6 +116,8 @@ class CallParticipant(Base):
     # A missed call that counts towards the badge.
     is_unseen: Mapped[bool] = mapped_column(default=False)
     has_recorded: Mapped[bool] = mapped_column(default=False)
+    # Derived in `publish_call`, so that an index serves the Recorded filter.
+    is_listed_as_recorded: Mapped[bool] = mapped_column(default=False)
     # Set by the summaries module, so that the history can show it and filter by it.
     summary_badge: Mapped[SummaryBadge | None]
 

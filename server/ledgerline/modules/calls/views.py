@@ -19,6 +19,8 @@ def publish_call(transaction: Transaction, call: Call) -> None:
     call.version += 1
     transaction.session.flush()
     for participant in call.participants:
+        can_play = get_recording_status(call, participant.user_id) is not None
+        participant.is_listed_as_recorded = can_play and call.answered_at is not None
         event = CallStateEvent(call=build_response(call, participant.user_id))
         transaction.publish(call.team_id, event, audience=[participant.user_id])
 

@@ -3,13 +3,19 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, or_, select
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.errors import ConflictError, InvalidInputError, NotFoundError
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts.models import User
-from ledgerline.modules.chats.models import Chat, ChatMember, ChatMessage, ChatType
+from ledgerline.modules.chats.models import (
+    NO_ROOT_SEQUENCE,
+    Chat,
+    ChatMember,
+    ChatMessage,
+    ChatType,
+)
 from ledgerline.modules.chats.schemas import (
     ChatMembershipEvent,
     ChatRemovedEvent,
@@ -139,19 +145,26 @@ def mark_read(transaction: Transaction, actor: Actor, chat_id: UUID, sequence: i
     sequence = min(sequence, chat.last_sequence)
     if sequence <= member.read_sequence:
         return serialize_chat(chat, member)
+    if sequence == chat.last_sequence:
+        member.read_count = sequence
+    else:
+        member.read_count += _count_newly_read_messages(transaction, member, sequence)
     member.read_sequence = sequence
-    member.read_count = sequence + _count_own_messages_after(transaction, chat, member)
     return _publish_member_change(transaction, chat, member)
 
 
-def _count_own_messages_after(transaction: Transaction, chat: Chat, member: ChatMember) -> int:
-    if member.read_sequence == chat.last_sequence:
-        return 0
+def _count_newly_read_messages(transaction: Transaction, member: ChatMember, sequence: int) -> int:
+    """The member's own messages were counted as read when they were sent."""
+    is_in_range = ChatMessage.sequence.between(member.read_sequence + 1, sequence)
     return transaction.session.scalars(
         select(func.count()).where(
-            ChatMessage.chat_id == chat.id,
-            ChatMessage.sequence > member.read_sequence,
-            ChatMessage.author_id == member.user_id,
+            ChatMessage.chat_id == member.chat_id,
+            # Two ranges of the primary key: the new part of the timeline, and the threads.
+            or_(
+                (ChatMessage.root_sequence == NO_ROOT_SEQUENCE) & is_in_range,
+                (ChatMessage.root_sequence > NO_ROOT_SEQUENCE) & is_in_range,
+            ),
+            ChatMessage.author_id != member.user_id,
         )
     ).one()
 
