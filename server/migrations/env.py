@@ -5,7 +5,7 @@ from alembic import context
 from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import JSON, TypeDecorator
 
-from ledgerline.core.database import Base, UtcDateTime, create_database_engine
+from ledgerline.core.database import Base, HexUuid, UtcDateTime, create_database_engine
 from ledgerline.core.discovery import import_all_models
 
 
@@ -14,6 +14,9 @@ def render_item(kind: str, item: object, autogen_context: AutogenContext) -> str
     if kind == "type" and isinstance(item, UtcDateTime):
         autogen_context.imports.add("from sqlalchemy.dialects import mysql")
         return "mysql.DATETIME(fsp=6)"
+    if kind == "type" and isinstance(item, HexUuid):
+        autogen_context.imports.add("from sqlalchemy.dialects import mysql")
+        return 'mysql.CHAR(32, charset="ascii", collation="ascii_bin")'
     if kind == "type" and isinstance(item, TypeDecorator) and isinstance(item.impl, JSON):
         return "sa.JSON()"
     return False

@@ -4,7 +4,7 @@ from uuid import UUID
 
 import pytest
 
-from ledgerline.modules.messaging.dispatch import dispatch_conversations
+from ledgerline.modules.messaging.dispatch import dispatch_conversation
 from tests.support.accounts import create_member, get_json
 from tests.support.calls import start_active_call
 from tests.support.chats import create_chat, send_chat_message
@@ -98,7 +98,7 @@ def test_texts_take_no_statement_per_earlier_message(runtime, advisor):
     actions = [
         lambda: schedule_message(advisor, conversation),
         lambda: send_message(advisor, conversation),
-        lambda: dispatch_conversations(runtime, [UUID(conversation["id"])]),
+        lambda: dispatch_conversation(runtime, UUID(conversation["id"])),
         lambda: receive_text(advisor, "Hello"),
     ]
 

@@ -3,6 +3,7 @@
 import enum
 import uuid
 from datetime import UTC, datetime
+from functools import lru_cache
 from typing import Annotated, Any, ClassVar
 
 from sqlalchemy import (
@@ -12,12 +13,11 @@ from sqlalchemy import (
     MetaData,
     String,
     TypeDecorator,
-    Uuid,
     create_engine,
     make_url,
     text,
 )
-from sqlalchemy.dialects.mysql import DATETIME, MEDIUMTEXT
+from sqlalchemy.dialects.mysql import CHAR, DATETIME, MEDIUMTEXT
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 # The collation ignores case and accents, which search relies on.
@@ -26,6 +26,10 @@ TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_unicode_5
 UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
 PhoneColumn = Annotated[str, mapped_column(String(16))]
 TextColumn = Annotated[str, mapped_column(MEDIUMTEXT)]
+
+
+# The rows of a page repeat the same few foreign keys.
+_parse_uuid = lru_cache(maxsize=4096)(uuid.UUID)
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -49,6 +53,23 @@ class UtcDateTime(TypeDecorator[datetime]):
         return None if value is None else value.replace(tzinfo=UTC)
 
 
+class HexUuid(TypeDecorator[uuid.UUID]):
+    """Stores UUIDs as hex digits that compare as bytes. The table's collation is far slower."""
+
+    impl = CHAR(32, charset="ascii", collation="ascii_bin")
+    cache_ok = True
+
+    @property
+    def python_type(self) -> type[uuid.UUID]:
+        return uuid.UUID
+
+    def process_bind_param(self, value: uuid.UUID | None, dialect: Dialect) -> str | None:
+        return None if value is None else value.hex
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> uuid.UUID | None:
+        return None if value is None else _parse_uuid(value)
+
+
 class Base(DeclarativeBase):
     """A model with indexes ends its own `__table_args__` tuple with TABLE_OPTIONS."""
 
@@ -63,7 +84,7 @@ class Base(DeclarativeBase):
     type_annotation_map: ClassVar = {
         str: String(255),
         datetime: UtcDateTime(),
-        uuid.UUID: Uuid(native_uuid=False),
+        uuid.UUID: HexUuid(),
         enum.Enum: Enum(
             enum.Enum,
             native_enum=False,

@@ -147,7 +147,7 @@ def _list_due_types(runtime: Runtime, min_delay: timedelta = timedelta()) -> lis
     """Return the types that have a job unclaimed for `min_delay`, the longest-waiting first."""
     with runtime.read() as transaction:
         parameters = {"due_by": transaction.now - min_delay}
-        names = transaction.session.connection().scalars(_SELECT_DUE_NAMES, parameters)
+        names = transaction.connection.scalars(_SELECT_DUE_NAMES, parameters)
         return [job_handlers[name][0] for name in names if name in job_handlers]
 
 
@@ -173,7 +173,7 @@ def _run_jobs(runtime: Runtime, statement: Select[Job]) -> bool:
             transaction.session.execute(update(Job).where(is_claimed).values(run_at=run_at))
     else:
         with runtime.begin() as transaction:
-            transaction.session.connection().execute(delete(Job).where(is_claimed))
+            transaction.connection.execute(delete(Job).where(is_claimed))
     return True
 
 

@@ -1,4 +1,5 @@
 import re
+from collections.abc import Collection
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, func, or_, select
@@ -30,13 +31,16 @@ def get_contact(transaction: Transaction, actor: Actor, contact_id: UUID) -> Con
 def lock_contacts(transaction: Transaction, *conditions: ColumnElement[bool]) -> list[Contact]:
     """Lock the matching contacts in id order, and read their current consent."""
     contact_ids = transaction.session.scalars(select(Contact.id).where(*conditions)).all()
-    by_id = Contact.id.in_(contact_ids)
     # Two statements, because a subquery of a locking read predates the wait for the lock.
-    transaction.session.execute(
-        select(Contact.id).where(by_id).order_by(Contact.id).with_for_update()
-    )
-    statement = select(Contact).where(by_id).order_by(Contact.id)
+    lock_contact_rows(transaction, contact_ids)
+    statement = select(Contact).where(Contact.id.in_(contact_ids)).order_by(Contact.id)
     return list(transaction.session.scalars(statement.execution_options(populate_existing=True)))
+
+
+def lock_contact_rows(transaction: Transaction, contact_ids: Collection[UUID]) -> None:
+    """Lock in id order. The caller reads the contacts again before it relies on their consent."""
+    statement = select(Contact.id).where(Contact.id.in_(contact_ids))
+    transaction.session.execute(statement.order_by(Contact.id).with_for_update())
 
 
 def lock_contact(transaction: Transaction, contact_id: UUID) -> Contact:

@@ -42,8 +42,12 @@ def get_conversation(transaction: Transaction, actor: Actor, conversation_id: UU
 def lock_own_conversation(
     transaction: Transaction, actor: Actor, conversation_id: UUID
 ) -> Conversation:
-    get_conversation(transaction, actor, conversation_id)
-    return _require_owner(actor, lock_conversation(transaction, conversation_id))
+    # Checked before the lock too, so that nobody else can lock the owner's rows.
+    statement = select(Conversation.id).filter_by(id=conversation_id, owner_id=actor.user_id)
+    is_own = transaction.session.scalar(statement) is not None
+    return _require_owner(
+        actor, lock_conversation(transaction, conversation_id) if is_own else None
+    )
 
 
 def lock_conversation(transaction: Transaction, conversation_id: UUID) -> Conversation:
@@ -56,7 +60,7 @@ def lock_conversations(
     participant_ids = select(ConversationParticipant.contact_id).where(
         ConversationParticipant.conversation_id.in_(conversation_ids)
     )
-    contacts.lock_contacts(transaction, Contact.id.in_(participant_ids))
+    contacts.lock_contact_rows(transaction, transaction.session.scalars(participant_ids).all())
     return _lock_conversation_rows(transaction, conversation_ids)
 
 
@@ -190,6 +194,7 @@ def publish_conversation(transaction: Transaction, conversation: Conversation) -
 def _lock_conversation_rows(
     transaction: Transaction, conversation_ids: Collection[UUID]
 ) -> list[Conversation]:
+    """Also refreshes their contacts, with the current consent."""
     statement = select(Conversation).where(Conversation.id.in_(conversation_ids))
     statement = statement.order_by(Conversation.id).with_for_update()
     return list(transaction.session.scalars(statement.execution_options(populate_existing=True)))

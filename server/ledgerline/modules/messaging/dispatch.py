@@ -4,8 +4,9 @@ An attempt is committed as `sending` before the provider call and is never claim
 crash can leave its outcome unknown but cannot send it twice.
 """
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
@@ -16,7 +17,6 @@ from sqlalchemy import select
 from ledgerline.core.jobs import enqueue_job
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.messaging import chat_window, conversations, outbound, reports
 from ledgerline.modules.messaging.models import (
     AttemptStatus,
@@ -35,44 +35,61 @@ MAX_SENDING_DURATION = timedelta(seconds=45)
 logger = structlog.get_logger()
 
 
-def dispatch_conversations(runtime: Runtime, conversation_ids: Collection[UUID]) -> None:
-    """Send each conversation's queued attempts one at a time, oldest first.
+@dataclass(frozen=True)
+class Claim:
+    """`submission` is None if the attempt has already failed."""
 
-    The conversations advance together: a round claims one attempt in each and submits them at once.
-    """
-    while conversation_ids:
+    attempt_id: UUID
+    conversation_id: UUID
+    submission: Submission | None
+
+
+def dispatch_conversation(runtime: Runtime, conversation_id: UUID) -> None:
+    """Send the conversation's queued attempts one at a time, oldest first."""
+    has_more = True
+    while has_more:
         with runtime.begin() as transaction:
-            attempts = _claim_next_attempts(transaction, conversation_ids)
-            if not attempts:
-                return
-            submissions = _prepare_submissions(runtime, transaction, attempts)
-        with ThreadPoolExecutor(max_workers=len(attempts)) as executor:
-            submit_attempt = partial(_submit_attempt, runtime)
-            list(executor.map(submit_attempt, submissions, submissions.values()))
-        with runtime.begin() as transaction:
-            reports.record_submissions(transaction, submissions.keys())
-        # After that commit, so that it finds every attempt that another worker left to this one.
-        conversation_ids = _filter_queued(runtime, [each.conversation_id for each in attempts])
+            conversation = conversations.lock_conversation(transaction, conversation_id)
+            claims = claim_attempts(runtime, transaction, [conversation])
+        has_more = submit_attempts(runtime, claims)
 
 
-def _claim_next_attempts(
-    transaction: Transaction, conversation_ids: Collection[UUID]
-) -> dict[DeliveryAttempt, Conversation]:
-    locked_conversations = conversations.lock_conversations(transaction, conversation_ids)
+def claim_attempts(
+    runtime: Runtime, transaction: Transaction, locked_conversations: Sequence[Conversation]
+) -> list[Claim]:
+    """Claim each conversation's next attempt, for `submit_attempts` after the commit."""
     open_attempts = transaction.session.scalars(
         select(DeliveryAttempt)
         .where(
-            DeliveryAttempt.conversation_id.in_(conversation_ids),
+            DeliveryAttempt.conversation_id.in_([each.id for each in locked_conversations]),
             DeliveryAttempt.status.in_([AttemptStatus.QUEUED, AttemptStatus.SENDING]),
         )
         .order_by(DeliveryAttempt.created_at, DeliveryAttempt.attempt_index)
     ).all()
-    claimed_attempts = {}
+    claims = []
     for conversation in locked_conversations:
         candidates = [each for each in open_attempts if each.conversation_id == conversation.id]
         if attempt := _claim_next_attempt(transaction, conversation, candidates):
-            claimed_attempts[attempt] = conversation
-    return claimed_attempts
+            submission = _prepare_or_fail(runtime, transaction, conversation, attempt)
+            claims.append(Claim(attempt.id, conversation.id, submission))
+    return claims
+
+
+def submit_attempts(runtime: Runtime, claims: Sequence[Claim]) -> bool:
+    """Call the providers at once. Return whether these conversations have more to claim."""
+    if not claims:
+        return False
+    with ThreadPoolExecutor(max_workers=len(claims)) as executor:
+        list(executor.map(partial(_submit_attempt, runtime), claims))
+    with runtime.begin() as transaction:
+        reports.record_submissions(transaction, [claim.attempt_id for claim in claims])
+    # After that commit, so that it finds every attempt that another worker left to this one.
+    statement = select(DeliveryAttempt.id).where(
+        DeliveryAttempt.conversation_id.in_([claim.conversation_id for claim in claims]),
+        DeliveryAttempt.status == AttemptStatus.QUEUED,
+    )
+    with runtime.read() as transaction:
+        return transaction.connection.scalar(statement.limit(1)) is not None
 
 
 def _claim_next_attempt(
@@ -98,40 +115,27 @@ def _claim_next_attempt(
     return attempt
 
 
-def _prepare_submissions(
-    runtime: Runtime, transaction: Transaction, attempts: Mapping[DeliveryAttempt, Conversation]
-) -> dict[UUID, Submission]:
-    """Return the submissions by attempt id, and fail each attempt that cannot have one."""
-    statement = select(Message).where(Message.id.in_([each.message_id for each in attempts]))
-    messages_by_id = {message.id: message for message in transaction.session.scalars(statement)}
-    accounts.preload_users(transaction, {each.owner_id for each in attempts.values()})
-    submissions = {}
-    for attempt, conversation in attempts.items():
-        message = messages_by_id[attempt.message_id]
-        if not chat_window.is_message_allowed(transaction, conversation, message, transaction.now):
-            _fail_attempt(transaction, attempt.id, StatusReason.WINDOW_CLOSED)
-        elif submission := prepare_submission(runtime, transaction, conversation, message, attempt):
-            submissions[attempt.id] = submission
-        else:
-            _fail_attempt(transaction, attempt.id, StatusReason.NOT_CONNECTED)
-    return submissions
+def _prepare_or_fail(
+    runtime: Runtime, transaction: Transaction, conversation: Conversation, attempt: DeliveryAttempt
+) -> Submission | None:
+    message = transaction.session.get_one(Message, attempt.message_id)
+    if not chat_window.is_message_allowed(transaction, conversation, message, transaction.now):
+        _fail_attempt(transaction, attempt.id, StatusReason.WINDOW_CLOSED)
+        return None
+    submission = prepare_submission(runtime, transaction, conversation, message, attempt)
+    if submission is None:
+        _fail_attempt(transaction, attempt.id, StatusReason.NOT_CONNECTED)
+    return submission
 
 
-def _filter_queued(runtime: Runtime, conversation_ids: Collection[UUID]) -> set[UUID]:
-    """Return those of `conversation_ids` that have a queued attempt."""
-    statement = select(DeliveryAttempt.conversation_id).where(
-        DeliveryAttempt.conversation_id.in_(conversation_ids),
-        DeliveryAttempt.status == AttemptStatus.QUEUED,
-    )
-    with runtime.read() as transaction:
-        return set(transaction.session.scalars(statement))
-
-
-def _submit_attempt(runtime: Runtime, attempt_id: UUID, submission: Submission) -> None:
+def _submit_attempt(runtime: Runtime, claim: Claim) -> None:
     """Call the provider, and record the outcome unless it is to come in a report."""
+    if claim.submission is None:
+        return
+    attempt_id = claim.attempt_id
     carrier_message_id = failure_reason = None
     try:
-        carrier_message_id = submission()
+        carrier_message_id = claim.submission()
     except UnknownOutcomeError as error:
         logger.warning("send_outcome_unknown", attempt_id=str(attempt_id), error=str(error))
     except ProviderError as error:

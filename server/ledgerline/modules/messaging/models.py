@@ -1,9 +1,10 @@
 from datetime import datetime
 from enum import StrEnum
+from types import MappingProxyType
 from typing import ClassVar
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, PrimaryKeyConstraint, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, foreign, mapped_column, relationship
 
 from ledgerline.core.database import TABLE_OPTIONS, Base, TextColumn, UuidPrimaryKey
@@ -154,14 +155,18 @@ class CarrierMessage(Base):
 
 
 class Message(Base):
+    """Clustered by conversation, so that a search reads ranges of the table, not single rows."""
+
     __tablename__ = "messages"
     __table_args__ = (
+        PrimaryKeyConstraint("conversation_id", "id"),
         Index(None, "conversation_id", "occurred_at", "id"),
         Index(None, "conversation_id", "status"),
         TABLE_OPTIONS,
     )
+    __mapper_args__ = MappingProxyType({"primary_key": ["id"]})
 
-    id: Mapped[UuidPrimaryKey]
+    id: Mapped[UUID] = mapped_column(unique=True, default=uuid4)
     conversation_id: Mapped[UUID] = mapped_column(ForeignKey("conversations.id"))
     direction: Mapped[MessageDirection]
     # The advisor who wrote an outbound message. It stays when the conversation is reassigned.

@@ -55,7 +55,7 @@ def record_submissions(transaction: Transaction, attempt_ids: Collection[UUID]) 
     """
     # One statement per id, because for a list MySQL may choose and lock the index on `status`.
     for attempt_id in attempt_ids:
-        transaction.session.connection().execute(_MARK_SUBMITTED, {"attempt_id": attempt_id})
+        transaction.connection.execute(_MARK_SUBMITTED, {"attempt_id": attempt_id})
 
 
 def record_report(transaction: Transaction, attempt_id: UUID, status: AttemptStatus) -> None:

@@ -31,7 +31,7 @@ def list_conversations(
     inbox_filter: Annotated[InboxFilter, Query(alias="filter")] = InboxFilter.ALL,
     contact_id: Annotated[UUID | None, Query(alias="contactId")] = None,
 ) -> Page[ConversationResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return conversations.list_conversations(
             transaction,
             actor,
@@ -55,7 +55,7 @@ def start_conversation(
 def get_unread_conversation_count(
     runtime: CurrentRuntime, actor: CurrentActor
 ) -> UnreadCountResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         unread_count = conversations.count_unread_conversations(transaction, actor)
         return UnreadCountResponse(unread_count=unread_count)
 
@@ -64,7 +64,7 @@ def get_unread_conversation_count(
 def get_conversation(
     runtime: CurrentRuntime, actor: CurrentActor, conversation_id: UUID
 ) -> ConversationResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         conversation = conversations.get_conversation(transaction, actor, conversation_id)
         return ConversationResponse.model_validate(conversation)
 
@@ -83,7 +83,7 @@ def mark_conversation_read(
 def list_messages(
     runtime: CurrentRuntime, actor: CurrentActor, conversation_id: UUID, page: PageQuery
 ) -> Page[MessageResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         conversation = conversations.get_conversation(transaction, actor, conversation_id)
         return messages.list_messages(transaction, conversation, page)
 

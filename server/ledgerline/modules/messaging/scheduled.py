@@ -20,32 +20,24 @@ def send_due_messages(runtime: Runtime, message_ids: Sequence[UUID]) -> None:
     has_more = True
     while has_more:
         with runtime.begin() as transaction:
-            has_more = _queue_earliest_messages(transaction, conversation_ids, message_ids)
-    # Even if nothing was queued, since an earlier run of the job may have crashed here.
-    dispatch.dispatch_conversations(runtime, conversation_ids)
+            locked_conversations = conversations.lock_conversations(transaction, conversation_ids)
+            accounts.preload_users(transaction, {each.owner_id for each in locked_conversations})
+            due_messages = _list_due_messages(transaction, message_ids)
+            # One per conversation and transaction, because `transaction.now` becomes its sort key.
+            earliest = {message.conversation_id: message for message in reversed(due_messages)}
+            # If a reassignment just merged a conversation, this raises and the job is retried.
+            locked_by_id = {each.id: each for each in locked_conversations}
+            pairs = [(locked_by_id[each.conversation_id], each) for each in earliest.values()]
+            outbound.queue_due_messages(transaction, pairs)
+            # Also where nothing was due, since an earlier run of the job may have crashed.
+            claims = dispatch.claim_attempts(runtime, transaction, locked_conversations)
+        has_more = dispatch.submit_attempts(runtime, claims) or len(due_messages) > len(earliest)
 
 
-def _queue_earliest_messages(
-    transaction: Transaction, conversation_ids: set[UUID], message_ids: Sequence[UUID]
-) -> bool:
-    """Queue one message per conversation, because `transaction.now` becomes its sort key.
-
-    Return whether due messages remain.
-    """
-    locked_conversations = conversations.lock_conversations(transaction, conversation_ids)
-    due_messages = transaction.session.scalars(
-        select(Message)
-        .where(
-            Message.id.in_(message_ids),
-            Message.status == MessageStatus.SCHEDULED,
-            Message.occurred_at <= transaction.now,
-        )
-        .order_by(Message.occurred_at)
-    ).all()
-    accounts.preload_users(transaction, {each.owner_id for each in locked_conversations})
-    earliest = {message.conversation_id: message for message in reversed(due_messages)}
-    outbound.queue_due_messages(
-        transaction,
-        [(each, earliest[each.id]) for each in locked_conversations if each.id in earliest],
+def _list_due_messages(transaction: Transaction, message_ids: Sequence[UUID]) -> Sequence[Message]:
+    statement = select(Message).where(
+        Message.id.in_(message_ids),
+        Message.status == MessageStatus.SCHEDULED,
+        Message.occurred_at <= transaction.now,
     )
-    return len(due_messages) > len(earliest)
+    return transaction.session.scalars(statement.order_by(Message.occurred_at)).all()

@@ -11,7 +11,7 @@ from ledgerline.modules.messaging import archiving, dispatch, messages, outbound
 
 @handle_job(outbound.DISPATCH_JOB)
 def dispatch_conversation(runtime: Runtime, conversation_id: UUID) -> None:
-    dispatch.dispatch_conversations(runtime, [conversation_id])
+    dispatch.dispatch_conversation(runtime, conversation_id)
 
 
 @handle_job_batch(outbound.SEND_SCHEDULED_JOB)

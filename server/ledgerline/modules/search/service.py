@@ -5,7 +5,7 @@ history and not on the size of the table. A full-text index would drop stop word
 """
 
 from sqlalchemy import exists, func, or_, select, tuple_
-from sqlalchemy.orm import raiseload
+from sqlalchemy.orm import load_only, raiseload
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
@@ -21,7 +21,7 @@ from ledgerline.modules.transcripts.models import SearchableLine
 def search_messages(
     transaction: Transaction, actor: Actor, page: PageRequest, search: str
 ) -> Page[MessageMatch]:
-    message_page = fetch_page(
+    id_page = fetch_page(
         transaction.session,
         select(Message)
         .join(Conversation)
@@ -30,29 +30,30 @@ def search_messages(
             Conversation.deleted_at.is_(None),
             Message.body.contains(search, autoescape=True),
         )
-        .options(raiseload("*")),
+        # With the body, MySQL would sort every match in a temporary table on disk.
+        .options(load_only(Message.occurred_at), raiseload("*")),
         page,
         sort_columns=(Message.occurred_at, Message.id),
         descending=True,
-        serialize=lambda message: message,
+        serialize=lambda message: message.id,
     )
-    conversation_ids = {message.conversation_id for message in message_page.items}
-    statement = select(Conversation).where(Conversation.id.in_(conversation_ids))
-    conversations_by_id = {
-        conversation.id: ConversationResponse.model_validate(conversation)
-        for conversation in transaction.session.scalars(statement)
-    }
+    rows = transaction.session.execute(
+        select(Message.id, Message.direction, Message.body, Message.occurred_at, Conversation)
+        .join(Conversation)
+        .where(Message.id.in_(id_page.items))
+        .order_by(Message.occurred_at.desc(), Message.id.desc())
+    )
     matches = [
         MessageMatch(
-            id=message.id,
-            conversation=conversations_by_id[message.conversation_id],
-            direction=message.direction,
-            body=message.body,
-            occurred_at=message.occurred_at,
+            id=row.id,
+            conversation=ConversationResponse.model_validate(row.Conversation),
+            direction=row.direction,
+            body=row.body,
+            occurred_at=row.occurred_at,
         )
-        for message in message_page.items
+        for row in rows
     ]
-    return Page(items=matches, next_cursor=message_page.next_cursor)
+    return Page(items=matches, next_cursor=id_page.next_cursor)
 
 
 def search_transcripts(

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from ledgerline.modules.messaging import dispatch
+from ledgerline.modules.messaging import reports
 from ledgerline.modules.messaging.outbound import SEND_SCHEDULED_JOB
 from tests.support.concurrency import run_concurrently
 from tests.support.messaging import (
@@ -98,15 +98,15 @@ def test_overdue_texts_of_a_conversation_go_out_in_order(
     assert [text.body for text in carrier.list_texts()] == ["10", "11", "12", "13"]
 
 
-def test_text_goes_out_after_a_crash_between_queueing_and_dispatch(
+def test_crash_after_the_provider_call_never_resends(
     message, clock, carrier, run_workers, monkeypatch
 ):
-    def crash(runtime, conversation_ids):
+    def crash(transaction, attempt_ids):
         raise SystemExit
 
     clock.advance(minutes=10)
     with monkeypatch.context() as patch:
-        patch.setattr(dispatch, "dispatch_conversations", crash)
+        patch.setattr(reports, "record_submissions", crash)
         with pytest.raises(SystemExit):
             run_workers()
 

@@ -5,10 +5,17 @@ from sqlalchemy import select, update
 
 from dev.fakes.carrier import CALLBACK_SECRET, CarrierMode
 from ledgerline.modules.contacts.models import Contact
-from ledgerline.modules.messaging.dispatch import dispatch_conversations
-from ledgerline.modules.messaging.models import DeliveryAttempt
+from ledgerline.modules.messaging.conversations import lock_conversation
+from ledgerline.modules.messaging.dispatch import dispatch_conversation
+from ledgerline.modules.messaging.models import Conversation, DeliveryAttempt
 from tests.support.concurrency import run_concurrently
-from tests.support.messaging import get_message, post_message, send_message, start_conversation
+from tests.support.messaging import (
+    get_message,
+    post_message,
+    receive_text,
+    send_message,
+    start_conversation,
+)
 
 DELIVERED_REPORT, ACCEPTED_REPORT = 1, 8
 
@@ -156,7 +163,7 @@ def test_crash_during_the_provider_call_never_resends(
     with monkeypatch.context() as patch:
         patch.setattr(carrier, "send_text", crash)
         with pytest.raises(SystemExit):
-            dispatch_conversations(runtime, [UUID(conversation["id"])])
+            dispatch_conversation(runtime, UUID(conversation["id"]))
 
     clock.advance(minutes=5)
     run_workers()
@@ -181,3 +188,14 @@ def test_repeated_retry_adds_one_attempt(advisor, failed_message, carrier, run_w
         run_workers()
 
     assert len(carrier.list_texts()) == 2
+
+
+def test_locking_a_conversation_reads_consent_again(advisor, conversation, runtime):
+    conversation_id = UUID(conversation["id"])
+    with runtime.begin() as transaction:
+        loaded_conversation = transaction.session.get_one(Conversation, conversation_id)
+        receive_text(advisor, "STOP")
+
+        lock_conversation(transaction, conversation_id)
+
+        assert not loaded_conversation.can_be_messaged
