@@ -11,11 +11,17 @@ down_revision = None
 def upgrade() -> None:
     op.create_table(
         "archive_records",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("source_type", sa.String(length=32), nullable=False),
-        sa.Column("source_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "source_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("content", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column(
@@ -50,11 +56,17 @@ def upgrade() -> None:
     )
     op.create_table(
         "audit_entries",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("actor_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "actor_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("action", sa.String(length=64), nullable=False),
-        sa.Column("subject_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "subject_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("description", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.PrimaryKeyConstraint("id"),
@@ -69,7 +81,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "bulk_sends",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
         sa.Column("document", mysql.MEDIUMTEXT(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
@@ -78,7 +90,9 @@ def upgrade() -> None:
     op.create_table(
         "carrier_messages",
         sa.Column("id", sa.String(length=255, collation="utf8mb4_bin"), nullable=False),
-        sa.Column("attempt_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "attempt_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column(
             "reported_status",
             sa.Enum(
@@ -101,7 +115,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "event_counters",
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("last_sequence", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("team_id"),
         mysql_charset="utf8mb4",
@@ -109,7 +125,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "events",
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("sequence", sa.BigInteger(), autoincrement=False, nullable=False),
         sa.Column("audience", mysql.MEDIUMTEXT(), nullable=True),
         sa.Column("payload", mysql.MEDIUMTEXT(), nullable=False),
@@ -121,10 +139,16 @@ def upgrade() -> None:
     op.create_index(op.f("ix_events_created_at"), "events", ["created_at"], unique=False)
     op.create_table(
         "flagged_messages",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("advisor_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("message_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "advisor_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "message_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("is_inbound", sa.Boolean(), nullable=False),
         sa.Column("client_labels", sa.JSON(), nullable=False),
         sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
@@ -152,7 +176,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "idempotency_keys",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
         sa.Column("content_hash", sa.String(length=64), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.PrimaryKeyConstraint("id"),
@@ -161,9 +185,11 @@ def upgrade() -> None:
     )
     op.create_table(
         "jobs",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
         sa.Column("name", sa.String(length=255), nullable=False),
-        sa.Column("subject_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "subject_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("run_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
@@ -173,8 +199,10 @@ def upgrade() -> None:
     op.create_index(op.f("ix_jobs_name_run_at"), "jobs", ["name", "run_at"], unique=False)
     op.create_table(
         "pending_pushes",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("push_token_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "push_token_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("payload", sa.JSON(), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.PrimaryKeyConstraint("id"),
@@ -198,7 +226,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "recording_segments",
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("sequence", sa.BigInteger(), autoincrement=False, nullable=False),
         sa.Column("is_assembled", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("call_id", "sequence"),
@@ -207,7 +237,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "teams",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
         sa.Column("name", sa.String(length=255), nullable=False),
         sa.Column("timezone", sa.String(length=255), nullable=False),
         sa.Column("business_hours", sa.JSON(), nullable=False),
@@ -221,7 +251,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "archiver_connections",
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("host", sa.String(length=255), nullable=False),
         sa.Column("port", sa.Integer(), nullable=False),
         sa.Column(
@@ -245,8 +277,10 @@ def upgrade() -> None:
     )
     op.create_table(
         "chats",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "type",
             sa.Enum("dm", "group", "channel", name="chattype", native_enum=False, length=32),
@@ -257,8 +291,12 @@ def upgrade() -> None:
         sa.Column("member_count", sa.Integer(), nullable=False),
         sa.Column("last_sequence", sa.Integer(), nullable=False),
         sa.Column("last_activity_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("last_author_id", sa.Uuid(native_uuid=False), nullable=True),
-        sa.Column("last_parent_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "last_author_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
+        sa.Column(
+            "last_parent_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("last_preview", sa.String(length=80), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_chats_team_id")),
@@ -271,7 +309,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "client_opt_outs",
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("phone", sa.String(length=16), nullable=False),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_client_opt_outs_team_id")),
         sa.PrimaryKeyConstraint("team_id", "phone"),
@@ -280,8 +320,10 @@ def upgrade() -> None:
     )
     op.create_table(
         "crm_connections",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("url", sa.String(length=500), nullable=False),
         sa.Column("encrypted_api_key", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column("cursor", mysql.MEDIUMTEXT(), nullable=True),
@@ -300,12 +342,20 @@ def upgrade() -> None:
     )
     op.create_table(
         "exports",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("requested_by_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "requested_by_id",
+            mysql.CHAR(32, charset="ascii", collation="ascii_bin"),
+            nullable=False,
+        ),
         sa.Column("client_phone", sa.String(length=16), nullable=True),
         sa.Column("client_name", sa.String(length=255), nullable=True),
-        sa.Column("advisor_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "advisor_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=False),
         sa.Column("timezone", sa.String(length=255), nullable=False),
@@ -345,7 +395,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "receptionist_settings",
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("greeting", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column("questions", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -357,9 +409,15 @@ def upgrade() -> None:
     )
     op.create_table(
         "review_decisions",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("flagged_message_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("reviewer_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "flagged_message_id",
+            mysql.CHAR(32, charset="ascii", collation="ascii_bin"),
+            nullable=False,
+        ),
+        sa.Column(
+            "reviewer_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "action",
             sa.Enum("approved", "escalated", name="reviewaction", native_enum=False, length=32),
@@ -379,7 +437,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "term_lists",
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("terms", sa.JSON(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_term_lists_team_id")),
@@ -389,8 +449,10 @@ def upgrade() -> None:
     )
     op.create_table(
         "users",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "role",
             sa.Enum("member", "admin", name="role", native_enum=False, length=32),
@@ -419,7 +481,9 @@ def upgrade() -> None:
         sa.Column("is_on_call", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("deactivated_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.Column("successor_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "successor_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_users_team_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("business_number", name=op.f("uq_users_business_number")),
@@ -430,7 +494,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_users_team_id"), "users", ["team_id"], unique=False)
     op.create_table(
         "calendar_connections",
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("encrypted_url", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column("host", sa.String(length=255), nullable=False),
         sa.Column("content_hash", sa.String(length=64), nullable=False),
@@ -453,7 +519,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "cell_verifications",
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("phone", sa.String(length=16), nullable=False),
         sa.Column("code_hash", sa.String(length=64), nullable=False),
         sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
@@ -467,8 +535,12 @@ def upgrade() -> None:
     )
     op.create_table(
         "chat_members",
-        sa.Column("chat_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "chat_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("is_pinned", sa.Boolean(), nullable=False),
         sa.Column("read_sequence", sa.Integer(), nullable=False),
         sa.Column("read_count", sa.Integer(), nullable=False),
@@ -481,11 +553,15 @@ def upgrade() -> None:
     op.create_index(op.f("ix_chat_members_user_id"), "chat_members", ["user_id"], unique=False)
     op.create_table(
         "chat_messages",
-        sa.Column("chat_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "chat_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("root_sequence", sa.Integer(), nullable=False),
         sa.Column("sequence", sa.Integer(), nullable=False),
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("author_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "author_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("request_hash", sa.String(length=64), nullable=False),
         sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
@@ -498,9 +574,13 @@ def upgrade() -> None:
     )
     op.create_table(
         "contact_imports",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "owner_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("file_name", sa.String(length=255), nullable=False),
         sa.Column("content", mysql.MEDIUMBLOB(), nullable=False),
         sa.Column("columns", sa.JSON(), nullable=False),
@@ -539,9 +619,13 @@ def upgrade() -> None:
     )
     op.create_table(
         "contacts",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "owner_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("name", sa.String(length=255), nullable=True),
         sa.Column("first_name", sa.String(length=255), nullable=True),
         sa.Column("sort_name", sa.String(length=255), nullable=False),
@@ -573,9 +657,13 @@ def upgrade() -> None:
     )
     op.create_table(
         "conversations",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "owner_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "channel",
             sa.Enum("sms", "chat_network", name="channel", native_enum=False, length=32),
@@ -615,7 +703,9 @@ def upgrade() -> None:
     op.create_table(
         "forwarded_numbers",
         sa.Column("phone", sa.String(length=16), nullable=False),
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_forwarded_numbers_user_id")
         ),
@@ -628,10 +718,14 @@ def upgrade() -> None:
     )
     op.create_table(
         "media",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("uploader_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "uploader_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("parent_type", sa.String(length=32), nullable=True),
-        sa.Column("parent_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "parent_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("attachment_index", sa.Integer(), nullable=False),
         sa.Column(
             "kind",
@@ -660,7 +754,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "notification_preferences",
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("muted_kinds", sa.JSON(), nullable=False),
         sa.Column("shows_message_text", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -672,7 +768,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "sign_in_codes",
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("code_hash", sa.String(length=64), nullable=False),
         sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -683,9 +781,13 @@ def upgrade() -> None:
     )
     op.create_table(
         "templates",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "owner_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("name", sa.String(length=255), nullable=False),
         sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column("approved_name", sa.String(length=255), nullable=True),
@@ -699,8 +801,10 @@ def upgrade() -> None:
     op.create_index(op.f("ix_templates_team_id"), "templates", ["team_id"], unique=False)
     op.create_table(
         "user_sessions",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("device_name", sa.String(length=255), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -713,7 +817,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
         "automation_records",
-        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "contact_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "type",
             sa.Enum(
@@ -743,9 +849,13 @@ def upgrade() -> None:
     )
     op.create_table(
         "automation_rules",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "owner_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "type",
             sa.Enum(
@@ -759,7 +869,9 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("template_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "template_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("send_time", sa.String(length=5), nullable=False),
         sa.Column("interval_days", sa.Integer(), nullable=True),
         sa.Column("enabled_at", mysql.DATETIME(fsp=6), nullable=True),
@@ -781,8 +893,10 @@ def upgrade() -> None:
     )
     op.create_table(
         "calendar_events",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("start", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("end", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=True),
@@ -809,11 +923,21 @@ def upgrade() -> None:
     )
     op.create_table(
         "callback_checks",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("conversation_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("message_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "conversation_id",
+            mysql.CHAR(32, charset="ascii", collation="ascii_bin"),
+            nullable=False,
+        ),
+        sa.Column(
+            "contact_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "message_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "kind",
             sa.Enum(
@@ -831,8 +955,10 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.Column("resolved_by_id", sa.Uuid(native_uuid=False), nullable=True),
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "resolved_by_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
+        sa.Column("call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True),
         sa.Column("dismissal_reason", mysql.MEDIUMTEXT(), nullable=True),
         sa.ForeignKeyConstraint(
             ["contact_id"], ["contacts.id"], name=op.f("fk_callback_checks_contact_id")
@@ -857,13 +983,21 @@ def upgrade() -> None:
     )
     op.create_table(
         "calls",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("business_number", sa.String(length=16), nullable=False),
-        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "contact_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("remote_number", sa.String(length=16), nullable=True),
-        sa.Column("callee_user_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "callee_user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column(
             "direction",
             sa.Enum("in", "out", "internal", name="calldirection", native_enum=False, length=32),
@@ -925,7 +1059,11 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("transferred_to_user_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "transferred_to_user_id",
+            mysql.CHAR(32, charset="ascii", collation="ascii_bin"),
+            nullable=True,
+        ),
         sa.Column("moved_to_cell", sa.Boolean(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("engine_checked_at", mysql.DATETIME(fsp=6), nullable=True),
@@ -950,8 +1088,10 @@ def upgrade() -> None:
     )
     op.create_table(
         "consent_changes",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("phone", sa.String(length=16), nullable=False),
         sa.Column(
             "action",
@@ -971,8 +1111,12 @@ def upgrade() -> None:
             sa.Enum("client", "advisor", name="consentsource", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=True),
-        sa.Column("advisor_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "contact_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
+        sa.Column(
+            "advisor_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("note", mysql.MEDIUMTEXT(), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
@@ -994,7 +1138,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "contact_import_rows",
-        sa.Column("import_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "import_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("row_index", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("row_number", sa.Integer(), nullable=False),
         sa.Column(
@@ -1036,8 +1182,14 @@ def upgrade() -> None:
     )
     op.create_table(
         "conversation_participants",
-        sa.Column("conversation_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "conversation_id",
+            mysql.CHAR(32, charset="ascii", collation="ascii_bin"),
+            nullable=False,
+        ),
+        sa.Column(
+            "contact_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.ForeignKeyConstraint(
             ["contact_id"], ["contacts.id"], name=op.f("fk_conversation_participants_contact_id")
         ),
@@ -1058,8 +1210,12 @@ def upgrade() -> None:
     )
     op.create_table(
         "crm_links",
-        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("connection_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "contact_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "connection_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("external_id", sa.String(length=255, collation="utf8mb4_bin"), nullable=True),
         sa.Column("is_deleted_in_crm", sa.Boolean(), nullable=False),
         sa.Column("crm_fields", sa.JSON(), nullable=False),
@@ -1084,10 +1240,16 @@ def upgrade() -> None:
     )
     op.create_table(
         "crm_notes",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("team_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("author_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "team_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "contact_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "author_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("subject", sa.String(length=255), nullable=False),
         sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -1114,8 +1276,12 @@ def upgrade() -> None:
     op.create_table(
         "media_links",
         sa.Column("token_hash", sa.String(length=64), nullable=False),
-        sa.Column("media_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("session_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "media_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "session_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("is_for_review", sa.Boolean(), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1128,15 +1294,25 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_links_expires_at"), "media_links", ["expires_at"], unique=False)
     op.create_table(
         "messages",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("conversation_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "conversation_id",
+            mysql.CHAR(32, charset="ascii", collation="ascii_bin"),
+            nullable=False,
+        ),
         sa.Column(
             "direction",
             sa.Enum("in", "out", name="messagedirection", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("author_id", sa.Uuid(native_uuid=False), nullable=True),
-        sa.Column("sender_contact_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "author_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
+        sa.Column(
+            "sender_contact_id",
+            mysql.CHAR(32, charset="ascii", collation="ascii_bin"),
+            nullable=True,
+        ),
         sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column(
             "kind",
@@ -1185,7 +1361,9 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
-        sa.Column("template_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "template_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("scheduled_for", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("cancels_on_reply", sa.Boolean(), nullable=False),
@@ -1199,7 +1377,8 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["sender_contact_id"], ["contacts.id"], name=op.f("fk_messages_sender_contact_id")
         ),
-        sa.PrimaryKeyConstraint("id"),
+        sa.PrimaryKeyConstraint("conversation_id", "id"),
+        sa.UniqueConstraint("id", name=op.f("uq_messages_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
@@ -1217,8 +1396,10 @@ def upgrade() -> None:
     )
     op.create_table(
         "push_tokens",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("session_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "session_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "type",
             sa.Enum("alert", "voip", name="pushtype", native_enum=False, length=32),
@@ -1241,8 +1422,10 @@ def upgrade() -> None:
     )
     op.create_table(
         "call_legs",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column(
             "kind",
@@ -1274,15 +1457,21 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=True),
-        sa.Column("session_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True),
+        sa.Column(
+            "session_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("dialed_number", sa.String(length=16), nullable=True),
         sa.Column(
             "transfer_kind",
             sa.Enum("warm", "cold", name="transferkind", native_enum=False, length=32),
             nullable=True,
         ),
-        sa.Column("transferred_by_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "transferred_by_id",
+            mysql.CHAR(32, charset="ascii", collation="ascii_bin"),
+            nullable=True,
+        ),
         sa.Column("is_muted", sa.Boolean(), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column(
@@ -1314,12 +1503,17 @@ def upgrade() -> None:
     )
     op.create_table(
         "call_participants",
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "user_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("is_missed", sa.Boolean(), nullable=False),
         sa.Column("is_unseen", sa.Boolean(), nullable=False),
         sa.Column("has_recorded", sa.Boolean(), nullable=False),
+        sa.Column("is_listed_as_recorded", sa.Boolean(), nullable=False),
         sa.Column(
             "summary_badge",
             sa.Enum(
@@ -1344,6 +1538,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("call_id", "user_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_call_participants_user_id_is_listed_as_recorded_started_at_call_id"),
+        "call_participants",
+        ["user_id", "is_listed_as_recorded", "started_at", "call_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_call_participants_user_id_is_missed_started_at_call_id"),
@@ -1371,8 +1571,10 @@ def upgrade() -> None:
     )
     op.create_table(
         "call_prompts",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("finished_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_call_prompts_call_id")),
@@ -1382,9 +1584,13 @@ def upgrade() -> None:
     )
     op.create_table(
         "call_summaries",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "owner_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "status",
             sa.Enum(
@@ -1402,7 +1608,9 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
-        sa.Column("edited_by", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column(
+            "edited_by", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("approved_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -1417,10 +1625,18 @@ def upgrade() -> None:
     )
     op.create_table(
         "delivery_attempts",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("conversation_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("message_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("contact_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "conversation_id",
+            mysql.CHAR(32, charset="ascii", collation="ascii_bin"),
+            nullable=False,
+        ),
+        sa.Column(
+            "message_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "contact_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("attempt_index", sa.Integer(), nullable=False),
         sa.Column(
             "status",
@@ -1484,9 +1700,13 @@ def upgrade() -> None:
     )
     op.create_table(
         "receptionist_dialogues",
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("remaining_lines", sa.JSON(), nullable=False),
-        sa.Column("prompt_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "prompt_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.ForeignKeyConstraint(
             ["call_id"], ["calls.id"], name=op.f("fk_receptionist_dialogues_call_id")
         ),
@@ -1496,9 +1716,13 @@ def upgrade() -> None:
     )
     op.create_table(
         "receptionist_messages",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("owner_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
+        sa.Column(
+            "owner_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "status",
             sa.Enum(
@@ -1549,7 +1773,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "recordings",
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("stored_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("duration_ms", sa.Integer(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
@@ -1562,7 +1788,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "transcripts",
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "status",
             sa.Enum(
@@ -1586,7 +1814,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "searchable_transcript_lines",
-        sa.Column("call_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column(
+            "call_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column("line_index", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("text", mysql.MEDIUMTEXT(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1600,8 +1830,10 @@ def upgrade() -> None:
     )
     op.create_table(
         "summary_deliveries",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("summary_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "summary_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=False
+        ),
         sa.Column(
             "destination",
             sa.Enum(
