@@ -39,6 +39,8 @@ def create_cli(create_runtime: Callable[[], Runtime], application_factory: str) 
             log_config=None,
             ws_per_message_deflate=False,
             ws_max_size=4096,
+            # Above a proxy's usual 60 s, so that it never reuses a connection as this closes it.
+            timeout_keep_alive=75,
             timeout_graceful_shutdown=20,
         )
 

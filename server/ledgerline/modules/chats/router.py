@@ -63,7 +63,7 @@ def send_chat_message(
 
 @router.get("/chats")
 def list_chats(runtime: CurrentRuntime, actor: CurrentActor, page: PageQuery) -> Page[ChatResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return service.list_chats(transaction, actor, page)
 
 
@@ -103,7 +103,7 @@ def mark_chat_read(
 def get_chat_members(
     runtime: CurrentRuntime, actor: CurrentActor, chat_id: UUID
 ) -> ChatMembersResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         membership.get_member(transaction, actor, chat_id)
         return ChatMembersResponse(member_ids=membership.list_member_ids(transaction, chat_id))
 
@@ -129,7 +129,7 @@ def remove_chat_member(
 def list_channels(
     runtime: CurrentRuntime, actor: CurrentActor, page: PageQuery, search: SearchQuery = ""
 ) -> Page[ChannelResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return service.list_channels(transaction, actor, page, search.strip().removeprefix("#"))
 
 
@@ -146,7 +146,7 @@ def search_chat_messages(
     page: PageQuery,
     search: Annotated[str, Query(min_length=1, max_length=200)],
 ) -> Page[ChatMessageResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return history.search_messages(transaction, actor, page, search)
 
 
@@ -154,7 +154,7 @@ def search_chat_messages(
 def get_chat_message(
     runtime: CurrentRuntime, actor: CurrentActor, chat_message_id: UUID
 ) -> ChatMessageResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return messages.parse_message(messages.get_message_row(transaction, actor, chat_message_id))
 
 
