@@ -159,10 +159,10 @@ def _count_newly_read_messages(transaction: Transaction, member: ChatMember, seq
     return transaction.session.scalars(
         select(func.count()).where(
             ChatMessage.chat_id == member.chat_id,
-            # Two ranges of the primary key: the new part of the timeline, and the threads.
+            # Two ranges of the primary key: the new part of the timeline, and the earlier threads.
             or_(
                 (ChatMessage.root_sequence == NO_ROOT_SEQUENCE) & is_in_range,
-                (ChatMessage.root_sequence > NO_ROOT_SEQUENCE) & is_in_range,
+                ChatMessage.root_sequence.between(1, sequence) & is_in_range,
             ),
             ChatMessage.author_id != member.user_id,
         )

@@ -135,6 +135,14 @@ def test_messages_after_the_read_position_stay_unread(advisor, teammate, group):
     assert mark_chat_read(advisor, group, 1)["unreadCount"] == 1
 
 
+def test_replies_before_the_read_position_count_as_read(advisor, teammate, group):
+    root = send_chat_message(teammate, group)
+    for author in (advisor, teammate, teammate):
+        send_chat_message(author, group, parentId=root["id"])
+
+    assert mark_chat_read(advisor, group, 3)["unreadCount"] == 1
+
+
 def test_read_position_never_moves_back(advisor, teammate, group):
     send_chat_message(teammate, group)
     send_chat_message(teammate, group)
