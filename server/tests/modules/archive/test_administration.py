@@ -105,3 +105,26 @@ def test_members_learn_of_connecting_and_disconnecting(admin, advisor):
 
     events = advisor.list_events("team.updated")
     assert [event["team"]["archiverConnected"] for event in events] == [True, False]
+
+
+def test_retry_leaves_another_firms_failed_record(
+    admin, other_firm_admin, refused_text, clock, run_workers
+):
+    clock.advance(hours=24)
+    run_workers()
+
+    other_firm_admin.post("/admin/archive/retry")
+
+    assert get_health(admin)["failedCount"] == 1
+
+
+def test_record_never_reaches_another_firms_archiver(
+    admin, other_firm_admin, archiver, run_workers
+):
+    other_firm_admin.delete(CONNECTION_PATH)
+    receive_text(other_firm_admin, "For the other firm")
+    receive_text(admin, "Hello")
+
+    run_workers()
+
+    assert [record.body for record in archiver.list_records()] == ["Hello"]

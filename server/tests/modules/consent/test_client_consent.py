@@ -118,3 +118,11 @@ def test_help_from_an_opted_out_number_gets_no_reply(advisor, carrier, run_worke
     run_workers()
 
     assert carrier.list_texts() == []
+
+
+def test_start_to_another_firm_keeps_the_stop(advisor, other_firm_admin):
+    receive_text(advisor, "STOP")
+
+    receive_text(other_firm_admin, "START")
+
+    assert get_only_contact(advisor)["optedOutByClient"]

@@ -167,6 +167,12 @@ def test_consent_history_starts_before_the_date_range(advisor, admin):
     assert [row["Change"] for row in read_table(zip_file, "consent-history.csv")] == ["opted_out"]
 
 
+def test_consent_history_omits_another_firm(advisor, other_firm_admin):
+    receive_text(advisor, "STOP")
+
+    assert read_table(download_export(other_firm_admin), "consent-history.csv") == []
+
+
 def test_review_log_has_decisions_and_unreviewed_messages(advisor, admin, clock):
     post_decision(admin, send_flagged_message(advisor, admin), "escalated", "Promissory")
     clock.advance(minutes=1)

@@ -23,6 +23,7 @@ from tests.support.messaging import (
     list_messages,
     post_message,
     receive_text,
+    schedule_message,
     send_message,
     start_conversation,
 )
@@ -197,6 +198,15 @@ def test_free_text_cannot_be_scheduled_past_the_window(advisor, conversation, cl
     send_time = (clock.time + timedelta(hours=25)).isoformat()
 
     response = post_message(advisor, conversation, scheduledFor=send_time)
+
+    assert response.json()["code"] == "window_closed"
+
+
+def test_free_text_cannot_be_postponed_past_the_window(advisor, conversation, clock):
+    message = schedule_message(advisor, conversation)
+    request = {"body": "Hello", "scheduledFor": (clock.time + timedelta(hours=25)).isoformat()}
+
+    response = advisor.put(f"/messages/{message['id']}", json=request)
 
     assert response.json()["code"] == "window_closed"
 
