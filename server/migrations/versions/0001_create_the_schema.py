@@ -288,6 +288,9 @@ def upgrade() -> None:
         ),
         sa.Column("name", sa.String(length=255), nullable=True),
         sa.Column("unique_key", sa.String(length=255), nullable=True),
+        sa.Column(
+            "created_by_id", mysql.CHAR(32, charset="ascii", collation="ascii_bin"), nullable=True
+        ),
         sa.Column("member_count", sa.Integer(), nullable=False),
         sa.Column("last_sequence", sa.Integer(), nullable=False),
         sa.Column("last_activity_at", mysql.DATETIME(fsp=6), nullable=False),

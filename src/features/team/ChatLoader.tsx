@@ -9,7 +9,7 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/ui/headers';
 import { EmptyState } from '@/components/ui/placeholders';
 
-import { chatsQuery } from './queries';
+import { createChatQuery } from './queries';
 
 interface ChatLoaderProps {
   chatId: string;
@@ -18,10 +18,7 @@ interface ChatLoaderProps {
 
 /** Renders `children` for as long as the user is a member of the chat. */
 export function ChatLoader({ chatId, children }: ChatLoaderProps) {
-  const chatQuery = useQuery({
-    ...chatsQuery,
-    select: (chats) => chats.find(({ id }) => id === chatId) ?? null,
-  });
+  const chatQuery = useQuery(createChatQuery(chatId));
   if (chatQuery.data) return children(chatQuery.data);
   return (
     <Screen header={<StackHeader title="Team chat" hasSeparator />}>

@@ -24,8 +24,7 @@ export function applyChatEvent(
       cacheChatMessage(queryClient, event.message);
       return refetchCachedQueries(queryClient, chatKeys.messageSearches);
     case 'chat.updated':
-      updateChat(queryClient, event.chat);
-      return refetchCachedQueries(queryClient, chatKeys.getMembers(event.chat.id));
+      return updateChat(queryClient, event.chat);
     case 'chat.membership':
       return addChat(queryClient, event.chat);
     case 'chat.removed':
@@ -43,7 +42,7 @@ export function addChat(queryClient: QueryClient, chat: ChatResponse): void {
 /** Adds no chat, because a response can arrive after the event that removed the user. */
 export function updateChat(
   queryClient: QueryClient,
-  change: ChatSummary | ChatResponse,
+  change: ChatSummary,
   addedUnreadCount = 0,
 ): void {
   updateChats(queryClient, (chats) =>

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { ChatSummary, TeammateResponse } from '@/api/generated';
+import type { ChatResponse, TeammateResponse } from '@/api/generated';
 import { teammatesQuery, useCurrentUserId } from '@/features/account/queries';
 
 /** What turns the user ids in chats and messages into people. */
@@ -30,17 +30,18 @@ export function getShortName(directory: Directory, userId: string): string {
 /** Returns the other member of a DM. */
 export function findDirectTeammate(
   { teammates, currentUserId }: Directory,
-  chat: ChatSummary,
+  chat: ChatResponse,
 ): TeammateResponse | undefined {
-  const teammateId = chat.directMemberIds.find((id) => id !== currentUserId);
+  if (chat.type !== 'dm') return undefined;
+  const teammateId = chat.memberIds.find((id) => id !== currentUserId);
   return teammateId ? teammates.find(({ id }) => id === teammateId) : undefined;
 }
 
-export function getChatName(directory: Directory, chat: ChatSummary): string {
+export function getChatName(directory: Directory, chat: ChatResponse): string {
   return chat.name ?? findDirectTeammate(directory, chat)?.name ?? 'Direct message';
 }
 
 /** The name, with a "#" before a channel's. */
-export function getChatTitle(directory: Directory, chat: ChatSummary): string {
+export function getChatTitle(directory: Directory, chat: ChatResponse): string {
   return `${chat.type === 'channel' ? '#' : ''}${getChatName(directory, chat)}`;
 }

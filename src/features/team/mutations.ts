@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { createChat, pinChat, type ChatResponse } from '@/api/generated';
 
 import { addChat, updateChat } from './cache';
+import { isPinned } from './list/chatSections';
 import { getChatHref } from './navigation';
 import { chatsQuery } from './queries';
 
@@ -15,7 +16,7 @@ export function useOpenDirectMessage(navigation: 'push' | 'replace') {
     mutationFn: async (teammateId: string) =>
       queryClient
         .getQueryData(chatsQuery.queryKey)
-        ?.find(({ directMemberIds }) => directMemberIds.includes(teammateId)) ??
+        ?.find(({ type, memberIds }) => type === 'dm' && memberIds.includes(teammateId)) ??
       // The server keeps one DM per pair, so a retry needs no stable id.
       createChat({ body: { id: randomUUID(), type: 'dm', memberIds: [teammateId] } }),
     onSuccess(chat) {
@@ -28,8 +29,8 @@ export function useOpenDirectMessage(navigation: 'push' | 'replace') {
 export function useTogglePin() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ id, isPinned }: ChatResponse) =>
-      pinChat({ path: { chat_id: id }, body: { isPinned: !isPinned } }),
+    mutationFn: (chat: ChatResponse) =>
+      pinChat({ path: { chat_id: chat.id }, body: { isPinned: !isPinned(chat) } }),
     onSuccess: (chat) => updateChat(queryClient, chat),
   });
 }

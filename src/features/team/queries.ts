@@ -1,7 +1,6 @@
 import { keepPreviousData, queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import {
-  getChatMembers,
   getChatMessage,
   listChannels,
   listChatMessages,
@@ -22,7 +21,6 @@ import {
 export const chatKeys = {
   /** The prefix of everything cached about one chat. */
   getContent: (chatId: string) => ['chat', chatId],
-  getMembers: (chatId: string) => ['chat', chatId, 'members'],
   getMessage: (chatId: string, messageId: string) => ['chat', chatId, 'message', messageId],
   getTimeline: (chatId: string, rootId: string | null) => ['chat', chatId, 'timeline', rootId],
   messageSearches: ['chatMessageSearch'],
@@ -40,11 +38,12 @@ export const unreadChatMessageCountQuery = {
   select: (chats: ChatResponse[]) => chats.reduce((total, chat) => total + chat.unreadCount, 0),
 };
 
-export function createChatMembersQuery(chatId: string) {
-  return queryOptions({
-    queryKey: chatKeys.getMembers(chatId),
-    queryFn: ({ signal }) => getChatMembers({ path: { chat_id: chatId }, signal }),
-  });
+/** One chat out of `chatsQuery`, or null if the user is not in it. */
+export function createChatQuery(chatId: string) {
+  return {
+    ...chatsQuery,
+    select: (chats: ChatResponse[]) => chats.find(({ id }) => id === chatId) ?? null,
+  };
 }
 
 /** The replies to `rootId`, or the chat's other messages if it is null. Newest first. */

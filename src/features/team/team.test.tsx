@@ -12,12 +12,12 @@ function buildChat(overrides = {}) {
     id: randomUUID(),
     type: 'channel',
     name: 'client-service',
-    directMemberIds: [],
-    memberCount: 2,
+    createdById: TEAMMATE.id,
+    memberIds: [buildUser().id, TEAMMATE.id],
     lastSequence: 1,
     lastActivityAt: '2027-01-13T14:00:00.123456Z',
     lastMessage: { authorId: randomUUID(), parentId: null, preview: 'x'.repeat(80) },
-    isPinned: false,
+    pinnedBy: [],
     readSequence: 1,
     unreadCount: 0,
     version: 1,
@@ -47,10 +47,13 @@ function createServer(chats = [buildChat({ id: 'chat-1' })]) {
   const changeMessage = (change) => ({ ...message, ...change, version: 2 });
   server.on('GET /teammates', () => buildPage([server.user, TEAMMATE]));
   server.on('GET /chats', ({ query }) => buildPage(chats, query, 200));
-  server.on('GET /chats/:id/members', () => ({ memberIds: [server.user.id, TEAMMATE.id] }));
   server.on('GET /chats/:id/messages', () => buildPage([message]));
   server.on('POST /chats/:id/messages', ({ body }) => ({ ...message, ...body, sequence: 2 }));
-  server.on('PUT /chats/:id/pin', ({ body }) => ({ ...chats[0], ...body, version: 2 }));
+  server.on('PUT /chats/:id/pin', ({ body }) => ({
+    ...chats[0],
+    pinnedBy: body.isPinned ? [server.user.id] : [],
+    version: 2,
+  }));
   server.on('PATCH /chat-messages/:id', ({ body }) =>
     changeMessage({ ...body, editedAt: message.createdAt }),
   );
@@ -91,6 +94,15 @@ test('pinning moves a chat to Pinned', async () => {
   await chooseMenuItem('client-service', 'Pin');
 
   expect(await screen.findByRole('heading', { name: 'Pinned' })).toBeOnTheScreen();
+});
+
+test('a member who did not create the chat cannot remove others', async () => {
+  await renderApp(createServer(), { path: '/chats/chat-1/details' });
+
+  await pressButton(/^Jordan Park/);
+
+  expect(await screen.findByText('Direct message')).toBeOnTheScreen();
+  expect(screen.queryByText('Remove from channel')).toBeNull();
 });
 
 test('a suggested mention is sent as the full name', async () => {

@@ -1,12 +1,12 @@
 """Who is in a chat, and each member's pin and read position."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Set
 from uuid import UUID
 
 from sqlalchemy import func, or_, select
 
 from ledgerline.core.actor import Actor
-from ledgerline.core.errors import ConflictError, InvalidInputError, NotFoundError
+from ledgerline.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts.models import User
 from ledgerline.modules.chats.models import (
@@ -22,7 +22,7 @@ from ledgerline.modules.chats.schemas import (
     ChatResponse,
     ChatUpdatedEvent,
 )
-from ledgerline.modules.chats.views import serialize_chat, summarize_chat
+from ledgerline.modules.chats.views import describe_chat, list_member_ids, serialize_chat
 
 
 class ChatNotFoundError(NotFoundError):
@@ -48,15 +48,14 @@ def lock_own_chat(transaction: Transaction, actor: Actor, chat_id: UUID) -> tupl
     return lock_team_chat(transaction, actor, chat_id), get_member(transaction, actor, chat_id)
 
 
-def list_member_ids(transaction: Transaction, chat_id: UUID) -> list[UUID]:
-    statement = select(ChatMember.user_id).filter_by(chat_id=chat_id).order_by(ChatMember.user_id)
-    return list(transaction.session.scalars(statement))
-
-
-def publish_chat_change(transaction: Transaction, chat: Chat, audience: Collection[UUID]) -> None:
+def publish_chat_change(
+    transaction: Transaction, chat: Chat, new_member_ids: Set[UUID] = frozenset()
+) -> None:
+    """Tell every member but `new_member_ids`, whose apps do not have the chat yet."""
     chat.version += 1
-    event = ChatUpdatedEvent(chat=summarize_chat(chat))
-    transaction.publish(chat.team_id, event, audience=audience)
+    member_ids = list_member_ids(transaction, [chat.id])[chat.id]
+    event = ChatUpdatedEvent(chat=describe_chat(chat, member_ids))
+    transaction.publish(chat.team_id, event, audience=set(member_ids) - new_member_ids)
 
 
 def require_group_or_channel(chat: Chat) -> None:
@@ -80,8 +79,7 @@ def require_active_teammates(
 
 def insert_members(transaction: Transaction, chat: Chat, user_ids: Collection[UUID]) -> None:
     """Add the users who are not members yet. They can read earlier messages, none as unread."""
-    member_ids = list_member_ids(transaction, chat.id)
-    new_member_ids = set(user_ids).difference(member_ids)
+    new_member_ids = set(user_ids).difference(list_member_ids(transaction, [chat.id])[chat.id])
     if not new_member_ids:
         return
     require_active_teammates(transaction, chat.team_id, new_member_ids)
@@ -97,8 +95,8 @@ def insert_members(transaction: Transaction, chat: Chat, user_ids: Collection[UU
     ]
     transaction.session.add_all(new_members)
     chat.member_count += len(new_members)
-    publish_chat_change(transaction, chat, member_ids)
-    event = ChatMembershipEvent(chat=serialize_chat(chat, new_members[0]))
+    publish_chat_change(transaction, chat, new_member_ids)
+    event = ChatMembershipEvent(chat=serialize_chat(transaction, chat, new_members[0]))
     transaction.publish(chat.team_id, event, audience=new_member_ids)
 
 
@@ -108,7 +106,7 @@ def add_members(
     chat, member = lock_own_chat(transaction, actor, chat_id)
     require_group_or_channel(chat)
     insert_members(transaction, chat, user_ids)
-    return serialize_chat(chat, member)
+    return serialize_chat(transaction, chat, member)
 
 
 def join_channel(transaction: Transaction, actor: Actor, chat_id: UUID) -> ChatResponse:
@@ -116,18 +114,21 @@ def join_channel(transaction: Transaction, actor: Actor, chat_id: UUID) -> ChatR
     if chat.type is not ChatType.CHANNEL:
         raise ChatNotFoundError
     insert_members(transaction, chat, [actor.user_id])
-    return serialize_chat(chat, get_member(transaction, actor, chat_id))
+    return serialize_chat(transaction, chat, get_member(transaction, actor, chat_id))
 
 
 def remove_member(transaction: Transaction, actor: Actor, chat_id: UUID, user_id: UUID) -> None:
     chat, _ = lock_own_chat(transaction, actor, chat_id)
     require_group_or_channel(chat)
+    if actor.user_id not in (user_id, chat.created_by_id) and not actor.is_admin:
+        message = f"Only an admin or this {chat.type}’s creator can remove someone."
+        raise ForbiddenError("not_creator", message)
     member = transaction.session.get(ChatMember, (chat_id, user_id))
     if member is None:
         return
     transaction.session.delete(member)
     chat.member_count -= 1
-    publish_chat_change(transaction, chat, list_member_ids(transaction, chat_id))
+    publish_chat_change(transaction, chat)
     event = ChatRemovedEvent(chat_id=chat_id, version=chat.version)
     transaction.publish(chat.team_id, event, audience=[user_id])
 
@@ -144,7 +145,7 @@ def mark_read(transaction: Transaction, actor: Actor, chat_id: UUID, sequence: i
     chat, member = lock_own_chat(transaction, actor, chat_id)
     sequence = min(sequence, chat.last_sequence)
     if sequence <= member.read_sequence:
-        return serialize_chat(chat, member)
+        return serialize_chat(transaction, chat, member)
     if sequence == chat.last_sequence:
         member.read_count = sequence
     else:
@@ -173,6 +174,6 @@ def _publish_member_change(
     transaction: Transaction, chat: Chat, member: ChatMember
 ) -> ChatResponse:
     chat.version += 1
-    response = serialize_chat(chat, member)
+    response = serialize_chat(transaction, chat, member)
     transaction.publish(chat.team_id, ChatMembershipEvent(chat=response), audience=[member.user_id])
     return response

@@ -86,7 +86,7 @@ def edit_message(
     save_message(transaction, actor, roster, row, message)
     attachments = media.list_attachments(transaction, [message.id])[message.id]
     preview = build_preview(body, attachments)
-    _update_preview(transaction, chat, roster, message, preview)
+    _update_preview(transaction, chat, message, preview)
     notify_mentioned_members(transaction, roster, message, preview, notified_user_ids)
     return message
 
@@ -103,7 +103,7 @@ def delete_message(transaction: Transaction, actor: Actor, message_id: UUID) -> 
     message.mentions, message.attachments, message.reactions = [], [], []
     message.deleted_at = transaction.now
     save_message(transaction, actor, roster, row, message)
-    _update_preview(transaction, chat, roster, message, DELETED_PREVIEW)
+    _update_preview(transaction, chat, message, DELETED_PREVIEW)
     return message
 
 
@@ -151,8 +151,8 @@ def _require_not_deleted(message: ChatMessageResponse) -> None:
 
 
 def _update_preview(
-    transaction: Transaction, chat: Chat, roster: Roster, message: ChatMessageResponse, preview: str
+    transaction: Transaction, chat: Chat, message: ChatMessageResponse, preview: str
 ) -> None:
     if message.sequence == chat.last_sequence:
         chat.last_preview = preview
-        membership.publish_chat_change(transaction, chat, roster.members.keys())
+        membership.publish_chat_change(transaction, chat)

@@ -30,6 +30,8 @@ class Chat(Base):
     name: Mapped[str | None]
     # A DM's two sorted user ids, separated by a space, or a channel's name. NULL for a group.
     unique_key: Mapped[str | None]
+    # NULL for a DM.
+    created_by_id: Mapped[UUID | None]
     member_count: Mapped[int] = mapped_column(default=0)
     # Messages, replies included, are numbered from 1 without gaps.
     last_sequence: Mapped[int] = mapped_column(default=0)

@@ -16,7 +16,6 @@ _SELECT_ROSTER = (
     select(
         Chat.type,
         Chat.name,
-        Chat.member_count,
         Chat.last_sequence,
         Chat.version,
         User.id,
@@ -40,7 +39,6 @@ class RosterMember:
 class Roster:
     chat_type: ChatType
     chat_name: str | None
-    member_count: int
     last_sequence: int
     version: int
     members: dict[UUID, RosterMember]
@@ -53,9 +51,9 @@ class Roster:
 def load_roster(transaction: Transaction, chat_id: UUID) -> Roster:
     """Call this while holding the chat's lock, so that a removed member is never in it."""
     rows = transaction.connection.execute(_SELECT_ROSTER, {"chat_id": chat_id}).all()
-    chat_type, chat_name, member_count, last_sequence, version, *_ = rows[0]
+    chat_type, chat_name, last_sequence, version, *_ = rows[0]
     members = {user_id: RosterMember(name, email) for *_, user_id, name, email in rows}
-    return Roster(chat_type, chat_name, member_count, last_sequence, version, members)
+    return Roster(chat_type, chat_name, last_sequence, version, members)
 
 
 def find_mentions(body: str, roster: Roster) -> list[Mention]:

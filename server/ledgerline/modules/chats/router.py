@@ -15,7 +15,6 @@ from ledgerline.modules.chats import history, membership, messages, sending, ser
 from ledgerline.modules.chats.schemas import (
     AddChatMembersRequest,
     ChannelResponse,
-    ChatMembersResponse,
     ChatMessageResponse,
     ChatResponse,
     CreateChatRequest,
@@ -97,15 +96,6 @@ def mark_chat_read(
 ) -> ChatResponse:
     with runtime.begin() as transaction:
         return membership.mark_read(transaction, actor, chat_id, request.sequence)
-
-
-@router.get("/chats/{chat_id}/members")
-def get_chat_members(
-    runtime: CurrentRuntime, actor: CurrentActor, chat_id: UUID
-) -> ChatMembersResponse:
-    with runtime.read() as transaction:
-        membership.get_member(transaction, actor, chat_id)
-        return ChatMembersResponse(member_ids=membership.list_member_ids(transaction, chat_id))
 
 
 @router.post("/chats/{chat_id}/members")

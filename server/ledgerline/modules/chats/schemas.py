@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StringConstraints, computed_field
 
 from ledgerline.core.events import EventPayload
 from ledgerline.core.schemas import ApiModel
@@ -51,30 +51,31 @@ class LastChatMessage(ApiModel):
 
 
 class ChatSummary(ApiModel):
-    """What is the same for every member of a chat."""
+    """What a message changes in its chat. Its size does not depend on the member count."""
 
     id: UUID
-    type: ChatType
-    name: str | None
-    # The two members of a DM. Empty for a group or channel, whose members are a separate list.
-    direct_member_ids: list[UUID]
-    member_count: int
     last_sequence: int
     last_activity_at: datetime
     last_message: LastChatMessage | None
     version: int
 
 
-class ChatResponse(ChatSummary):
+class ChatDetails(ChatSummary):
+    """What is the same for every member of a chat."""
+
+    team_id: UUID
+    type: ChatType
+    name: str | None
+    created_by_id: UUID | None
+    member_ids: list[UUID]
+
+
+class ChatResponse(ChatDetails):
     """A chat as one member sees it."""
 
-    is_pinned: bool
+    pinned_by: list[UUID] = Field(description="A pin is private, so this has only the reader's id.")
     read_sequence: int
     unread_count: int
-
-
-class ChatMembersResponse(ApiModel):
-    member_ids: list[UUID]
 
 
 class ChannelResponse(ApiModel):
@@ -129,6 +130,12 @@ class ChatMessageResponse(ApiModel):
     deleted_at: datetime | None = None
     version: int = 1
 
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def media_urls(self) -> list[str]:
+        """The attachments' paths in this API."""
+        return [f"/media/{attachment.id}" for attachment in self.attachments]
+
 
 class ChatMessageEvent(EventPayload):
     """One event for all members. Each client adds to its own unread count, once per version."""
@@ -145,7 +152,7 @@ class ChatMessageUpdatedEvent(EventPayload):
 
 class ChatUpdatedEvent(EventPayload):
     type: Literal["chat.updated"] = "chat.updated"
-    chat: ChatSummary
+    chat: ChatDetails
 
 
 class ChatMembershipEvent(EventPayload):

@@ -172,10 +172,6 @@ def _summarize_chat(
 ) -> ChatSummary:
     return ChatSummary(
         id=message.chat_id,
-        type=roster.chat_type,
-        name=roster.chat_name,
-        direct_member_ids=list(roster.members) if roster.chat_type is ChatType.DM else [],
-        member_count=roster.member_count,
         last_sequence=message.sequence,
         last_activity_at=message.created_at,
         last_message=last_message,

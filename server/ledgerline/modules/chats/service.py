@@ -15,12 +15,12 @@ from ledgerline.core.transaction import Transaction
 from ledgerline.modules.chats import membership
 from ledgerline.modules.chats.models import Chat, ChatMember, ChatType
 from ledgerline.modules.chats.schemas import ChannelResponse, ChatResponse, CreateChatRequest
-from ledgerline.modules.chats.views import serialize_chat
+from ledgerline.modules.chats.views import build_response, list_member_ids, serialize_chat
 
 
 def list_chats(transaction: Transaction, actor: Actor, page: PageRequest) -> Page[ChatResponse]:
     """List by id, which never changes, so that activity during paging skips and repeats none."""
-    return fetch_page(
+    members = fetch_page(
         transaction.session,
         select(ChatMember)
         .join(ChatMember.chat)
@@ -29,8 +29,11 @@ def list_chats(transaction: Transaction, actor: Actor, page: PageRequest) -> Pag
         page,
         sort_columns=(ChatMember.chat_id,),
         descending=False,
-        serialize=lambda member: serialize_chat(member.chat, member),
+        serialize=lambda member: member,
     )
+    member_ids = list_member_ids(transaction, [member.chat_id for member in members.items])
+    items = [build_response(each.chat, each, member_ids[each.chat_id]) for each in members.items]
+    return Page(items=items, next_cursor=members.next_cursor)
 
 
 def list_channels(
@@ -57,7 +60,9 @@ def create_chat(transaction: Transaction, actor: Actor, request: CreateChatReque
     if request.type is ChatType.DM:
         chat = _lock_or_insert_direct_chat(transaction, actor, request.id, member_ids)
     elif is_repeat:
-        return serialize_chat(*membership.lock_own_chat(transaction, actor, request.id))
+        return serialize_chat(
+            transaction, *membership.lock_own_chat(transaction, actor, request.id)
+        )
     else:
         if request.type is ChatType.GROUP and len(member_ids) < 2:
             raise InvalidInputError("no_members", "Add at least one teammate.", field="memberIds")
@@ -65,21 +70,20 @@ def create_chat(transaction: Transaction, actor: Actor, request: CreateChatReque
             id=request.id,
             team_id=actor.team_id,
             type=request.type,
+            created_by_id=actor.user_id,
             last_activity_at=transaction.now,
         )
         _save_name(transaction, chat, request.name or "")
     membership.insert_members(transaction, chat, member_ids)
-    return serialize_chat(chat, membership.get_member(transaction, actor, chat.id))
+    return serialize_chat(transaction, chat, membership.get_member(transaction, actor, chat.id))
 
 
 def rename_chat(transaction: Transaction, actor: Actor, chat_id: UUID, name: str) -> ChatResponse:
     chat, member = membership.lock_own_chat(transaction, actor, chat_id)
     membership.require_group_or_channel(chat)
     _save_name(transaction, chat, name)
-    membership.publish_chat_change(
-        transaction, chat, membership.list_member_ids(transaction, chat_id)
-    )
-    return serialize_chat(chat, member)
+    membership.publish_chat_change(transaction, chat)
+    return serialize_chat(transaction, chat, member)
 
 
 def _lock_or_insert_direct_chat(

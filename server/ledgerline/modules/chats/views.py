@@ -1,10 +1,13 @@
 """Chats as the API returns them."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from ledgerline.modules.chats.models import PREVIEW_LENGTH, Chat, ChatMember, ChatType
-from ledgerline.modules.chats.schemas import ChatResponse, ChatSummary, LastChatMessage
+from sqlalchemy import select
+
+from ledgerline.core.transaction import Transaction
+from ledgerline.modules.chats.models import PREVIEW_LENGTH, Chat, ChatMember
+from ledgerline.modules.chats.schemas import ChatDetails, ChatResponse, LastChatMessage
 from ledgerline.modules.media import service as media
 from ledgerline.modules.media.models import Media
 
@@ -15,24 +18,32 @@ def build_preview(body: str, attachments: Sequence[Media] = ()) -> str:
     return (" ".join(body.split()) or media.describe_attachments(attachments))[:PREVIEW_LENGTH]
 
 
-def _list_direct_member_ids(chat: Chat) -> list[UUID]:
-    if chat.type is not ChatType.DM or chat.unique_key is None:
-        return []
-    return [UUID(user_id) for user_id in chat.unique_key.split()]
+def list_member_ids(transaction: Transaction, chat_ids: Collection[UUID]) -> dict[UUID, list[UUID]]:
+    """Return the members of each chat, by chat id."""
+    rows = transaction.session.execute(
+        select(ChatMember.chat_id, ChatMember.user_id)
+        .where(ChatMember.chat_id.in_(chat_ids))
+        .order_by(ChatMember.user_id)
+    )
+    member_ids: dict[UUID, list[UUID]] = {chat_id: [] for chat_id in chat_ids}
+    for chat_id, user_id in rows:
+        member_ids[chat_id].append(user_id)
+    return member_ids
 
 
-def summarize_chat(chat: Chat) -> ChatSummary:
+def describe_chat(chat: Chat, member_ids: list[UUID]) -> ChatDetails:
     last_message = None
     if chat.last_author_id:
         last_message = LastChatMessage(
             author_id=chat.last_author_id, parent_id=chat.last_parent_id, preview=chat.last_preview
         )
-    return ChatSummary(
+    return ChatDetails(
         id=chat.id,
+        team_id=chat.team_id,
         type=chat.type,
         name=chat.name,
-        direct_member_ids=_list_direct_member_ids(chat),
-        member_count=chat.member_count,
+        created_by_id=chat.created_by_id,
+        member_ids=member_ids,
         last_sequence=chat.last_sequence,
         last_activity_at=chat.last_activity_at,
         last_message=last_message,
@@ -40,10 +51,14 @@ def summarize_chat(chat: Chat) -> ChatSummary:
     )
 
 
-def serialize_chat(chat: Chat, member: ChatMember) -> ChatResponse:
+def serialize_chat(transaction: Transaction, chat: Chat, member: ChatMember) -> ChatResponse:
+    return build_response(chat, member, list_member_ids(transaction, [chat.id])[chat.id])
+
+
+def build_response(chat: Chat, member: ChatMember, member_ids: list[UUID]) -> ChatResponse:
     return ChatResponse(
-        **dict(summarize_chat(chat)),
-        is_pinned=member.is_pinned,
+        **dict(describe_chat(chat, member_ids)),
+        pinned_by=[member.user_id] if member.is_pinned else [],
         read_sequence=member.read_sequence,
         unread_count=chat.last_sequence - member.read_count,
     )

@@ -57,3 +57,9 @@ def test_concurrent_repeats_with_an_attachment_make_one_message(advisor, group):
     first, second = run_concurrently(send, send)
 
     assert first == second
+
+
+def test_media_url_is_readable_by_a_member(advisor, teammate, group):
+    message = send_chat_message(advisor, group, mediaIds=[upload_file(advisor)["id"]])
+
+    assert [teammate.get(url).status_code for url in message["mediaUrls"]] == [200]

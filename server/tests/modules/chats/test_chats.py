@@ -80,6 +80,31 @@ def test_rename_reaches_the_other_members(advisor, teammate, group):
     assert teammate.list_events("chat.updated")[-1]["chat"]["name"] == "Becker rollover"
 
 
+def test_added_member_is_announced_to_the_others(advisor, teammate, admin, group):
+    advisor.post(f"/chats/{group['id']}/members", json={"memberIds": [admin.id]})
+
+    member_ids = teammate.list_events("chat.updated")[-1]["chat"]["memberIds"]
+    assert sorted(member_ids) == sorted([advisor.id, teammate.id, admin.id])
+
+
+def test_member_cannot_remove_another(advisor, teammate, group):
+    assert remove_chat_member(teammate, group, advisor).status_code == 403
+
+
+def test_member_can_leave(advisor, teammate, group):
+    remove_chat_member(teammate, group, teammate)
+
+    assert find_chat(advisor, group)["memberIds"] == [advisor.id]
+
+
+def test_admin_in_the_chat_can_remove_its_creator(advisor, admin):
+    chat = create_chat(advisor, [admin])
+
+    remove_chat_member(admin, chat, advisor)
+
+    assert find_chat(admin, chat)["memberIds"] == [admin.id]
+
+
 def test_removed_member_receives_no_later_event(advisor, teammate, group):
     remove_chat_member(advisor, group, teammate)
 
@@ -105,7 +130,8 @@ def test_removed_member_cannot_read_the_history(advisor, teammate, group):
 def test_pin_is_personal(advisor, teammate, group):
     advisor.put(f"/chats/{group['id']}/pin", json={"isPinned": True})
 
-    assert [find_chat(member, group)["isPinned"] for member in (advisor, teammate)] == [True, False]
+    pins = [find_chat(member, group)["pinnedBy"] for member in (advisor, teammate)]
+    assert pins == [[advisor.id], []]
 
 
 def test_messages_during_paging_skip_and_repeat_no_chat(advisor, teammate):

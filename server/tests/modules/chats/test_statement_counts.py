@@ -56,10 +56,10 @@ def test_message_page_takes_two_statements(advisor, group, record_chat_statement
 
 
 @pytest.mark.parametrize("chat_count", [1, 10])
-def test_chat_page_takes_two_statements(advisor, teammate, record_chat_statements, chat_count):
+def test_chat_page_takes_three_statements(advisor, teammate, record_chat_statements, chat_count):
     for _ in range(chat_count):
         create_chat(advisor, [teammate])
 
     statements = record_chat_statements(lambda: get_json(advisor.get("/chats")))
 
-    assert len(statements) == 2, statements
+    assert len(statements) == 3, statements

@@ -55,7 +55,7 @@ function ChatHeader({ chat }: { chat: ChatResponse }) {
           {teammate ? (
             <TeammateStatus teammate={teammate} />
           ) : (
-            <StatusLabel icon={Users} label={formatCount(chat.memberCount, 'member')} />
+            <StatusLabel icon={Users} label={formatCount(chat.memberIds.length, 'member')} />
           )}
         </>
       }

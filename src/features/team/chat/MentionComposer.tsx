@@ -10,7 +10,7 @@ import { replaceSelection, type TextSelection } from '@/lib/textSelection';
 import { spacing } from '@/theme/tokens';
 
 import { listActiveColleagues, useDirectory } from '../directory';
-import { createChatMembersQuery } from '../queries';
+import { createChatQuery } from '../queries';
 import { completeMention, suggestMentions } from './mentions';
 
 const MAX_MESSAGE_LENGTH = 4000;
@@ -24,7 +24,7 @@ interface MentionComposerProps extends Omit<ComponentProps<typeof Composer>, 'ma
 export function MentionComposer({ chatId, header, tools, ...props }: MentionComposerProps) {
   const { text, onChangeText } = props;
   const inputRef = useRef<TextInput>(null);
-  const memberIds = new Set(useQuery(createChatMembersQuery(chatId)).data?.memberIds);
+  const memberIds = new Set(useQuery(createChatQuery(chatId)).data?.memberIds);
   const members = listActiveColleagues(useDirectory()).filter(({ id }) => memberIds.has(id));
   const [selection, setSelection] = useState<TextSelection>();
   const cursorIndex = Math.min(selection?.end ?? text.length, text.length);

@@ -14,6 +14,7 @@ import { getChatName, getShortName, useDirectory, type Directory } from '../dire
 import { useTogglePin } from '../mutations';
 import { getChatHref } from '../navigation';
 import { useUnsentStatus } from '../unsentStatus';
+import { isPinned } from './chatSections';
 
 export function ChatRow({ chat }: { chat: ChatResponse }) {
   const directory = useDirectory();
@@ -25,8 +26,8 @@ export function ChatRow({ chat }: { chat: ChatResponse }) {
   const openMenu = () =>
     showMenu(name, [
       {
-        label: chat.isPinned ? 'Unpin' : 'Pin',
-        icon: chat.isPinned ? PinOff : Pin,
+        label: isPinned(chat) ? 'Unpin' : 'Pin',
+        icon: isPinned(chat) ? PinOff : Pin,
         onPress: () => togglePin(chat),
       },
     ]);

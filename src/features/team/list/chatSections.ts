@@ -11,6 +11,11 @@ const SECTION_TITLES = {
 export type ChatListItem =
   { kind: 'heading'; id: string; title: string } | { kind: 'chat'; id: string; chat: ChatResponse };
 
+/** The server lists only the user's own pin. */
+export function isPinned(chat: ChatResponse): boolean {
+  return chat.pinnedBy.length > 0;
+}
+
 export const compareChats = createNewestFirstComparator<ChatResponse>(
   (chat) => chat.lastActivityAt,
 );
@@ -20,7 +25,7 @@ export function buildChatListItems(chats: readonly ChatResponse[]): ChatListItem
   const sortedChats = [...chats].sort(compareChats);
   return Object.entries(SECTION_TITLES).flatMap(([section, title]): ChatListItem[] => {
     const items = sortedChats
-      .filter((chat) => (chat.isPinned ? 'pinned' : chat.type) === section)
+      .filter((chat) => (isPinned(chat) ? 'pinned' : chat.type) === section)
       .map((chat) => ({ kind: 'chat' as const, id: chat.id, chat }));
     return items.length > 0 ? [{ kind: 'heading', id: section, title }, ...items] : [];
   });

@@ -1,10 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { addChatMembers } from '@/api/generated';
+import { addChatMembers, type ChatResponse } from '@/api/generated';
 import { ThreadLayout } from '@/components/common/messages/ThreadLayout';
-import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/Button';
 import { navigateBack, StackHeader } from '@/components/ui/headers';
@@ -14,28 +13,22 @@ import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 
 import { updateChat } from '../cache';
-import { createChatMembersQuery } from '../queries';
 import { TeammateList, toggleSelection } from './TeammateList';
 
-export function AddMembersScreen({ chatId }: { chatId: string }) {
+export function AddMembersScreen({ chat }: { chat: ChatResponse }) {
   const queryClient = useQueryClient();
-  const membersQuery = useQuery(createChatMembersQuery(chatId));
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const addition = useMutation({
     mutationFn: (memberIds: string[]) =>
-      addChatMembers({ path: { chat_id: chatId }, body: { memberIds } }),
-    onSuccess: (chat) => updateChat(queryClient, chat),
+      addChatMembers({ path: { chat_id: chat.id }, body: { memberIds } }),
+    onSuccess: (changedChat) => updateChat(queryClient, changedChat),
   });
   const candidateList = (
-    <QueryContent query={membersQuery}>
-      {({ memberIds }) => (
-        <TeammateList
-          excludedIds={memberIds}
-          selectedIds={selectedIds}
-          onPress={(id) => setSelectedIds(toggleSelection(selectedIds, id))}
-        />
-      )}
-    </QueryContent>
+    <TeammateList
+      excludedIds={chat.memberIds}
+      selectedIds={selectedIds}
+      onPress={(id) => setSelectedIds(toggleSelection(selectedIds, id))}
+    />
   );
   return (
     <Screen header={<StackHeader title="Add members" />}>

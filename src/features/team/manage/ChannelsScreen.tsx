@@ -57,7 +57,7 @@ function ChannelRow({ channel }: { channel: ChannelResponse }) {
     <ListRow
       leading={<ChatAvatar type="channel" name={channel.name} />}
       title={channel.name}
-      description={formatCount((joinedChannel ?? channel).memberCount, 'member')}
+      description={formatCount(joinedChannel?.memberIds.length ?? channel.memberCount, 'member')}
       trailing={
         joinedChannel ? (
           <StatusLabel icon={Check} label="Joined" />

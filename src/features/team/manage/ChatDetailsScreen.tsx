@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -9,7 +9,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet } from 'react-native';
 
 import { removeChatMember, type ChatResponse, type TeammateResponse } from '@/api/generated';
-import { QueryContent } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { confirmAction, showDialog, showMenu } from '@/components/ui/dialogs';
 import { StackHeader } from '@/components/ui/headers';
@@ -20,8 +19,8 @@ import { formatCount } from '@/lib/text';
 
 import { ChatAvatar } from '../ChatAvatar';
 import { getChatName, getChatTitle, useDirectory } from '../directory';
+import { isPinned } from '../list/chatSections';
 import { useOpenDirectMessage, useTogglePin } from '../mutations';
-import { createChatMembersQuery } from '../queries';
 import { TeammateStatus } from '../TeammateStatus';
 import { RenameForm } from './RenameForm';
 
@@ -53,7 +52,7 @@ export function ChatDetailsScreen({ chat }: { chat: ChatResponse }) {
         <SwitchRow
           icon={Pin}
           label="Pin to top"
-          isOn={chat.isPinned}
+          isOn={isPinned(chat)}
           disabled={pinning.isPending}
           onChange={() => pinning.mutate(chat)}
         />
@@ -114,10 +113,13 @@ function LeaveRow({ chat }: { chat: ChatResponse }) {
 
 function MemberSection({ chat }: { chat: ChatResponse }) {
   const { teammates, currentUserId } = useDirectory();
-  const membersQuery = useQuery(createChatMembersQuery(chat.id));
   const removal = useRemoveMember(chat.id);
   const opening = useOpenDirectMessage('push');
   const canChangeMembers = chat.type !== 'dm';
+  const isAdmin = teammates.some(({ id, role }) => id === currentUserId && role === 'admin');
+  const canRemoveMembers = isAdmin || chat.createdById === currentUserId;
+  const hasMenu = ({ id, isActive }: TeammateResponse) =>
+    canChangeMembers && id !== currentUserId && (isActive || canRemoveMembers);
   const openAddMembers = () =>
     router.push({ pathname: '/chats/[chatId]/add-members', params: { chatId: chat.id } });
 
@@ -138,7 +140,7 @@ function MemberSection({ chat }: { chat: ChatResponse }) {
         icon: MessageCircle,
         onPress: () => opening.mutate(member.id),
       },
-      {
+      canRemoveMembers && {
         label: `Remove from ${chat.type}`,
         icon: UserMinus,
         isDestructive: true,
@@ -147,30 +149,22 @@ function MemberSection({ chat }: { chat: ChatResponse }) {
     ]);
 
   return (
-    <QueryContent query={membersQuery}>
-      {({ memberIds }) => (
-        <Section title={formatCount(memberIds.length, 'member')}>
-          {canChangeMembers && (
-            <SectionRow icon={UserPlus} label="Add members" onPress={openAddMembers} />
-          )}
-          {teammates
-            .filter(({ id }) => memberIds.includes(id))
-            .map((member) => (
-              <SectionRow
-                key={member.id}
-                label={member.id === currentUserId ? `${member.name} (you)` : member.name}
-                value={<TeammateStatus teammate={member} />}
-                hasChevron={false}
-                onPress={
-                  canChangeMembers && member.id !== currentUserId
-                    ? () => openMemberMenu(member)
-                    : undefined
-                }
-              />
-            ))}
-        </Section>
+    <Section title={formatCount(chat.memberIds.length, 'member')}>
+      {canChangeMembers && (
+        <SectionRow icon={UserPlus} label="Add members" onPress={openAddMembers} />
       )}
-    </QueryContent>
+      {teammates
+        .filter(({ id }) => chat.memberIds.includes(id))
+        .map((member) => (
+          <SectionRow
+            key={member.id}
+            label={member.id === currentUserId ? `${member.name} (you)` : member.name}
+            value={<TeammateStatus teammate={member} />}
+            hasChevron={false}
+            onPress={hasMenu(member) ? () => openMemberMenu(member) : undefined}
+          />
+        ))}
+    </Section>
   );
 }
 
