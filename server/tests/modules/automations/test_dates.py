@@ -109,6 +109,12 @@ def test_opted_out_contact_is_skipped(advisor, rule, run_at):
     assert run_at("2027-01-13 11:00") == []
 
 
+def test_preview_leaves_out_an_opted_out_contact(advisor):
+    create_contact(advisor, birthday=TODAYS_BIRTHDAY, opted_out_by_advisor=True)
+
+    assert preview_automation(advisor, "birthday")["recipientCount"] == 0
+
+
 def test_blocked_contact_is_skipped(advisor, rule, run_at):
     create_contact(advisor, blocked=True)
 

@@ -120,6 +120,15 @@ def test_help_from_an_opted_out_number_gets_no_reply(advisor, carrier, run_worke
     assert carrier.list_texts() == []
 
 
+def test_help_from_an_opted_out_number_adds_no_canceled_reply(advisor):
+    receive_text(advisor, "STOP")
+
+    receive_text(advisor, "HELP")
+
+    messages = list_messages(advisor, start_conversation(advisor))
+    assert [message["direction"] for message in messages] == ["in", "in"]
+
+
 def test_start_to_another_firm_keeps_the_stop(advisor, other_firm_admin):
     receive_text(advisor, "STOP")
 
