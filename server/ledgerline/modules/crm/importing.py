@@ -1,4 +1,4 @@
-"""Applies the CRM's changes to contacts. Nothing here deletes a contact or changes consent.
+"""Applies the CRM's changes to contacts. Nothing here deletes a contact or clears an opt-out.
 
 The conflict rule is per field: a value that changed in the CRM since the last sync replaces the
 contact's, even if that changed too. Every other field keeps the contact's value.
@@ -14,7 +14,7 @@ from ledgerline.core.errors import ConflictError
 from ledgerline.core.phone_numbers import InvalidPhoneNumberError, normalize_phone_number
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
-from ledgerline.modules.contacts import editing
+from ledgerline.modules.consent import service as consent
 from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import Contact
 from ledgerline.modules.contacts.schemas import ContactDetails
@@ -88,11 +88,11 @@ def _merge_fields(
         details = ContactDetails.model_validate(contact).model_dump(by_alias=False) | changes
         current_phone = contact.phone
         try:
-            editing.update_contact(transaction, contact, ContactDetails(**details))
+            consent.edit_contact(transaction, contact, ContactDetails(**details))
         except ConflictError:
             # The number is another contact's, or the contact is opted out or blocked.
             details["phone"] = current_phone
-            editing.update_contact(transaction, contact, ContactDetails(**details))
+            consent.edit_contact(transaction, contact, ContactDetails(**details))
     local_fields = links.read_fields(contact)
     link.crm_fields = link.crm_fields | crm_fields
     link.local_fields = link.local_fields | {name: local_fields[name] for name in changes}

@@ -7,7 +7,14 @@ from ledgerline.modules.crm import sync
 from ledgerline.providers.crm.protocol import CrmContact
 from tests.support.accounts import get_json
 from tests.support.calls import CLIENT_NUMBER
-from tests.support.messaging import create_contact, get_only_contact, receive_text
+from tests.support.messaging import (
+    create_contact,
+    get_message,
+    get_only_contact,
+    receive_text,
+    schedule_message,
+    start_conversation,
+)
 from tests.support.summaries import connect_crm
 
 OTHER_NUMBER = "+12125550188"
@@ -148,6 +155,16 @@ def test_new_number_neither_clears_a_stop_nor_is_overwritten(advisor, crm, put_r
     contact = get_only_contact(advisor)
     assert (contact["phone"], contact["optedOut"]) == (CLIENT_NUMBER, True)
     assert crm.list_contacts()[0].phone == OTHER_NUMBER
+
+
+def test_new_number_that_has_sent_stop_cancels_the_scheduled_message(advisor, teammate, put_record):
+    put_record()
+    message = schedule_message(advisor, start_conversation(advisor), minutes=60)
+    receive_text(teammate, "STOP", sender=OTHER_NUMBER)
+
+    put_record(phone=OTHER_NUMBER)
+
+    assert get_message(advisor, message)["status"] == "canceled"
 
 
 def test_number_of_another_contact_is_skipped_and_the_rest_applied(advisor, put_record):
