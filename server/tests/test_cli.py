@@ -28,7 +28,7 @@ def test_create_team_refuses_an_unknown_timezone(runtime):
     assert result.exit_code == 2
 
 
-def test_a_missing_secret_key_stops_the_process_and_is_named(monkeypatch):
+def test_missing_secret_key_stops_the_process_and_is_named(monkeypatch):
     monkeypatch.delenv("SECRET_KEY", raising=False)
 
     with pytest.raises(SystemExit, match="SECRET_KEY: Field required"):

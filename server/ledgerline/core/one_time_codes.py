@@ -4,7 +4,9 @@ import hmac
 import secrets
 from datetime import datetime, timedelta
 from enum import Enum, auto
+from typing import Annotated
 
+from pydantic import Field
 from sqlalchemy import String
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -14,6 +16,8 @@ from ledgerline.core.transaction import Transaction
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_WRONG_ATTEMPTS = 5
+
+OneTimeCode = Annotated[str, Field(pattern=r"^[0-9]{6}$", examples=["123456"])]
 
 
 class CodeCheck(Enum):

@@ -1,7 +1,13 @@
 import re
 import unicodedata
+from typing import Annotated
+
+from pydantic import Field
 
 from ledgerline.core.errors import InvalidInputError
+
+# A number in a request, before `normalize_phone_number`.
+TypedPhoneNumber = Annotated[str, Field(max_length=40, examples=["+12125550134"])]
 
 _SEPARATORS = re.compile(r"[\s().\-/\u2010-\u2015]")
 _NORTH_AMERICAN_NUMBER = re.compile(r"1?([2-9]\d{2}[2-9]\d{6})", re.ASCII)

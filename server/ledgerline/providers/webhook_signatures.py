@@ -1,8 +1,14 @@
 import hmac
 import re
 from datetime import datetime
+from typing import Annotated
+
+from fastapi import Header
 
 MAX_CLOCK_SKEW_SECONDS = 300
+
+TimestampHeader = Annotated[str, Header(alias="X-Ledgerline-Timestamp")]
+SignatureHeader = Annotated[str, Header(alias="X-Ledgerline-Signature")]
 
 
 def is_signature_valid(

@@ -8,14 +8,15 @@ from pydantic import AfterValidator, EmailStr, Field
 
 from ledgerline.core.business_hours import BusinessHours
 from ledgerline.core.events import EventPayload
+from ledgerline.core.phone_numbers import TypedPhoneNumber
 from ledgerline.core.schemas import ApiModel, DisplayName
 from ledgerline.modules.accounts.models import Presence, Role
 
-_get_timezone_names = cache(available_timezones)
+get_timezone_names = cache(available_timezones)
 
 
 def _validate_timezone(name: str) -> str:
-    if name not in _get_timezone_names():
+    if name not in get_timezone_names():
         raise ValueError("Choose a time zone such as America/New_York.")
     return name
 
@@ -30,7 +31,7 @@ class NewUser(ApiModel):
     name: DisplayName
     email: EmailAddress
     role: Role
-    business_number: str = Field(max_length=40, examples=["+12125550100"])
+    business_number: TypedPhoneNumber
 
 
 class TeammateResponse(ApiModel):

@@ -2,9 +2,8 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field
-
 from ledgerline.core.events import EventPayload
+from ledgerline.core.one_time_codes import OneTimeCode
 from ledgerline.core.schemas import ApiModel, DisplayName
 from ledgerline.modules.accounts.schemas import EmailAddress, UserResponse
 
@@ -15,7 +14,7 @@ class RequestCodeRequest(ApiModel):
 
 class VerifyCodeRequest(ApiModel):
     email: EmailAddress
-    code: str = Field(pattern=r"^[0-9]{6}$", examples=["123456"])
+    code: OneTimeCode
     device_name: DisplayName | None = None
 
 

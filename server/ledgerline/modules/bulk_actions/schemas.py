@@ -3,8 +3,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from ledgerline.core.phone_numbers import TypedPhoneNumber
 from ledgerline.core.schemas import ApiModel, Instant
-from ledgerline.modules.messaging.schemas import ConversationResponse, TypedPhoneNumber
+from ledgerline.modules.messaging.schemas import ConversationResponse
 from ledgerline.modules.templates.rendering import TemplateVariable
 
 MAX_RECIPIENT_COUNT = 25

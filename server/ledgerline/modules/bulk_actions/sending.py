@@ -105,7 +105,6 @@ def _personalize_text(template_body: str, advisor: User, contact: Contact) -> Bu
     if variables := rendering.list_missing_variables(template_body, values):
         reason = BulkSkipReason.MISSING_VARIABLE
         return BulkSkip(phone=phone, name=name, reason=reason, missing_variables=variables)
-    body = rendering.render_body(template_body, values)
-    if len(body) > rendering.MAX_BODY_LENGTH:
+    if rendering.is_too_long(template_body, values):
         return BulkSkip(phone=phone, name=name, reason=BulkSkipReason.TOO_LONG)
-    return BulkText(phone=phone, name=name, body=body)
+    return BulkText(phone=phone, name=name, body=rendering.render_body(template_body, values))

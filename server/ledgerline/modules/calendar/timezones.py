@@ -2,11 +2,11 @@
 
 import bisect
 from datetime import UTC, date, datetime, timedelta
-from functools import cache
-from zoneinfo import ZoneInfo, available_timezones
+from zoneinfo import ZoneInfo
 
 from tzlocal.windows_tz import win_tz
 
+from ledgerline.modules.accounts.schemas import get_timezone_names
 from ledgerline.modules.calendar.icalendar import Component, parse_wall_time, unescape_text
 from ledgerline.modules.calendar.recurrence import WorkLimit, expand_rule, parse_rule
 
@@ -34,7 +34,7 @@ class FeedTimezones:
     def convert_to_utc(self, wall_time: datetime, timezone_id: str) -> datetime:
         """Raises ValueError if `timezone_id` is neither known nor defined."""
         name = win_tz.get(timezone_id, timezone_id)
-        if name in _get_iana_names():
+        if name in get_timezone_names():
             # With fold=0, a skipped or repeated time takes the earlier offset, as RFC 5545 says.
             return wall_time.replace(tzinfo=ZoneInfo(name)).astimezone(UTC)
         transitions = self._get_transitions(unescape_text(timezone_id))
@@ -64,8 +64,3 @@ class FeedTimezones:
             until_date = parse_wall_time(rule.until).date() if rule.until else self._to_date
             times += expand_rule(rule, self._from_date, min(until_date, self._to_date), self._limit)
         return [(time, offset or timedelta()) for time in times]
-
-
-@cache
-def _get_iana_names() -> set[str]:
-    return available_timezones()

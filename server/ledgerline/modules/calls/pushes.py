@@ -9,8 +9,6 @@ from ledgerline.modules.calls.models import Call, CallLeg, LegStatus
 from ledgerline.modules.notifications import service as notifications
 from ledgerline.modules.notifications.models import NotificationKind
 
-WITHHELD_CALLER_NAME = "No caller ID"
-
 
 def send_incoming_call_push(transaction: Transaction, leg_id: UUID) -> None:
     """The payload is expo-callkit-telecom's IncomingCallEvent, which it parses natively."""
@@ -23,7 +21,7 @@ def send_incoming_call_push(transaction: Transaction, leg_id: UUID) -> None:
     call = views.build_response(transaction.session.get_one(Call, leg.call_id), leg.user_id)
     caller = {
         "id": str(call.teammate_id or call.remote_number or call.id),
-        "displayName": call.remote_name or call.remote_number or WITHHELD_CALLER_NAME,
+        "displayName": call.remote_label,
     }
     # Given a number, iOS ignores displayName and looks in the phone's own contacts.
     if call.remote_number and not call.remote_name:
@@ -51,11 +49,10 @@ def notify_of_missed_call(transaction: Transaction, call_id: UUID) -> None:
     if not user_ids or is_repeated_write(transaction, uuid5(call_id, "missed-call-push")):
         return
     for user_id in user_ids:
-        response = views.build_response(call, user_id)
         notifications.notify_user(
             transaction,
             user_id,
             NotificationKind.MISSED_CALL,
-            title=response.remote_name or response.remote_number or WITHHELD_CALLER_NAME,
+            title=views.build_response(call, user_id).remote_label,
             path=f"/calls/{call_id}",
         )

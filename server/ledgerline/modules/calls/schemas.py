@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from ledgerline.core.events import EventPayload
+from ledgerline.core.phone_numbers import TypedPhoneNumber
 from ledgerline.core.schemas import ApiModel, Instant
 from ledgerline.modules.calls.models import (
     CallDirection,
@@ -16,6 +17,8 @@ from ledgerline.modules.calls.models import (
 )
 from ledgerline.providers.voice.events import EndReason
 from ledgerline.providers.voice.protocol import LegKind
+
+WITHHELD_CALLER_NAME = "Unknown caller"
 
 OfferSdp = Annotated[
     str,
@@ -109,6 +112,10 @@ class CallResponse(ApiModel):
     summary_badge: SummaryBadge | None
     version: int
 
+    @property
+    def remote_label(self) -> str:
+        return self.remote_name or self.remote_number or WITHHELD_CALLER_NAME
+
 
 class CallStateEvent(EventPayload):
     type: Literal["call.state"] = "call.state"
@@ -135,7 +142,7 @@ class MarkCallsSeenRequest(ApiModel):
 
 class PlaceCallRequest(ApiModel):
     id: UUID
-    phone: str | None = Field(default=None, max_length=40)
+    phone: TypedPhoneNumber | None = None
     teammate_id: UUID | None = None
     offer_sdp: OfferSdp
     latencies_ms: dict[str, Annotated[float, Field(ge=0, allow_inf_nan=False)]] = Field(

@@ -1,12 +1,12 @@
 from datetime import datetime
 
-from pydantic import Field
-
+from ledgerline.core.one_time_codes import OneTimeCode
+from ledgerline.core.phone_numbers import TypedPhoneNumber
 from ledgerline.core.schemas import ApiModel
 
 
 class RequestCellCodeRequest(ApiModel):
-    phone: str = Field(max_length=40, examples=["+19175550199"])
+    phone: TypedPhoneNumber
 
 
 class CellCodeResponse(ApiModel):
@@ -15,4 +15,4 @@ class CellCodeResponse(ApiModel):
 
 
 class VerifyCellNumberRequest(ApiModel):
-    code: str = Field(pattern=r"^[0-9]{6}$", examples=["123456"])
+    code: OneTimeCode

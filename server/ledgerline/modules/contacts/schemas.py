@@ -2,9 +2,10 @@ from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, StringConstraints
 
 from ledgerline.core.events import EventPayload
+from ledgerline.core.phone_numbers import TypedPhoneNumber
 from ledgerline.core.schemas import ApiModel
 
 MAX_TEXT_LENGTH = 120
@@ -31,7 +32,7 @@ ContactDate = Annotated[date, AfterValidator(_validate_year)]
 class ContactDetails(ApiModel):
     """Everything that a user can edit. Without `firstName`, the name's first word is used."""
 
-    phone: str = Field(max_length=40, examples=["+12125550134"])
+    phone: TypedPhoneNumber
     name: ContactText | None = None
     first_name: ContactText | None = None
     chat_network_id: ContactText | None = None

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Request
+from fastapi import APIRouter, Depends, Request
 
 from ledgerline.core.dependencies import CurrentRuntime
 from ledgerline.core.errors import UnauthorizedError
@@ -15,7 +15,11 @@ from ledgerline.modules.crm.schemas import (
     CrmConnectionRequest,
     CrmSettingsResponse,
 )
-from ledgerline.providers.webhook_signatures import is_signature_valid
+from ledgerline.providers.webhook_signatures import (
+    SignatureHeader,
+    TimestampHeader,
+    is_signature_valid,
+)
 
 CHECK_LIMIT = RateLimit("crm-check", 30, timedelta(minutes=10))
 
@@ -72,8 +76,8 @@ def receive_crm_webhook(
     runtime: CurrentRuntime,
     connection_id: UUID,
     body: Annotated[bytes, Depends(read_body)],
-    timestamp: Annotated[str, Header(alias="X-Ledgerline-Timestamp")] = "",
-    signature: Annotated[str, Header(alias="X-Ledgerline-Signature")] = "",
+    timestamp: TimestampHeader = "",
+    signature: SignatureHeader = "",
 ) -> None:
     """Only starts a sync sooner. The changes themselves are read from the CRM."""
     with runtime.begin() as transaction:

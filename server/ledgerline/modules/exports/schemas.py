@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from ledgerline.core.phone_numbers import TypedPhoneNumber
 from ledgerline.core.schemas import ApiModel
 from ledgerline.modules.exports.models import ExportStatus
-from ledgerline.modules.messaging.schemas import TypedPhoneNumber
 
 ExportDate = Annotated[date, Field(ge=date(1970, 1, 1), le=date(2200, 1, 1))]
 

@@ -4,24 +4,26 @@ from http import HTTPStatus
 from typing import Annotated, Literal, TypeVar
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Request
+from fastapi import APIRouter, Depends, Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import Base64Bytes, Field, ValidationError
 
 from ledgerline.core.dependencies import CurrentRuntime
 from ledgerline.core.errors import UnauthorizedError
+from ledgerline.core.phone_numbers import TypedPhoneNumber
 from ledgerline.core.schemas import ApiModel
 from ledgerline.modules.inbound.service import InboundMessage, receive_message_with_files
 from ledgerline.modules.media.schemas import MAX_ATTACHMENT_COUNT
 from ledgerline.modules.messaging import reports
 from ledgerline.modules.messaging.models import AttemptStatus, Channel
 from ledgerline.providers.submission import MessageFile
+from ledgerline.providers.webhook_signatures import SignatureHeader, TimestampHeader
 
 PayloadT = TypeVar("PayloadT", bound=ApiModel)
 
 
 class ChatNetworkSender(ApiModel):
-    phone: str = Field(max_length=40)
+    phone: TypedPhoneNumber
     chat_network_id: str = Field(min_length=1, max_length=120)
 
 
@@ -33,7 +35,7 @@ class ChatNetworkFile(ApiModel):
 
 class ChatNetworkMessage(ApiModel):
     id: str = Field(min_length=1, max_length=255)
-    business_number: str = Field(max_length=40)
+    business_number: TypedPhoneNumber
     sender: ChatNetworkSender
     text: str = Field(default="", max_length=65_536)
     files: list[ChatNetworkFile] = Field(default=[], max_length=MAX_ATTACHMENT_COUNT)
@@ -47,8 +49,8 @@ class ChatNetworkReport(ApiModel):
 async def read_signed_body(
     runtime: CurrentRuntime,
     request: Request,
-    timestamp: Annotated[str, Header(alias="X-Ledgerline-Timestamp")] = "",
-    signature: Annotated[str, Header(alias="X-Ledgerline-Signature")] = "",
+    timestamp: TimestampHeader = "",
+    signature: SignatureHeader = "",
 ) -> bytes:
     gateway = runtime.providers.chat_network
     if gateway is None or not signature:

@@ -11,6 +11,7 @@ from ledgerline.core.errors import UnauthorizedError
 from ledgerline.modules.inbound.service import InboundMessage, receive_message
 from ledgerline.modules.messaging import reports
 from ledgerline.modules.messaging.models import AttemptStatus
+from ledgerline.providers.sms.kannel import UCS2_CODING
 
 # Type 4, "queued on the SMSC", adds nothing to type 8.
 STATUS_BY_REPORT_TYPE = {
@@ -19,7 +20,6 @@ STATUS_BY_REPORT_TYPE = {
     8: AttemptStatus.SENT,
     16: AttemptStatus.FAILED,
 }
-UCS2_CODING = 2
 
 
 async def verify_callback_secret(runtime: CurrentRuntime, secret: str = "") -> None:

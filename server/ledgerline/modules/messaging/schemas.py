@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from ledgerline.core.events import EventPayload
+from ledgerline.core.phone_numbers import TypedPhoneNumber
 from ledgerline.core.schemas import ApiModel, Instant
 from ledgerline.modules.contacts.schemas import ContactResponse
 from ledgerline.modules.media.schemas import MediaIds, MediaResponse
@@ -21,7 +22,6 @@ from ledgerline.modules.templates.rendering import MAX_BODY_LENGTH
 MAX_GROUP_SIZE = 10
 
 MessageBody = Annotated[str, Field(max_length=MAX_BODY_LENGTH)]
-TypedPhoneNumber = Annotated[str, Field(max_length=40, examples=["+12125550134"])]
 
 
 class InboxFilter(StrEnum):

@@ -15,6 +15,7 @@ from ledgerline.modules.accounts.models import User
 from ledgerline.modules.calls import archiving, legs, views
 from ledgerline.modules.calls.changes import lock_call
 from ledgerline.modules.calls.models import Call
+from ledgerline.modules.calls.schemas import WITHHELD_CALLER_NAME
 from ledgerline.modules.notifications import service as notifications
 from ledgerline.modules.notifications.models import NotificationKind
 from ledgerline.modules.receptionist.models import ReceptionistMessage, ReceptionistMessageStatus
@@ -68,7 +69,7 @@ def finish_message(
             transaction,
             message.owner_id,
             NotificationKind.RECEPTIONIST_MESSAGE,
-            title=message.caller_name or message.caller_number or "Private number",
+            title=message.caller_name or message.caller_number or WITHHELD_CALLER_NAME,
             path=f"/calls/{call.id}",
             message_text=message.reason,
         )

@@ -94,7 +94,7 @@ def record_decision(
     transaction: Transaction, admin: Actor, flagged_message_id: UUID, request: ReviewDecisionRequest
 ) -> ReviewDecision:
     """An escalated message can be approved later. Approval is final."""
-    flagged = _get_flagged_message(transaction, admin, flagged_message_id, with_lock=True)
+    flagged = _get_flagged_message(transaction, admin, flagged_message_id, is_locking=True)
     if is_repeated_write(transaction, request.id, admin.user_id, flagged.id, request):
         return transaction.session.get_one(ReviewDecision, request.id)
     permission = _get_permission(transaction, admin, flagged)
@@ -126,9 +126,11 @@ def record_decision(
 
 
 def _get_flagged_message(
-    transaction: Transaction, admin: Actor, flagged_message_id: UUID, *, with_lock: bool = False
+    transaction: Transaction, admin: Actor, flagged_message_id: UUID, *, is_locking: bool = False
 ) -> FlaggedMessage:
-    flagged = transaction.session.get(FlaggedMessage, flagged_message_id, with_for_update=with_lock)
+    flagged = transaction.session.get(
+        FlaggedMessage, flagged_message_id, with_for_update=is_locking
+    )
     if flagged is None or flagged.team_id != admin.team_id:
         raise NotFoundError("This message was not found.")
     return flagged

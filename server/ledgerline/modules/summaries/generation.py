@@ -154,11 +154,10 @@ def _split_lines(lines: list[SpeakerLine], max_length: int) -> Iterator[list[Spe
 def _store_draft(transaction: Transaction, call: Call, summary: CallSummary, body: str) -> None:
     summary.status, summary.body = SummaryStatus.DRAFT, body
     service.publish_summary(transaction, call, summary, SummaryReadyEvent)
-    view = views.build_response(call, summary.owner_id)
     notifications.notify_user(
         transaction,
         summary.owner_id,
         NotificationKind.SUMMARY_READY,
-        title=view.remote_name or view.remote_number or "Private number",
+        title=views.build_response(call, summary.owner_id).remote_label,
         path=f"/calls/{call.id}",
     )

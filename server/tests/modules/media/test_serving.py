@@ -123,7 +123,7 @@ def test_client_link_expires(advisor, client, clock):
         ("bytes=0-1,4-5", 200, None, b"0123456789"),
     ],
 )
-def test_range_request(
+def test_range_header_selects_the_bytes(
     advisor, client, range_header, expected_status, expected_range, expected_content
 ):
     url = create_link(advisor, upload_file(advisor, b"0123456789", "Digits.txt"))["url"]

@@ -39,6 +39,12 @@ def test_edited_text_becomes_a_crm_note(call, crm, run_workers):
     run_workers()
 
     assert [note.body for note in crm.list_notes()] == ["Retires in July."]
+
+
+def test_summary_is_shared_once_the_crm_has_its_note(call, crm, run_workers):
+    approve_summary(call, "crm")
+    run_workers()
+
     assert fetch_summary(call)["status"] == "shared"
     assert call.fetch()["summaryBadge"] == "shared_to_crm"
 
