@@ -151,3 +151,11 @@ test('an unconfirmed text warns that the client may have it', async () => {
 
   expect(await screen.findByText('The client may already have it.')).toBeVisible();
 });
+
+test('the header shows whether the contact is in the firm’s CRM', async () => {
+  server.on('GET /team', () => ({ crmConnected: true }));
+
+  await openConversation();
+
+  expect(await screen.findByText('Not in CRM')).toBeVisible();
+});
