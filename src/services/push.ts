@@ -12,7 +12,7 @@ export interface PushNotification {
 
 export interface PushService {
   getPermission(): Promise<PushPermission>;
-  /** Asks for permission if the user has never answered. Resolves to null unless it is granted. */
+  /** Asks for permission, at most once per launch. Resolves to null unless it is granted. */
   register(): Promise<PushRegistration | null>;
   /** Invalidates the token with Apple or Google, for when the server cannot be told. */
   unregister(): Promise<void>;

@@ -28,14 +28,29 @@ function launchFromNotification(path) {
 }
 
 test('registering asks for permission and returns the device token', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    status: 'undetermined',
+    canAskAgain: true,
+  });
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
 
   expect(await createPushService().register()).toEqual({ platform: 'ios', token: 'apns-token' });
 });
 
-test('a user who refused is not asked again', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
+test('Android, which reports denied before it has asked, is asked once per launch', async () => {
+  const refusal = { status: 'denied', granted: false, canAskAgain: true };
+  Notifications.getPermissionsAsync.mockResolvedValue(refusal);
+  Notifications.requestPermissionsAsync.mockResolvedValue(refusal);
+  const push = createPushService();
+
+  await push.register();
+  await push.register();
+
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a user who refused for good is not asked again', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
 
   await createPushService().register();
 

@@ -8,6 +8,7 @@ const ANDROID_CHANNEL_ID = 'default';
 
 export function createPushService(): PushService {
   let visiblePath: string | undefined;
+  let hasRequestedPermission = false;
 
   Notifications.setNotificationHandler({
     async handleNotification(notification) {
@@ -31,7 +32,9 @@ export function createPushService(): PushService {
         importance: Notifications.AndroidImportance.HIGH,
       });
       let permission = await Notifications.getPermissionsAsync();
-      if (permission.status === 'undetermined') {
+      // Not by `status`, which Android reports as denied before the user has ever been asked.
+      if (!permission.granted && permission.canAskAgain && !hasRequestedPermission) {
+        hasRequestedPermission = true;
         permission = await Notifications.requestPermissionsAsync();
       }
       if (!permission.granted) return null;
