@@ -1,14 +1,13 @@
 import { mediaPicker } from '@/services/native/mediaPicker';
 import type { Services } from '@/services/types';
 
+import { fakeSystemCalls } from '../fakeCalls';
 import { createFakePushService } from '../fakePush';
 import { openAuthSession } from './authSession';
-import { capturePermissions, recordVideo } from './capture';
-import { fileStorage } from './fileStorage';
-
-import { fakeSystemCalls } from '../fakeCalls';
 import { createBrowserCallAudio } from './callAudio';
+import { capturePermissions, recordVideo } from './capture';
 import { dateTimePicker } from './dateTimePicker';
+import { fileStorage } from './fileStorage';
 
 /** End-to-end tests set this key to the address of their own server. */
 const API_URL_KEY = 'ledgerline-dev.apiUrl';

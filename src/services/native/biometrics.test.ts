@@ -4,6 +4,7 @@ import { biometrics } from './biometrics';
 
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
+  authenticateAsync: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
 
@@ -16,4 +17,10 @@ test.each([
   );
 
   expect(await biometrics.isAvailable()).toBe(isAvailable);
+});
+
+test('a canceled prompt does not authenticate', async () => {
+  LocalAuthentication.authenticateAsync.mockResolvedValue({ success: false, error: 'user_cancel' });
+
+  expect(await biometrics.authenticate('Unlock Ledgerline')).toBe(false);
 });

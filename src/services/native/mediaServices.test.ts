@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
@@ -7,6 +8,7 @@ import { compressVideo } from './compressVideo';
 import { createFileStorage } from './fileStorage';
 import { mediaPicker } from './mediaPicker';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
@@ -44,6 +46,31 @@ test('a shared copy stays in its directory whatever its name', async () => {
   await createFileStorage().share(createCachedFile('source.pdf'), '../Plan.pdf');
 
   expect(shareAsync.mock.calls[0][0]).toMatch(/shared\/\.\._Plan\.pdf$/);
+});
+
+test('a saved file is listed by its key', async () => {
+  const storage = createFileStorage();
+
+  await storage.save('listed.pdf', createCachedFile('picked.pdf'));
+
+  expect(await storage.listKeys()).toContain('listed.pdf');
+});
+
+test('shared copies can be deleted', async () => {
+  const storage = createFileStorage();
+  await storage.share(createCachedFile('source.pdf'), 'Plan.pdf');
+
+  await storage.deleteSharedCopies();
+
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
+
+test('a picked document keeps its name', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///1.pdf', name: 'Trust.pdf' }] });
+
+  expect(await mediaPicker.pickDocuments()).toEqual([
+    { uri: 'file:///1.pdf', fileName: 'Trust.pdf' },
+  ]);
 });
 
 test('the camera gets its limit in seconds', async () => {
