@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import type { CalendarConnectionDetails } from '@/api/generated';
 import { StatusLabel } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
-import { InlineButton } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Layout';
+import { Chip } from '@/components/ui/Chips';
+import { Column, Row } from '@/components/ui/Layout';
 import { formatDayAndTime } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
@@ -42,10 +42,9 @@ export function CalendarNotices({
           title="Sync failed"
           description={`Last updated: ${formatDayAndTime(connection.syncedAt)}`}
         >
-          <InlineButton
-            label="Check connection"
-            onPress={() => router.push('/settings/calendar')}
-          />
+          <Row>
+            <Chip label="Check connection" onPress={() => router.push('/settings/calendar')} />
+          </Row>
         </Banner>
       )}
       {notices.map((notice) => (

@@ -15,16 +15,16 @@ import { TabHeader } from '@/components/ui/headers';
 import { EmptyState } from '@/components/ui/placeholders';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
-import { teammatesQuery, useCurrentUserId } from '../account/queries';
+import { listActiveColleagues, useDirectory } from '../team/directory';
 import { CalendarNotices } from './CalendarNotices';
 import { DayView } from './grid/DayView';
-import { WeekView } from './grid/WeekView';
 import { getDayInterval, parseInterval } from './intervals';
 import { calendarConnectionQuery, createEventsQuery } from './queries';
 import { TeammateBar } from './TeammateBar';
 import { useCurrentMinute } from './useCurrentMinute';
 import { useTeammateOverlay } from './useTeammateOverlay';
 import { WeekStrip } from './WeekStrip';
+import { WeekView } from './WeekView';
 
 const VIEWS = [
   { value: 'day', label: 'Day' },
@@ -41,10 +41,7 @@ export function CalendarScreen() {
   const weekStart = startOfWeek(selectedDay);
   const weekDays = Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
 
-  const userId = useCurrentUserId();
-  const teammates = (useQuery(teammatesQuery).data ?? []).filter(
-    (teammate) => teammate.isActive && teammate.id !== userId,
-  );
+  const teammates = listActiveColleagues(useDirectory());
   const selectedTeammates = teammates.filter(({ id }) => selectedIds.includes(id));
   const connection = useQuery(calendarConnectionQuery).data?.connection;
   const eventsQuery = useQuery(createEventsQuery(weekStart));
@@ -70,6 +67,7 @@ export function CalendarScreen() {
     setView('day');
   }
 
+  const isEmpty = connection === null && selectedTeammates.length === 0;
   const title = format(selectedDay, isSameYear(selectedDay, now) ? 'MMMM' : 'MMM yyyy');
   const viewControl = (
     <SegmentedControl label="View" options={VIEWS} value={view} onChange={setView} />
@@ -77,6 +75,7 @@ export function CalendarScreen() {
   return (
     <Screen header={<TabHeader title={title} actions={viewControl} />}>
       <WeekStrip
+        weekStart={weekStart}
         days={weekDays}
         selectedDay={view === 'day' ? selectedDay : null}
         today={now}
@@ -87,11 +86,12 @@ export function CalendarScreen() {
         teammates={teammates}
         selectedTeammates={selectedTeammates}
         freeTime={freeTime}
+        canSync={!isEmpty}
         onChangeSelection={setSelectedIds}
         onShowDay={showDay}
         onShowToday={isSameDay(selectedDay, now) ? undefined : () => setChosenDay(null)}
       />
-      {connection === null && selectedTeammates.length === 0 ? (
+      {isEmpty ? (
         <ScrollView>
           <EmptyState
             icon={CalendarPlus}
@@ -114,7 +114,12 @@ export function CalendarScreen() {
               view === 'day' ? (
                 <DayView {...{ events, schedules, openIntervals, now }} day={selectedDay} />
               ) : (
-                <WeekView {...{ events, schedules, now }} days={weekDays} />
+                <WeekView
+                  key={weekStart.getTime()}
+                  {...{ events, schedules, openIntervals, now }}
+                  days={weekDays}
+                  onSelectDay={showDay}
+                />
               )
             }
           </QueryContent>

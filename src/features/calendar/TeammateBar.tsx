@@ -2,27 +2,24 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { TeammateResponse } from '@/api/generated';
 import { StatusLabel } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
-import { ChoiceRow, Section } from '@/components/ui/Section';
-import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
+import { toggleSelection } from '@/lib/selection';
 import { spacing } from '@/theme/tokens';
 
+import { pickTeammates } from './pickTeammates';
 import type { FreeTime } from './schedules';
-
-/** More columns than this leave no room for their labels on a phone. */
-const MAX_TEAMMATE_COUNT = 4;
+import { SyncButton } from './SyncButton';
 
 interface TeammateBarProps {
   teammates: readonly TeammateResponse[];
   selectedTeammates: readonly TeammateResponse[];
   freeTime: FreeTime | null;
+  canSync: boolean;
   onChangeSelection(ids: string[]): void;
   onShowDay(day: Date): void;
   /** Undefined while today is shown. */
@@ -33,16 +30,13 @@ export function TeammateBar({
   teammates,
   selectedTeammates,
   freeTime,
+  canSync,
   onChangeSelection,
   onShowDay,
   onShowToday,
 }: TeammateBarProps) {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectedIds = selectedTeammates.map(({ id }) => id);
-  const toggleTeammate = (id: string) =>
-    onChangeSelection(
-      selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
-    );
+
   return (
     <View>
       <ScrollView
@@ -56,7 +50,9 @@ export function TeammateBar({
             icon={Plus}
             label="Teammate"
             aria-label="Add teammate"
-            onPress={() => setIsPickerOpen(true)}
+            onPress={() =>
+              pickTeammates({ teammates, initialIds: selectedIds, onChange: onChangeSelection })
+            }
           />
         )}
         {selectedTeammates.map(({ id, name }) => (
@@ -66,28 +62,12 @@ export function TeammateBar({
             label={name}
             aria-label={`Remove ${name}`}
             isSelected
-            onPress={() => toggleTeammate(id)}
+            onPress={() => onChangeSelection(toggleSelection(selectedIds, id))}
           />
         ))}
+        <View style={styles.sync}>{canSync && <SyncButton />}</View>
       </ScrollView>
       {freeTime && <FreeTimeLabel {...freeTime} onShowDay={onShowDay} />}
-      <Sheet isOpen={isPickerOpen} title="Compare with" onClose={() => setIsPickerOpen(false)}>
-        <Section
-          footer={`Choose up to ${MAX_TEAMMATE_COUNT}. You see when they’re busy, never what the event is.`}
-        >
-          {teammates.map(({ id, name }) => (
-            <ChoiceRow
-              key={id}
-              role="checkbox"
-              label={name}
-              isSelected={selectedIds.includes(id)}
-              disabled={selectedIds.length >= MAX_TEAMMATE_COUNT && !selectedIds.includes(id)}
-              onPress={() => toggleTeammate(id)}
-            />
-          ))}
-        </Section>
-        <Button label="Done" onPress={() => setIsPickerOpen(false)} />
-      </Sheet>
     </View>
   );
 }
@@ -112,6 +92,7 @@ function FreeTimeLabel({ label, time, onShowDay }: FreeTime & Pick<TeammateBarPr
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  chips: { flexGrow: 1, gap: spacing.sm, paddingLeft: spacing.lg, paddingBottom: spacing.xs },
+  sync: { marginLeft: 'auto' },
   freeTime: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { RefreshControl } from 'react-native';
 
 import { buildPage, FakeServer } from '@/testing/FakeServer';
-import { renderApp } from '@/testing/renderApp';
+import { pressButton, renderApp } from '@/testing/renderApp';
 
 function buildConnectionResponse(errorMessage) {
   const now = new Date();
@@ -18,7 +18,7 @@ function buildConnectionResponse(errorMessage) {
   };
 }
 
-test('pulling down syncs the feed and shows the result', async () => {
+async function renderCalendarWithFailingFeed() {
   const server = new FakeServer();
   let errorMessage = null;
   server.on('GET /calendar/connection', () => buildConnectionResponse(errorMessage));
@@ -29,8 +29,20 @@ test('pulling down syncs the feed and shows the result', async () => {
   });
   await renderApp(server, { path: '/calendar' });
   await screen.findByLabelText(/^Current time/);
+}
+
+test('pulling down syncs the feed and shows the result', async () => {
+  await renderCalendarWithFailingFeed();
 
   await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('Sync failed')).toBeOnTheScreen();
+});
+
+test('the sync button syncs the feed and shows the result', async () => {
+  await renderCalendarWithFailingFeed();
+
+  await pressButton('Sync calendar');
 
   expect(await screen.findByText('Sync failed')).toBeOnTheScreen();
 });

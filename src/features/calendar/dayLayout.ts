@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 import type { CalendarEventResponse } from '@/api/generated';
 
-import { getDayInterval, type Interval } from './intervals';
+import { getDayInterval, parseInterval, type Interval } from './intervals';
 
 const DAY_MINUTES = 24 * 60;
 /** A shorter block could not hold its title or be tapped. */
@@ -18,6 +18,23 @@ export interface BlockPosition {
 export function isAllDayEventOn({ startDate, endDate }: CalendarEventResponse, day: Date): boolean {
   const date = format(day, 'yyyy-MM-dd');
   return startDate !== null && endDate !== null && startDate <= date && date < endDate;
+}
+
+export function listTimedEvents(events: readonly CalendarEventResponse[]) {
+  return events
+    .filter(({ startDate }) => startDate === null)
+    .map((event) => ({ ...parseInterval(event), event }));
+}
+
+/** Returns the `events` that touch `day`: those that last all day, then the others by start. */
+export function listDayEvents(
+  events: readonly CalendarEventResponse[],
+  day: Date,
+): CalendarEventResponse[] {
+  return [
+    ...events.filter((event) => isAllDayEventOn(event, day)),
+    ...layOutBlocks(listTimedEvents(events), day).map(({ event }) => event),
+  ];
 }
 
 /** By the clock, so that a block stays beside its hour label on a day of 23 or 25 hours. */

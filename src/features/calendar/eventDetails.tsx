@@ -9,18 +9,14 @@ import { showDialog } from '@/components/ui/dialogs';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 
-import { parseInterval } from './intervals';
-import { formatEventDays, formatTimeRange, getEventTitle } from './labels';
+import { formatEventDays, formatEventTime, getEventTitle } from './labels';
 
 export function showEventDetails(event: CalendarEventResponse): void {
   void showDialog(getEventTitle(event), () => (
     <>
       <Section>
         <SectionRow icon={CalendarIcon} label={formatEventDays(event)} />
-        <SectionRow
-          icon={Clock}
-          label={event.startDate ? 'All day' : formatTimeRange(parseInterval(event))}
-        />
+        <SectionRow icon={Clock} label={formatEventTime(event)} />
         {event.location !== '' && <SectionRow icon={MapPin} label={event.location} />}
         <SectionRow icon={Users} label={`Teammates see you as ${event.isBusy ? 'busy' : 'free'}`} />
       </Section>

@@ -1,12 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { CalendarEventResponse } from '@/api/generated';
 import { formatDay, formatTime } from '@/lib/dates';
 
-import type { Interval } from './intervals';
+import { parseInterval, type Interval } from './intervals';
 
 export function getEventTitle(event: CalendarEventResponse): string {
   return event.title || 'Untitled event';
@@ -28,4 +29,26 @@ export function formatEventDays({ start, startDate, endDate }: CalendarEventResp
   return isSameDay(firstDay, lastDay)
     ? formatDay(firstDay)
     : `${formatDay(firstDay)} – ${formatDay(lastDay)}`;
+}
+
+/** "10:00 – 11:00 AM" or "All day" */
+export function formatEventTime(event: CalendarEventResponse): string {
+  return event.startDate ? 'All day' : formatTimeRange(parseInterval(event));
+}
+
+/** "10:00 – 11:00 AM, Office" */
+export function formatEventDetails(event: CalendarEventResponse): string {
+  return [formatEventTime(event), event.location].filter(Boolean).join(', ');
+}
+
+/** What a screen reader says for the event. */
+export function describeEvent(event: CalendarEventResponse): string {
+  return `${getEventTitle(event)}, ${formatEventDays(event)}, ${formatEventDetails(event)}`;
+}
+
+/** "Jan 10 – 16" or "Jan 31 – Feb 6" */
+export function formatWeek(weekStart: Date): string {
+  const lastDay = addDays(weekStart, 6);
+  const lastDayPattern = isSameMonth(weekStart, lastDay) ? 'd' : 'MMM d';
+  return `${format(weekStart, 'MMM d')} – ${format(lastDay, lastDayPattern)}`;
 }

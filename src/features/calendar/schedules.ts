@@ -4,13 +4,18 @@ import type { AvailabilityResponse, TeammateResponse } from '@/api/generated';
 import { formatDayAndTime, formatTime } from '@/lib/dates';
 import { joinNames } from '@/lib/text';
 
+import { getFirstName } from '../team/directory';
 import {
   clipIntervals,
   containsInterval,
   findFreeTime,
   parseInterval,
+  subtractIntervals,
   type Interval,
 } from './intervals';
+
+/** A shorter gap between two busy blocks has no room for its label. */
+const MIN_FREE_DURATION_MS = 30 * 60_000;
 
 /** When one person is busy. */
 export interface Schedule {
@@ -21,17 +26,13 @@ export interface Schedule {
   knownInterval: Interval | null;
 }
 
-export function getFirstName({ name }: TeammateResponse): string {
-  return name.split(' ')[0] ?? name;
-}
-
 export function buildTeammateSchedule(
   teammate: TeammateResponse,
   { busyBlocks, knownPeriod }: AvailabilityResponse,
 ): Schedule {
   return {
     id: teammate.id,
-    firstName: getFirstName(teammate),
+    firstName: getFirstName(teammate.name),
     busyIntervals: busyBlocks.map(parseInterval),
     knownInterval: knownPeriod && parseInterval(knownPeriod),
   };
@@ -39,6 +40,15 @@ export function buildTeammateSchedule(
 
 export function isScheduleKnown({ knownInterval }: Schedule, interval: Interval): boolean {
   return knownInterval !== null && containsInterval(knownInterval, interval);
+}
+
+export function listFreeIntervals(
+  { busyIntervals }: Schedule,
+  openIntervals: readonly Interval[],
+): Interval[] {
+  return subtractIntervals(openIntervals, busyIntervals).filter(
+    ({ start, end }) => end - start >= MIN_FREE_DURATION_MS,
+  );
 }
 
 export interface FreeTime {

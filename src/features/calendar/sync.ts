@@ -6,6 +6,7 @@ import { calendarKeys } from './queries';
 
 export const calendarSync: SyncModule = {
   handleEvent(event, queryClient) {
+    if (event.type === 'team.updated') refetchCachedQueries(queryClient, calendarKeys.teammates);
     if (event.type !== 'calendar.changed') return;
     const isOwn = event.userId === useSessionStore.getState().session?.userId;
     refetchCachedQueries(

@@ -1,12 +1,12 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 
 import type { TeammateResponse } from '@/api/generated';
 import { joinNames } from '@/lib/text';
 
-import { currentTeamQuery } from '../account/queries';
-import { getDayInterval, listOpenIntervals, type Interval } from './intervals';
+import { getFirstName } from '../team/directory';
+import { clipIntervals, getDayInterval, parseInterval } from './intervals';
 import { createAvailabilityQuery, SEARCH_DAY_COUNT } from './queries';
-import { buildTeammateSchedule, describeFreeTime, getFirstName, type Schedule } from './schedules';
+import { buildTeammateSchedule, describeFreeTime, type Schedule } from './schedules';
 
 interface OverlayOptions {
   teammates: readonly TeammateResponse[];
@@ -25,7 +25,6 @@ export function useTeammateOverlay({
   selectedDay,
   now,
 }: OverlayOptions) {
-  const team = useQuery(currentTeamQuery).data;
   const queries = useQueries({
     queries: teammates.map(({ id }) => createAvailabilityQuery(id, weekStart)),
   });
@@ -34,12 +33,12 @@ export function useTeammateOverlay({
     return availability ? [buildTeammateSchedule(teammate, availability)] : [];
   });
 
-  const listOpenTimes = (bounds: Interval) =>
-    team ? listOpenIntervals(team.businessHours, team.timezone, bounds) : [];
+  // Every teammate's response carries the same hours.
+  const openIntervals =
+    queries.find(({ data }) => data)?.data?.openPeriods.map(parseInterval) ?? [];
   const { start, end } = getDayInterval(selectedDay, SEARCH_DAY_COUNT);
   const isPast = getDayInterval(selectedDay).end <= now.getTime();
   const canCompare =
-    team &&
     ownSchedule &&
     !isPast &&
     schedules.length === teammates.length &&
@@ -49,15 +48,19 @@ export function useTeammateOverlay({
   function createNotice(prefix: string, isAffected: (query: (typeof queries)[number]) => unknown) {
     const names = teammates
       .filter((_, index) => queries[index] && isAffected(queries[index]))
-      .map(getFirstName);
+      .map(({ name }) => getFirstName(name));
     return names.length > 0 ? [`${prefix} ${joinNames(names)}.`] : [];
   }
 
   return {
     schedules,
-    openIntervals: listOpenTimes(getDayInterval(selectedDay)),
+    openIntervals,
     freeTime: canCompare
-      ? describeFreeTime([ownSchedule, ...schedules], listOpenTimes(searchInterval), now)
+      ? describeFreeTime(
+          [ownSchedule, ...schedules],
+          clipIntervals(openIntervals, searchInterval),
+          now,
+        )
       : null,
     notices: [
       ...createNotice('No calendar is connected for', ({ data }) => data && !data.knownPeriod),

@@ -21,10 +21,15 @@ export function getTeammateName({ teammates }: Directory, userId: string): strin
   return teammates.find(({ id }) => id === userId)?.name ?? 'Teammate';
 }
 
+/** Skips a title or an initial: "Ana" for "Dr. Ana Ruiz". */
+export function getFirstName(name: string): string {
+  return name.split(/\s+/).find((word) => !word.endsWith('.')) ?? name;
+}
+
 /** "You", or a first name. */
 export function getShortName(directory: Directory, userId: string): string {
   if (userId === directory.currentUserId) return 'You';
-  return getTeammateName(directory, userId).replace(/\s.*/, '');
+  return getFirstName(getTeammateName(directory, userId));
 }
 
 /** Returns the other member of a DM. */

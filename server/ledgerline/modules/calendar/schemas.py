@@ -69,6 +69,8 @@ class AvailabilityResponse(ApiModel):
     known_period: Period | None
     is_outdated: bool
     busy_blocks: list[Period]
+    # The firm's hours. The app's JavaScript engine cannot convert between timezones reliably.
+    open_periods: list[Period]
 
 
 class CalendarChangedEvent(EventPayload):

@@ -11,6 +11,7 @@ from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.calendar.models import CalendarConnection, CalendarEvent
+from ledgerline.modules.calendar.periods import list_open_periods, merge_intervals
 from ledgerline.modules.calendar.schemas import (
     AvailabilityResponse,
     CalendarConnectionDetails,
@@ -59,25 +60,19 @@ def get_availability(
     accounts.get_active_teammate(transaction, actor.team_id, user_id)
     connection = transaction.session.get(CalendarConnection, user_id)
     intervals = transaction.session.execute(
-        select(CalendarEvent.start, CalendarEvent.end)
-        .where(
+        select(CalendarEvent.start, CalendarEvent.end).where(
             _filter_events(user_id, period),
             CalendarEvent.is_busy,
             CalendarEvent.end > CalendarEvent.start,
         )
-        .order_by(CalendarEvent.start)
     )
-    blocks: list[Period] = []
-    for start, end in intervals:
-        if blocks and start <= blocks[-1].end:
-            blocks[-1].end = max(blocks[-1].end, end)
-        else:
-            blocks.append(Period(start=start, end=end))
+    team = accounts.get_team(transaction, actor.team_id)
     return AvailabilityResponse(
         user_id=user_id,
         known_period=get_known_period(connection.synced_at) if connection else None,
         is_outdated=connection is not None and connection.error_message is not None,
-        busy_blocks=blocks,
+        busy_blocks=merge_intervals(intervals),
+        open_periods=list_open_periods(team.business_hours, team.timezone, period),
     )
 
 

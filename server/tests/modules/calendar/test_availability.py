@@ -49,3 +49,9 @@ def test_availability_is_outdated_while_refreshes_fail(advisor, teammate, runtim
     advisor.post("/calendar/connection/refresh")
 
     assert get_availability(teammate, advisor)["isOutdated"]
+
+
+def test_availability_carries_the_hours_of_the_firm(advisor, teammate):
+    expected = {"start": "2027-01-13T14:00:00Z", "end": "2027-01-13T22:00:00Z"}
+
+    assert expected in get_availability(teammate, advisor)["openPeriods"]

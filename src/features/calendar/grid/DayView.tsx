@@ -2,36 +2,29 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarEventResponse } from '@/api/generated';
-import { spacing } from '@/theme/tokens';
 
-import { isAllDayEventOn, layOutBlocks } from '../dayLayout';
-import { getDayInterval, subtractIntervals, type Interval } from '../intervals';
-import { isScheduleKnown, type Schedule } from '../schedules';
-import { AllDayEvents, AvailabilityBlock, EventBlock, listTimedEvents } from './blocks';
+import { isAllDayEventOn, layOutBlocks, listTimedEvents } from '../dayLayout';
+import { clipIntervals, getDayInterval, type Interval } from '../intervals';
+import { isScheduleKnown, listFreeIntervals, type Schedule } from '../schedules';
+import { AllDayEvents, AvailabilityBlock, EventBlock } from './blocks';
 import { CurrentTimeLine, TimeGrid } from './TimeGrid';
-
-const LEFT_MARGIN = 60;
-/** A shorter gap between two busy blocks has no room for its label. */
-const MIN_FREE_DURATION_MS = 30 * 60_000;
 
 interface DayViewProps {
   day: Date;
   events: readonly CalendarEventResponse[];
   schedules: readonly Schedule[];
-  /** The firm's hours on `day`. A teammate is shown as free only within them. */
+  /** The firm's hours. A teammate is shown as free only within them. */
   openIntervals: readonly Interval[];
   now: Date;
 }
 
 export function DayView({ day, events, schedules, openIntervals, now }: DayViewProps) {
   const allDayEvents = events.filter((event) => isAllDayEventOn(event, day));
-  const knownSchedules = schedules.filter((schedule) =>
-    isScheduleKnown(schedule, getDayInterval(day)),
-  );
+  const bounds = getDayInterval(day);
+  const dayOpenIntervals = clipIntervals(openIntervals, bounds);
+  const knownSchedules = schedules.filter((schedule) => isScheduleKnown(schedule, bounds));
   return (
     <TimeGrid
-      leftMargin={LEFT_MARGIN}
-      rightMargin={spacing.lg}
       now={now}
       allDayContent={allDayEvents.length > 0 && <AllDayEvents events={allDayEvents} />}
     >
@@ -42,7 +35,7 @@ export function DayView({ day, events, schedules, openIntervals, now }: DayViewP
       </View>
       {knownSchedules.map((schedule) => (
         <View key={schedule.id} style={styles.teammateColumn}>
-          {layOutBlocks(listAvailability(schedule, openIntervals), day).map((block) => (
+          {layOutBlocks(listAvailability(schedule, dayOpenIntervals), day).map((block) => (
             <AvailabilityBlock
               key={block.start}
               name={schedule.firstName}
@@ -58,13 +51,13 @@ export function DayView({ day, events, schedules, openIntervals, now }: DayViewP
   );
 }
 
-function listAvailability({ busyIntervals }: Schedule, openIntervals: readonly Interval[]) {
-  const freeIntervals = subtractIntervals(openIntervals, busyIntervals).filter(
-    ({ start, end }) => end - start >= MIN_FREE_DURATION_MS,
-  );
+function listAvailability(schedule: Schedule, openIntervals: readonly Interval[]) {
   return [
-    ...busyIntervals.map((interval) => ({ ...interval, isBusy: true })),
-    ...freeIntervals.map((interval) => ({ ...interval, isBusy: false })),
+    ...schedule.busyIntervals.map((interval) => ({ ...interval, isBusy: true })),
+    ...listFreeIntervals(schedule, openIntervals).map((interval) => ({
+      ...interval,
+      isBusy: false,
+    })),
   ];
 }
 

@@ -14,11 +14,10 @@ import { HOUR_HEIGHT, MINUTE_HEIGHT } from './dimensions';
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const FIRST_WORKING_HOUR = 8;
 const LATEST_INITIAL_HOUR = 12;
+const LABEL_WIDTH = 60;
 const LABEL_PROPS = { variant: 'caption', color: 'textSecondary', align: 'right' } as const;
 
 interface TimeGridProps {
-  leftMargin: number;
-  rightMargin: number;
   now: Date;
   /** All-day events, which stay above the hours. */
   allDayContent: ReactNode;
@@ -27,28 +26,25 @@ interface TimeGridProps {
 }
 
 /** Twenty-four scrolling hours. It opens on the working day, near the current time. */
-export function TimeGrid({ leftMargin, rightMargin, now, allDayContent, children }: TimeGridProps) {
+export function TimeGrid({ now, allDayContent, children }: TimeGridProps) {
   const { separator } = useColors();
   const refreshProps = useCalendarRefresh();
-  const scrollView = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [initialHour] = useState(() =>
     Math.min(Math.max(now.getHours() - 2, FIRST_WORKING_HOUR), LATEST_INITIAL_HOUR),
   );
   const [hasLayout, setHasLayout] = useState(false);
   useEffect(() => {
-    if (hasLayout) scrollView.current?.scrollTo({ y: initialHour * HOUR_HEIGHT, animated: false });
+    if (hasLayout)
+      scrollViewRef.current?.scrollTo({ y: initialHour * HOUR_HEIGHT, animated: false });
   }, [hasLayout, initialHour]);
 
   return (
     <View style={[styles.grid, { borderTopColor: separator }]}>
       {allDayContent && (
         <ScrollView style={[styles.allDay, { borderBottomColor: separator }]}>
-          <View style={[styles.allDayRow, { paddingRight: rightMargin }]}>
-            <CompactText
-              {...LABEL_PROPS}
-              numberOfLines={2}
-              style={[styles.label, { width: leftMargin }]}
-            >
+          <View style={styles.allDayRow}>
+            <CompactText {...LABEL_PROPS} numberOfLines={2} style={styles.label}>
               All day
             </CompactText>
             {allDayContent}
@@ -56,7 +52,7 @@ export function TimeGrid({ leftMargin, rightMargin, now, allDayContent, children
         </ScrollView>
       )}
       <ScrollView
-        ref={scrollView}
+        ref={scrollViewRef}
         refreshControl={<RefreshControl {...refreshProps} />}
         onContentSizeChange={() => setHasLayout(true)}
         contentContainerStyle={styles.content}
@@ -64,24 +60,19 @@ export function TimeGrid({ leftMargin, rightMargin, now, allDayContent, children
         <View>
           {HOURS.map((hour) => (
             <View key={hour} aria-hidden style={styles.hour}>
-              <CompactText
-                {...LABEL_PROPS}
-                font="mono"
-                style={[styles.label, styles.hourLabel, { width: leftMargin }]}
-              >
+              <CompactText {...LABEL_PROPS} font="mono" style={[styles.label, styles.hourLabel]}>
                 {format(new Date(2001, 0, 1, hour), 'h a')}
               </CompactText>
               <View style={[styles.hourLine, { backgroundColor: separator }]} />
             </View>
           ))}
-          <View style={[styles.columns, { left: leftMargin, right: rightMargin }]}>{children}</View>
+          <View style={styles.columns}>{children}</View>
         </View>
       </ScrollView>
     </View>
   );
 }
 
-/** Spans the column, or the row of columns, that holds it. */
 export function CurrentTimeLine({ now }: { now: Date }) {
   const backgroundColor = useColors().accentDanger;
   const top = getMinuteOfDay(now.getTime()) * MINUTE_HEIGHT;
@@ -100,13 +91,25 @@ export function CurrentTimeLine({ now }: { now: Date }) {
 const styles = StyleSheet.create({
   grid: { flex: 1, borderTopWidth: 1 },
   allDay: { flexGrow: 0, flexShrink: 0, maxHeight: 112, borderBottomWidth: 1 },
-  allDayRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  allDayRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    paddingRight: spacing.lg,
+  },
   content: { paddingVertical: spacing.lg },
   hour: { flexDirection: 'row', height: HOUR_HEIGHT },
   hourLabel: { marginTop: -8, letterSpacing: -0.6 },
   hourLine: { flex: 1, height: 1 },
-  label: { paddingRight: 6 },
-  columns: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
+  label: { width: LABEL_WIDTH, paddingRight: 6 },
+  columns: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: LABEL_WIDTH,
+    right: spacing.lg,
+    flexDirection: 'row',
+  },
   currentTime: { position: 'absolute', left: 0, right: 0, height: 1.5, pointerEvents: 'none' },
   currentTimeDot: { width: 8, height: 8, marginTop: -3.25, marginLeft: -4, borderRadius: 4 },
 });

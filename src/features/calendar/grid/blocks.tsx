@@ -9,66 +9,41 @@ import { useColors } from '@/theme/useColors';
 
 import type { BlockPosition } from '../dayLayout';
 import { showEventDetails } from '../eventDetails';
-import { parseInterval, type Interval } from '../intervals';
-import { formatEventDays, formatTimeRange, getEventTitle } from '../labels';
+import type { Interval } from '../intervals';
+import { describeEvent, formatEventDetails, formatTimeRange, getEventTitle } from '../labels';
 import { MINUTE_HEIGHT } from './dimensions';
-import { NarrowLabel } from './NarrowLabel';
 
-const LINE_HEIGHT = 20;
+/** Of a title at the largest size that `CompactText` allows. */
+const LINE_HEIGHT = 24;
 
-/** `isNarrow` is for a column of the week view. */
 interface BlockProps {
   position: BlockPosition & Interval;
-  isNarrow?: boolean;
 }
 
-export function listTimedEvents(events: readonly CalendarEventResponse[]) {
-  return events
-    .filter(({ startDate }) => startDate === null)
-    .map((event) => ({ ...parseInterval(event), event }));
-}
-
-export function EventBlock({
-  event,
-  position,
-  isNarrow,
-}: BlockProps & { event: CalendarEventResponse }) {
+export function EventBlock({ event, position }: BlockProps & { event: CalendarEventResponse }) {
   const colors = useColors();
-  const details = [formatTimeRange(position), event.location].filter(Boolean).join(', ');
   const lineCount = Math.max(1, Math.floor((getHeight(position) - spacing.sm) / LINE_HEIGHT));
-  const hasDetails = !isNarrow && lineCount > 1;
+  const hasDetails = lineCount > 1;
   return (
     <View style={[styles.frame, getFrame(position)]}>
       <View style={[styles.backdrop, { backgroundColor: colors.contentBackground }]}>
         <Touchable
-          aria-label={`${getEventTitle(event)}, ${formatEventDays(event)}, ${details}`}
+          aria-label={describeEvent(event)}
           hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
           onPress={() => showEventDetails(event)}
-          style={[
-            styles.block,
-            isNarrow && styles.narrowBlock,
-            { backgroundColor: getTint(colors.accentInfo) },
-          ]}
+          style={[styles.block, { backgroundColor: getTint(colors.accentInfo) }]}
         >
-          {isNarrow ? (
-            <NarrowLabel
-              text={getEventTitle(event)}
-              color="accentInfo"
-              verticalLength={getVerticalLength(position)}
-            />
-          ) : (
-            <CompactText
-              variant="secondary"
-              font="medium"
-              color="accentInfo"
-              numberOfLines={hasDetails ? lineCount - 1 : lineCount}
-            >
-              {getEventTitle(event)}
-            </CompactText>
-          )}
+          <CompactText
+            variant="secondary"
+            font="medium"
+            color="accentInfo"
+            numberOfLines={hasDetails ? lineCount - 1 : lineCount}
+          >
+            {getEventTitle(event)}
+          </CompactText>
           {hasDetails && (
             <CompactText variant="caption" color="textSecondary">
-              {details}
+              {formatEventDetails(event)}
             </CompactText>
           )}
         </Touchable>
@@ -82,7 +57,7 @@ export function AvailabilityBlock({
   isBusy,
   position,
   isNarrow,
-}: BlockProps & { name: string; isBusy: boolean }) {
+}: BlockProps & { name: string; isBusy: boolean; isNarrow: boolean }) {
   const colors = useColors();
   const state = isBusy ? 'Busy' : 'Free';
   const color = isBusy ? 'textPrimary' : 'accentSuccess';
@@ -101,52 +76,32 @@ export function AvailabilityBlock({
       style={[styles.frame, getFrame(position)]}
     >
       <View style={[styles.block, isNarrow && styles.narrowBlock, surface]}>
-        {isNarrow ? (
-          <NarrowLabel
-            text={`${state} ${name}`}
-            color={color}
-            verticalLength={getVerticalLength(position)}
-          />
-        ) : (
-          <>
-            <CompactText variant="caption" font="medium" color={color}>
-              {state}
-            </CompactText>
-            {getHeight(position) > 2 * LINE_HEIGHT && (
-              <CompactText variant="caption" color={color}>
-                {name}
-              </CompactText>
-            )}
-          </>
+        <CompactText variant="caption" font="medium" color={color}>
+          {state}
+        </CompactText>
+        {getHeight(position) > 2 * LINE_HEIGHT && (
+          <CompactText variant="caption" color={color}>
+            {name}
+          </CompactText>
         )}
       </View>
     </View>
   );
 }
 
-export function AllDayEvents({
-  events,
-  isNarrow,
-}: {
-  events: readonly CalendarEventResponse[];
-  isNarrow?: boolean;
-}) {
+export function AllDayEvents({ events }: { events: readonly CalendarEventResponse[] }) {
   const backgroundColor = getTint(useColors().accentInfo);
   return (
     <View style={styles.allDayEvents}>
       {events.map((event) => (
         <Touchable
           key={event.id}
-          aria-label={`${getEventTitle(event)}, ${formatEventDays(event)}, all day`}
+          aria-label={describeEvent(event)}
           hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
           onPress={() => showEventDetails(event)}
-          style={[styles.allDayEvent, isNarrow && styles.narrowBlock, { backgroundColor }]}
+          style={[styles.allDayEvent, { backgroundColor }]}
         >
-          <CompactText
-            variant={isNarrow ? 'caption' : 'secondary'}
-            font="medium"
-            color="accentInfo"
-          >
+          <CompactText variant="secondary" font="medium" color="accentInfo">
             {getEventTitle(event)}
           </CompactText>
         </Touchable>
@@ -157,10 +112,6 @@ export function AllDayEvents({
 
 function getHeight({ startMinute, endMinute }: BlockPosition): number {
   return (endMinute - startMinute) * MINUTE_HEIGHT;
-}
-
-function getVerticalLength(position: BlockPosition): number | undefined {
-  return position.columnCount > 1 ? getHeight(position) - spacing.md : undefined;
 }
 
 function getFrame(position: BlockPosition): ViewStyle {
@@ -184,7 +135,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     overflow: 'hidden',
   },
-  narrowBlock: { paddingHorizontal: 2, paddingVertical: 3, borderRadius: radius.badge },
+  narrowBlock: { paddingHorizontal: 3, borderRadius: radius.badge },
   free: { borderWidth: 1, borderStyle: 'dashed' },
   allDayEvents: { flex: 1, alignSelf: 'flex-start', gap: 3, paddingHorizontal: 1.5 },
   allDayEvent: {
