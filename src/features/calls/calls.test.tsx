@@ -82,6 +82,17 @@ describe('the dialer', () => {
     expect(server.listRequests('POST /calls')[0].body.phone).toBe('+12125550134');
   });
 
+  test('calls a contact that is found by name', async () => {
+    server.contacts = [buildContact()];
+    await renderApp(server, { path: '/dialer' });
+    await pressButton('Search by name');
+    await typeText('Search contacts', 'okafor');
+
+    await pressButton(/Margaret Okafor/);
+
+    expect(server.listRequests('POST /calls')[0].body.phone).toBe('+12125550134');
+  });
+
   test('offers to call a busy line again', async () => {
     await renderApp(server, { path: '/dialer' });
     await dialNumber('2125550134');
@@ -175,6 +186,16 @@ test('the missed badge counts a missed call until the Calls tab is opened', asyn
   await pressButton('Calls, 1 new', 'tab');
 
   expect(await screen.findByRole('tab', { name: 'Calls' })).toBeOnTheScreen();
+});
+
+test('the row of the current call returns to it', async () => {
+  await startActiveCall();
+  await pressButton('Minimize call');
+  await pressButton('Calls', 'tab');
+
+  await pressButton(/In progress/);
+
+  expect(screen.getByRole('button', { name: 'End call' })).toBeOnTheScreen();
 });
 
 test('a call appears in its client’s conversation', async () => {

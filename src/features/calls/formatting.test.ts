@@ -2,7 +2,7 @@ import { buildCall, buildCallLeg } from '@/testing/testCalls';
 
 import { formatTimer } from './active/callStatus';
 import { cleanDialedNumber, formatDialedNumber } from './dialer/dialedNumbers';
-import { getCallSummaryStatus } from './labels';
+import { getCallResult } from './labels';
 
 test.each([
   ['911', '911'],
@@ -39,5 +39,5 @@ test.each([
   ['Declined', { isMissed: true, ownLeg: buildCallLeg({ endReason: 'declined' }) }],
   ['In progress', { endedAt: null }],
 ])('the history describes a call as %s', (expected, overrides) => {
-  expect(getCallSummaryStatus(buildCall(overrides)).label).toBe(expected);
+  expect(getCallResult(buildCall(overrides)).label).toBe(expected);
 });

@@ -39,7 +39,7 @@ export function getDirectionLabel(call: CallResponse): string {
 }
 
 /** "Missed", "Outgoing, 12 min" or "Outgoing, no answer", with its icon. */
-export function getCallSummaryStatus(call: CallResponse): Required<StatusProps> {
+export function getCallResult(call: CallResponse): Required<StatusProps> {
   if (call.isMissed && call.ownLeg?.endReason === 'declined') {
     return { label: 'Declined', icon: PhoneMissed, color: 'textSecondary' };
   }

@@ -6,6 +6,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { StyleSheet } from 'react-native';
 
 import {
   setReceptionistMessageHandled,
@@ -93,19 +94,21 @@ function MessageFields({ message }: { message: ReceptionistMessageResponse }) {
   const missingReason = MISSING_REASONS[status];
   return (
     <Column gap="sm">
-      <Row justify="space-between">
-        <Row style={{ flexShrink: 1 }}>
-          <Badge icon={Sparkles} label="Receptionist" color="accentAi" />
-          {urgency === 'high' && <Badge icon={TriangleAlert} label="Urgent" color="accentDanger" />}
-          {urgency === 'low' && <Badge icon={Clock} label="No rush" />}
-          {message.handled && <Badge icon={Check} label="Handled" color="accentSuccess" />}
-        </Row>
-        <Text variant="caption" font="mono" color="textSecondary">
-          {formatListTime(message.receivedAt)}
-        </Text>
+      <Row>
+        <Badge icon={Sparkles} label="Receptionist" color="accentAi" />
+        {urgency === 'high' && <Badge icon={TriangleAlert} label="Urgent" color="accentDanger" />}
+        {urgency === 'low' && <Badge icon={Clock} label="No rush" />}
+        {message.handled && <Badge icon={Check} label="Handled" color="accentSuccess" />}
       </Row>
       <Column gap="xs">
-        <Text font="semibold">{getPartyName({ name: callerName, phone: callerNumber })}</Text>
+        <Row justify="space-between">
+          <Text font="semibold" style={styles.name}>
+            {getPartyName({ name: callerName, phone: callerNumber })}
+          </Text>
+          <Text variant="caption" font="mono" color="textSecondary">
+            {formatListTime(message.receivedAt)}
+          </Text>
+        </Row>
         <Text variant="secondary" color={missingReason ? 'textSecondary' : 'textPrimary'}>
           {missingReason ?? message.reason}
         </Text>
@@ -130,3 +133,5 @@ function LabeledNumber({ label, phone }: { label: string; phone: string }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

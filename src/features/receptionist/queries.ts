@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { getReceptionistSettings, listReceptionistMessages } from '@/api/generated';
-import { createPagedQuery } from '@/sync/pagedQuery';
+import { createPagedQuery, TEMPORARY_QUERY } from '@/sync/pagedQuery';
 
 export interface MessageListParameters {
   handled?: boolean;
@@ -20,6 +20,6 @@ export const receptionistSettingsQuery = queryOptions({
   queryKey: ['receptionistSettings'],
   queryFn: ({ signal }) => getReceptionistSettings({ signal }),
   // Not kept, so that the form never starts from a script that another admin has since changed.
+  ...TEMPORARY_QUERY,
   gcTime: 0,
-  meta: { isTemporary: true },
 });

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Layout';
 import { ChoiceRow, Section, SectionRow } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TermHint } from '@/features/reviewTerms/TermHint';
+import { toggleSelection } from '@/lib/selection';
 
 import { DESTINATION_LABELS } from './labels';
 import { SummaryText } from './SummaryText';
@@ -34,11 +35,6 @@ export function DestinationPicker({ summary, clientName, onShare }: DestinationP
   );
   const isDraft = summary.status === 'draft';
 
-  function toggleDestination(destination: Destination) {
-    const others = selection.filter((each) => each !== destination);
-    setSelection(selection.includes(destination) ? others : [...others, destination]);
-  }
-
   return (
     <>
       <Section>
@@ -55,7 +51,7 @@ export function DestinationPicker({ summary, clientName, onShare }: DestinationP
             }
             isSelected={selection.includes(destination)}
             disabled={unavailableReason !== null}
-            onPress={() => toggleDestination(destination)}
+            onPress={() => setSelection(toggleSelection(selection, destination))}
           />
         ))}
         {isDraft && (

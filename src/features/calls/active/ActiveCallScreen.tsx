@@ -19,7 +19,7 @@ import { useCurrentCall, type CurrentCall } from '../session/currentCall';
 import { CallControls } from './CallControls';
 import { CallFooter } from './CallFooter';
 import { CallIdentity } from './CallIdentity';
-import { CallProgress } from './CallProgress';
+import { CallProgress, findPendingAttempt } from './CallProgress';
 import { InCallKeypad } from './InCallKeypad';
 
 /** The incoming, active and just-ended call. It is dark in both themes. */
@@ -55,6 +55,7 @@ function CallContent({ current }: { current: CurrentCall }) {
   const { phase, call } = current;
   const hasControls = phase === 'connecting' || phase === 'connected' || phase === 'reconnecting';
   const isKeypadOpen = hasControls && isKeypadRequested;
+  const hasPendingAttempt = hasControls && call !== null && findPendingAttempt(call) !== undefined;
   return (
     <>
       <View style={styles.header}>
@@ -62,7 +63,7 @@ function CallContent({ current }: { current: CurrentCall }) {
         {hasControls && call && <RegionLabel regionId={call.region} />}
       </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <CallIdentity current={current} isCompact={isKeypadOpen} />
+        <CallIdentity current={current} isCompact={isKeypadOpen || hasPendingAttempt} />
         {hasControls && call && <CallProgress call={call} />}
         {isKeypadOpen && <InCallKeypad callId={current.id} />}
         {hasControls && !isKeypadOpen && (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { CompactText, Text } from '@/components/ui/Text';
 import { formatPhoneNumber } from '@/lib/phoneNumbers';
 import { spacing } from '@/theme/tokens';
 
@@ -24,9 +24,9 @@ export function CallIdentity({ current, isCompact }: { current: CurrentCall; isC
     <Column gap="lg" style={[styles.centered, hasAvatar && styles.spaced]}>
       {hasAvatar && <Avatar name={party.name} size={96} />}
       <Column gap="xs" style={styles.centered}>
-        <Text role="heading" variant="largeTitle" align="center">
+        <CompactText role="heading" variant="largeTitle" align="center" numberOfLines={2}>
           {getPartyName(party)}
-        </Text>
+        </CompactText>
         <Row justify="center" aria-live="polite">
           {status && (
             <Text color={outcome?.isFailure ? 'accentDanger' : 'textSecondary'} align="center">
@@ -48,9 +48,11 @@ export function CallIdentity({ current, isCompact }: { current: CurrentCall; isC
         {call?.isRecording && phase !== 'ended' && (
           <Column gap="sm" style={[styles.centered, styles.recording]}>
             <Badge icon={CircleDot} color="accentDanger" label="Recording" />
-            <Text variant="caption" color="textSecondary" align="center">
-              Everyone on the call hears the announcement.
-            </Text>
+            {!isCompact && (
+              <Text variant="caption" color="textSecondary" align="center">
+                Everyone on the call hears the announcement.
+              </Text>
+            )}
           </Column>
         )}
       </Column>

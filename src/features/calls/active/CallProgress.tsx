@@ -3,7 +3,7 @@ import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   cancelCallTransfer,
@@ -14,7 +14,10 @@ import {
 } from '@/api/generated';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Icon } from '@/components/ui/Icon';
+import { Card, Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { useCurrentUserId } from '@/features/account/queries';
 import { spacing } from '@/theme/tokens';
 
@@ -57,7 +60,7 @@ export function CallProgress({ call }: { call: CallResponse }) {
   );
 }
 
-function findPendingAttempt({ cellLeg, transfer }: CallResponse): Attempt | undefined {
+export function findPendingAttempt({ cellLeg, transfer }: CallResponse): Attempt | undefined {
   if (cellLeg?.status === 'ringing') return 'cell';
   return transfer && transfer.status !== 'ended' ? 'transfer' : undefined;
 }
@@ -75,7 +78,6 @@ function CellProgress({ callId }: { callId: string }) {
         variant="secondary"
         isBusy={cancellation.isPending}
         onPress={() => cancellation.mutate()}
-        style={styles.action}
       />
     </Progress>
   );
@@ -103,7 +105,6 @@ function TransferProgress({ callId, transfer }: TransferProgressProps) {
         variant="secondary"
         isBusy={cancellation.isPending}
         onPress={() => cancellation.mutate()}
-        style={styles.action}
       />
       {isConsulting && (
         <Button
@@ -111,7 +112,6 @@ function TransferProgress({ callId, transfer }: TransferProgressProps) {
           aria-label="Complete transfer"
           isBusy={completion.isPending}
           onPress={() => completion.mutate()}
-          style={styles.action}
         />
       )}
     </Progress>
@@ -125,11 +125,20 @@ interface ProgressProps {
   children?: ReactNode;
 }
 
-function Progress({ children, ...props }: ProgressProps) {
+function Progress({ icon, title, description, children }: ProgressProps) {
   return (
-    <Banner color="accentInfo" style={styles.banner} {...props}>
-      {children && <Row style={styles.actions}>{children}</Row>}
-    </Banner>
+    <Card style={styles.card}>
+      <View role="alert" style={styles.summary}>
+        <Icon icon={icon} color="accentInfo" />
+        <Column gap="xs" style={styles.text}>
+          <Text font="medium">{title}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {description}
+          </Text>
+        </Column>
+      </View>
+      {children && <ButtonRow>{children}</ButtonRow>}
+    </Card>
   );
 }
 
@@ -146,13 +155,12 @@ function Failure({ title }: { title: string }) {
       color="accentWarning"
       title={title}
       description="You’re still on the call."
-      style={styles.banner}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingVertical: spacing.md },
-  actions: { marginTop: spacing.sm },
-  action: { flexGrow: 1 },
+  card: { padding: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { CompactText } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { playHaptic } from '@/lib/haptics';
 import { colorsByScheme, radius, spacing } from '@/theme/tokens';
@@ -38,9 +38,9 @@ export function RoundButton({ label, icon, isOn, accent, disabled, onPress }: Ro
       <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
         <Icon icon={icon} size={26} color={isOn ? 'textInverse' : 'textPrimary'} />
       </View>
-      <Text variant="secondary" align="center" maxFontSizeMultiplier={1.5}>
+      <CompactText variant="secondary" align="center" numberOfLines={2}>
         {label}
-      </Text>
+      </CompactText>
     </Touchable>
   );
 }

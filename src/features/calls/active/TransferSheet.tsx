@@ -13,7 +13,7 @@ import {
 } from '@/api/generated';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Avatar } from '@/components/ui/Avatar';
-import { StatusLabel } from '@/components/ui/Badge';
+import { Badge, StatusLabel } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -23,6 +23,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { FieldError } from '@/components/ui/TextField';
 import { PRESENCE_STATUSES } from '@/features/account/presence';
 import { teammatesQuery, useCurrentUserId } from '@/features/account/queries';
+import { listActiveColleagues } from '@/features/team/directory';
 import { spacing } from '@/theme/tokens';
 
 import { useCallRequest } from './useCallRequest';
@@ -45,7 +46,7 @@ export function TransferSheet({ callId, isOpen, onClose }: TransferSheetProps) {
 }
 
 function TransferSteps({ callId, onStarted }: { callId: string; onStarted(): void }) {
-  const userId = useCurrentUserId();
+  const currentUserId = useCurrentUserId();
   const query = useQuery(teammatesQuery);
   const [teammateId, setTeammateId] = useState<string>();
   const teammate = query.data?.find(({ id }) => id === teammateId);
@@ -63,9 +64,9 @@ function TransferSteps({ callId, onStarted }: { callId: string; onStarted(): voi
   }
   return (
     <QueryContent query={query}>
-      {(members) => (
+      {(teammates) => (
         <TeammateList
-          teammates={members.filter(({ id, isActive }) => isActive && id !== userId)}
+          teammates={listActiveColleagues({ teammates, currentUserId })}
           onSelect={setTeammateId}
         />
       )}
@@ -91,13 +92,14 @@ function TeammateList({ teammates, onSelect }: TeammateListProps) {
             key={id}
             leading={<Avatar name={name} />}
             title={name}
-            footer={<StatusLabel {...PRESENCE_STATUSES[presence]} />}
+            footer={
+              <>
+                <StatusLabel {...PRESENCE_STATUSES[presence]} />
+                {isUnreachable && <Badge label="Can’t take a transfer" />}
+              </>
+            }
             trailing={
-              isUnreachable ? (
-                <StatusLabel label="Can’t transfer" />
-              ) : (
-                <Icon icon={ChevronRight} size={18} color="textSecondary" />
-              )
+              !isUnreachable && <Icon icon={ChevronRight} size={18} color="textSecondary" />
             }
             disabled={isUnreachable}
             onPress={() => onSelect(id)}

@@ -12,12 +12,12 @@ import { spacing } from '@/theme/tokens';
 
 import { usePlaceCall } from '../usePlaceCall';
 
-/** The contacts whose number contains the dialed digits. Pressing one calls it. */
-export function ContactMatches({ dialedNumber }: { dialedNumber: string }) {
-  const digits = dialedNumber.replace(/\D/g, '');
-  const contactsQuery = useInfiniteQuery(createContactListQuery(useDebouncedValue(digits)));
+/** The contacts whose name or number contains `search`. Pressing one calls it. */
+export function ContactMatches({ search }: { search: string }) {
+  const contactsQuery = useInfiniteQuery(createContactListQuery(useDebouncedValue(search)));
   const { placeCall } = usePlaceCall();
-  // The results lag behind the keys, and a press must never call a contact who no longer matches.
+  // The results lag behind the keys, and a press must never call a number that no longer matches.
+  const digits = /^\d+$/.test(search) ? search : '';
   const contacts = contactsQuery.data?.filter(({ phone }) => phone.includes(digits));
   return (
     <PagedList
@@ -34,7 +34,7 @@ export function ContactMatches({ dialedNumber }: { dialedNumber: string }) {
       )}
       emptyState={
         <Text variant="secondary" color="textSecondary" align="center" style={styles.empty}>
-          {digits ? 'No matching contacts' : 'Your contacts will appear here'}
+          {search ? 'No matching contacts' : 'Your contacts will appear here'}
         </Text>
       }
     />

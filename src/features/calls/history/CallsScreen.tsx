@@ -13,10 +13,10 @@ import { TabHeader } from '@/components/ui/headers';
 import { ListHeading } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/placeholders';
 import { AllMessages, OpenMessages } from '@/features/receptionist/messageLists';
+import { buildDayRows } from '@/lib/dayRows';
 
 import { createCallListQuery } from '../queries';
 import { CallRow } from './CallRow';
-import { buildHistoryRows } from './historyRows';
 import { useSeenMarker } from './useSeenMarker';
 
 const FILTERS = [
@@ -52,11 +52,11 @@ function CallHistory({ filter, onShowMessages }: { filter: CallFilter; onShowMes
   return (
     <PagedList
       query={callsQuery}
-      items={callsQuery.data && buildHistoryRows(callsQuery.data)}
+      items={callsQuery.data && buildDayRows(callsQuery.data, (call) => call.startedAt)}
       getItemType={(row) => row.type}
       ListHeaderComponent={filter === 'all' ? <OpenMessages onShowAll={onShowMessages} /> : null}
       renderItem={({ item: row }) =>
-        row.type === 'day' ? <ListHeading title={row.title} /> : <CallRow call={row.call} />
+        row.type === 'day' ? <ListHeading title={row.title} /> : <CallRow call={row.item} />
       }
       emptyState={<EmptyHistory filter={filter} />}
     />

@@ -1,5 +1,4 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,8 +14,8 @@ import { formatTime } from '@/lib/dates';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
-import { getCallSummaryStatus } from '../labels';
-import { getCallHref } from '../navigation';
+import { getCallResult } from '../labels';
+import { openCall } from '../navigation';
 import { createCallListQuery } from '../queries';
 
 /**
@@ -47,13 +46,13 @@ export function useConversationCalls(
 /** A call between the messages of a conversation. */
 export const ConversationCall = memo(function ConversationCall({ call }: { call: CallResponse }) {
   const colors = useColors();
-  const { label, icon, color } = getCallSummaryStatus(call);
+  const { label, icon, color } = getCallResult(call);
   const time = formatTime(call.startedAt);
   const badge = call.summaryBadge && SUMMARY_BADGES[call.summaryBadge];
   return (
     <Touchable
       aria-label={`Call: ${label}, ${time}${badge ? `, ${badge.label}` : ''}`}
-      onPress={() => router.push(getCallHref(call.id))}
+      onPress={() => openCall(call.id)}
       style={[styles.call, { borderColor: colors.separator }]}
     >
       <Icon icon={icon} size={16} color={color} />
