@@ -13,9 +13,11 @@ import { Avatar } from '@/components/ui/Avatar';
 import { FilterChips } from '@/components/ui/Chips';
 import { StackHeader } from '@/components/ui/headers';
 import { Row } from '@/components/ui/Layout';
+import { ListHeading } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/placeholders';
 import { Text } from '@/components/ui/Text';
-import { formatDayAndTime } from '@/lib/dates';
+import { formatTime } from '@/lib/dates';
+import { buildDayRows } from '@/lib/dayRows';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
@@ -38,8 +40,11 @@ export function AuditLogScreen() {
       <FilterChips options={FILTERS} value={filter} onChange={setFilter} />
       <PagedList
         query={logQuery}
-        items={logQuery.data}
-        renderItem={({ item }) => <AuditRow entry={item} />}
+        items={logQuery.data && buildDayRows(logQuery.data, (entry) => entry.createdAt)}
+        getItemType={(row) => row.type}
+        renderItem={({ item: row }) =>
+          row.type === 'day' ? <ListHeading title={row.title} /> : <AuditRow entry={row.item} />
+        }
         emptyState={
           <EmptyState
             icon={ScrollText}
@@ -60,9 +65,11 @@ function AuditRow({ entry }: { entry: AuditEntryResponse }) {
       <Avatar icon={CATEGORY_ICONS[entry.category]} size={36} />
       <View style={[styles.content, { borderBottomColor: colors.separator }]}>
         <Row justify="space-between">
-          <Text font="medium">{getMemberName(entry.actorId)}</Text>
+          <Text font="medium" style={styles.name}>
+            {getMemberName(entry.actorId)}
+          </Text>
           <Text variant="caption" font="mono" color="textSecondary">
-            {formatDayAndTime(entry.createdAt)}
+            {formatTime(entry.createdAt)}
           </Text>
         </Row>
         <Text variant="secondary" color="textSecondary">
@@ -75,6 +82,7 @@ function AuditRow({ entry }: { entry: AuditEntryResponse }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingLeft: spacing.lg, paddingTop: spacing.md },
+  name: { flexShrink: 1 },
   content: {
     flex: 1,
     gap: 2,

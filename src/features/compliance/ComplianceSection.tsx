@@ -11,6 +11,7 @@ import { Section, SectionRow } from '@/components/ui/Section';
 import { termListQuery } from '@/features/reviewTerms/queries';
 
 import { reviewCountsQuery } from './queries';
+import { REVIEW_STATUSES } from './review/labels';
 
 export function ComplianceSection() {
   const counts = useQuery(reviewCountsQuery).data;
@@ -44,8 +45,8 @@ export function ComplianceSection() {
 }
 
 function QueueBadge({ openCount, escalatedCount }: ReviewCountsResponse) {
-  if (openCount > 0) return <Badge color="accentWarning" label={`${openCount} to review`} />;
+  if (openCount > 0) return <Badge {...REVIEW_STATUSES.open} label={`${openCount} to review`} />;
   if (escalatedCount > 0)
-    return <Badge color="accentDanger" label={`${escalatedCount} escalated`} />;
-  return <Badge color="accentSuccess" label="All reviewed" />;
+    return <Badge {...REVIEW_STATUSES.escalated} label={`${escalatedCount} escalated`} />;
+  return <Badge {...REVIEW_STATUSES.approved} label="All reviewed" />;
 }

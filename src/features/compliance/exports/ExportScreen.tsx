@@ -1,9 +1,12 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 
 import { DeviceError } from '@/api/errors';
-import { createExportLink, type ExportResponse } from '@/api/generated';
+import { createExport, createExportLink, type ExportResponse } from '@/api/generated';
 import { formatFileSize } from '@/components/common/media/format';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
@@ -14,11 +17,12 @@ import { Card, Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { formatDayAndTime, formatDay } from '@/lib/dates';
+import { formatDayAndTime } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import { useServices } from '@/services/context';
+import { refetchCachedQueries } from '@/sync/cacheUpdates';
 
-import { createExportQuery } from '../queries';
+import { complianceKeys, createExportQuery } from '../queries';
 import { useMemberNames } from '../useMemberNames';
 import { EXPORT_STATUSES, formatClient, formatDateRange } from './labels';
 
@@ -81,7 +85,7 @@ function DownloadCard({ item }: ExportProps) {
       });
     },
   });
-  const expiry = item.expiresAt ? ` Expires ${formatDay(item.expiresAt)}.` : '';
+  const expiry = item.expiresAt ? ` Kept until ${format(item.expiresAt, 'MMM d')}.` : '';
   return (
     <Card>
       <CardHeading
@@ -99,13 +103,28 @@ function DownloadCard({ item }: ExportProps) {
 }
 
 function NoFileCard({ item }: ExportProps) {
+  const queryClient = useQueryClient();
+  const [id] = useState(randomUUID);
+  const { clientPhone, advisorId, startDate, endDate, includesTeamChats } = item;
+  const rebuilding = useMutation({
+    mutationFn: () =>
+      createExport({ body: { id, clientPhone, advisorId, startDate, endDate, includesTeamChats } }),
+    onSuccess() {
+      refetchCachedQueries(queryClient, complianceKeys.exports);
+      router.replace(`/admin/exports/${id}`);
+    },
+  });
   return (
     <Card>
       <CardHeading
         title={item.status === 'failed' ? 'This export couldn’t be built' : 'This file has expired'}
-        description="Your records are all still there. Create a new export to get them."
+        description="Your records are all still there."
       />
-      <Button label="Create an export" onPress={() => router.replace('/admin/exports/new')} />
+      <Button
+        label="Build it again"
+        isBusy={rebuilding.isPending}
+        onPress={() => rebuilding.mutate()}
+      />
     </Card>
   );
 }

@@ -29,7 +29,7 @@ export function ExportsScreen() {
     <IconButton icon={Plus} label="New export" variant="primary" onPress={openNewExport} />
   );
   return (
-    <Screen header={<StackHeader title="Examination exports" actions={addButton} hasSeparator />}>
+    <Screen header={<StackHeader title="Examination exports" actions={addButton} />}>
       <PagedList
         query={listQuery}
         items={listQuery.data}

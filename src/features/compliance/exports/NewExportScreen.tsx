@@ -61,11 +61,12 @@ export function NewExportScreen() {
     },
   });
   const creation = useMutation({
-    mutationFn: ({ client, startDate, endDate, ...values }: ExportValues) =>
+    mutationFn: ({ client, advisorId, includesTeamChats, startDate, endDate }: ExportValues) =>
       createExport({
         body: {
-          ...values,
           id: exportId,
+          advisorId,
+          includesTeamChats: includesTeamChats && !client,
           clientPhone: client?.phone,
           startDate: format(startDate, 'yyyy-MM-dd'),
           endDate: format(endDate, 'yyyy-MM-dd'),

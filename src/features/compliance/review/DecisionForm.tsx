@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -13,9 +13,10 @@ import {
   type ReviewAction,
   type ReviewDecisionRequest,
 } from '@/api/generated';
-import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
+import { showFormError } from '@/components/common/forms';
+import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
-import { navigateBack } from '@/components/ui/headers';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Column } from '@/components/ui/Layout';
 import { FormTextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toasts';
@@ -41,10 +42,7 @@ export function DecisionForm({ flagged }: { flagged: FlaggedMessageResponse }) {
     },
     onError: (error) => showFormError(form, error),
   });
-  useDiscardConfirmation(form.formState.isDirty && !decision.isSuccess);
-  useEffect(() => {
-    if (decision.isSuccess) navigateBack();
-  }, [decision.isSuccess]);
+  useFormExit({ isDirty: form.formState.isDirty, isFinished: decision.isSuccess });
 
   const getActionProps = (action: ReviewAction) => ({
     disabled: decision.isPending,
@@ -60,16 +58,19 @@ export function DecisionForm({ flagged }: { flagged: FlaggedMessageResponse }) {
         label="Note"
         hint={isEscalated ? 'Say how it was resolved.' : 'Optional to approve, needed to escalate.'}
         multiline
+        style={{ minHeight: 72 }}
       />
-      <Button label="Approve" icon={Check} {...getActionProps('approved')} />
-      {!isEscalated && (
-        <Button
-          label="Escalate"
-          icon={TriangleAlert}
-          variant="secondaryDanger"
-          {...getActionProps('escalated')}
-        />
-      )}
+      <ButtonRow>
+        {!isEscalated && (
+          <Button
+            label="Escalate"
+            icon={TriangleAlert}
+            variant="secondaryDanger"
+            {...getActionProps('escalated')}
+          />
+        )}
+        <Button label="Approve" icon={Check} {...getActionProps('approved')} />
+      </ButtonRow>
     </Column>
   );
 }

@@ -1,12 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  createReviewAttachmentLink,
-  type ContextMessageResponse,
-  type ReviewResponse,
-} from '@/api/generated';
-import { MediaLinkContext } from '@/components/common/media/attachment';
+import type { ContextMessageResponse, FlaggedMessageResponse } from '@/api/generated';
 import { MessageAttachments } from '@/components/common/media/MessageAttachments';
 import { getBubbleSurface, getBubbleTextColor } from '@/components/common/messages/bubbleStyle';
 import { MessageTime } from '@/components/common/messages/MessageBubble';
@@ -20,44 +15,62 @@ import { useColors } from '@/theme/useColors';
 import { useMemberNames } from '../useMemberNames';
 import { getParties } from './labels';
 
-/** The flagged message among its neighbors, with the advisor's on the right. */
-export function MessageContext({
-  review: { flaggedMessage, context },
-}: {
-  review: ReviewResponse;
-}) {
+interface MessageContextProps {
+  flagged: FlaggedMessageResponse;
+  /** The flagged message among its neighbors, oldest first. */
+  context: readonly ContextMessageResponse[];
+}
+
+export function FlaggedMessageCard({ flagged, context }: MessageContextProps) {
   const getMemberName = useMemberNames();
-  const { sender, recipient } = getParties(flaggedMessage, getMemberName(flaggedMessage.advisorId));
-  const createLink = (mediaId: string) =>
-    createReviewAttachmentLink({
-      path: { flagged_message_id: flaggedMessage.id },
-      body: { mediaId },
-    });
+  const { sender, recipient } = getParties(flagged, getMemberName(flagged.advisorId));
+  const message = context.find(({ isFlagged }) => isFlagged);
   return (
     <Card>
-      <Text role="heading" font="medium">
-        {sender} to {recipient}
-      </Text>
-      <MediaLinkContext value={createLink}>
-        {context.map((message) => (
-          <ContextMessage
-            key={message.id}
-            message={message}
-            terms={message.isFlagged ? flaggedMessage.terms : []}
-          />
-        ))}
-      </MediaLinkContext>
+      <Column gap="xs">
+        <Text role="heading" font="semibold">
+          {sender} to {recipient}
+        </Text>
+        <MessageTime>{formatDayAndTime(flagged.createdAt)}</MessageTime>
+      </Column>
+      <Text selectable>{flagged.body}</Text>
+      <MessageAttachments attachments={message?.attachments} variant="muted" />
+      <Row>
+        <TermBadges terms={flagged.terms} />
+      </Row>
     </Card>
   );
 }
 
-function ContextMessage({ message, terms }: { message: ContextMessageResponse; terms: string[] }) {
+export function TermBadges({ terms }: { terms: readonly string[] }) {
+  return terms.map((term) => <Badge key={term} icon={Flag} color="accentWarning" label={term} />);
+}
+
+/** The advisor's messages are on the right. */
+export function ConversationExcerpt({ context }: Pick<MessageContextProps, 'context'>) {
+  return (
+    <Column gap="sm">
+      <Text role="heading" variant="secondary" font="medium" color="textSecondary">
+        In the conversation
+      </Text>
+      <Card>
+        {context.map((message) => (
+          <ContextMessage key={message.id} message={message} />
+        ))}
+      </Card>
+    </Column>
+  );
+}
+
+function ContextMessage({ message }: { message: ContextMessageResponse }) {
   const colors = useColors();
   const variant = message.isFlagged ? 'strong' : 'muted';
   const alignment = message.isInbound ? 'flex-start' : 'flex-end';
   return (
     <Column gap="xs" style={{ alignItems: alignment }}>
-      <MessageAttachments attachments={message.attachments} variant={variant} />
+      {!message.isFlagged && (
+        <MessageAttachments attachments={message.attachments} variant="muted" />
+      )}
       {message.body !== '' && (
         <View style={[styles.bubble, getBubbleSurface(variant, colors)]}>
           <Text selectable color={getBubbleTextColor(variant)}>
@@ -69,9 +82,7 @@ function ContextMessage({ message, terms }: { message: ContextMessageResponse; t
         <MessageTime>
           {`${message.isInbound ? 'Received' : 'Sent'} ${formatDayAndTime(message.occurredAt)}`}
         </MessageTime>
-        {terms.map((term) => (
-          <Badge key={term} icon={Flag} color="accentWarning" label={term} />
-        ))}
+        {message.isFlagged && <Badge icon={Flag} color="accentWarning" label="Flagged" />}
       </Row>
     </Column>
   );

@@ -2,14 +2,13 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 
 import type { FlaggedMessageResponse, ReviewStatus } from '@/api/generated';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge, StatusLabel } from '@/components/ui/Badge';
+import { StatusLabel } from '@/components/ui/Badge';
 import { FilterChips } from '@/components/ui/Chips';
 import { StackHeader } from '@/components/ui/headers';
 import { ListRow } from '@/components/ui/ListRow';
@@ -19,6 +18,7 @@ import { formatListTime } from '@/lib/dates';
 import { createReviewQueueQuery } from '../queries';
 import { useMemberNames } from '../useMemberNames';
 import { getParties, REVIEW_STATUSES } from './labels';
+import { TermBadges } from './MessageContext';
 
 const FILTERS = (['open', 'escalated', 'approved'] as const).map((value) => ({
   value,
@@ -56,11 +56,14 @@ export function ReviewQueueScreen() {
 
 function FlaggedRow({ flagged }: { flagged: FlaggedMessageResponse }) {
   const getMemberName = useMemberNames();
-  const { sender, recipient } = getParties(flagged, getMemberName(flagged.advisorId));
+  const { sender, recipient, isSenderNamed } = getParties(
+    flagged,
+    getMemberName(flagged.advisorId),
+  );
   return (
     <ListRow
       title={sender}
-      leading={<Avatar name={sender.startsWith('(') || sender.startsWith('+') ? null : sender} />}
+      leading={<Avatar name={isSenderNamed ? sender : null} />}
       timestamp={formatListTime(flagged.createdAt)}
       description={flagged.body}
       footer={
@@ -69,9 +72,7 @@ function FlaggedRow({ flagged }: { flagged: FlaggedMessageResponse }) {
             icon={flagged.isInbound ? ArrowDownLeft : ArrowUpRight}
             label={`To ${recipient}`}
           />
-          {flagged.terms.map((term) => (
-            <Badge key={term} icon={Flag} color="accentWarning" label={term} />
-          ))}
+          <TermBadges terms={flagged.terms} />
         </>
       }
       onPress={() => router.push(`/admin/review/${flagged.id}`)}

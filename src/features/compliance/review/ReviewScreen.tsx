@@ -1,7 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 
-import type { ReviewDecisionResponse, ReviewResponse } from '@/api/generated';
+import {
+  createReviewAttachmentLink,
+  type ReviewDecisionResponse,
+  type ReviewResponse,
+} from '@/api/generated';
+import { MediaLinkContext } from '@/components/common/media/attachment';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { StatusLabel } from '@/components/ui/Badge';
@@ -14,21 +19,27 @@ import { createReviewQuery } from '../queries';
 import { useMemberNames } from '../useMemberNames';
 import { DecisionForm } from './DecisionForm';
 import { REVIEW_STATUSES } from './labels';
-import { MessageContext } from './MessageContext';
+import { ConversationExcerpt, FlaggedMessageCard } from './MessageContext';
 
 export function ReviewScreen({ flaggedMessageId }: { flaggedMessageId: string }) {
   const reviewQuery = useQuery(createReviewQuery(flaggedMessageId));
   const status = reviewQuery.data?.flaggedMessage.status;
   const subtitle = status && <StatusLabel {...REVIEW_STATUSES[status]} />;
+  const createLink = (mediaId: string) =>
+    createReviewAttachmentLink({
+      path: { flagged_message_id: flaggedMessageId },
+      body: { mediaId },
+    });
   return (
     <ScrollScreen header={<StackHeader title="Flagged message" subtitle={subtitle} />}>
       <QueryContent query={reviewQuery}>
         {(review) => (
-          <>
-            <MessageContext review={review} />
+          <MediaLinkContext value={createLink}>
+            <FlaggedMessageCard flagged={review.flaggedMessage} context={review.context} />
             {review.decisions.length > 0 && <DecisionHistory decisions={review.decisions} />}
-            {status !== 'approved' && <Decision review={review} />}
-          </>
+            {status !== 'approved' && <DecisionSection review={review} />}
+            {review.context.length > 1 && <ConversationExcerpt context={review.context} />}
+          </MediaLinkContext>
         )}
       </QueryContent>
     </ScrollScreen>
@@ -54,7 +65,7 @@ function DecisionHistory({ decisions }: { decisions: ReviewDecisionResponse[] })
   );
 }
 
-function Decision({ review: { flaggedMessage, permission } }: { review: ReviewResponse }) {
+function DecisionSection({ review: { flaggedMessage, permission } }: { review: ReviewResponse }) {
   if (permission === 'own_message') {
     return (
       <Banner

@@ -15,9 +15,18 @@ export const REVIEW_STATUSES: Record<ReviewStatus, Required<StatusProps>> = {
 
 export function getParties(flagged: FlaggedMessageResponse, advisorName: string) {
   const clients = joinNames(
-    flagged.clientLabels.map((label) => (/^\+\d+$/.test(label) ? formatPhoneNumber(label) : label)),
+    flagged.clientLabels.map((label) => (isPhoneNumber(label) ? formatPhoneNumber(label) : label)),
   );
   return flagged.isInbound
-    ? { sender: clients, recipient: advisorName }
-    : { sender: advisorName, recipient: clients };
+    ? {
+        sender: clients,
+        recipient: advisorName,
+        isSenderNamed: !flagged.clientLabels.some(isPhoneNumber),
+      }
+    : { sender: advisorName, recipient: clients, isSenderNamed: true };
+}
+
+/** A client without a name is labeled with their E.164 number. */
+function isPhoneNumber(clientLabel: string): boolean {
+  return /^\+\d+$/.test(clientLabel);
 }
