@@ -31,7 +31,8 @@ export function usePresencePicker(): () => Promise<void> {
         {CHOICES.map(({ presence, description }) => (
           <ChoiceRow
             key={presence}
-            {...PRESENCE_STATUSES[presence]}
+            icon={PRESENCE_STATUSES[presence].icon}
+            label={PRESENCE_STATUSES[presence].label}
             description={description}
             isSelected={presence === currentPresence}
             onPress={() => close(presence)}

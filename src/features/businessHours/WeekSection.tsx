@@ -1,7 +1,6 @@
 import type { BusinessHours } from '@/api/generated';
 import { showDialog } from '@/components/ui/dialogs';
 import { Section, SectionRow } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 
 import { DayEditor } from './DayEditor';
 import { describeDay, WEEKDAY_LABELS, WEEKDAYS, type Weekday } from './hours';
@@ -28,11 +27,7 @@ export function WeekSection({ title, footer, hours, onChange }: WeekSectionProps
         <SectionRow
           key={day}
           label={WEEKDAY_LABELS[day]}
-          value={
-            <Text variant="secondary" color="textSecondary" style={{ flexShrink: 1 }}>
-              {describeDay(hours[day])}
-            </Text>
-          }
+          value={describeDay(hours[day])}
           onPress={onChange && (() => editDay(day))}
         />
       ))}

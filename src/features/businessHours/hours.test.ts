@@ -16,13 +16,16 @@ test.each([
   expect(summarizeHours(buildHours(openDays))).toBe(expectedSummary);
 });
 
-test('ranges from midnight to midnight are summarized as 24 hours', () => {
+test.each([
+  [WEEKDAYS.slice(0, 5), 'Mon–Fri, 24 hours'],
+  [WEEKDAYS, 'Always open'],
+])('whole days on %j are summarized as %s', (openDays, expectedSummary) => {
   const ranges = [
     { start: '00:00', end: '12:00' },
     { start: '12:00', end: '00:00' },
   ];
 
-  expect(summarizeHours(buildHours(WEEKDAYS, ranges))).toBe('Mon–Sun, 24 hours');
+  expect(summarizeHours(buildHours(openDays, ranges))).toBe(expectedSummary);
 });
 
 test('an overnight range says that it ends on the next day', () => {

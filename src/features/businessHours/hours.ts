@@ -41,6 +41,7 @@ export function summarizeHours(hours: BusinessHours): string {
   const openDays = WEEKDAYS.filter((day) => hours[day].length > 0);
   const [firstDay, lastDay] = [openDays[0], openDays.at(-1)];
   if (!firstDay || !lastDay) return 'Always closed';
+  if (WEEKDAYS.every((day) => isOpenAllDay(hours[day]))) return 'Always open';
   const isUniform = new Set(openDays.map((day) => JSON.stringify(hours[day]))).size === 1;
   const isConsecutive = WEEKDAYS.indexOf(lastDay) - WEEKDAYS.indexOf(firstDay) < openDays.length;
   if (!isUniform || !isConsecutive) return `${openDays.length} days a week`;

@@ -23,7 +23,7 @@ import { CellNumberForm } from './CellNumberForm';
 export function CellNumberScreen() {
   const userQuery = useQuery(currentUserQuery);
   return (
-    <ScrollScreen header={<StackHeader title="Personal cell" />}>
+    <ScrollScreen header={<StackHeader title="Cell number" />}>
       <Text variant="secondary" color="textSecondary">
         Move to cell continues a live call on this number. Clients only ever see your business
         number.

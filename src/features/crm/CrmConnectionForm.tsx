@@ -69,6 +69,7 @@ export function CrmConnectionForm({ savedUrl, onSaved }: CrmConnectionFormProps)
         control={form.control}
         name="apiKey"
         label="API key"
+        placeholder={savedUrl ? 'Saved' : undefined}
         hint={savedUrl ? 'Leave it empty to keep the saved key.' : 'It’s stored encrypted.'}
         secureTextEntry
         autoCapitalize="none"

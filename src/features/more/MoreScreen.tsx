@@ -72,7 +72,7 @@ function ClientsSection() {
       <SectionRow
         icon={Zap}
         label="Automations"
-        value={enabledRules && `${enabledRules.length} on`}
+        value={enabledRules && (enabledRules.length > 0 ? `${enabledRules.length} on` : 'Off')}
         onPress={() => router.push('/automations')}
       />
     </Section>

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -11,6 +12,7 @@ import { ScrollScreen } from '@/components/common/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { StackHeader } from '@/components/ui/headers';
 import { Section, SectionRow } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { PRESENCE_STATUSES } from '@/features/account/presence';
 import { currentUserQuery } from '@/features/account/queries';
 import { SignOutSection } from '@/features/account/SignOutSection';
@@ -32,6 +34,9 @@ export function SettingsScreen() {
       <DisplaySection />
       <SecuritySection />
       <SignOutSection />
+      <Text variant="caption" color="textSecondary" align="center">
+        Ledgerline {Constants.expoConfig?.version}
+      </Text>
     </ScrollScreen>
   );
 }

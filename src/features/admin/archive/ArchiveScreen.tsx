@@ -16,7 +16,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/dialogs';
 import { StackHeader } from '@/components/ui/headers';
-import { Card } from '@/components/ui/Layout';
 import { EmptyState } from '@/components/ui/placeholders';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/toasts';
@@ -46,14 +45,14 @@ export function ArchiveScreen() {
 
 function ConnectPrompt() {
   return (
-    <Card>
+    <Section>
       <EmptyState
         icon={Archive}
         title="No archiver connected"
         description="Messages, recordings and summaries are kept here, and delivered once you connect one."
         action={{ label: 'Connect archiver', onPress: openConnectionForm }}
       />
-    </Card>
+    </Section>
   );
 }
 
@@ -130,7 +129,7 @@ function DisconnectButton() {
     const isConfirmed = await confirmAction({
       title: 'Disconnect the archiver?',
       message: 'Nothing is archived until you connect one again. New records wait here until then.',
-      confirmLabel: 'Disconnect archiver',
+      confirmLabel: 'Disconnect',
       isDestructive: true,
     });
     if (isConfirmed) disconnection.mutate();
@@ -138,7 +137,7 @@ function DisconnectButton() {
 
   return (
     <Button
-      label="Disconnect"
+      label="Disconnect archiver"
       variant="secondaryDanger"
       isBusy={disconnection.isPending}
       onPress={confirmDisconnection}

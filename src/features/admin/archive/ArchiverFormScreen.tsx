@@ -19,6 +19,7 @@ import { ScrollScreen } from '@/components/common/Screen';
 import { useFormExit } from '@/components/common/useFormExit';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormChoiceField } from '@/components/ui/FormChoiceField';
 import { StackHeader } from '@/components/ui/headers';
 import { Text } from '@/components/ui/Text';
@@ -93,17 +94,19 @@ function ArchiverForm({ connection }: { connection: ArchiverSettings | null }) {
           description={getErrorMessage(connectionTest.error)}
         />
       )}
-      <Button
-        label="Test connection"
-        variant="secondary"
-        isBusy={connectionTest.isPending}
-        onPress={form.handleSubmit((values) => connectionTest.mutate(values))}
-      />
-      <Button
-        label="Save"
-        isBusy={saving.isPending}
-        onPress={form.handleSubmit((values) => saving.mutate(values))}
-      />
+      <ButtonRow>
+        <Button
+          label="Test connection"
+          variant="secondary"
+          isBusy={connectionTest.isPending}
+          onPress={form.handleSubmit((values) => connectionTest.mutate(values))}
+        />
+        <Button
+          label="Save"
+          isBusy={saving.isPending}
+          onPress={form.handleSubmit((values) => saving.mutate(values))}
+        />
+      </ButtonRow>
     </>
   );
 }

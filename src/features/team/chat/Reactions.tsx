@@ -5,10 +5,10 @@ import { Row } from '@/components/ui/Layout';
 import { CompactText, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { joinNames } from '@/lib/text';
-import { getTint, MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
+import { getTint, MIN_TARGET_SIZE, radius, spacing, type Colors } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
-import { getShortName, useDirectory } from '../directory';
+import { getShortName, useDirectory, type Directory } from '../directory';
 
 export type ReactionEmoji = Reaction['emoji'];
 
@@ -31,10 +31,7 @@ export function ReactionButtons({ reactions, onToggle }: ReactionProps) {
   const colors = useColors();
   const directory = useDirectory();
   return reactions.map(({ emoji, userIds }) => {
-    const isOwn = userIds.some((id) => id === directory.currentUserId);
-    const surface = isOwn
-      ? { backgroundColor: getTint(colors.accentInfo), borderColor: colors.accentInfo }
-      : { backgroundColor: colors.controlFill, borderColor: colors.controlFill };
+    const surface = getSurface(userIds, directory, colors);
     const names = joinNames(userIds.map((id) => getShortName(directory, id)));
     return (
       <Touchable
@@ -62,7 +59,7 @@ export function ReactionPicker({ reactions, onToggle }: ReactionProps) {
             key={emoji}
             aria-label={EMOJI_NAMES[emoji]}
             onPress={() => onToggle(emoji)}
-            style={[styles.choice, { backgroundColor: colors.controlFill }]}
+            style={[styles.choice, getSurface(findUserIds(reactions, emoji), directory, colors)]}
           >
             <CompactText style={styles.emoji}>{emoji}</CompactText>
           </Touchable>
@@ -75,6 +72,16 @@ export function ReactionPicker({ reactions, onToggle }: ReactionProps) {
       ))}
     </>
   );
+}
+
+export function findUserIds(reactions: readonly Reaction[], emoji: ReactionEmoji): string[] {
+  return reactions.find((reaction) => reaction.emoji === emoji)?.userIds ?? [];
+}
+
+function getSurface(userIds: readonly string[], { currentUserId }: Directory, colors: Colors) {
+  return userIds.some((id) => id === currentUserId)
+    ? { backgroundColor: getTint(colors.accentInfo), borderColor: colors.accentInfo }
+    : { backgroundColor: colors.controlFill, borderColor: colors.controlFill };
 }
 
 const styles = StyleSheet.create({
@@ -92,6 +99,7 @@ const styles = StyleSheet.create({
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     borderRadius: radius.pill,
+    borderWidth: 1,
   },
   emoji: { fontSize: 22, lineHeight: 28 },
 });

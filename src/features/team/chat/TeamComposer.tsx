@@ -9,7 +9,7 @@ import { showToast } from '@/components/ui/toasts';
 import { saveDraft, useDraft } from '@/sync/drafts';
 import { addToOutbox } from '@/sync/outbox';
 
-import { findDirectTeammate, getChatTitle, useDirectory } from '../directory';
+import { findDirectTeammate, getFirstName, useDirectory } from '../directory';
 import { teamMessageKind } from '../outbox';
 import { MentionComposer } from './MentionComposer';
 
@@ -19,8 +19,12 @@ export function TeamComposer({ chat, rootId }: { chat: ChatResponse; rootId: str
   const draft = useDraft(threadId);
   const attachments = useDraftAttachments(threadId);
   const isPreparing = useIsPreparingAttachments(threadId);
-  const isDeactivated = findDirectTeammate(directory, chat)?.isActive === false;
-  const placeholder = rootId ? 'Reply in thread' : `Message ${getChatTitle(directory, chat)}`;
+  const teammate = findDirectTeammate(directory, chat);
+  const isDeactivated = teammate?.isActive === false;
+  const audience = teammate
+    ? getFirstName(teammate.name)
+    : `the ${chat.type === 'channel' ? 'channel' : 'group'}`;
+  const placeholder = rootId ? 'Reply in thread' : `Message ${audience}`;
 
   async function sendDraft() {
     saveDraft(threadId, '');

@@ -172,6 +172,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
+    alignContent: 'center',
     gap: spacing.xs,
     minHeight: 28,
   },

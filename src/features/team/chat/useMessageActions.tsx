@@ -7,11 +7,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { deleteChatMessage, setChatReaction, type ChatMessageResponse } from '@/api/generated';
 import { createCopyItem } from '@/components/common/messages/menuItems';
 import { confirmAction, showMenu } from '@/components/ui/dialogs';
-import { useCurrentUserId } from '@/features/account/queries';
 
 import { cacheChatMessage } from '../cache';
+import { getShortName, useDirectory } from '../directory';
 import { getThreadHref } from '../navigation';
-import { ReactionPicker, type ReactionEmoji } from './Reactions';
+import { findUserIds, ReactionPicker, type ReactionEmoji } from './Reactions';
 
 interface MessageActionOptions {
   isInThread: boolean;
@@ -23,7 +23,8 @@ export function useMessageActions(
   { isInThread, onEdit }: MessageActionOptions,
 ) {
   const queryClient = useQueryClient();
-  const currentUserId = useCurrentUserId();
+  const directory = useDirectory();
+  const { currentUserId } = directory;
   // Takes the request itself, because the list can recycle this row while a menu is open.
   const { mutate: changeMessage } = useMutation({
     mutationFn: (sendRequest: () => Promise<ChatMessageResponse>) => sendRequest(),
@@ -32,7 +33,7 @@ export function useMessageActions(
   const path = { chat_message_id: message.id };
 
   function toggleReaction(emoji: ReactionEmoji) {
-    const userIds = message.reactions.find((reaction) => reaction.emoji === emoji)?.userIds ?? [];
+    const userIds = findUserIds(message.reactions, emoji);
     const isSelected = !userIds.some((id) => id === currentUserId);
     changeMessage(() => setChatReaction({ path, body: { emoji, isSelected } }));
   }
@@ -52,7 +53,7 @@ export function useMessageActions(
     const isOwn = message.authorId === currentUserId;
     const openThread = () => router.push(getThreadHref(message.chatId, message.id));
     void showMenu(
-      'Message',
+      isOwn ? 'Your message' : `${getShortName(directory, message.authorId)}’s message`,
       [
         !isInThread && { label: 'Reply in thread', icon: MessagesSquare, onPress: openThread },
         createCopyItem(message.body),

@@ -9,11 +9,12 @@ import { Button } from '@/components/ui/Button';
 import { navigateBack, StackHeader } from '@/components/ui/headers';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { toggleSelection } from '@/lib/selection';
 import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 
 import { updateChat } from '../cache';
-import { TeammateList, toggleSelection } from './TeammateList';
+import { TeammateList } from './TeammateList';
 
 export function AddMembersScreen({ chat }: { chat: ChatResponse }) {
   const queryClient = useQueryClient();

@@ -58,7 +58,7 @@ function ChannelRow({ channel }: { channel: ChannelResponse }) {
       leading={<ChatAvatar type="channel" name={channel.name} />}
       title={channel.name}
       description={formatCount(joinedChannel?.memberIds.length ?? channel.memberCount, 'member')}
-      trailing={
+      badge={
         joinedChannel ? (
           <StatusLabel icon={Check} label="Joined" />
         ) : (

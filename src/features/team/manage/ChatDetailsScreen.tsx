@@ -4,6 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
+import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet } from 'react-native';
@@ -158,6 +159,7 @@ function MemberSection({ chat }: { chat: ChatResponse }) {
         .map((member) => (
           <SectionRow
             key={member.id}
+            icon={User}
             label={member.id === currentUserId ? `${member.name} (you)` : member.name}
             value={<TeammateStatus teammate={member} />}
             hasChevron={false}

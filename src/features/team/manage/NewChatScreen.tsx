@@ -16,21 +16,22 @@ import { StackHeader } from '@/components/ui/headers';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { FieldError, FormTextField } from '@/components/ui/TextField';
+import { toggleSelection } from '@/lib/selection';
 import { spacing } from '@/theme/tokens';
 
 import { addChat } from '../cache';
 import { getChatHref } from '../navigation';
 import { chatNameSchema } from './chatName';
-import { TeammateList, toggleSelection } from './TeammateList';
+import { TeammateList } from './TeammateList';
 
 const CHAT_TYPES = {
   group: {
-    placeholder: 'Okafor estate plan',
+    placeholder: 'A client or project',
     hint: 'Only its members can see a group.',
     minMemberCount: 1,
   },
   channel: {
-    placeholder: 'client-service',
+    placeholder: 'A topic',
     hint: 'Anyone on your team can find and join a channel.',
     minMemberCount: 0,
   },

@@ -73,10 +73,4 @@ export function TeammateList({ selectedIds, excludedIds, header, onPress }: Team
   );
 }
 
-export function toggleSelection(selectedIds: readonly string[], id: string): string[] {
-  return selectedIds.includes(id)
-    ? selectedIds.filter((selectedId) => selectedId !== id)
-    : [...selectedIds, id];
-}
-
 const styles = StyleSheet.create({ list: { flex: 1 } });
