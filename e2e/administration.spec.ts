@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import { callSimulator, createFirm, sendClientText, signInMember } from './support/api';
 import { expect, getButton, getText, openApp, sendMessage, test } from './support/fixtures';
 
@@ -47,15 +49,17 @@ test('an archiver that refuses for over an hour raises the alert until it recove
 }) => {
   await callSimulator('PUT', '/archiver', { isRefusing: true });
   await sendClientText(advisor, 'Sent during the outage');
-  await callSimulator('PUT', '/clock', { time: new Date(Date.now() + 61 * 60_000) });
+  await callSimulator('PUT', '/clock', { time: addMinutes(new Date(), 61), isFrozen: true });
   await openApp(page, advisor);
   await expect(getText(page, '1 record not archived')).toBeVisible();
   await getButton(page, 'Check the archiver').click();
   await expect(getText(page, 'The last delivery failed')).toBeVisible();
 
   await callSimulator('PUT', '/archiver', {});
+  // Past the longest delay between two attempts.
+  await callSimulator('PUT', '/clock', { time: addMinutes(new Date(), 80) });
 
-  await expect(getText(page, 'Connected')).toBeVisible({ timeout: 30_000 });
+  await expect(getText(page, 'Connected')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
   await expect(getText(page, '1 record not archived')).toBeHidden();

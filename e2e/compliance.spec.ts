@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 
 import {
   callSimulator,
@@ -8,16 +7,14 @@ import {
   sendClientText,
   startConversation,
 } from './support/api';
-import { allowMicrophone } from './support/calls';
+import { allowMicrophone, freezeClock } from './support/calls';
+import { createContact } from './support/contacts';
 import { expect, getButton, getText, openApp, test } from './support/fixtures';
 
-function createClient(member) {
-  const contact = { id: randomUUID(), name: 'Margaret Okafor', phone: CLIENT_PHONE };
-  return member.callApi('POST', '/contacts', contact);
-}
+const CLIENT = { name: 'Margaret Okafor', phone: CLIENT_PHONE };
 
 async function openWireRequest(page, advisor) {
-  await createClient(advisor);
+  await createContact(advisor, CLIENT);
   await openApp(page, advisor, `/conversations/${(await startConversation(advisor)).id}`);
   await expect(getButton(page, 'Send')).toBeVisible();
   await sendClientText(advisor, 'Please wire $40,000 today');
@@ -68,6 +65,7 @@ test('a reviewer opens a flagged message’s photo, and the read is logged', asy
 test('a completed call and a confirmation clear “Verify by phone”', async ({ page, advisor }) => {
   await openWireRequest(page, advisor);
 
+  await freezeClock();
   await allowMicrophone(page);
   await getButton(page, 'Call to verify').click();
   await expect(getText(page, 'Ringing…')).toBeVisible();
@@ -95,7 +93,7 @@ test('“Verify by phone” is dismissed only with a reason', async ({ page, adv
 });
 
 test('an export is saved, passes verification and is logged', async ({ page, advisor }, info) => {
-  await createClient(advisor);
+  await createContact(advisor, CLIENT);
   await sendClientText(advisor, 'Hello');
   await openApp(page, advisor, '/admin/exports');
   await getButton(page, 'New export').click();

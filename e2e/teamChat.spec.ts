@@ -1,5 +1,5 @@
 import { createFirm } from './support/api';
-import { allowMicrophone } from './support/calls';
+import { allowMicrophone, freezeClock } from './support/calls';
 import { createChat, sendChatMessage } from './support/chats';
 import {
   test as base,
@@ -73,6 +73,7 @@ test('a teammate’s card calls them', async ({ page, jordanPage, members }) => 
   await openApp(jordanPage, members[1], '/team');
   await expect(getText(jordanPage, 'No team chats')).toBeVisible();
 
+  await freezeClock();
   await allowMicrophone(page);
   await getButton(page, 'Call Jordan Park').click();
 

@@ -9,12 +9,18 @@ const WHOLE_DAY = [
   { start: '12:00', end: '00:00' },
 ];
 
+/** Stops the server's clock, so that no ring times out however slowly the test runs. */
+export function freezeClock() {
+  return callSimulator('PUT', '/clock', { isFrozen: true });
+}
+
 export function allowMicrophone(page) {
   return page.context().grantPermissions(['microphone']);
 }
 
 /** Calls `phone` from the dialer, which must be open, and returns the call's id once it rings. */
 export async function dialNumber(page, member, phone = CLIENT_PHONE) {
+  await freezeClock();
   await allowMicrophone(page);
   await page.getByRole('textbox', { name: 'Phone number' }).fill(phone);
   await getButton(page, 'Call').click();
@@ -40,6 +46,7 @@ export async function answerCall(page) {
 export async function ringMember(member, from = CLIENT_PHONE) {
   const businessHours = Object.fromEntries(WEEKDAYS.map((day) => [day, WHOLE_DAY]));
   await member.callApi('PATCH', '/me', { businessHours });
+  await freezeClock();
   const to = member.businessNumber;
   return (await callSimulator('POST', '/inbound-calls', { from, to })).callId;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { callSimulator, CLIENT_PHONE } from './api';
+import { createContact } from './contacts';
 import { expect } from './fixtures';
 
 export const CRM_URL = 'https://crm.example.com/ledgerline';
@@ -12,8 +13,7 @@ export function connectCrm(admin) {
 
 /** Makes and ends a recorded call with Margaret Okafor, and returns its id. */
 export async function makeRecordedCall(member) {
-  const contact = { id: randomUUID(), name: 'Margaret Okafor', phone: CLIENT_PHONE };
-  await member.callApi('POST', '/contacts', contact);
+  await createContact(member, { name: 'Margaret Okafor', phone: CLIENT_PHONE });
   const callId = randomUUID();
   await member.callApi('POST', '/calls', { id: callId, phone: CLIENT_PHONE, offerSdp: 'v=0' });
   await callSimulator('POST', '/calls/client-answers', { callId });

@@ -12,6 +12,7 @@ router = APIRouter(tags=["Clock"])
 
 class SetClockRequest(ApiModel):
     time: AwareDatetime | None = None
+    is_frozen: bool = False
 
 
 @router.get("/clock")
@@ -23,5 +24,8 @@ def get_server_time(store: CurrentStore) -> datetime:
 def set_server_time(store: CurrentStore, request: SetClockRequest) -> datetime:
     """Jump to a time such as 2027-03-15T20:00:00-04:00. Leave it empty for the real time."""
     clock = AdjustableClock(store)
-    clock.set_time(request.time)
+    if request.is_frozen:
+        clock.freeze_time(request.time or clock.get_time())
+    else:
+        clock.set_time(request.time)
     return clock.get_time()
