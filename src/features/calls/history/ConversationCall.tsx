@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CallResponse, ConversationResponse, MessageResponse } from '@/api/generated';
 import { Badge } from '@/components/ui/Badge';
@@ -56,13 +56,15 @@ export const ConversationCall = memo(function ConversationCall({ call }: { call:
       style={[styles.call, { borderColor: colors.separator }]}
     >
       <Icon icon={icon} size={16} color={color} />
-      <Row style={styles.text}>
-        <Text variant="secondary" font="medium" color={color}>
-          {label}
-        </Text>
-        <Text variant="caption" font="mono" color="textSecondary">
-          {time}
-        </Text>
+      <Row justify="space-between" style={styles.text}>
+        <View>
+          <Text variant="secondary" font="medium" color={color}>
+            {label}
+          </Text>
+          <Text variant="caption" font="mono" color="textSecondary">
+            {time}
+          </Text>
+        </View>
         {badge && <Badge {...badge} />}
       </Row>
       <Icon icon={ChevronRight} size={16} color="textSecondary" />
@@ -74,14 +76,12 @@ const styles = StyleSheet.create({
   call: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  text: { flexShrink: 1 },
+  text: { flex: 1 },
 });
