@@ -1,5 +1,12 @@
 import { callSimulator, CLIENT_LABEL, createFirm, startConversation } from './support/api';
-import { answerCall, CELL_PHONE, connectCall, readCellCode, ringMember } from './support/calls';
+import {
+  answerCall,
+  CELL_PHONE,
+  connectCall,
+  readCellCode,
+  ringMember,
+  waitForRecordingMode,
+} from './support/calls';
 import { expect, getButton, getText, openApp, test } from './support/fixtures';
 
 test('an answered call can be left, returned to and ended', async ({ page, advisor }) => {
@@ -54,6 +61,7 @@ test('a recorded call plays in Call detail', async ({ page, advisor }) => {
   await getButton(page, 'Record').click();
   await getButton(page, 'Start recording').click();
   await expect(getText(page, 'Recording')).toBeVisible();
+  await waitForRecordingMode(callId, 'announced');
   const text =
     'I would like to move ten thousand dollars to my Roth IRA before the end of the year.';
   await callSimulator('POST', '/calls/speech', { callId, text });

@@ -1,5 +1,5 @@
 import { callSimulator } from '../support/api';
-import { ringMember } from '../support/calls';
+import { ringMember, waitForRecordingMode } from '../support/calls';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 
 const REASON = 'I need to confirm the withdrawal date for my closing.';
@@ -15,6 +15,7 @@ test('the receptionist answers after 20 s and leaves a card', async ({ page, adv
   const time = new Date(Date.parse((await fetchCall()).startedAt) + 20_001);
   await callSimulator('PUT', '/clock', { time, isFrozen: true });
   await expect.poll(fetchCall).toMatchObject({ state: 'receptionist' });
+  await waitForRecordingMode(callId, 'receptionist');
   for (const text of ['My name is Helen Brandt.', REASON, '212-555-0174', 'It’s urgent.'])
     await callSimulator('POST', '/calls/speech', { callId, text });
 

@@ -51,10 +51,19 @@ export async function ringMember(member, from = CLIENT_PHONE) {
   return (await callSimulator('POST', '/inbound-calls', { from, to })).callId;
 }
 
+async function findEngineCall(callId) {
+  const calls = await callSimulator('GET', '/calls');
+  return calls.find((call) => call.callId === callId);
+}
+
 /** Returns the legs that the voice engine holds for the call. */
 export async function listEngineLegs(callId) {
-  const calls = await callSimulator('GET', '/calls');
-  return calls.find((call) => call.callId === callId)?.legs ?? [];
+  return (await findEngineCall(callId))?.legs ?? [];
+}
+
+/** The engine learns of a change after the app does, and until then it drops simulated speech. */
+export function waitForRecordingMode(callId, recordingMode) {
+  return expect.poll(() => findEngineCall(callId)).toMatchObject({ recordingMode });
 }
 
 export async function readCellCode(member) {
