@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { callSimulator, createFirm } from './api';
+import { callSimulator, createFirm, startConversation } from './api';
 
 // Chromium logs these for requests that a test makes fail on purpose.
 const EXPECTED_CONSOLE_ERROR = /Failed to load resource|WebSocket connection/;
@@ -21,6 +21,10 @@ export async function openApp(page, member, path = '/') {
   await page.goto(process.env.E2E_APP_URL + path);
 }
 
+export async function openNewConversation(page, member) {
+  await openApp(page, member, `/conversations/${(await startConversation(member)).id}`);
+}
+
 /** Matches visible text only, since screens beneath the current one stay mounted. */
 export function getText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
@@ -30,8 +34,12 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
 }
 
+export function getMessageField(page) {
+  return page.getByRole('textbox', { name: 'Message', exact: true });
+}
+
 export async function sendMessage(page, text) {
-  await page.getByRole('textbox', { name: 'Message', exact: true }).fill(text);
+  await getMessageField(page).fill(text);
   await getButton(page, 'Send').click();
 }
 
