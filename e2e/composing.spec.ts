@@ -8,13 +8,18 @@ import {
   sendClientText,
   startConversation,
 } from './support/api';
-import { expect, getButton, getText, openApp, sendMessage, test } from './support/fixtures';
+import { createContact } from './support/contacts';
+import {
+  expect,
+  getButton,
+  getText,
+  openApp,
+  openNewConversation,
+  sendMessage,
+  test,
+} from './support/fixtures';
 
 const OTHER_PHONE = '+16465550119';
-
-function createContact(advisor, name, phone = CLIENT_PHONE) {
-  return advisor.callApi('POST', '/contacts', { id: randomUUID(), name, phone });
-}
 
 async function openScheduledMessage(page, advisor, fields = {}) {
   const { id } = await startConversation(advisor);
@@ -29,7 +34,7 @@ async function openScheduledMessage(page, advisor, fields = {}) {
 }
 
 test('a group of a contact and a typed number exchanges texts', async ({ page, advisor }) => {
-  await createContact(advisor, 'Margaret Okafor');
+  await createContact(advisor, { name: 'Margaret Okafor', phone: CLIENT_PHONE });
   await openApp(page, advisor, '/conversations/new');
   await getButton(page, /New group/).click();
   await page.getByRole('checkbox', { name: /Margaret Okafor/ }).click();
@@ -51,8 +56,8 @@ test('a group of a contact and a typed number exchanges texts', async ({ page, a
 });
 
 test('a new template is sent with the client’s name', async ({ page, advisor }) => {
-  await createContact(advisor, 'Margaret Okafor');
-  await openApp(page, advisor, `/conversations/${(await startConversation(advisor)).id}`);
+  await createContact(advisor, { name: 'Margaret Okafor', phone: CLIENT_PHONE });
+  await openNewConversation(page, advisor);
   await getButton(page, 'Insert template').click();
   await getButton(page, 'New template').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Greeting');
@@ -69,7 +74,7 @@ test('a new template is sent with the client’s name', async ({ page, advisor }
 });
 
 test('a photo reaches the carrier as MMS', async ({ page, advisor }) => {
-  await openApp(page, advisor, `/conversations/${(await startConversation(advisor)).id}`);
+  await openNewConversation(page, advisor);
   await getButton(page, 'Attach').click();
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Photos').click();

@@ -1,13 +1,8 @@
 import path from 'node:path';
 
-import { createFirm, startConversation } from './support/api';
-import { expect, getButton, getText, openApp, test } from './support/fixtures';
+import { createFirm } from './support/api';
+import { expect, getButton, getText, openApp, openNewConversation, test } from './support/fixtures';
 import { attachFile, recordAudio, recordVideo } from './support/media';
-
-async function openConversation(page, advisor) {
-  const conversation = await startConversation(advisor);
-  await openApp(page, advisor, `/conversations/${conversation.id}`);
-}
 
 test.describe('with the microphone and camera allowed', () => {
   test.use({ permissions: ['microphone', 'camera'] });
@@ -17,7 +12,7 @@ test.describe('with the microphone and camera allowed', () => {
     context,
     advisor,
   }) => {
-    await openConversation(page, advisor);
+    await openNewConversation(page, advisor);
     await expect(getButton(page, 'Record audio')).toBeVisible();
     await context.setOffline(true);
     await recordAudio(page);
@@ -39,7 +34,7 @@ test.describe('with the microphone and camera allowed', () => {
   });
 
   test('a recorded video is sent and plays inline', async ({ page, advisor }) => {
-    await openConversation(page, advisor);
+    await openNewConversation(page, advisor);
     await recordVideo(page);
     await getButton(page, 'Send').click();
     await expect(getText(page, 'Delivered')).toBeVisible();
@@ -55,7 +50,7 @@ test.describe('with the microphone and camera allowed', () => {
 });
 
 test('a denied microphone offers settings', async ({ page, advisor }) => {
-  await openConversation(page, advisor);
+  await openNewConversation(page, advisor);
 
   await getButton(page, 'Record audio').click();
 
@@ -64,7 +59,7 @@ test('a denied microphone offers settings', async ({ page, advisor }) => {
 });
 
 test('a file attached before a restart is sent and opens', async ({ page, advisor }) => {
-  await openConversation(page, advisor);
+  await openNewConversation(page, advisor);
   const file = { name: 'José’s 401(k).csv', mimeType: 'text/csv', buffer: Buffer.from('a,b') };
   await attachFile(page, 'File', file);
   await page.reload();

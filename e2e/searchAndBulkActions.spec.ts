@@ -8,7 +8,9 @@ import {
   sendClientText,
   startConversation,
 } from './support/api';
+import { createTemplate } from './support/automations';
 import { createChat, sendChatMessage } from './support/chats';
+import { createContact } from './support/contacts';
 import { expect, getButton, getText, longPress, openApp, test } from './support/fixtures';
 import { makeRecordedCall, waitForSummaryStatus } from './support/summaries';
 
@@ -20,20 +22,22 @@ const CLIENTS = [
 
 async function addClientsWithTexts(advisor) {
   for (const client of CLIENTS) {
-    await advisor.callApi('POST', '/contacts', { id: randomUUID(), ...client });
+    await createContact(advisor, client);
     await sendClientText(advisor, 'Hello', client.phone);
   }
-}
-
-function createTemplate(advisor) {
-  const template = { name: 'Greeting', body: 'Hi {first_name}', scope: 'personal' };
-  return advisor.callApi('POST', '/templates', { id: randomUUID(), ...template });
 }
 
 async function selectConversations(page, [firstClient, ...otherClients]) {
   await longPress(getButton(page, new RegExp(firstClient.name)));
   await getButton(page, 'Select').click();
   for (const { name } of otherClients) await page.getByRole('checkbox', { name }).click();
+}
+
+async function openBulkSend(page, advisor, body) {
+  await createContact(advisor, CLIENTS[0]);
+  const { id } = await createTemplate(advisor, 'Greeting', body);
+  const query = new URLSearchParams({ templateId: id, phones: CLIENT_PHONE });
+  await openApp(page, advisor, `/bulk-send?${query}`);
 }
 
 async function expectHighlight(page, text) {
@@ -111,7 +115,7 @@ test('selected conversations are marked read together', async ({ page, advisor }
 test('a template goes to the selection, except to who opted out', async ({ page, advisor }) => {
   await addClientsWithTexts(advisor);
   await sendClientText(advisor, 'STOP', CLIENTS[2].phone);
-  await createTemplate(advisor);
+  await createTemplate(advisor, 'Greeting', 'Hi {first_name}');
   await openApp(page, advisor);
 
   await selectConversations(page, CLIENTS);
@@ -127,7 +131,7 @@ test('a template goes to the selection, except to who opted out', async ({ page,
 
 test('a template is scheduled from its own screen', async ({ page, advisor }) => {
   await addClientsWithTexts(advisor);
-  const template = await createTemplate(advisor);
+  const template = await createTemplate(advisor, 'Greeting', 'Hi {first_name}');
   await openApp(page, advisor, `/templates/${template.id}`);
 
   await getButton(page, 'Send to contacts').click();
@@ -138,4 +142,19 @@ test('a template is scheduled from its own screen', async ({ page, advisor }) =>
 
   await expect(getButton(page, 'Send to contacts')).toBeVisible();
   expect((await advisor.callApi('GET', '/conversations?filter=scheduled')).items).toHaveLength(1);
+});
+
+test('a bulk send points out a listed term', async ({ page, advisor }) => {
+  await openBulkSend(page, advisor, 'I guarantee it, {first_name}');
+
+  await expect(getText(page, 'Texts with “guarantee” go to compliance review.')).toBeVisible();
+});
+
+test('Back from the recipients returns to the bulk send’s preview', async ({ page, advisor }) => {
+  await openBulkSend(page, advisor, 'Hi {first_name}');
+  await getButton(page, /^Recipients/).click();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Send 1 text')).toBeVisible();
 });

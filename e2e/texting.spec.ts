@@ -1,16 +1,18 @@
+import { callSimulator, CLIENT_LABEL, listCarrierTexts, sendClientText } from './support/api';
 import {
-  callSimulator,
-  CLIENT_LABEL,
-  listCarrierTexts,
-  sendClientText,
-  startConversation,
-} from './support/api';
-import { expect, getButton, getText, openApp, sendMessage, test } from './support/fixtures';
+  expect,
+  getButton,
+  getText,
+  openApp,
+  openNewConversation,
+  sendMessage,
+  test,
+} from './support/fixtures';
 
 test('a text to a typed number is delivered and archived', async ({ page, advisor }) => {
   await openApp(page, advisor);
   await getButton(page, 'New conversation').click();
-  await page.getByRole('searchbox', { name: 'Name or phone number' }).fill('212.555.0134');
+  await page.getByRole('searchbox', { name: 'Name or number' }).fill('212.555.0134');
   await getButton(page, `Text ${CLIENT_LABEL}`).click();
 
   await sendMessage(page, 'Hello from Ledgerline 😀');
@@ -21,7 +23,7 @@ test('a text to a typed number is delivered and archived', async ({ page, adviso
 });
 
 test('a reply appears live', async ({ page, advisor }) => {
-  await openApp(page, advisor, `/conversations/${(await startConversation(advisor)).id}`);
+  await openNewConversation(page, advisor);
   await expect(getText(page, 'No messages yet')).toBeVisible();
 
   await sendClientText(advisor, 'Thursday works');
@@ -31,7 +33,7 @@ test('a reply appears live', async ({ page, advisor }) => {
 
 test('Retry delivers a text that the carrier rejected', async ({ page, advisor }) => {
   await callSimulator('PUT', '/carrier', { mode: 'reject' });
-  await openApp(page, advisor, `/conversations/${(await startConversation(advisor)).id}`);
+  await openNewConversation(page, advisor);
   await sendMessage(page, 'Hello');
   await expect(getText(page, 'Failed')).toBeVisible();
 
@@ -43,7 +45,7 @@ test('Retry delivers a text that the carrier rejected', async ({ page, advisor }
 
 test('scrolling up loads the whole history', async ({ page, advisor }) => {
   for (let index = 0; index < 120; index += 1) await sendClientText(advisor, `Message ${index}`);
-  await openApp(page, advisor, `/conversations/${(await startConversation(advisor)).id}`);
+  await openNewConversation(page, advisor);
   await expect(getText(page, 'Message 119')).toBeInViewport();
 
   await page.mouse.move(200, 400);

@@ -4,11 +4,11 @@ import { format } from 'date-fns/format';
 import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { callSimulator, listCarrierTexts, startConversation } from '../support/api';
-import { expect, getButton, getText, openApp, test } from '../support/fixtures';
+import { expect, getButton, getText, openNewConversation, test } from '../support/fixtures';
 
 /** Schedules a text through the composer's pickers, and returns the chosen time. */
 async function scheduleText(page, advisor, minutesAhead) {
-  await openApp(page, advisor, `/conversations/${(await startConversation(advisor)).id}`);
+  await openNewConversation(page, advisor);
   await page.getByRole('textbox', { name: 'Message' }).fill('See you soon');
   await getButton(page, 'Schedule message').click();
   const sendTime = startOfMinute(addMinutes(new Date(), minutesAhead));

@@ -1,6 +1,13 @@
-import { listCarrierTexts, sendClientText, startConversation } from '../support/api';
+import { listCarrierTexts, sendClientText } from '../support/api';
 import { createTemplate, setTestDayTime } from '../support/automations';
-import { expect, getButton, getText, openApp, test } from '../support/fixtures';
+import {
+  expect,
+  getButton,
+  getText,
+  openApp,
+  openNewConversation,
+  test,
+} from '../support/fixtures';
 
 const REPLY = 'Our office is closed. We will reply tomorrow.';
 
@@ -23,7 +30,7 @@ test('with hours of 9 to 17, only the first evening text gets a reply', async ({
   await setTestDayTime(20, 30);
   await sendClientText(advisor, 'Hello again');
 
-  await openApp(page, advisor, `/conversations/${(await startConversation(advisor)).id}`);
+  await openNewConversation(page, advisor);
   await expect(getText(page, 'Hello again')).toBeVisible();
   await expect(getText(page, REPLY)).toHaveCount(1);
   await expect(getText(page, 'Auto reply')).toHaveCount(1);

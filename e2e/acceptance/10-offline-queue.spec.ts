@@ -1,5 +1,5 @@
-import { callSimulator, listCarrierTexts, startConversation } from '../support/api';
-import { expect, getText, openApp, sendMessage, test } from '../support/fixtures';
+import { callSimulator, listCarrierTexts } from '../support/api';
+import { expect, getText, openNewConversation, sendMessage, test } from '../support/fixtures';
 
 test('a text written offline is queued, and sent once on reconnect', async ({
   page,
@@ -7,7 +7,7 @@ test('a text written offline is queued, and sent once on reconnect', async ({
   advisor,
 }) => {
   await callSimulator('PUT', '/carrier', { mode: 'accept' });
-  await openApp(page, advisor, `/conversations/${(await startConversation(advisor)).id}`);
+  await openNewConversation(page, advisor);
   await expect(getText(page, 'No messages yet')).toBeVisible();
 
   await context.setOffline(true);

@@ -22,9 +22,11 @@ export function formatListTime(date: DateInput, now = new Date()): string {
   return differenceInCalendarDays(date, now) === 0 ? formatTime(date) : formatShortDay(date, now);
 }
 
-/** "Tomorrow 9:00 AM", "Fri 9:00 AM" or "Mar 7 9:00 AM" */
+/** "Tomorrow 9:00 AM", "Fri 9:00 AM" or "Mar 7, 9:00 AM" */
 export function formatDayAndTime(date: DateInput, now = new Date()): string {
-  return `${formatShortDay(date, now)} ${formatTime(date)}`;
+  const day = formatShortDay(date, now);
+  // Without the comma, a date's digits would run into the time's.
+  return `${day}${/\d$/.test(day) ? ',' : ''} ${formatTime(date)}`;
 }
 
 /** "Today", "Fri", "Mar 7" or "3/7/25" */

@@ -17,3 +17,26 @@ export function getInitials(name: string): string {
 export function countCharacters(text: string): number {
   return [...text].length;
 }
+
+export function findLengthError(text: string, maxCharacterCount: number): string | undefined {
+  const excessCount = countCharacters(text) - maxCharacterCount;
+  return excessCount > 0 ? `Too long by ${formatCount(excessCount, 'character')}.` : undefined;
+}
+
+/** Drops case and accents, as the server's searches do. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Returns whether `text` contains `search`, ignoring case and accents. */
+export function matchesSearch(text: string, search: string): boolean {
+  return normalizeText(text).includes(normalizeText(search.trim()));
+}
+
+/** Returns whether a word of `text` starts with `prefix`, ignoring case and accents. */
+export function matchesWordStart(text: string, prefix: string): boolean {
+  return normalizeText(` ${text}`).includes(normalizeText(` ${prefix}`));
+}

@@ -8,7 +8,7 @@ import type { PagedData } from './pagedQuery';
 import { getUserStorageKey } from './userStorage';
 
 /** The cache can be fetched again, so another release discards it instead of migrating it. */
-const CACHE_VERSION = Constants.expoConfig?.version;
+const RELEASE_VERSION = Constants.expoConfig?.version;
 /** Android cannot read a stored value above about 2 MB, and a character can take 3 bytes. */
 const PART_LENGTH = 550_000;
 const PART_COUNT = 3;
@@ -26,7 +26,7 @@ export async function restoreCache(
   const stored = await readParts(userId)
     .then((json) => JSON.parse(json))
     .catch(() => null);
-  if (!stored || stored.version !== CACHE_VERSION) return null;
+  if (!stored || stored.version !== RELEASE_VERSION) return null;
   hydrate(queryClient, { queries: stored.queries, mutations: [] });
   return stored.lastEventId;
 }
@@ -54,7 +54,7 @@ export async function saveCache(
     if (isWithinLimit) characterCount += queryLength;
     return isWithinLimit;
   });
-  const json = JSON.stringify({ version: CACHE_VERSION, lastEventId, queries: storedQueries });
+  const json = JSON.stringify({ version: RELEASE_VERSION, lastEventId, queries: storedQueries });
   await writeParts(userId, json);
 }
 

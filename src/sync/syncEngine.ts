@@ -13,7 +13,7 @@ import { OutboxSender, outboxStore, type OutboxKind } from './outbox';
 import { restoreCache, saveCache } from './persistedCache';
 import { endSession, useSessionStore, type Session } from './session';
 
-const SAVE_DELAY_MS = 1000;
+const CACHE_WRITE_DELAY_MS = 1000;
 
 /** What a feature contributes to synchronization. */
 export interface SyncModule {
@@ -89,7 +89,7 @@ function startSync(
   const unsubscribeFunctions = [
     queryClient.getQueryCache().subscribe(({ type }) => {
       if (type === 'updated' || type === 'removed')
-        saveTimer ??= setTimeout(saveNow, SAVE_DELAY_MS);
+        saveTimer ??= setTimeout(saveNow, CACHE_WRITE_DELAY_MS);
     }),
     services.connectivity.subscribe((hasNetwork) => {
       if (hasNetwork === hadNetwork) return;

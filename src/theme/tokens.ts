@@ -3,6 +3,7 @@ const lightColors = {
   groupedBackground: '#f5f5f5',
   controlFill: '#ebebeb',
   separator: 'rgba(0, 0, 0, 0.08)',
+  inputBorder: 'rgba(0, 0, 0, 0.18)',
   textPrimary: '#262626',
   textSecondary: '#666666',
   /** Text and icons on a `textPrimary` or accent fill. */
@@ -25,6 +26,7 @@ export const colorsByScheme: Record<ColorScheme, Colors> = {
     groupedBackground: '#0a0a0a',
     controlFill: '#262626',
     separator: 'rgba(255, 255, 255, 0.08)',
+    inputBorder: 'rgba(255, 255, 255, 0.2)',
     textPrimary: '#f5f5f5',
     textSecondary: '#a3a3a3',
     textInverse: '#141414',

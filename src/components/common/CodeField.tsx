@@ -30,7 +30,7 @@ export function CodeField({ ref, error, onFilled }: CodeFieldProps) {
             height: 'auto',
             minHeight: 56,
             borderRadius: radius.input,
-            borderColor: error ? colors.accentDanger : colors.separator,
+            borderColor: error ? colors.accentDanger : colors.inputBorder,
             backgroundColor: colors.groupedBackground,
           },
           pinCodeTextStyle: {

@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,10 +33,13 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(() => query.refetch());
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlashList
       {...props}
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       onEndReached={() => fetchNextPage(query)}

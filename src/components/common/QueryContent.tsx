@@ -1,17 +1,23 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
+import { ApiError, getErrorMessage } from '@/api/errors';
 import { EmptyState, SkeletonRows } from '@/components/ui/placeholders';
 
 type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
   refetch(): unknown;
 };
 
+interface QueryPlaceholderProps {
+  query: QueryStatus;
+  skeleton?: ReactNode;
+}
+
 /** The offline, error or loading state of a query that has no data. */
-export function QueryPlaceholder({ query }: { query: QueryStatus }) {
+export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps) {
   if (query.isPaused) {
     return (
       <EmptyState
@@ -21,6 +27,8 @@ export function QueryPlaceholder({ query }: { query: QueryStatus }) {
       />
     );
   }
+  if (query.error instanceof ApiError && query.error.status === 404)
+    return <EmptyState icon={SearchX} title="Not available" description={query.error.message} />;
   if (query.error && !query.isFetching) {
     return (
       <EmptyState
@@ -31,7 +39,7 @@ export function QueryPlaceholder({ query }: { query: QueryStatus }) {
       />
     );
   }
-  return <SkeletonRows />;
+  return skeleton ?? <SkeletonRows />;
 }
 
 interface QueryContentProps<Data> {

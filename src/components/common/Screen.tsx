@@ -1,9 +1,10 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
 import { useIsOffline } from '@/sync/connection';
 import { spacing } from '@/theme/tokens';
@@ -32,22 +33,38 @@ export function Screen({ header, background = 'contentBackground', children }: S
   );
 }
 
+interface ScrollScreenProps extends ScreenProps {
+  /** The main buttons of a long screen. They stay in view, also above the keyboard. */
+  actions?: ReactNode;
+}
+
 /** A Screen of cards or form fields that scrolls, and keeps the focused field above the keyboard. */
 export function ScrollScreen({
   background = 'groupedBackground',
+  actions,
   children,
   ...props
-}: ScreenProps) {
+}: ScrollScreenProps) {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const bottomInset = actions ? 0 : insets.bottom;
   return (
     <Screen background={background} {...props}>
+      <View style={[styles.separator, isScrolled && { backgroundColor: colors.separator }]} />
       <KeyboardAwareScrollView
         bottomOffset={96}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}
       >
         {children}
       </KeyboardAwareScrollView>
+      {actions && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <ActionBar>{actions}</ActionBar>
+        </KeyboardStickyView>
+      )}
     </Screen>
   );
 }
@@ -55,5 +72,6 @@ export function ScrollScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   banner: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm },
+  separator: { height: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { playHaptic } from '@/lib/haptics';
@@ -31,6 +32,11 @@ export function Chip({ label, icon, isSelected, ...props }: ChipProps) {
       </View>
     </Touchable>
   );
+}
+
+/** Chips that wrap onto further lines. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  return <View style={styles.wrappingRow}>{children}</View>;
 }
 
 interface FilterChipsProps<Value> {
@@ -71,7 +77,12 @@ export function FilterChips<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', maxWidth: '100%' },
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -82,5 +93,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

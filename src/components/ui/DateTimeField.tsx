@@ -130,7 +130,7 @@ function PartButton({ part, label, value, isOpen, hasError, onPress }: PartButto
   const colors = useColors();
   const { icon, formatValue } = PARTS[part];
   const text = value ? formatValue(value) : `Choose a ${part}`;
-  const restingBorderColor = isOpen ? colors.textPrimary : colors.separator;
+  const restingBorderColor = isOpen ? colors.textPrimary : colors.inputBorder;
   const surface = {
     backgroundColor: colors.contentBackground,
     borderColor: hasError ? colors.accentDanger : restingBorderColor,

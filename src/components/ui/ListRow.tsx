@@ -110,8 +110,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   content: { flex: 1, gap: 2 },
-  titleLine: { rowGap: 0 },
-  title: { flexShrink: 1 },
+  titleLine: { rowGap: 0, alignItems: 'baseline' },
+  // The timestamp moves below the title only when it would leave the title less than this.
+  title: { flexGrow: 1, flexBasis: '62%' },
   descriptionLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   description: { flex: 1 },
   footer: { minHeight: 20, marginTop: 2 },

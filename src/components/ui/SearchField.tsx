@@ -26,6 +26,7 @@ export function SearchField(props: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={200}
+        numberOfLines={1}
         returnKeyType="search"
         {...props}
         style={styles.input}

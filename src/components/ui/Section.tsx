@@ -108,19 +108,28 @@ interface SectionRowProps extends RowContentProps {
   disabled?: boolean;
   /** False for a row that acts in place instead of opening a screen. */
   hasChevron?: boolean;
+  /** A short Badge, centered beside the label and description. */
+  trailing?: ReactNode;
 }
 
-export function SectionRow({ onPress, disabled, hasChevron = true, ...content }: SectionRowProps) {
+export function SectionRow({
+  onPress,
+  disabled,
+  hasChevron = true,
+  trailing,
+  ...content
+}: SectionRowProps) {
   if (!onPress) {
     return (
       <View style={styles.row}>
-        <RowContent {...content} />
+        <RowContent {...content}>{trailing}</RowContent>
       </View>
     );
   }
   return (
     <PressableRow role="button" onPress={onPress} disabled={disabled}>
       <RowContent {...content}>
+        {trailing}
         {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
       </RowContent>
     </PressableRow>

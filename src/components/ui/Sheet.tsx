@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +11,7 @@ import { useColors } from '@/theme/useColors';
 
 import { IconButton } from './Button';
 import { AreModalsHiddenContext } from './modalVisibility';
-import { Text } from './Text';
+import { HeaderTextGroup, Text } from './Text';
 
 interface SheetProps {
   isOpen: boolean;
@@ -37,35 +38,45 @@ export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps
       animationOutTiming={durationMs}
       backdropTransitionOutTiming={1}
       backdropOpacity={0.5}
-      avoidKeyboard
       statusBarTranslucent
-      style={[styles.modal, { marginTop: insets.top + spacing.xl }]}
+      style={styles.modal}
     >
-      <View
-        style={[
-          styles.sheet,
-          { backgroundColor: colors.contentBackground, borderColor: colors.separator },
-        ]}
+      {/* The modal's own avoidKeyboard does nothing on Android. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
       >
-        <View style={styles.header}>
-          <Text role="heading" variant="title" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon={X} label="Close" color="textSecondary" onPress={onClose} />
-        </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.contentBackground, borderColor: colors.separator },
+          ]}
         >
-          {children}
-        </ScrollView>
-      </View>
+          <View style={styles.header}>
+            <HeaderTextGroup style={styles.title}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+            </HeaderTextGroup>
+            <IconButton icon={X} label="Close" color="textSecondary" onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { justifyContent: 'flex-end', margin: 0 },
+  modal: { margin: 0 },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24, borderTopWidth: 1 },
   header: {
     flexDirection: 'row',
@@ -73,6 +84,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

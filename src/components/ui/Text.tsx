@@ -1,7 +1,15 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { createContext, use } from 'react';
+import {
+  Text as NativeText,
+  View,
+  type TextProps as NativeTextProps,
+  type ViewProps,
+} from 'react-native';
 
 import { fontFamilies, textStyles, type ColorName } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
+
+const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
@@ -22,9 +30,19 @@ export function Text({
   const fontFamily = font ? fontFamilies[font] : textStyles[variant].fontFamily;
   return (
     <NativeText
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       {...props}
       style={[textStyles[variant], { color: colors[color], fontFamily, textAlign: align }, style]}
     />
+  );
+}
+
+/** The text of a header that does not scroll. It scales up to 150%, to leave room for content. */
+export function HeaderTextGroup(props: ViewProps) {
+  return (
+    <MaxFontScaleContext value={1.5}>
+      <View testID="header-text" {...props} />
+    </MaxFontScaleContext>
   );
 }
 

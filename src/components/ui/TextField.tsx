@@ -20,7 +20,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ label, hint, error, onBlur, style, ...props }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const restingBorderColor = isFocused ? colors.textPrimary : colors.separator;
+  const restingBorderColor = isFocused ? colors.textPrimary : colors.inputBorder;
   const surface = {
     backgroundColor: colors.contentBackground,
     borderColor: error ? colors.accentDanger : restingBorderColor,
@@ -80,9 +80,7 @@ export function FieldError({ message }: { message?: string | null }) {
   if (!message) return null;
   return (
     <View role="alert" style={styles.error}>
-      <View style={styles.errorIcon}>
-        <Icon icon={CircleAlert} size={15} color="accentDanger" />
-      </View>
+      <Icon icon={CircleAlert} size={15} color="accentDanger" />
       <Text variant="secondary" color="accentDanger" style={styles.errorText}>
         {message}
       </Text>
@@ -93,7 +91,6 @@ export function FieldError({ message }: { message?: string | null }) {
 const styles = StyleSheet.create({
   input: { minHeight: 48, padding: spacing.md, borderRadius: radius.input, borderWidth: 1 },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
-  error: { flexDirection: 'row', gap: 6 },
-  errorIcon: { paddingTop: 3 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   errorText: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { SPRING } from '@/theme/tokens';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const SpringPressable = Animated.createAnimatedComponent(Pressable);
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
@@ -17,7 +17,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
     transform: [{ scale: 1 - pressProgress.get() * 0.03 }],
   }));
   return (
-    <AnimatedPressable
+    <SpringPressable
       role="button"
       {...props}
       disabled={disabled}

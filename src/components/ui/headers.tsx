@@ -8,7 +8,7 @@ import { useColors } from '@/theme/useColors';
 
 import { IconButton } from './Button';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { HeaderTextGroup, Text } from './Text';
 
 /** Goes to the Inbox when a link or notification opened this screen directly. */
 export function navigateBack(): void {
@@ -24,12 +24,14 @@ interface HeaderProps {
 /** The large title of a tab. */
 export function TabHeader({ title, actions }: HeaderProps) {
   return (
-    <Row justify="space-between" style={styles.tabHeader}>
-      <Text role="heading" variant="largeTitle" style={styles.tabTitle}>
-        {title}
-      </Text>
-      <Row>{actions}</Row>
-    </Row>
+    <HeaderTextGroup>
+      <Row justify="space-between" style={styles.tabHeader}>
+        <Text role="heading" variant="largeTitle" style={styles.tabTitle}>
+          {title}
+        </Text>
+        <Row>{actions}</Row>
+      </Row>
+    </HeaderTextGroup>
   );
 }
 
@@ -37,10 +39,18 @@ interface StackHeaderProps extends HeaderProps {
   /** StatusLabels below the title. */
   subtitle?: ReactNode;
   hasSeparator?: boolean;
+  /** For a step inside a screen. The default leaves the screen. */
+  onBack?(): void;
 }
 
 /** The header of a pushed screen, with a back button. */
-export function StackHeader({ title, subtitle, actions, hasSeparator }: StackHeaderProps) {
+export function StackHeader({
+  title,
+  subtitle,
+  actions,
+  hasSeparator,
+  onBack = navigateBack,
+}: StackHeaderProps) {
   const colors = useColors();
   return (
     <View
@@ -49,13 +59,13 @@ export function StackHeader({ title, subtitle, actions, hasSeparator }: StackHea
         hasSeparator && { borderBottomWidth: 1, borderBottomColor: colors.separator },
       ]}
     >
-      <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
-      <View style={styles.stackTitle}>
+      <IconButton icon={ChevronLeft} label="Back" onPress={() => onBack()} />
+      <HeaderTextGroup style={styles.stackTitle}>
         <Text role="heading" variant="title" numberOfLines={2}>
           {title}
         </Text>
         {subtitle && <Row>{subtitle}</Row>}
-      </View>
+      </HeaderTextGroup>
       {actions}
     </View>
   );
@@ -70,7 +80,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: 58,
     padding: spacing.xs,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.lg,
   },
   stackTitle: { flex: 1, gap: 2 },
 });

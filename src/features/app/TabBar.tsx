@@ -23,6 +23,14 @@ export function TabBar({
 }: BottomTabBarProps & { tabs: TabDefinition[] }) {
   const colors = useColors();
   const surface = { backgroundColor: colors.groupedBackground, borderTopColor: colors.separator };
+
+  function selectTab(routeName: string) {
+    // A list scrolls to its top when this event names the tab that is already open.
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, surface, { paddingBottom: insets.bottom }]}>
       {tabs.map((tab) => (
@@ -30,7 +38,7 @@ export function TabBar({
           key={tab.routeName}
           tab={tab}
           isSelected={state.routes[state.index]?.name === tab.routeName}
-          onPress={() => navigation.navigate(tab.routeName)}
+          onPress={() => selectTab(tab.routeName)}
         />
       ))}
     </View>

@@ -19,11 +19,8 @@ export function TabsLayout() {
   const tabs: TabDefinition[] = [
     { routeName: 'index', label: 'Inbox', icon: Inbox, badgeCount: unreadConversationCount },
     { routeName: 'team', label: 'Team', icon: Users, badgeCount: unreadChatMessageCount },
-
     { routeName: 'calendar', label: 'Calendar', icon: Calendar },
-
     { routeName: 'calls', label: 'Calls', icon: Phone, badgeCount: missedCallCount },
-
     { routeName: 'more', label: 'More', icon: Menu },
   ];
   return (

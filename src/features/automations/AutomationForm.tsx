@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
@@ -12,6 +12,7 @@ import {
   type AutomationType,
 } from '@/api/generated';
 import { showFormError } from '@/components/common/forms';
+import { ScrollScreen } from '@/components/common/Screen';
 import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/dialogs';
@@ -30,12 +31,13 @@ import { SkippedContacts } from './SkippedContacts';
 import { cacheAutomation, removeCachedAutomation } from './sync';
 
 interface AutomationFormProps {
+  header: ReactNode;
   type: AutomationType;
   /** Undefined until the user has saved one of this type. */
   automation?: AutomationResponse;
 }
 
-export function AutomationForm({ type, automation }: AutomationFormProps) {
+export function AutomationForm({ header, type, automation }: AutomationFormProps) {
   const queryClient = useQueryClient();
   const [newId] = useState(randomUUID);
   const form = useForm({
@@ -77,8 +79,15 @@ export function AutomationForm({ type, automation }: AutomationFormProps) {
     if (isConfirmed) deletion.mutate(id);
   }
 
+  const saveButton = (
+    <Button
+      label="Save"
+      isBusy={saving.isPending}
+      onPress={form.handleSubmit((body) => saving.mutate(body))}
+    />
+  );
   return (
-    <>
+    <ScrollScreen header={header} actions={saveButton}>
       <AutomationFields type={type} control={form.control} templateName={template?.name} />
       {template && <TemplatePreview body={template.body} />}
       {type !== 'business_hours_reply' && settings && (
@@ -87,11 +96,6 @@ export function AutomationForm({ type, automation }: AutomationFormProps) {
       {automation && automation.skippedCount > 0 && (
         <SkippedContacts automationId={automation.id} />
       )}
-      <Button
-        label="Save"
-        isBusy={saving.isPending}
-        onPress={form.handleSubmit((body) => saving.mutate(body))}
-      />
       {automation && (
         <Button
           label="Delete automation"
@@ -100,6 +104,6 @@ export function AutomationForm({ type, automation }: AutomationFormProps) {
           onPress={() => confirmDeletion(automation.id)}
         />
       )}
-    </>
+    </ScrollScreen>
   );
 }

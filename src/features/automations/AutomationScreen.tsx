@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { AutomationType } from '@/api/generated';
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/ui/headers';
 
@@ -12,13 +12,14 @@ import { automationsQuery } from './queries';
 /** Edits the user's automation of `type`, or creates it. */
 export function AutomationScreen({ type }: { type: AutomationType }) {
   const query = useQuery(automationsQuery);
-  return (
-    <ScrollScreen header={<StackHeader title={AUTOMATION_LABELS[type].label} />}>
-      <QueryContent query={query}>
-        {(automations) => (
-          <AutomationForm type={type} automation={automations.find((item) => item.type === type)} />
-        )}
-      </QueryContent>
-    </ScrollScreen>
-  );
+  const header = <StackHeader title={AUTOMATION_LABELS[type].label} />;
+  if (!query.data) {
+    return (
+      <ScrollScreen header={header}>
+        <QueryPlaceholder query={query} />
+      </ScrollScreen>
+    );
+  }
+  const automation = query.data.find((item) => item.type === type);
+  return <AutomationForm header={header} type={type} automation={automation} />;
 }

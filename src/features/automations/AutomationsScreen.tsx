@@ -8,14 +8,16 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { AutomationResponse, AutomationType } from '@/api/generated';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
-import { Badge } from '@/components/ui/Badge';
+import { Badge, type StatusProps } from '@/components/ui/Badge';
 import { StackHeader } from '@/components/ui/headers';
-import { Row } from '@/components/ui/Layout';
 import { EmptyState } from '@/components/ui/placeholders';
 import { Section, SectionRow } from '@/components/ui/Section';
 
 import { AUTOMATION_LABELS, AUTOMATION_TYPES, describeSchedule } from './labels';
 import { automationsQuery } from './queries';
+
+const ON_STATUS: StatusProps = { icon: CircleCheck, color: 'accentSuccess', label: 'On' };
+const OFF_STATUS: StatusProps = { icon: CirclePause, label: 'Off' };
 
 function openAutomation(automationType: AutomationType) {
   router.push({ pathname: '/automations/[automationType]', params: { automationType } });
@@ -54,7 +56,8 @@ function AutomationSections({ automations }: { automations: AutomationResponse[]
               key={automation.id}
               {...AUTOMATION_LABELS[automation.type]}
               description={describeSchedule(automation)}
-              value={<AutomationBadges automation={automation} />}
+              value={<SkippedBadge count={automation.skippedCount} />}
+              trailing={<Badge {...(automation.enabled ? ON_STATUS : OFF_STATUS)} />}
               onPress={() => openAutomation(automation.type)}
             />
           ))}
@@ -75,18 +78,8 @@ function AutomationSections({ automations }: { automations: AutomationResponse[]
   );
 }
 
-function AutomationBadges({ automation }: { automation: AutomationResponse }) {
-  const { enabled, skippedCount } = automation;
+function SkippedBadge({ count }: { count: number }) {
   return (
-    <Row gap="xs" style={{ flexShrink: 1 }}>
-      {skippedCount > 0 && (
-        <Badge icon={TriangleAlert} color="accentWarning" label={`${skippedCount} skipped`} />
-      )}
-      {enabled ? (
-        <Badge icon={CircleCheck} color="accentSuccess" label="On" />
-      ) : (
-        <Badge icon={CirclePause} label="Off" />
-      )}
-    </Row>
+    count > 0 && <Badge icon={TriangleAlert} color="accentWarning" label={`${count} skipped`} />
   );
 }

@@ -4,14 +4,9 @@ import Heart from 'lucide-react-native/icons/heart';
 import Moon from 'lucide-react-native/icons/moon';
 import Repeat from 'lucide-react-native/icons/repeat';
 
-import type {
-  AutomationResponse,
-  AutomationType,
-  SkippedContact,
-  TemplateVariable,
-} from '@/api/generated';
-import { MAX_BODY_LENGTH, VARIABLE_LABELS } from '@/features/templates/variables';
-import { formatCount, joinNames } from '@/lib/text';
+import type { AutomationResponse, AutomationType, SkippedContact } from '@/api/generated';
+import { describeMissingVariables, MAX_BODY_LENGTH } from '@/features/templates/variables';
+import { formatCount } from '@/lib/text';
 import { formatTimeOfDay } from '@/lib/timeOfDay';
 
 interface AutomationLabel {
@@ -45,12 +40,6 @@ export function describeSchedule({ type, sendTime, intervalDays }: AutomationRes
   if (type === 'business_hours_reply') return 'Outside the team’s hours';
   const day = type === 'check_in' ? `Every ${intervalDays} days` : 'On the day';
   return `${day}, at ${formatTimeOfDay(sendTime)}`;
-}
-
-/** "No first name" or "No first name and no meeting link" */
-export function describeMissingVariables(variables: readonly TemplateVariable[]): string {
-  const labels = variables.map((name) => `no ${VARIABLE_LABELS[`{${name}}`].toLowerCase()}`);
-  return joinNames(labels).replace(/^n/, 'N');
 }
 
 /** Returns "" for a contact who is not skipped. */

@@ -1,7 +1,8 @@
 import type { BulkSendResponse, BulkSkip } from '@/api/generated';
 import { Section, SectionRow } from '@/components/ui/Section';
-import { describeMissingVariables } from '@/features/automations/labels';
 import { getContactName } from '@/features/contacts/contactName';
+import { TermHint } from '@/features/reviewTerms/TermHint';
+import { describeMissingVariables } from '@/features/templates/variables';
 
 const SKIP_LABELS = {
   not_a_contact: 'Not in your contacts',
@@ -13,6 +14,7 @@ const SKIP_LABELS = {
 export function BulkPreview({ preview: { texts, skips } }: { preview: BulkSendResponse }) {
   return (
     <>
+      <TermHint text={texts.map(({ body }) => body).join('\n')} />
       {skips.length > 0 && (
         <Section title={`Skipped · ${skips.length}`}>
           {skips.map((skip) => (

@@ -13,7 +13,7 @@ import {
   type BulkSendRequest,
   type BulkSendResponse,
 } from '@/api/generated';
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
@@ -33,6 +33,8 @@ import { TEMPORARY_QUERY } from '@/sync/pagedQuery';
 import { BulkPreview, describeSkip } from './BulkPreview';
 import { RecipientStep } from './RecipientStep';
 
+type Step = 'chooseRecipients' | 'preview' | 'editRecipients';
+
 interface BulkSendScreenProps {
   initialTemplateId: string;
   initialPhones: string[];
@@ -44,14 +46,14 @@ export function BulkSendScreen({ initialTemplateId, initialPhones }: BulkSendScr
   const [sendId] = useState(randomUUID);
   const [templateId, setTemplateId] = useState(initialTemplateId);
   const [phones, setPhones] = useState(initialPhones);
-  const [isChoosingRecipients, setIsChoosingRecipients] = useState(initialPhones.length === 0);
+  const [step, setStep] = useState<Step>(initialPhones.length > 0 ? 'preview' : 'chooseRecipients');
   const template = useQuery(templatesQuery).data?.find(({ id }) => id === templateId);
   const previewQuery = useQuery({
     queryKey: ['bulkSendPreview', templateId, template?.version, phones],
     queryFn: ({ signal }) => previewBulkSend({ body: { templateId, phones }, signal }),
     ...TEMPORARY_QUERY,
     staleTime: 0,
-    enabled: !isChoosingRecipients,
+    enabled: step === 'preview',
   });
   const sending = useMutation({
     mutationFn: (body: BulkSendRequest) => createBulkSend({ body }),
@@ -85,17 +87,38 @@ export function BulkSendScreen({ initialTemplateId, initialPhones }: BulkSendScr
     if (chosenTemplate) setTemplateId(chosenTemplate.id);
   }
 
-  if (isChoosingRecipients) {
+  if (step !== 'preview') {
     return (
       <RecipientStep
         phones={phones}
+        isEditing={step === 'editRecipients'}
         onChange={setPhones}
-        onContinue={() => setIsChoosingRecipients(false)}
+        onContinue={() => setStep('preview')}
       />
     );
   }
+  const preview = previewQuery.data;
+  const isDisabled = preview?.texts.length === 0 || isOffline || sending.isPending;
+  const actions = preview && (
+    <ButtonRow>
+      <Button
+        label="Schedule"
+        icon={Clock}
+        variant="secondary"
+        disabled={isDisabled}
+        onPress={() => scheduleTexts(preview)}
+      />
+      <Button
+        label={`Send ${formatCount(preview.texts.length, 'text')}`}
+        icon={Send}
+        disabled={isDisabled}
+        isBusy={sending.isPending}
+        onPress={() => sendTexts(preview)}
+      />
+    </ButtonRow>
+  );
   return (
-    <ScrollScreen header={<StackHeader title="Send a template" />}>
+    <ScrollScreen header={<StackHeader title="Send a template" />} actions={actions}>
       <Section>
         <SectionRow
           icon={FileText}
@@ -107,35 +130,10 @@ export function BulkSendScreen({ initialTemplateId, initialPhones }: BulkSendScr
           icon={Users}
           label="Recipients"
           value={formatCount(phones.length, 'person', 'people')}
-          onPress={() => setIsChoosingRecipients(true)}
+          onPress={() => setStep('editRecipients')}
         />
       </Section>
-      <QueryContent query={previewQuery}>
-        {(preview) => {
-          const isDisabled = preview.texts.length === 0 || isOffline || sending.isPending;
-          return (
-            <>
-              <BulkPreview preview={preview} />
-              <ButtonRow>
-                <Button
-                  label="Schedule"
-                  icon={Clock}
-                  variant="secondary"
-                  disabled={isDisabled}
-                  onPress={() => scheduleTexts(preview)}
-                />
-                <Button
-                  label={`Send ${formatCount(preview.texts.length, 'text')}`}
-                  icon={Send}
-                  disabled={isDisabled}
-                  isBusy={sending.isPending}
-                  onPress={() => sendTexts(preview)}
-                />
-              </ButtonRow>
-            </>
-          );
-        }}
-      </QueryContent>
+      {preview ? <BulkPreview preview={preview} /> : <QueryPlaceholder query={previewQuery} />}
     </ScrollScreen>
   );
 }

@@ -1,26 +1,30 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { ThreadLayout } from '@/components/common/messages/ThreadLayout';
+import { KeyboardAvoidingArea } from '@/components/common/KeyboardAvoidingArea';
 import { Screen } from '@/components/common/Screen';
+import { useHardwareBack } from '@/components/common/useHardwareBack';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { StatusLabel } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/headers';
 import { showToast } from '@/components/ui/toasts';
 import { RecipientPicker, type Recipient } from '@/features/conversations/RecipientPicker';
 import { playHaptic } from '@/lib/haptics';
-import { spacing } from '@/theme/tokens';
 
-import { MAX_RECIPIENT_COUNT, RECIPIENT_LIMIT_MESSAGE } from './navigation';
+import { MAX_RECIPIENT_COUNT, RECIPIENT_LIMIT_MESSAGE } from './limits';
 
 interface RecipientStepProps {
   phones: string[];
+  /** True when the preview opened this step, so that Back returns to it. */
+  isEditing: boolean;
   onChange(phones: string[]): void;
   onContinue(): void;
 }
 
-export function RecipientStep({ phones, onChange, onContinue }: RecipientStepProps) {
+export function RecipientStep({ phones, isEditing, onChange, onContinue }: RecipientStepProps) {
   const [search, setSearch] = useState('');
+  const returnsToPreview = isEditing && phones.length > 0;
+  useHardwareBack(returnsToPreview, onContinue);
 
   function toggleRecipient({ id, phone }: Recipient) {
     playHaptic('selection');
@@ -30,32 +34,28 @@ export function RecipientStep({ phones, onChange, onContinue }: RecipientStepPro
     onChange([...phones, phone]);
   }
 
-  const picker = (
-    <RecipientPicker
-      search={search}
-      selectedPhones={phones}
-      isDisabled={false}
-      onChangeSearch={setSearch}
-      onPress={toggleRecipient}
-    >
-      {null}
-    </RecipientPicker>
-  );
   const subtitle = <StatusLabel label={`${phones.length} of ${MAX_RECIPIENT_COUNT} people`} />;
   return (
-    <Screen header={<StackHeader title="Choose recipients" subtitle={subtitle} />}>
-      <ThreadLayout timeline={picker}>
-        <Button
-          label="Preview texts"
-          disabled={phones.length === 0}
-          style={styles.button}
-          onPress={onContinue}
+    <Screen
+      header={
+        <StackHeader
+          title="Choose recipients"
+          subtitle={subtitle}
+          onBack={returnsToPreview ? onContinue : undefined}
         />
-      </ThreadLayout>
+      }
+    >
+      <KeyboardAvoidingArea>
+        <RecipientPicker
+          search={search}
+          selectedPhones={phones}
+          onChangeSearch={setSearch}
+          onPress={toggleRecipient}
+        />
+        <ActionBar>
+          <Button label="Preview texts" disabled={phones.length === 0} onPress={onContinue} />
+        </ActionBar>
+      </KeyboardAvoidingArea>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
-});

@@ -2,11 +2,11 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import Cake from 'lucide-react-native/icons/cake';
 import Heart from 'lucide-react-native/icons/heart';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import type { ContactImportResponse, ImportRowResponse, RowOutcome } from '@/api/generated';
 import { PagedList } from '@/components/common/PagedList';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { StatusLabel } from '@/components/ui/Badge';
 import { FilterChips } from '@/components/ui/Chips';
 import { Column, Row } from '@/components/ui/Layout';
@@ -37,8 +37,6 @@ interface ImportRowsProps {
 }
 
 export function ImportRows({ contactImport, action, children }: ImportRowsProps) {
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
   const counts = contactImport.outcomeCounts;
   const outcomes = (Object.keys(OUTCOME_LABELS) as RowOutcome[]).filter((name) => counts[name]);
   const [chosenOutcome, setChosenOutcome] = useState<RowOutcome>();
@@ -46,9 +44,8 @@ export function ImportRows({ contactImport, action, children }: ImportRowsProps)
   const rowsQuery = useInfiniteQuery(createImportRowsQuery(contactImport, outcome));
   const options = outcomes.map((value) => ({
     value,
-    label: `${OUTCOME_LABELS[value]} ${counts[value].toLocaleString('en-US')}`,
+    label: `${OUTCOME_LABELS[value]} · ${counts[value].toLocaleString('en-US')}`,
   }));
-  const actionBar = { borderTopColor: colors.separator, paddingBottom: insets.bottom + spacing.sm };
   return (
     <>
       <PagedList
@@ -65,7 +62,7 @@ export function ImportRows({ contactImport, action, children }: ImportRowsProps)
         renderItem={({ item }) => <ImportRow row={item} />}
         emptyState={null}
       />
-      <View style={[styles.actionBar, actionBar]}>{action}</View>
+      <ActionBar>{action}</ActionBar>
     </>
   );
 }
@@ -104,5 +101,4 @@ const styles = StyleSheet.create({
   header: { padding: spacing.lg, paddingBottom: spacing.md },
   row: { marginHorizontal: spacing.lg, paddingVertical: spacing.md, borderBottomWidth: 1 },
   name: { flexShrink: 1 },
-  actionBar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
 });

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
@@ -18,7 +18,8 @@ import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { ContactRow } from './ContactRow';
 import { getContactHref } from './navigation';
-import { contactCountQuery, createContactListQuery } from './queries';
+import { contactCountQuery } from './queries';
+import { useContactSearch } from './useContactSearch';
 
 const openImport = () => router.push('/contacts/imports/new');
 const openNewContact = () => router.push('/contacts/new');
@@ -26,12 +27,12 @@ const openNewContact = () => router.push('/contacts/new');
 export function ContactsScreen() {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
-  const contactsQuery = useInfiniteQuery(createContactListQuery(search));
-  const { data: counts } = useQuery(contactCountQuery);
+  const { query, contacts } = useContactSearch(search);
+  const contactCount = useQuery(contactCountQuery).data?.contactCount ?? 0;
   const header = (
     <StackHeader
       title="Contacts"
-      subtitle={counts && <StatusLabel label={formatCount(counts.contactCount, 'contact')} />}
+      subtitle={contactCount > 0 && <StatusLabel label={formatCount(contactCount, 'contact')} />}
       actions={
         <>
           <IconButton
@@ -47,14 +48,10 @@ export function ContactsScreen() {
   );
   return (
     <Screen header={header}>
-      <SearchField
-        placeholder="Search by name or number"
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField placeholder="Name or number" value={searchText} onChangeText={setSearchText} />
       <PagedList
-        query={contactsQuery}
-        items={contactsQuery.data}
+        query={query}
+        items={contacts}
         renderItem={({ item }) => (
           <ContactRow contact={item} onPress={() => router.push(getContactHref(item.id))} />
         )}

@@ -3,13 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ThreadLayout } from '@/components/common/messages/ThreadLayout';
+import { KeyboardAvoidingArea } from '@/components/common/KeyboardAvoidingArea';
 import { Screen } from '@/components/common/Screen';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { StatusLabel } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { StackHeader } from '@/components/ui/headers';
-import { Column } from '@/components/ui/Layout';
 import { showToast } from '@/components/ui/toasts';
 import { getContactName } from '@/features/contacts/contactName';
 import { playHaptic } from '@/lib/haptics';
@@ -51,8 +51,9 @@ export function NewGroupScreen() {
   const subtitle = <StatusLabel label={`${recipients.length} of ${MAX_GROUP_SIZE} people · SMS`} />;
   return (
     <Screen header={<StackHeader title="New group" subtitle={subtitle} />}>
-      <ThreadLayout timeline={picker}>
-        <Column gap="sm" style={styles.footer}>
+      <KeyboardAvoidingArea>
+        {picker}
+        <ActionBar>
           <StatusLabel
             icon={Eye}
             color="accentWarning"
@@ -64,8 +65,8 @@ export function NewGroupScreen() {
             isBusy={isPending}
             onPress={() => startConversation({ phones })}
           />
-        </Column>
-      </ThreadLayout>
+        </ActionBar>
+      </KeyboardAvoidingArea>
     </Screen>
   );
 }
@@ -101,5 +102,4 @@ function RecipientChips({ recipients, onRemove }: RecipientChipsProps) {
 
 const styles = StyleSheet.create({
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

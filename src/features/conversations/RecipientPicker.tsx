@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import Hash from 'lucide-react-native/icons/hash';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactNode } from 'react';
@@ -11,7 +10,7 @@ import { EmptyState } from '@/components/ui/placeholders';
 import { SearchField } from '@/components/ui/SearchField';
 import { SelectionMark } from '@/components/ui/Section';
 import { ContactRow } from '@/features/contacts/ContactRow';
-import { createContactListQuery } from '@/features/contacts/queries';
+import { useContactSearch } from '@/features/contacts/useContactSearch';
 import { formatPhoneNumber, parsePhoneNumber } from '@/lib/phoneNumbers';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
@@ -22,9 +21,9 @@ interface RecipientPickerProps {
   search: string;
   /** Turns the rows into checkboxes. */
   selectedPhones?: string[];
-  isDisabled: boolean;
+  isDisabled?: boolean;
   /** Shown between the search field and the list. */
-  children: ReactNode;
+  children?: ReactNode;
   onChangeSearch(search: string): void;
   onPress(recipient: Recipient): void;
 }
@@ -37,9 +36,9 @@ export function RecipientPicker({
   onChangeSearch,
   onPress,
 }: RecipientPickerProps) {
-  const contactsQuery = useInfiniteQuery(createContactListQuery(useDebouncedValue(search.trim())));
+  const { query, contacts } = useContactSearch(useDebouncedValue(search.trim()));
   const typedPhone = parsePhoneNumber(search);
-  const isNewNumber = typedPhone && !contactsQuery.data?.some(({ phone }) => phone === typedPhone);
+  const isNewNumber = typedPhone && !contacts?.some(({ phone }) => phone === typedPhone);
 
   function getSelectionProps(phone: string) {
     if (!selectedPhones) return {};
@@ -51,7 +50,7 @@ export function RecipientPicker({
   return (
     <>
       <SearchField
-        placeholder="Name or phone number"
+        placeholder="Name or number"
         value={search}
         onChangeText={onChangeSearch}
         autoFocus
@@ -67,8 +66,8 @@ export function RecipientPicker({
         />
       )}
       <PagedList
-        query={contactsQuery}
-        items={contactsQuery.data}
+        query={query}
+        items={contacts}
         extraData={selectedPhones}
         renderItem={({ item }) => (
           <ContactRow

@@ -18,7 +18,10 @@ const compareConversations = createNewestFirstComparator<ConversationResponse>(
 );
 const compareMessages = createNewestFirstComparator<MessageResponse>((item) => item.occurredAt);
 
-const FILTER_PREDICATES: Record<InboxFilter, (conversation: ConversationResponse) => boolean> = {
+export const FILTER_PREDICATES: Record<
+  InboxFilter,
+  (conversation: ConversationResponse) => boolean
+> = {
   all: () => true,
   unread: ({ unreadCount }) => unreadCount > 0,
   scheduled: ({ nextScheduledFor }) => nextScheduledFor !== null,

@@ -5,17 +5,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 
 import type { ConversationResponse } from '@/api/generated';
-import { Avatar } from '@/components/ui/Avatar';
 import { Badge, StatusLabel } from '@/components/ui/Badge';
 import { showMenu } from '@/components/ui/dialogs';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectionMark } from '@/components/ui/Section';
 import { SwipeAction } from '@/components/ui/SwipeAction';
+import { CallbackBadge } from '@/features/callbackChecks/CallbackBadge';
 import { OptedOutBadge } from '@/features/contacts/ContactRow';
+import { ConversationAvatar } from '@/features/conversations/ConversationAvatar';
 import { getScheduledStatus } from '@/features/conversations/history/deliveryStatus';
 import { CHANNEL_LABELS, getConversationTitle } from '@/features/conversations/labels';
 import { getConversationHref } from '@/features/conversations/navigation';
@@ -28,7 +28,7 @@ import { formatListTime } from '@/lib/dates';
 import { useDraft } from '@/sync/drafts';
 import { useOutboxEntries } from '@/sync/outbox';
 
-import { useSetReadState } from './useInboxSelection';
+import { useSetReadState } from './useSetReadState';
 
 interface InboxRowProps {
   conversation: ConversationResponse;
@@ -56,7 +56,7 @@ export const InboxRow = memo(function InboxRow({
   };
   const isUnread = conversation.unreadCount > 0;
   const content = {
-    leading: contacts.length > 1 ? <Avatar icon={Users} /> : <Avatar name={contacts[0]?.name} />,
+    leading: <ConversationAvatar contacts={contacts} />,
     title,
     timestamp: lastMessageAt ? formatListTime(lastMessageAt) : undefined,
     description: draft ? `Draft: ${draft}` : preview,
@@ -110,6 +110,7 @@ function ConversationBadges({ conversation }: { conversation: ConversationRespon
     <>
       <StatusLabel {...CHANNEL_LABELS[conversation.channel]} />
       {conversation.unreadCount > 0 && <Badge color="accentInfo" label="Unread" />}
+      <CallbackBadge conversationId={conversation.id} />
       {conversation.nextScheduledFor && (
         <Badge {...getScheduledStatus(conversation.nextScheduledFor)} />
       )}

@@ -1,5 +1,8 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Clock from 'lucide-react-native/icons/clock';
 import Contact from 'lucide-react-native/icons/contact';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,12 +19,14 @@ import { TabHeader } from '@/components/ui/headers';
 import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/placeholders';
 import { SearchField } from '@/components/ui/SearchField';
-import { createInboxQuery } from '@/features/conversations/queries';
+import { currentUserQuery } from '@/features/account/queries';
+import { formatPhoneNumber } from '@/lib/phoneNumbers';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { InboxAlerts } from './InboxAlerts';
 import { InboxRow } from './InboxRow';
 import { SelectionBar } from './SelectionBar';
+import { useInboxSearch } from './useInboxSearch';
 import { useInboxSelection } from './useInboxSelection';
 
 const FILTERS = [
@@ -31,10 +36,18 @@ const FILTERS = [
   { value: 'opted_out', label: 'Opted out' },
 ] as const;
 
-const EMPTY_FILTER_TITLES = {
-  unread: 'You’re all caught up',
-  scheduled: 'Nothing is scheduled',
-  opted_out: 'No one has opted out',
+const EMPTY_FILTER_STATES = {
+  unread: { icon: CheckCheck, title: 'You’re all caught up' },
+  scheduled: {
+    icon: Clock,
+    title: 'Nothing is scheduled',
+    description: 'To send a message later, write it and tap the clock beside Send.',
+  },
+  opted_out: {
+    icon: Ban,
+    title: 'No one has opted out',
+    description: 'Clients who text STOP appear here.',
+  },
 };
 
 const openNewConversation = () => router.push('/conversations/new');
@@ -43,7 +56,7 @@ export function InboxScreen() {
   const [filter, setFilter] = useState<InboxFilter>('all');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
-  const inboxQuery = useInfiniteQuery(createInboxQuery(filter, search));
+  const { query, conversations } = useInboxSearch(filter, search);
   const { selection, toggleConversation, clearSelection } = useInboxSelection();
   const isSelecting = selection.length > 0;
   const actions = isSelecting ? (
@@ -73,15 +86,13 @@ export function InboxScreen() {
         />
       }
     >
-      <SearchField
-        placeholder="Search clients and messages"
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField placeholder="Search Inbox" value={searchText} onChangeText={setSearchText} />
       <FilterChips options={FILTERS} value={filter} onChange={setFilter} />
       <PagedList
-        query={inboxQuery}
-        items={inboxQuery.data}
+        // Each filter's list starts at its top.
+        key={filter}
+        query={query}
+        items={conversations}
         extraData={selection}
         ListHeaderComponent={
           search && !isSelecting ? <SearchEverythingRow search={search} /> : <InboxAlerts />
@@ -112,6 +123,7 @@ function SearchEverythingRow({ search }: { search: string }) {
 }
 
 function EmptyInbox({ filter, search }: { filter: InboxFilter; search: string }) {
+  const businessNumber = useQuery(currentUserQuery).data?.businessNumber;
   if (search) {
     return (
       <EmptyState
@@ -121,11 +133,16 @@ function EmptyInbox({ filter, search }: { filter: InboxFilter; search: string })
       />
     );
   }
-  if (filter !== 'all') return <EmptyState icon={Inbox} title={EMPTY_FILTER_TITLES[filter]} />;
+  if (filter !== 'all') return <EmptyState {...EMPTY_FILTER_STATES[filter]} />;
   return (
     <EmptyState
       icon={Inbox}
       title="No conversations yet — start one with +"
+      description={
+        businessNumber
+          ? `Clients can text and call you at ${formatPhoneNumber(businessNumber)}.`
+          : undefined
+      }
       action={{ label: 'Text a client', onPress: openNewConversation }}
     />
   );

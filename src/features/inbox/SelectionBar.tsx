@@ -1,23 +1,22 @@
 import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ConversationResponse } from '@/api/generated';
-import { Chip } from '@/components/ui/Chips';
-import { Row } from '@/components/ui/Layout';
+import { Icon } from '@/components/ui/Icon';
+import { CompactText } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toasts';
-import {
-  getBulkSendHref,
-  MAX_RECIPIENT_COUNT,
-  RECIPIENT_LIMIT_MESSAGE,
-} from '@/features/bulkSend/navigation';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { MAX_RECIPIENT_COUNT, RECIPIENT_LIMIT_MESSAGE } from '@/features/bulkSend/limits';
+import { getBulkSendHref } from '@/features/bulkSend/navigation';
 import { pickTemplate } from '@/features/templates/pickTemplate';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
-import { useSetReadState } from './useInboxSelection';
+import { useSetReadState } from './useSetReadState';
 
 interface SelectionBarProps {
   conversations: ConversationResponse[];
@@ -41,26 +40,45 @@ export function SelectionBar({ conversations, onFinish }: SelectionBarProps) {
   }
 
   return (
-    <Row justify="center" style={[styles.bar, { borderTopColor: colors.separator }]}>
-      <Chip
+    <View style={[styles.bar, { borderTopColor: colors.separator }]}>
+      <BarButton
         icon={MailOpen}
-        label="Read"
-        aria-label="Mark read"
+        label="Mark read"
         disabled={isPending}
         onPress={() => setReadState(false)}
       />
-      <Chip
+      <BarButton
         icon={Mail}
-        label="Unread"
-        aria-label="Mark unread"
+        label="Mark unread"
         disabled={isPending}
         onPress={() => setReadState(true)}
       />
-      <Chip icon={FileText} label="Send template" disabled={isPending} onPress={openBulkSend} />
-    </Row>
+      <BarButton
+        icon={FileText}
+        label="Send template"
+        disabled={isPending}
+        onPress={openBulkSend}
+      />
+    </View>
+  );
+}
+
+function BarButton({
+  icon,
+  label,
+  ...props
+}: TouchableProps & { icon: LucideIcon; label: string }) {
+  return (
+    <Touchable {...props} style={styles.button}>
+      <Icon icon={icon} />
+      <CompactText variant="caption" font="medium">
+        {label}
+      </CompactText>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { rowGap: 0, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderTopWidth: 1 },
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  button: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
 });

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildConversation } from '@/testing/factories';
+import { buildContact, buildConversation } from '@/testing/factories';
 import { buildErrorResponse, buildPage, FakeServer } from '@/testing/FakeServer';
-import { advanceTime, pressButton, renderApp } from '@/testing/renderApp';
+import { advanceTime, pressButton, renderApp, typeText } from '@/testing/renderApp';
 
 let server;
 
@@ -68,4 +68,47 @@ test('a restart applies the events that were missed', async () => {
   await renderApp(server, { services });
 
   expect(await screen.findByText('Missed')).toBeVisible();
+});
+
+describe('while offline', () => {
+  beforeEach(async () => {
+    const contacts = [buildContact({ name: 'José Marín', phone: '+17185550152' })];
+    server.conversations = [buildConversation(), buildConversation({ contacts, unreadCount: 1 })];
+    const services = await renderApp(server);
+    act(() => services.connectivity.setHasNetwork(false));
+  });
+
+  test.each(['jose', '(718) 555'])('a search for %s narrows the cached Inbox', async (search) => {
+    await typeText('Search Inbox', search);
+    await advanceTime(500);
+
+    expect(screen.getByText('José Marín')).toBeVisible();
+    expect(screen.queryByText('Margaret Okafor')).toBeNull();
+  });
+
+  test('a filter narrows the cached Inbox', async () => {
+    await pressButton('Unread', 'radio');
+
+    expect(screen.getByText('José Marín')).toBeVisible();
+    expect(screen.queryByText('Margaret Okafor')).toBeNull();
+  });
+});
+
+test('a conversation with a request to verify has a badge', async () => {
+  const conversation = buildConversation();
+  server.conversations = [conversation];
+  server.on('GET /callback-checks', () => buildPage([{ conversationId: conversation.id }]));
+
+  await renderApp(server);
+
+  expect(await screen.findByText('Verify by phone')).toBeVisible();
+});
+
+test('a link to a missing conversation offers no Retry', async () => {
+  server.on('GET /conversations/:id', () => buildErrorResponse(404, 'It was not found.'));
+
+  await renderApp(server, { path: '/conversations/missing' });
+
+  expect(await screen.findByText('It was not found.')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });

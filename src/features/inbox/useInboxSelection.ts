@@ -1,12 +1,9 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
-import { setReadState, type ConversationResponse } from '@/api/generated';
+import type { ConversationResponse } from '@/api/generated';
+import { useHardwareBack } from '@/components/common/useHardwareBack';
 import { showToast } from '@/components/ui/toasts';
-import { cacheConversation } from '@/features/conversations/cache';
 import { playHaptic } from '@/lib/haptics';
 
 const MAX_SELECTION_SIZE = 100;
@@ -38,32 +35,6 @@ function createSelectionStore() {
 export function useInboxSelection(): InboxSelection {
   const [store] = useState(createSelectionStore);
   const state = useStore(store);
-  const handlesBack = useIsFocused() && state.selection.length > 0;
-
-  useEffect(() => {
-    if (!handlesBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      store.getState().clearSelection();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [handlesBack, store]);
-
+  useHardwareBack(state.selection.length > 0, state.clearSelection);
   return state;
-}
-
-interface ReadStateChange {
-  conversations: readonly ConversationResponse[];
-  isUnread: boolean;
-}
-
-export function useSetReadState() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ conversations, isUnread }: ReadStateChange) =>
-      setReadState({ body: { conversationIds: conversations.map(({ id }) => id), isUnread } }),
-    onSuccess({ conversations }) {
-      for (const conversation of conversations) cacheConversation(queryClient, conversation);
-    },
-  });
 }

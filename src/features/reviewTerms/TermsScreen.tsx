@@ -10,10 +10,10 @@ import { showFormError, useDiscardConfirmation } from '@/components/common/forms
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chips';
+import { Chip, ChipRow } from '@/components/ui/Chips';
 import { confirmAction } from '@/components/ui/dialogs';
 import { StackHeader } from '@/components/ui/headers';
-import { Card, Row } from '@/components/ui/Layout';
+import { Card } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toasts';
@@ -98,7 +98,7 @@ function TermChips({ terms }: { terms: string[] }) {
       <Text role="heading" variant="secondary" font="medium" color="textSecondary">
         {terms.length > 0 ? formatCount(terms.length, 'term') : 'No terms, so nothing is flagged'}
       </Text>
-      <Row style={{ rowGap: 0 }}>
+      <ChipRow>
         {terms.map((term) => (
           <Chip
             key={term}
@@ -109,7 +109,7 @@ function TermChips({ terms }: { terms: string[] }) {
             onPress={() => confirmRemoval(term)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Card>
   );
 }

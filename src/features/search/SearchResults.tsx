@@ -28,7 +28,13 @@ interface SearchResultsProps {
 export function SearchResults({ search, filter, onShowAll }: SearchResultsProps) {
   const insets = useSafeAreaInsets();
   const groups = useResultGroups(search);
-  const emptyState = <EmptyState icon={Search} title={`No results for “${search}”`} />;
+  const emptyState = (
+    <EmptyState
+      icon={Search}
+      title={`No results for “${search}”`}
+      description="Check the spelling, or try fewer words."
+    />
+  );
 
   const selectedGroup = groups.find(({ kind }) => kind === filter);
   if (selectedGroup) {

@@ -35,8 +35,8 @@ export function SearchScreen({ initialText = '' }: { initialText?: string }) {
       {search === '' ? (
         <EmptyState
           icon={Search}
-          title="Search contacts, texts, team chats and transcripts"
-          description="Try a name, a number or a few words that you remember."
+          title="Find anything"
+          description="Search contacts, texts, team chats and call transcripts by name, number or wording."
         />
       ) : (
         <SearchResults search={search} filter={filter} onShowAll={setFilter} />

@@ -1,4 +1,4 @@
-import { normalizeText } from '@/features/team/matching';
+import { normalizeText } from '@/lib/text';
 
 // Leaves room for the match on a narrow screen.
 const LEADING_CHARACTER_COUNT = 20;

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
-import Users from 'lucide-react-native/icons/users';
 
 import type { ChatMessageResponse, MessageMatch, TranscriptMatch } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { getCallTitle } from '@/features/calls/labels';
+import { ConversationAvatar } from '@/features/conversations/ConversationAvatar';
 import { getConversationTitle } from '@/features/conversations/labels';
 import { getChatTitle, getTeammateName, useDirectory } from '@/features/team/directory';
 import { chatsQuery } from '@/features/team/queries';
@@ -22,11 +22,10 @@ interface ResultProps<Match> {
 
 export function TextResult({ match, search }: ResultProps<MessageMatch>) {
   const { id, conversation, direction, body, occurredAt } = match;
-  const { contacts } = conversation;
   const params = { conversationId: conversation.id, highlightedId: id };
   return (
     <ListRow
-      leading={contacts.length > 1 ? <Avatar icon={Users} /> : <Avatar name={contacts[0]?.name} />}
+      leading={<ConversationAvatar contacts={conversation.contacts} />}
       title={getConversationTitle(conversation)}
       timestamp={formatListTime(occurredAt)}
       footer={

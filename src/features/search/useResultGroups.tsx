@@ -9,8 +9,8 @@ import { createContactListQuery } from '@/features/contacts/queries';
 import { getChatTitle, useDirectory } from '@/features/team/directory';
 import { ChatRow } from '@/features/team/list/ChatRow';
 import { compareChats } from '@/features/team/list/chatSections';
-import { matchesSearch } from '@/features/team/matching';
 import { chatsQuery, createMessageSearchQuery } from '@/features/team/queries';
+import { matchesSearch } from '@/lib/text';
 
 import { createTextSearchQuery, createTranscriptSearchQuery } from './queries';
 import { ChatMessageResult, TextResult, TranscriptResult } from './resultRows';

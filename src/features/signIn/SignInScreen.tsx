@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ScrollScreen } from '@/components/common/Screen';
+import { useHardwareBack } from '@/components/common/useHardwareBack';
 import { Column } from '@/components/ui/Layout';
 
 import { CodeStep } from './CodeStep';
@@ -11,15 +12,7 @@ import { Logo } from './Logo';
 export function SignInScreen() {
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
-
-  useEffect(() => {
-    if (!isCodeSent) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIsCodeSent(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isCodeSent]);
+  useHardwareBack(isCodeSent, () => setIsCodeSent(false));
 
   return (
     <ScrollScreen background="contentBackground">

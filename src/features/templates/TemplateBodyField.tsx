@@ -1,10 +1,11 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import { Chip } from '@/components/ui/Chips';
-import { Column, Row } from '@/components/ui/Layout';
+import { Chip, ChipRow } from '@/components/ui/Chips';
+import { Column } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
 import { TermHint } from '@/features/reviewTerms/TermHint';
-import { countCharacters, formatCount } from '@/lib/text';
+import { countCharacters, findLengthError, formatCount } from '@/lib/text';
 import { replaceSelection, type TextSelection } from '@/lib/textSelection';
 
 import { MAX_BODY_LENGTH, VARIABLE_LABELS, VARIABLES } from './variables';
@@ -18,7 +19,6 @@ interface TemplateBodyFieldProps {
 export function TemplateBodyField({ value, error, onChange }: TemplateBodyFieldProps) {
   const [selection, setSelection] = useState<TextSelection>();
   const characterCount = countCharacters(value);
-  const excessCount = characterCount - MAX_BODY_LENGTH;
 
   function insertVariable(variable: string) {
     const result = replaceSelection(value, selection, variable);
@@ -32,8 +32,8 @@ export function TemplateBodyField({ value, error, onChange }: TemplateBodyFieldP
         label="Message"
         multiline
         value={value}
-        hint={`${characterCount.toLocaleString('en-US')} of ${formatCount(MAX_BODY_LENGTH, 'character')}. Tap to insert:`}
-        error={excessCount > 0 ? `Too long by ${formatCount(excessCount, 'character')}.` : error}
+        hint={`${characterCount.toLocaleString('en-US')} of ${formatCount(MAX_BODY_LENGTH, 'character')}`}
+        error={findLengthError(value, MAX_BODY_LENGTH) ?? error}
         onChangeText={(text) => {
           // The input reports its new selection next.
           setSelection(undefined);
@@ -42,16 +42,17 @@ export function TemplateBodyField({ value, error, onChange }: TemplateBodyFieldP
         onSelectionChange={(event) => setSelection(event.nativeEvent.selection)}
       />
       <TermHint text={value} />
-      <Row>
+      <ChipRow>
         {VARIABLES.map((variable) => (
           <Chip
             key={variable}
+            icon={Plus}
             label={VARIABLE_LABELS[variable]}
             aria-label={`Insert ${VARIABLE_LABELS[variable].toLowerCase()}`}
             onPress={() => insertVariable(variable)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Column>
   );
 }

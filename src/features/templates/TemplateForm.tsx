@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -11,10 +11,11 @@ import {
   updateTemplate,
   type TemplateResponse,
 } from '@/api/generated';
-import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
+import { showFormError } from '@/components/common/forms';
+import { ScrollScreen } from '@/components/common/Screen';
+import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/dialogs';
-import { navigateBack } from '@/components/ui/headers';
 import { Section, SwitchRow } from '@/components/ui/Section';
 import { FormTextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toasts';
@@ -41,12 +42,13 @@ const templateSchema = z.object({
 });
 
 interface TemplateFormProps {
+  header: ReactNode;
   /** Undefined for a new template. */
   template?: TemplateResponse;
   isAdmin: boolean;
 }
 
-export function TemplateForm({ template, isAdmin }: TemplateFormProps) {
+export function TemplateForm({ header, template, isAdmin }: TemplateFormProps) {
   const queryClient = useQueryClient();
   const [newId] = useState(randomUUID);
   const form = useForm({
@@ -84,10 +86,7 @@ export function TemplateForm({ template, isAdmin }: TemplateFormProps) {
   });
 
   const isFinished = saving.isSuccess || deletion.isSuccess;
-  useDiscardConfirmation(form.formState.isDirty && !isFinished);
-  useEffect(() => {
-    if (isFinished) navigateBack();
-  }, [isFinished]);
+  useFormExit({ isDirty: form.formState.isDirty, isFinished });
 
   async function confirmDeletion({ id, name, scope }: TemplateResponse) {
     const isConfirmed = await confirmAction({
@@ -99,8 +98,15 @@ export function TemplateForm({ template, isAdmin }: TemplateFormProps) {
     if (isConfirmed) deletion.mutate(id);
   }
 
+  const saveButton = (
+    <Button
+      label="Save"
+      isBusy={saving.isPending}
+      onPress={form.handleSubmit((values) => saving.mutate(values))}
+    />
+  );
   return (
-    <>
+    <ScrollScreen header={header} actions={saveButton}>
       <FormTextField control={form.control} name="name" label="Name" placeholder="Annual review" />
       <Controller
         control={form.control}
@@ -118,7 +124,7 @@ export function TemplateForm({ template, isAdmin }: TemplateFormProps) {
         <Section>
           <SwitchRow
             label="Share with the team"
-            description="Everyone can use it. Only admins can edit it."
+            description="Everyone can send it, and admins can change it."
             isOn={isShared}
             onChange={(isOn) => form.setValue('isShared', isOn, { shouldDirty: true })}
           />
@@ -134,11 +140,6 @@ export function TemplateForm({ template, isAdmin }: TemplateFormProps) {
           autoCorrect={false}
         />
       )}
-      <Button
-        label="Save"
-        isBusy={saving.isPending}
-        onPress={form.handleSubmit((values) => saving.mutate(values))}
-      />
       {template && (
         <Button
           label="Delete template"
@@ -147,6 +148,6 @@ export function TemplateForm({ template, isAdmin }: TemplateFormProps) {
           onPress={() => confirmDeletion(template)}
         />
       )}
-    </>
+    </ScrollScreen>
   );
 }

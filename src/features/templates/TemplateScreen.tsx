@@ -21,11 +21,7 @@ import { TemplatePreview } from './TemplatePreview';
 
 export function NewTemplateScreen() {
   const isAdmin = useQuery(currentUserQuery).data?.role === 'admin';
-  return (
-    <ScrollScreen header={<StackHeader title="New template" />}>
-      <TemplateForm isAdmin={isAdmin} />
-    </ScrollScreen>
-  );
+  return <TemplateForm header={<StackHeader title="New template" />} isAdmin={isAdmin} />;
 }
 
 export function TemplateScreen({ templateId }: { templateId: string }) {
@@ -63,9 +59,6 @@ export function TemplateScreen({ templateId }: { templateId: string }) {
       </ScrollScreen>
     );
   }
-  return (
-    <ScrollScreen header={<StackHeader title="Edit template" actions={sendButton} />}>
-      <TemplateForm template={template} isAdmin={isAdmin} />
-    </ScrollScreen>
-  );
+  const header = <StackHeader title="Edit template" actions={sendButton} />;
+  return <TemplateForm header={header} template={template} isAdmin={isAdmin} />;
 }

@@ -1,4 +1,4 @@
-import type { ContactResponse, UserResponse } from '@/api/generated';
+import type { ContactResponse, TemplateVariable, UserResponse } from '@/api/generated';
 import { joinNames } from '@/lib/text';
 
 export const MAX_BODY_LENGTH = 1600;
@@ -41,4 +41,10 @@ export function listMissingVariables(body: string, values: VariableValues): Vari
 
 export function findUnknownVariable(body: string): string | undefined {
   return body.match(BRACED_TEXT)?.find((text) => !(text in VARIABLE_LABELS));
+}
+
+/** "No first name" or "No first name and no meeting link" */
+export function describeMissingVariables(variables: readonly TemplateVariable[]): string {
+  const labels = variables.map((name) => `no ${VARIABLE_LABELS[`{${name}}`].toLowerCase()}`);
+  return joinNames(labels).replace(/^n/, 'N');
 }

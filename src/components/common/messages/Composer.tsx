@@ -7,8 +7,9 @@ import { Card } from '@/components/ui/Layout';
 import { FieldError } from '@/components/ui/TextField';
 import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
 import { playHaptic } from '@/lib/haptics';
-import { countCharacters, formatCount } from '@/lib/text';
+import { findLengthError } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
 
 interface ComposerProps extends Pick<TextInputProps, 'ref' | 'onSelectionChange'> {
   text: string;
@@ -44,11 +45,12 @@ export function Composer({
   onSend,
   ...inputProps
 }: ComposerProps) {
+  const colors = useColors();
   // Counted instead of limited with maxLength, which would silently cut pasted text.
-  const excessCount = countCharacters(text) - maxCharacterCount;
+  const lengthError = findLengthError(text, maxCharacterCount);
   const hasContent = text.trim() !== '' || hasAttachments;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isDisabled && { borderColor: colors.inputBorder }]}>
       {header}
       <TextInput
         {...inputProps}
@@ -56,42 +58,42 @@ export function Composer({
         multiline
         value={text}
         readOnly={isDisabled}
-        style={styles.input}
+        style={[styles.input, isDisabled && styles.disabledInput]}
       />
       <View style={styles.notices}>
-        {excessCount > 0 ? (
-          <FieldError message={`Too long by ${formatCount(excessCount, 'character')}.`} />
-        ) : (
-          notices
-        )}
+        {lengthError ? <FieldError message={lengthError} /> : notices}
       </View>
-      <View style={styles.toolbar}>
-        <View style={styles.tools}>{!isDisabled && tools}</View>
-        {!isDisabled && sendOptions}
-        <IconButton
-          icon={ArrowUp}
-          label="Send"
-          variant="primary"
-          disabled={isDisabled || isSendBlocked || !hasContent || excessCount > 0}
-          onPress={() => {
-            playHaptic('send');
-            onSend();
-          }}
-        />
-      </View>
+      {!isDisabled && (
+        <View style={styles.toolbar}>
+          <View style={styles.tools}>{tools}</View>
+          {sendOptions}
+          <IconButton
+            icon={ArrowUp}
+            label="Send"
+            variant="primary"
+            disabled={isSendBlocked || !hasContent || lengthError !== undefined}
+            onPress={() => {
+              playHaptic('send');
+              onSend();
+            }}
+          />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: spacing.xs, marginHorizontal: spacing.md },
+  card: { flexShrink: 1, gap: 0, padding: spacing.xs, marginHorizontal: spacing.md },
   input: {
+    flexShrink: 1,
     maxHeight: 160,
     paddingHorizontal: spacing.md,
     paddingTop: 10,
     paddingBottom: spacing.xs,
     textAlignVertical: 'top',
   },
+  disabledInput: { paddingBottom: 10 },
   notices: { gap: spacing.xs, paddingHorizontal: spacing.md },
   toolbar: { flexDirection: 'row', alignItems: 'flex-end' },
   tools: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },

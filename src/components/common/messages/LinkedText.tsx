@@ -8,10 +8,17 @@ const WEB_LINK = /(https?:\/\/[^\s<>]*[^\s<>.,;:!?'"’”)\]])/i;
 interface LinkedTextProps extends TextProps {
   children: string;
   highlights?: readonly string[];
+  /** A link takes the touch from its parent, so it needs the parent's handler too. */
+  onLongPressLink?(): void;
 }
 
 /** Shows `children` as plain text in which web links can be tapped. */
-export function LinkedText({ children, highlights = [], ...props }: LinkedTextProps) {
+export function LinkedText({
+  children,
+  highlights = [],
+  onLongPressLink,
+  ...props
+}: LinkedTextProps) {
   return (
     <Text {...props}>
       {children.split(WEB_LINK).map((part, index) =>
@@ -23,6 +30,7 @@ export function LinkedText({ children, highlights = [], ...props }: LinkedTextPr
             role="link"
             style={styles.link}
             onPress={() => Linking.openURL(part)}
+            onLongPress={onLongPressLink}
           >
             {part}
           </NativeText>

@@ -56,7 +56,11 @@ export function MessageBubble({
             pressed && styles.pressed,
           ]}
         >
-          <LinkedText highlights={highlights} color={getBubbleTextColor(variant)}>
+          <LinkedText
+            highlights={highlights}
+            color={getBubbleTextColor(variant)}
+            onLongPressLink={onOpenMenu}
+          >
             {body}
           </LinkedText>
         </Pressable>

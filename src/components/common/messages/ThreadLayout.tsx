@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme/tokens';
+
+import { KeyboardAvoidingArea } from '../KeyboardAvoidingArea';
 
 interface ThreadLayoutProps {
   timeline: ReactNode;
@@ -14,18 +15,15 @@ interface ThreadLayoutProps {
 export function ThreadLayout({ timeline, children }: ThreadLayoutProps) {
   const insets = useSafeAreaInsets();
   return (
-    // The keyboard covers the bottom inset, so the offset takes that padding back.
-    <KeyboardAvoidingView
-      behavior="padding"
-      // Measures in the window, because the return-to-call bar moves the screen down.
-      automaticOffset
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.fill}
-    >
-      <View style={styles.fill}>{timeline}</View>
+    <KeyboardAvoidingArea>
+      <View style={styles.timeline}>{timeline}</View>
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>{children}</View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, footer: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  timeline: { flex: 1 },
+  // Shrinks, so that Send stays in view when large text and the keyboard leave little room.
+  footer: { flexShrink: 1, gap: spacing.sm },
+});

@@ -12,6 +12,7 @@ import { useColors } from '@/theme/useColors';
 import { Highlight, useHighlightedId } from '../Highlight';
 import { fetchNextPage, NextPageStatus, type PagedQuery } from '../PagedList';
 import { QueryPlaceholder } from '../QueryContent';
+import { SkeletonBubbles } from './SkeletonBubbles';
 import { buildTimelineRows, type TimelineItem, type TimelineRow } from './timelineRows';
 import { useHighlightedItem } from './useHighlightedItem';
 
@@ -67,16 +68,21 @@ export function Timeline<Item extends TimelineItem>({
 
   function centerHighlightedItem() {
     if (highlightedIndex === undefined) return;
+    // A list that fits on the screen sends no scroll event.
+    isScrolledUpRef.current = highlightedIndex < items.length - 1;
     const target = { index: highlightedIndex, viewPosition: 0.5 };
     setTimeout(() => listRef.current?.scrollToIndex(target), CENTERING_DELAY_MS);
   }
 
-  if (isLoading) return <QueryPlaceholder query={query} />;
-  if (items.length === 0) {
+  if (isLoading || items.length === 0) {
     // Scrolls, because large text or the keyboard can leave it less room than it needs.
     return (
-      <ScrollView keyboardShouldPersistTaps="handled">
-        {query.data ? emptyState : <QueryPlaceholder query={query} />}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+        {query.data && !isLoading ? (
+          emptyState
+        ) : (
+          <QueryPlaceholder query={query} skeleton={<SkeletonBubbles />} />
+        )}
       </ScrollView>
     );
   }
@@ -149,6 +155,7 @@ function UnreadMarker() {
 
 const styles = StyleSheet.create({
   timeline: { flex: 1 },
+  placeholder: { flexGrow: 1, justifyContent: 'center' },
   row: { paddingHorizontal: spacing.lg, paddingBottom: 3 },
   groupEnd: { paddingBottom: spacing.md },
   dayLabel: { paddingTop: spacing.sm, paddingBottom: spacing.md },

@@ -2,6 +2,8 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isSameDay } from 'date-fns/isSameDay';
 
 const MAX_GROUP_GAP_MINUTES = 5;
+/** The server's clock can be ahead of the phone's. */
+const CLOCK_SKEW_MS = 60_000;
 
 export interface TimelineItem {
   id: string;
@@ -25,7 +27,7 @@ export function buildTimelineRows<Item extends TimelineItem>(
   const getSectionDate = (item: Item) => Math.min(Date.parse(item.occurredAt), now.getTime());
   return items.map((item, index) => {
     const previous = items[index - 1];
-    const isPast = Date.parse(item.occurredAt) <= now.getTime() + 60_000;
+    const isPast = Date.parse(item.occurredAt) <= now.getTime() + CLOCK_SKEW_MS;
     return {
       item,
       isFirstOfDay:

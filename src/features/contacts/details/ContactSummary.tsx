@@ -11,6 +11,7 @@ import { Card, Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { CallButton } from '@/features/calls/CallButton';
 import { useStartConversation } from '@/features/conversations/useStartConversation';
+import { CrmBadge } from '@/features/crm/CrmBadge';
 import { formatPhoneNumber } from '@/lib/phoneNumbers';
 import { spacing } from '@/theme/tokens';
 
@@ -33,6 +34,7 @@ export function ContactSummary({ contact }: { contact: ContactResponse }) {
           </Text>
         ) : null}
         <Row justify="center">
+          <CrmBadge contacts={[contact]} />
           {contact.optedOut && <OptedOutBadge />}
           {contact.blocked && <Badge icon={ShieldBan} color="accentDanger" label="Blocked" />}
         </Row>

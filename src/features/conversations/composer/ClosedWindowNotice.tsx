@@ -9,6 +9,7 @@ import { showDialog } from '@/components/ui/dialogs';
 import { Card, Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
+import { TermHint } from '@/features/reviewTerms/TermHint';
 import { pickTemplate } from '@/features/templates/pickTemplate';
 import {
   fillVariables,
@@ -45,6 +46,7 @@ export function ClosedWindowNotice({ conversation, values }: ClosedWindowNoticeP
         <Card>
           <Text>{content.body}</Text>
         </Card>
+        <TermHint text={content.body} />
         <FieldError message={help?.message} />
         {action && <Button label={action.label} onPress={() => close(action.onPress)} />}
         {!help && <Button label="Send now" onPress={() => close(sendNow)} />}

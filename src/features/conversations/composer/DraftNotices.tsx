@@ -39,5 +39,5 @@ export function DraftNotices({ conversation, draft }: DraftNoticesProps) {
   // Groups and attachments go as one multimedia message, which has no segments.
   const isSms = conversation.contacts.length === 1 && !draft.hasAttachments;
   const segmentCount = isSms ? countSmsSegments(draft.text.trim()) : 0;
-  return segmentCount > 0 && <StatusLabel label={formatCount(segmentCount, 'SMS segment')} />;
+  return segmentCount > 1 && <StatusLabel label={formatCount(segmentCount, 'SMS segment')} />;
 }

@@ -2,11 +2,13 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { StyleSheet } from 'react-native';
 
 import { retryMessage, type ContactResponse, type MessageResponse } from '@/api/generated';
 import { MessageTime } from '@/components/common/messages/MessageBubble';
 import { StatusLabel } from '@/components/ui/Badge';
 import { InlineButton } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
 import { formatTime } from '@/lib/dates';
 
 import { cacheMessage } from '../cache';
@@ -29,6 +31,7 @@ export function MessageFooter({ message, contacts }: MessageFooterProps) {
     );
   }
   const explanation = message.statusReason && STATUS_EXPLANATIONS[message.statusReason];
+  const isFailed = message.status === 'failed';
   return (
     <>
       <MessageTime>{formatTime(message.occurredAt)}</MessageTime>
@@ -36,8 +39,12 @@ export function MessageFooter({ message, contacts }: MessageFooterProps) {
         <StatusLabel key={status.label} {...status} />
       ))}
       {message.archivedAt && <StatusLabel icon={ShieldCheck} label="Archived" />}
-      {explanation && <StatusLabel label={explanation} />}
-      {message.status === 'failed' && <RetryButton messageId={message.id} />}
+      {(explanation || isFailed) && (
+        <Row justify="flex-end" style={styles.outcome}>
+          {explanation && <StatusLabel label={explanation} />}
+          {isFailed && <RetryButton messageId={message.id} />}
+        </Row>
+      )}
     </>
   );
 }
@@ -50,3 +57,6 @@ function RetryButton({ messageId }: { messageId: string }) {
   });
   return <InlineButton label="Retry" disabled={retry.isPending} onPress={() => retry.mutate()} />;
 }
+
+// One item of the footer's row, so that Retry wraps together with its cause.
+const styles = StyleSheet.create({ outcome: { flexShrink: 1 } });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Chip } from '@/components/ui/Chips';
+import { Chip, ChipRow } from '@/components/ui/Chips';
 import { DateTimeField } from '@/components/ui/DateTimeField';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { Section, SwitchRow } from '@/components/ui/Section';
 
 import { getLatestSendTime, listPresets, type Schedule } from './sendTimes';
@@ -27,7 +27,7 @@ export function ScheduleFields({ schedule, error, onChange }: ScheduleFieldsProp
           error={error}
           onChange={(sendTime) => onChange({ ...schedule, sendTime })}
         />
-        <Row>
+        <ChipRow>
           {listPresets(now).map(({ label, sendTime }) => (
             <Chip
               key={label}
@@ -36,7 +36,7 @@ export function ScheduleFields({ schedule, error, onChange }: ScheduleFieldsProp
               onPress={() => onChange({ ...schedule, sendTime })}
             />
           ))}
-        </Row>
+        </ChipRow>
       </Column>
       <Section>
         <SwitchRow

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
-import { useEffect } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -10,10 +9,10 @@ import {
   type EditScheduledMessageRequest,
   type MessageResponse,
 } from '@/api/generated';
-import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
+import { showFormError } from '@/components/common/forms';
+import { useFormExit } from '@/components/common/useFormExit';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { navigateBack } from '@/components/ui/headers';
 import { FormTextField } from '@/components/ui/TextField';
 import { TermHint } from '@/features/reviewTerms/TermHint';
 import { MAX_BODY_LENGTH } from '@/features/templates/variables';
@@ -60,10 +59,7 @@ export function ScheduledMessageForm({ message, scheduledFor }: ScheduledMessage
 
   const isFinished = saving.isSuccess || cancellation.isSuccess;
   const isScheduled = message.status === 'scheduled';
-  useDiscardConfirmation(form.formState.isDirty && !isFinished);
-  useEffect(() => {
-    if (isFinished) navigateBack();
-  }, [isFinished]);
+  useFormExit({ isDirty: form.formState.isDirty, isFinished });
 
   function saveEdits({ body, schedule: { sendTime, cancelsOnReply } }: z.infer<typeof editSchema>) {
     // An unchanged time stays valid during its last two minutes.

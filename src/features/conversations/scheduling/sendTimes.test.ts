@@ -20,7 +20,7 @@ test('a time after the chat network’s window is refused', () => {
 
 test.each([
   [NOW, ['In 1 hour', 'Tomorrow 9 AM', 'Mon 9 AM']],
-  [new Date(2027, 0, 17, 10, 0), ['In 1 hour', 'Tomorrow 9 AM', 'Jan 25 9 AM']],
+  [new Date(2027, 0, 17, 10, 0), ['In 1 hour', 'Tomorrow 9 AM', 'Jan 25, 9 AM']],
 ])('the presets at %p are distinct times', (now, expectedLabels) => {
   expect(listPresets(now).map(({ label }) => label)).toEqual(expectedLabels);
 });

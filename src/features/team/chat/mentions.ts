@@ -1,7 +1,6 @@
 import type { TeammateResponse } from '@/api/generated';
+import { matchesWordStart } from '@/lib/text';
 import { replaceSelection } from '@/lib/textSelection';
-
-import { matchesWordStart } from '../matching';
 
 // An "@" that starts a word, and up to two words after it.
 const PARTIAL_MENTION = /(?:^|[\s(])@((?:[^\s@]+(?: [^\s@]*)?)?)$/;

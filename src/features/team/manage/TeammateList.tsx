@@ -11,9 +11,9 @@ import { EmptyState } from '@/components/ui/placeholders';
 import { SearchField } from '@/components/ui/SearchField';
 import { SelectionMark } from '@/components/ui/Section';
 import { teammatesQuery } from '@/features/account/queries';
+import { matchesSearch } from '@/lib/text';
 
 import { listActiveColleagues, useDirectory } from '../directory';
-import { matchesSearch } from '../matching';
 import { TeammateStatus } from '../TeammateStatus';
 
 interface TeammateListProps {

@@ -1,0 +1,24 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import type { ContactResponse } from '@/api/generated';
+import { matchesSearch } from '@/lib/text';
+import { useIsOffline } from '@/sync/connection';
+
+import { createContactListQuery } from './queries';
+
+const PHONE_FRAGMENT = /^[\s()+.-]*\d[\d\s()+.-]*$/;
+
+/** Searches on the server, or among the cached contacts while offline. */
+export function useContactSearch(search: string) {
+  const isOffline = useIsOffline();
+  const query = useInfiniteQuery(createContactListQuery(isOffline ? '' : search));
+  const contacts = isOffline
+    ? query.data?.filter((contact) => matchesContact(contact, search))
+    : query.data;
+  return { query, contacts };
+}
+
+export function matchesContact({ name, phone }: ContactResponse, search: string): boolean {
+  if (PHONE_FRAGMENT.test(search) && phone.includes(search.replace(/\D/g, ''))) return true;
+  return matchesSearch(name ?? '', search);
+}
