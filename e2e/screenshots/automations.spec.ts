@@ -10,7 +10,7 @@ test('automations', async ({ page }) => {
   await expect(getText(page, 'Next recipients')).toBeVisible();
   await captureScreen(page, 'automation-check-in');
 
-  await getButton(page, 'Save').scrollIntoViewIfNeeded();
+  await getButton(page, 'Delete automation').scrollIntoViewIfNeeded();
   await captureScreen(page, 'automation-recipients');
 
   await getButton(page, 'Back').click();

@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import path from 'node:path';
 
 import { signInMember } from '../support/api';
-import { expect, openApp } from '../support/fixtures';
+import { expect, getButton, getText, openApp } from '../support/fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const PHONE = { width: 390, height: 844 };
@@ -15,14 +15,36 @@ const VARIANTS = [
 // These describe a web page's keyboard use, which has no counterpart on a phone.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
 
+export const LONG_NAME = 'Dr. Maximiliana Featherstonehaugh-Cholmondeley III';
+export const LONG_TEXT =
+  'Before Thursday, could you compare converting the whole traditional IRA this year with ' +
+  'spreading it over five years? My accountant’s worksheet is at ' +
+  'https://files.example.com/shared/2027/roth-conversion-worksheet-final-v3.pdf. Thank you!';
+
 export async function openSeededApp(page, appPath = '/', email = 'alex@example.com') {
   const member = await signInMember(email);
   await openApp(page, member, appPath);
   return member;
 }
 
+export async function openSeededConversation(page, search, title = search) {
+  await openSeededApp(page);
+  await page.getByRole('searchbox').fill(search);
+  await getText(page, title).click();
+  await expect(getText(page, 'Archived').last()).toBeVisible();
+}
+
+/** Captures the sheet that is opening, and closes it. */
+export async function captureSheet(page, name) {
+  await expect(getButton(page, 'Close')).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, name);
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 /** Saves the current screen in every variant, and checks its accessibility. */
 export async function captureScreen(page, name) {
+  await page.evaluate(waitUntilLayoutIsStable);
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa'])
     .disableRules(BROWSER_ONLY_RULES)
@@ -63,7 +85,8 @@ function scaleText(fontScale) {
     return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
   });
   for (const { element, fontSize, lineHeight } of sizes) {
-    const scale = element.dataset.testid === 'compact-text' ? 1.2 : fontScale;
+    const groupScale = element.closest('[data-testid="header-text"]') ? 1.5 : fontScale;
+    const scale = element.dataset.testid === 'compact-text' ? 1.2 : groupScale;
     const { style } = element;
     element.dataset.unscaledStyle = JSON.stringify({
       fontSize: style.fontSize,

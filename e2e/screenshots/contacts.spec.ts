@@ -1,6 +1,7 @@
-import { chooseCsvFile } from '../support/contacts';
+import { CLIENT_PHONE } from '../support/api';
+import { chooseCsvFile, createContact } from '../support/contacts';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
-import { captureScreen, openSeededApp } from './capture';
+import { captureScreen, captureSheet, LONG_NAME, openSeededApp } from './capture';
 
 test('contacts', async ({ page }) => {
   await openSeededApp(page, '/contacts');
@@ -15,6 +16,31 @@ test('contacts', async ({ page }) => {
   await getButton(page, 'Edit contact').click();
   await expect(getButton(page, 'Save')).toBeVisible();
   await captureScreen(page, 'contact-edit');
+});
+
+test('first contact', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/contacts');
+  await expect(getText(page, 'No contacts yet')).toBeVisible();
+  await captureScreen(page, 'contacts-empty');
+
+  await getButton(page, 'New contact').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'contact-new');
+});
+
+test('consent of a contact with a long name', async ({ page, advisor }) => {
+  const { id } = await createContact(advisor, { name: LONG_NAME, phone: CLIENT_PHONE });
+  await advisor.callApi('POST', `/contacts/${id}/opt-out`);
+  await openApp(page, advisor, `/contacts/${id}`);
+  await expect(getText(page, 'Consent history')).toBeVisible();
+  await captureScreen(page, 'contact-opted-out');
+
+  await getButton(page, 'Opt back in').click();
+  await captureSheet(page, 'contact-opt-in');
+
+  await getButton(page, 'Block contact').click();
+  await captureSheet(page, 'contact-block');
 });
 
 test('blocked contacts', async ({ page }) => {
@@ -44,13 +70,16 @@ test('contact import', async ({ page, advisor }) => {
   await expect(getButton(page, 'Choose how to read dates')).toBeVisible();
   await captureScreen(page, 'contact-import-preview');
 
+  await getButton(page, /^Birthday/).click();
+  await captureSheet(page, 'contact-import-column');
+
   await page.getByRole('radio', { name: /March 7/ }).click();
   await getButton(page, 'Import 3 contacts').click();
   await expect(getText(page, '3 contacts added')).toBeVisible();
   await expect(getText(page, 'Ruth Feldman')).toBeVisible();
   await captureScreen(page, 'contact-import-errors');
 
-  await page.getByRole('radio', { name: 'New 3' }).click();
+  await page.getByRole('radio', { name: 'New · 3' }).click();
   await expect(getText(page, 'Priya Nair')).toBeVisible();
   await captureScreen(page, 'contact-import-result');
 });

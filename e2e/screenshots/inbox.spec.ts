@@ -1,29 +1,74 @@
+import { sendClientText, startConversation } from '../support/api';
+import { createContact } from '../support/contacts';
 import {
   expect,
   getButton,
   getText,
+  longPress,
   openApp,
-  sendMessage,
   swipeLeft,
   test,
 } from '../support/fixtures';
-import { captureScreen, openSeededApp } from './capture';
+import { captureScreen, captureSheet, LONG_NAME, LONG_TEXT, openSeededApp } from './capture';
 
-test('inbox', async ({ page }) => {
+test('inbox', async ({ page, context }) => {
   await openSeededApp(page);
   await expect(getText(page, 'Margaret Okafor')).toBeVisible();
   await captureScreen(page, 'inbox');
 
+  await longPress(getText(page, 'Margaret Okafor'));
+  await captureSheet(page, 'inbox-menu');
+
   await swipeLeft(page, getButton(page, /Daniel Reyes/).first());
+  await captureScreen(page, 'inbox-swipe');
   await getButton(page, 'Stop, block and delete').click();
-  await expect(getButton(page, 'Cancel')).toBeInViewport({ ratio: 1 });
-  await captureScreen(page, 'inbox-stop-block-delete');
+  await captureSheet(page, 'inbox-stop-block-delete');
+
+  await context.setOffline(true);
+  await expect(getText(page, 'Offline').first()).toBeVisible();
+  await captureScreen(page, 'inbox-offline');
+});
+
+test('inbox search', async ({ page }) => {
+  await openSeededApp(page);
+  await page.getByRole('searchbox').fill('Becker');
+  await expect(getText(page, 'Margaret Okafor')).toBeHidden();
+  await captureScreen(page, 'inbox-search');
+
+  await longPress(getText(page, 'Linda and Tom Becker'));
+  await getButton(page, 'Stop, block and delete').click();
+  await page.getByRole('checkbox', { name: 'Tom Becker' }).click();
+  await captureSheet(page, 'inbox-stop-block-delete-group');
+
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(getText(page, /^No conversations match/)).toBeVisible();
+  await captureScreen(page, 'inbox-no-results');
+});
+
+test('inbox with long names', async ({ page, advisor }) => {
+  const phones = ['+12125550134', '+16465550119', '+19145550121'];
+  await createContact(advisor, { name: LONG_NAME, phone: phones[0] });
+  await createContact(advisor, { name: 'Bartholomew Oyelaran-Whitcombe', phone: phones[1] });
+  const group = await startConversation(advisor, phones);
+  const message = { id: crypto.randomUUID(), body: LONG_TEXT };
+  await advisor.callApi('POST', `/conversations/${group.id}/messages`, message);
+  await sendClientText(advisor, LONG_TEXT);
+  await openApp(page, advisor);
+  await expect(getText(page, LONG_NAME)).toBeVisible();
+  await captureScreen(page, 'inbox-long-names');
 });
 
 test('empty inbox', async ({ page, advisor }) => {
   await openApp(page, advisor);
   await expect(getButton(page, 'Text a client')).toBeVisible();
   await captureScreen(page, 'inbox-empty');
+});
+
+test('inbox while loading', async ({ page, advisor }) => {
+  await page.route('**/conversations?*', () => {});
+  await openApp(page, advisor);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'inbox-loading');
 });
 
 test('inbox that failed to load', async ({ page, advisor }) => {
@@ -33,22 +78,8 @@ test('inbox that failed to load', async ({ page, advisor }) => {
   await captureScreen(page, 'inbox-error');
 });
 
-test('conversation', async ({ page, context }) => {
-  await openSeededApp(page);
-  await getText(page, 'Margaret Okafor').click();
-  await expect(getText(page, 'Good morning!')).toBeVisible();
-  await captureScreen(page, 'conversation');
-
-  await context.setOffline(true);
-  await sendMessage(page, 'Yes please, and last year’s return.');
-  await expect(getText(page, 'Queued')).toBeVisible();
-  await captureScreen(page, 'conversation-offline');
-});
-
-test('conversation with an opted-out contact', async ({ page }) => {
-  await openSeededApp(page);
-  await page.getByRole('radio', { name: 'Opted out' }).click();
-  await getText(page, 'Walter Hughes').click();
-  await expect(getText(page, 'Delivered')).toBeVisible();
-  await captureScreen(page, 'conversation-opted-out');
+test('unknown link', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/unknown');
+  await expect(getButton(page, 'Go to Inbox')).toBeVisible();
+  await captureScreen(page, 'not-found');
 });

@@ -2,10 +2,19 @@ import { expect, getButton, getText, longPress, test } from '../support/fixtures
 import { captureScreen, openSeededApp } from './capture';
 
 test('search', async ({ page }) => {
-  await openSeededApp(page, '/search?text=roth');
-  await expect(getButton(page, new RegExp(text)).first()).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await openSeededApp(page, '/search');
+  const searchField = page.getByRole('searchbox', { name: 'Search everything' });
+  await expect(searchField).toBeVisible();
+  await captureScreen(page, 'search-start');
+
+  await searchField.fill('margaret');
+  await expect(page.getByRole('heading', { name: 'Messages' })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
   await captureScreen(page, 'search');
+
+  await searchField.fill('zeppelin');
+  await expect(getText(page, /^No results/)).toBeVisible();
+  await captureScreen(page, 'search-no-results');
 });
 
 for (const [filter, text, name] of [
@@ -15,7 +24,7 @@ for (const [filter, text, name] of [
   test(`a search result from ${filter}`, async ({ page }) => {
     await openSeededApp(page, `/search?text=${text}`);
     await page.getByRole('radio', { name: filter }).click();
-    await getButton(page, /Roth/).first().click();
+    await getButton(page, new RegExp(text)).first().click();
     await expect(page.getByTestId('highlight')).toBeInViewport();
     await captureScreen(page, name);
   });

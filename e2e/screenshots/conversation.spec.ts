@@ -1,0 +1,144 @@
+import { callSimulator, CLIENT_PHONE, sendClientText, startConversation } from '../support/api';
+import { createContact } from '../support/contacts';
+import {
+  expect,
+  getButton,
+  getMessageField,
+  getText,
+  longPress,
+  openApp,
+  openNewConversation,
+  sendMessage,
+  test,
+} from '../support/fixtures';
+import {
+  captureScreen,
+  captureSheet,
+  LONG_NAME,
+  LONG_TEXT,
+  openSeededApp,
+  openSeededConversation,
+} from './capture';
+
+test('conversation', async ({ page, context }) => {
+  await openSeededConversation(page, 'Margaret Okafor');
+  await captureScreen(page, 'conversation');
+
+  await longPress(getText(page, /^See you at 2/));
+  await captureSheet(page, 'conversation-message-menu');
+
+  await context.setOffline(true);
+  await sendMessage(page, 'Yes please, and last year’s return.');
+  await expect(getText(page, 'Queued')).toBeVisible();
+  await captureScreen(page, 'conversation-offline');
+});
+
+test('empty conversation, then a failed text', async ({ page, advisor }) => {
+  await callSimulator('PUT', '/carrier', { mode: 'reject' });
+  await openNewConversation(page, advisor);
+  await expect(getText(page, 'No messages yet')).toBeVisible();
+  await captureScreen(page, 'conversation-empty');
+
+  await sendMessage(page, 'Your statement is ready.');
+  await expect(getText(page, 'Failed')).toBeVisible();
+  await captureScreen(page, 'conversation-failed');
+});
+
+test('conversation while loading', async ({ page, advisor }) => {
+  await page.route('**/messages*', () => {});
+  await openNewConversation(page, advisor);
+  await expect(getMessageField(page)).toBeVisible();
+  await captureScreen(page, 'conversation-loading');
+});
+
+test('conversation that does not exist', async ({ page, advisor }) => {
+  await openApp(page, advisor, `/conversations/${crypto.randomUUID()}`);
+  await expect(getText(page, 'Not available')).toBeVisible();
+  await captureScreen(page, 'conversation-missing');
+});
+
+test('long name and messages', async ({ page, advisor }) => {
+  await createContact(advisor, { name: LONG_NAME, phone: CLIENT_PHONE });
+  await sendClientText(advisor, LONG_TEXT);
+  await openNewConversation(page, advisor);
+  await getMessageField(page).fill(LONG_TEXT);
+  await captureScreen(page, 'conversation-long');
+});
+
+test('new conversation and group', async ({ page }) => {
+  await openSeededApp(page, '/conversations/new');
+  await expect(getText(page, 'Daniel Reyes')).toBeVisible();
+  await captureScreen(page, 'new-conversation');
+
+  await page.getByRole('searchbox').first().fill('Samuel');
+  await getButton(page, /^Samuel Adeyemi \(/).click();
+  await captureSheet(page, 'new-conversation-channel');
+
+  await getButton(page, 'Clear search').click();
+  await getButton(page, /New group/).click();
+  await page.getByRole('checkbox', { name: /Daniel Reyes/ }).click();
+  await page.getByRole('checkbox', { name: /Helen Brandt/ }).click();
+  await captureScreen(page, 'new-group');
+});
+
+test('group', async ({ page }) => {
+  await openSeededConversation(page, 'Linda', 'Linda and Tom Becker');
+  await captureScreen(page, 'conversation-group');
+
+  await getButton(page, 'Contact details').click();
+  await captureSheet(page, 'conversation-participants');
+});
+
+test('group with an opted-out participant', async ({ page, advisor }) => {
+  const group = await startConversation(advisor, [CLIENT_PHONE, '+16465550119', '+19145550121']);
+  await sendClientText(advisor, 'STOP');
+  await openApp(page, advisor, `/conversations/${group.id}`);
+  await expect(getText(page, 'Contact opted out.')).toBeVisible();
+  await captureScreen(page, 'conversation-group-opted-out');
+});
+
+test('closed 24-hour window', async ({ page }) => {
+  await openSeededConversation(page, 'Grace Lindqvist');
+  await captureScreen(page, 'conversation-window-closed');
+
+  await getButton(page, /approved template/).click();
+  await getButton(page, /Chat approved/)
+    .first()
+    .click();
+  await expect(getButton(page, 'Send now')).toBeVisible();
+  await captureSheet(page, 'conversation-approved-template');
+});
+
+test('request to verify by phone', async ({ page }) => {
+  await openSeededConversation(page, 'Victor Ionescu');
+  await getMessageField(page).fill('I guarantee a call');
+  await expect(getButton(page, 'Call to verify')).toBeVisible();
+  await captureScreen(page, 'conversation-callback-check');
+
+  await getButton(page, 'Dismiss').click();
+  await captureSheet(page, 'conversation-callback-dismissal');
+});
+
+test('request to confirm after a call', async ({ page }) => {
+  await page.route('**/callback-checks*', async (route) => {
+    const response = await route.fetch();
+    const checks = await response.json();
+    for (const check of checks.items) check.isCalledBack = true;
+    await route.fulfill({ response, json: checks });
+  });
+  await openSeededConversation(page, 'Victor Ionescu');
+  await expect(getButton(page, 'Client confirmed')).toBeVisible();
+  await captureScreen(page, 'conversation-callback-confirmation');
+});
+
+for (const [contactName, name] of [
+  ['Walter Hughes', 'conversation-opted-out'],
+  ['Samuel Adeyemi', 'conversation-chat-network'],
+  ['Helen Brandt', 'conversation-photo'],
+  ['Priya Nair', 'conversation-audio'],
+]) {
+  test(name, async ({ page }) => {
+    await openSeededConversation(page, contactName);
+    await captureScreen(page, name);
+  });
+}
