@@ -1,6 +1,7 @@
 """Renders an archive record as RFC 5322 messages: one, or numbered parts if it is too large."""
 
 import re
+from email.header import Header
 from email.headerregistry import Address, BaseHeader, HeaderRegistry
 from email.message import EmailMessage
 from email.policy import EmailPolicy
@@ -17,6 +18,8 @@ from ledgerline.providers.storage.protocol import FileStorage
 RECORD_DOMAIN = "ledgerline.invalid"
 # For the headers that numbering and relaying servers add.
 HEADER_MARGIN_BYTES = 10_000
+MAX_LINE_LENGTH = 78
+_ADDRESS_HEADERS = ("From", "To")
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f]")
 
 
@@ -36,15 +39,30 @@ class _CachingHeaderRegistry(HeaderRegistry):
 
 
 class _RecordPolicy(EmailPolicy):
-    """Parses a header only to encode or fold it, since parsing is most of an export's CPU time."""
+    """Parses a header only to encode or fold it, since parsing is most of an export's CPU time.
+
+    Address headers arrive folded. `email` drops the quotes of a display name that is longer than
+    a line, which turns a comma in the name into a second recipient.
+    """
 
     def header_store_parse(self, name: str, value: Any) -> tuple[str, Any]:
-        if isinstance(value, str) and value.isascii() and value.isprintable():
+        if not isinstance(value, str):
+            return super().header_store_parse(name, value)
+        if name in _ADDRESS_HEADERS:
+            # Only an internationalized email address is not ASCII here.
+            return name, value if value.isascii() else self.header_fetch_parse(name, value)
+        is_one_line = value.isprintable() and len(f"{name}: {value}") <= MAX_LINE_LENGTH
+        if value.isascii() and is_one_line:
             return name, value
         return super().header_store_parse(name, value)
 
 
-_POLICY = _RecordPolicy(linesep="\r\n", header_factory=_CachingHeaderRegistry())
+_POLICY = _RecordPolicy(
+    linesep="\r\n",
+    max_line_length=MAX_LINE_LENGTH,
+    refold_source="none",
+    header_factory=_CachingHeaderRegistry(),
+)
 
 
 def render_record(
@@ -99,7 +117,7 @@ def _create_message(
     message["References"] = f"<{content.thread_id}@{RECORD_DOMAIN}>"
     message["Date"] = format_datetime(record.created_at)
     message["From"] = _format_address(content.sender)
-    message["To"] = ", ".join(map(_format_address, content.recipients))
+    message["To"] = ",\n ".join(map(_format_address, content.recipients))
     message["Subject"] = subject
     message["X-Ledgerline-Record-Type"] = record.source_type
     message["X-Ledgerline-Source-Id"] = str(record.source_id)
@@ -109,7 +127,11 @@ def _create_message(
 def _format_address(participant: RecordParticipant) -> str:
     username, _, domain = participant.address.partition("@")
     display_name = _sanitize_header_text(participant.name or "")
-    return str(Address(display_name, username, domain or RECORD_DOMAIN))
+    address = Address(display_name, username, domain or RECORD_DOMAIN)
+    if display_name.isascii():
+        return str(address)
+    encoded_name = Header(display_name, "utf-8", header_name="From").encode()
+    return f"{encoded_name}\n <{address.addr_spec}>"
 
 
 def _sanitize_header_text(text: str) -> str:
