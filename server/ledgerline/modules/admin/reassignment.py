@@ -9,6 +9,7 @@ from sqlalchemy import Column, ColumnElement, bindparam, delete, select, update
 from sqlalchemy.orm import aliased
 
 from ledgerline.core.database import Base
+from ledgerline.core.jobs import enqueue_job
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts.models import User
 from ledgerline.modules.admin.schemas import ClientsReassignedEvent
@@ -17,7 +18,7 @@ from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import Contact
 from ledgerline.modules.crm.models import CrmNote
 from ledgerline.modules.messaging import conversations, outbound
-from ledgerline.modules.messaging.models import Conversation, DeliveryAttempt
+from ledgerline.modules.messaging.models import AttemptStatus, Conversation, DeliveryAttempt
 
 # The id of each duplicate row, and the id of the row that replaces it.
 Replacements = dict[UUID, UUID]
@@ -50,7 +51,7 @@ def reassign_clients(transaction: Transaction, owner: User, successor: User) -> 
     _merge_conversations(transaction, owner, successor, contact_replacements)
     _replace_rows(transaction, Contact, contact_replacements)
     for model in (Contact, Conversation):
-        session.connection().execute(
+        transaction.connection.execute(
             update(model).filter_by(owner_id=owner.id).values(owner_id=successor.id)
         )
     # The statements above changed rows behind the loaded objects.
@@ -116,6 +117,13 @@ def _merge_conversations(
         else:
             conversation.participant_key = participant_key
     _replace_rows(transaction, Conversation, replacements)
+    # The dispatch jobs of the moved attempts name the deleted conversations.
+    statement = select(DeliveryAttempt.conversation_id).where(
+        DeliveryAttempt.conversation_id.in_(replacements.values()),
+        DeliveryAttempt.status == AttemptStatus.QUEUED,
+    )
+    for conversation_id in transaction.session.scalars(statement.distinct()).all():
+        enqueue_job(transaction, outbound.DISPATCH_JOB, conversation_id)
 
 
 def _merge_conversation(duplicate: Conversation, kept: Conversation) -> None:
@@ -145,7 +153,7 @@ def _replace_rows(
             if key.references(target_table):
                 _replace_references(transaction, key.parent, replacements)
     _replace_references(transaction, UNCONSTRAINED_REFERENCES[model], replacements)
-    transaction.session.connection().execute(delete(model).where(model.id.in_(replacements)))
+    transaction.connection.execute(delete(model).where(model.id.in_(replacements)))
 
 
 def _replace_references(
@@ -154,7 +162,7 @@ def _replace_references(
     """A row that a unique key keeps from moving has a counterpart on the kept row, so it goes."""
     if not replacements:
         return
-    connection = transaction.session.connection()
+    connection = transaction.connection
     connection.execute(
         update(column.table)
         .prefix_with("IGNORE")

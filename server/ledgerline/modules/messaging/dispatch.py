@@ -49,8 +49,9 @@ def dispatch_conversation(runtime: Runtime, conversation_id: UUID) -> None:
     has_more = True
     while has_more:
         with runtime.begin() as transaction:
-            conversation = conversations.lock_conversation(transaction, conversation_id)
-            claims = claim_attempts(runtime, transaction, [conversation])
+            # Empty if a reassignment has merged the conversation into another.
+            locked_conversations = conversations.lock_conversations(transaction, [conversation_id])
+            claims = claim_attempts(runtime, transaction, locked_conversations)
         has_more = submit_attempts(runtime, claims)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from ledgerline.core.jobs import enqueue_job
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
@@ -31,6 +32,9 @@ def send_due_messages(runtime: Runtime, message_ids: Sequence[UUID]) -> None:
             outbound.queue_due_messages(transaction, pairs)
             # Also where nothing was due, since an earlier run of the job may have crashed.
             claims = dispatch.claim_attempts(runtime, transaction, locked_conversations)
+            # A worker that is sending in such a conversation can finish before this commit.
+            for conversation_id in earliest.keys() - {claim.conversation_id for claim in claims}:
+                enqueue_job(transaction, outbound.DISPATCH_JOB, conversation_id)
         has_more = dispatch.submit_attempts(runtime, claims) or len(due_messages) > len(earliest)
 
 

@@ -1,10 +1,13 @@
 from datetime import date
 
 import pytest
+from sqlalchemy import select
 
+from ledgerline.core.jobs import Job
 from ledgerline.modules.auth.sessions import create_session
 from ledgerline.modules.calls.models import Call
 from ledgerline.modules.inbound.service import InboundMessage, receive_message
+from ledgerline.modules.messaging.outbound import DISPATCH_JOB
 from tests.support.accounts import Member
 from tests.support.automations import create_automation
 from tests.support.calls import receive_call
@@ -193,3 +196,25 @@ def test_automations_stay_paused_after_a_reactivation(
         token = create_session(transaction, advisor.user, None).token
     automations = Member(client, advisor.user, token).list_all("/automations")
     assert [automation["enabled"] for automation in automations] == [False]
+
+
+@pytest.fixture
+def merged_queued_message(advisor, teammate, deactivate_advisor):
+    start_conversation(teammate)
+    message = send_message(advisor, start_conversation(advisor), "Queued")
+    deactivate_advisor()
+    return message
+
+
+def test_queued_text_of_a_merged_conversation_is_sent(merged_queued_message, carrier, run_workers):
+    run_workers()
+
+    assert [text.body for text in carrier.list_texts()] == ["Queued"]
+
+
+def test_dispatch_job_of_a_merged_conversation_ends(merged_queued_message, runtime, run_workers):
+    run_workers()
+
+    with runtime.read() as transaction:
+        job_names = transaction.session.scalars(select(Job.name)).all()
+    assert DISPATCH_JOB.name not in job_names

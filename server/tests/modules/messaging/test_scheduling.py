@@ -1,8 +1,11 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
+from sqlalchemy import delete
 
-from ledgerline.modules.messaging import reports
+from ledgerline.core.jobs import Job
+from ledgerline.modules.messaging import conversations, dispatch, reports, scheduled
 from ledgerline.modules.messaging.outbound import SEND_SCHEDULED_JOB
 from tests.support.concurrency import run_concurrently
 from tests.support.messaging import (
@@ -10,6 +13,7 @@ from tests.support.messaging import (
     post_message,
     receive_text,
     schedule_message,
+    send_message,
     start_conversation,
 )
 
@@ -96,6 +100,27 @@ def test_overdue_texts_of_a_conversation_go_out_in_order(
     run_workers()
 
     assert [text.body for text in carrier.list_texts()] == ["10", "11", "12", "13"]
+
+
+def test_message_queued_while_an_earlier_send_ends_is_not_delayed(
+    advisor, message, runtime, clock, carrier, run_workers
+):
+    clock.advance(minutes=10)
+    send_message(advisor, start_conversation(advisor), "Earlier")
+    with runtime.begin() as transaction:
+        conversation = conversations.lock_conversation(transaction, UUID(message["conversationId"]))
+        [claim] = dispatch.claim_attempts(runtime, transaction, [conversation])
+    # The earlier send's own job is the one in progress, so no worker runs it again.
+    with runtime.begin() as transaction:
+        transaction.connection.execute(delete(Job))
+
+    scheduled.send_due_messages(runtime, [UUID(message["id"])])
+    # Its worker looked for queued attempts just before the scheduled one was committed.
+    with runtime.begin() as transaction:
+        reports.record_submissions(transaction, [claim.attempt_id])
+    run_workers()
+
+    assert [text.body for text in carrier.list_texts()] == ["Draft"]
 
 
 def test_crash_after_the_provider_call_never_resends(
