@@ -24,6 +24,7 @@ export function applyChatEvent(
       cacheChatMessage(queryClient, event.message);
       return refetchCachedQueries(queryClient, chatKeys.messageSearches);
     case 'chat.updated':
+    case 'chat.read':
       return updateChat(queryClient, event.chat);
     case 'chat.membership':
       return addChat(queryClient, event.chat);

@@ -18,6 +18,8 @@ from ledgerline.modules.chats.models import (
 )
 from ledgerline.modules.chats.schemas import (
     ChatMembershipEvent,
+    ChatReadEvent,
+    ChatReadState,
     ChatRemovedEvent,
     ChatResponse,
     ChatUpdatedEvent,
@@ -138,7 +140,10 @@ def set_pinned(
 ) -> ChatResponse:
     chat, member = lock_own_chat(transaction, actor, chat_id)
     member.is_pinned = is_pinned
-    return _publish_member_change(transaction, chat, member)
+    chat.version += 1
+    response = serialize_chat(transaction, chat, member)
+    transaction.publish(chat.team_id, ChatMembershipEvent(chat=response), audience=[member.user_id])
+    return response
 
 
 def mark_read(transaction: Transaction, actor: Actor, chat_id: UUID, sequence: int) -> ChatResponse:
@@ -151,7 +156,11 @@ def mark_read(transaction: Transaction, actor: Actor, chat_id: UUID, sequence: i
     else:
         member.read_count += _count_newly_read_messages(transaction, member, sequence)
     member.read_sequence = sequence
-    return _publish_member_change(transaction, chat, member)
+    chat.version += 1
+    response = serialize_chat(transaction, chat, member)
+    event = ChatReadEvent(chat=ChatReadState.model_validate(response))
+    transaction.publish(chat.team_id, event, audience=[member.user_id])
+    return response
 
 
 def _count_newly_read_messages(transaction: Transaction, member: ChatMember, sequence: int) -> int:
@@ -168,12 +177,3 @@ def _count_newly_read_messages(transaction: Transaction, member: ChatMember, seq
             ChatMessage.author_id != member.user_id,
         )
     ).one()
-
-
-def _publish_member_change(
-    transaction: Transaction, chat: Chat, member: ChatMember
-) -> ChatResponse:
-    chat.version += 1
-    response = serialize_chat(transaction, chat, member)
-    transaction.publish(chat.team_id, ChatMembershipEvent(chat=response), audience=[member.user_id])
-    return response

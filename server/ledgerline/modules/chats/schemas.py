@@ -78,6 +78,13 @@ class ChatResponse(ChatDetails):
     unread_count: int
 
 
+class ChatReadState(ChatSummary):
+    """What reading changes for one member. Its size does not depend on the member count."""
+
+    read_sequence: int
+    unread_count: int
+
+
 class ChannelResponse(ApiModel):
     id: UUID
     name: str
@@ -156,10 +163,17 @@ class ChatUpdatedEvent(EventPayload):
 
 
 class ChatMembershipEvent(EventPayload):
-    """Sent to a user who joined, pinned or read the chat."""
+    """Sent to a user who joined or pinned the chat."""
 
     type: Literal["chat.membership"] = "chat.membership"
     chat: ChatResponse
+
+
+class ChatReadEvent(EventPayload):
+    """Sent to a user who read the chat. Every member can cause one for each message."""
+
+    type: Literal["chat.read"] = "chat.read"
+    chat: ChatReadState
 
 
 class ChatRemovedEvent(EventPayload):

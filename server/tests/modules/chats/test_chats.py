@@ -183,3 +183,14 @@ def test_read_position_never_passes_the_last_message(advisor, teammate, group):
     send_chat_message(teammate, group)
 
     assert find_chat(advisor, group)["unreadCount"] == 1
+
+
+def test_reading_reaches_the_readers_other_devices_without_the_member_list(
+    advisor, teammate, group
+):
+    message = send_chat_message(advisor, group)
+
+    mark_chat_read(teammate, group, message["sequence"])
+
+    chat = teammate.list_events()[-1]["chat"]
+    assert (chat["readSequence"], chat["unreadCount"], "memberIds" in chat) == (1, 0, False)
