@@ -25,3 +25,4 @@ async def get_page_request(
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 PageQuery = Annotated[PageRequest, Depends(get_page_request)]
 SearchQuery = Annotated[str, Query(max_length=200)]
+RequiredSearchQuery = Annotated[str, Query(min_length=1, max_length=200)]

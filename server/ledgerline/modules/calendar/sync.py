@@ -112,7 +112,7 @@ def _store_content(
     # An id comes from the content, so that it survives a refresh and exact duplicates collapse.
     occurrences = {uuid5(user_id, repr(item)): item for item in content.occurrences}
     if occurrences:
-        transaction.session.connection().execute(
+        transaction.connection.execute(
             insert(CalendarEvent),
             [{"id": key, "user_id": user_id, **vars(item)} for key, item in occurrences.items()],
         )

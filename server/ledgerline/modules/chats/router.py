@@ -1,10 +1,9 @@
 from http import HTTPStatus
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Response
 
-from ledgerline.core.dependencies import CurrentRuntime, PageQuery, SearchQuery
+from ledgerline.core.dependencies import CurrentRuntime, PageQuery, RequiredSearchQuery, SearchQuery
 from ledgerline.core.pagination import Page
 from ledgerline.modules.auth.dependencies import (
     BearerCredentials,
@@ -134,7 +133,7 @@ def search_chat_messages(
     runtime: CurrentRuntime,
     actor: CurrentActor,
     page: PageQuery,
-    search: Annotated[str, Query(min_length=1, max_length=200)],
+    search: RequiredSearchQuery,
 ) -> Page[ChatMessageResponse]:
     with runtime.read() as transaction:
         return history.search_messages(transaction, actor, page, search)

@@ -78,7 +78,7 @@ def _insert_missing_contacts(
 ) -> set[UUID]:
     """Return the ids offered to the rows. A row whose number exists leaves its id unused."""
     rows_by_id = {uuid4(): row for row in rows}
-    transaction.session.connection().execute(
+    transaction.connection.execute(
         insert(Contact).prefix_with("IGNORE"),
         [
             {

@@ -158,7 +158,7 @@ def _store_preview(
     rows = parsing.parse_rows(table, mapping, contact_import.date_order, transaction.now.date())
     chat_network_ids.flag_conflicts(transaction, contact_import.team_id, rows)
     outcomes = _classify_rows(transaction, contact_import.owner_id, rows)
-    connection = transaction.session.connection()
+    connection = transaction.connection
     connection.execute(delete(ContactImportRow).filter_by(import_id=contact_import.id))
     connection.execute(
         insert(ContactImportRow),

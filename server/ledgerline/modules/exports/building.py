@@ -94,4 +94,4 @@ def _update_attempt(runtime: Runtime, export: Export, **values: object) -> bool:
     """Return False, and change nothing, if a later attempt has taken over."""
     statement = update(Export).filter_by(id=export.id, attempt_count=export.attempt_count)
     with runtime.begin() as transaction:
-        return transaction.session.connection().execute(statement.values(values)).rowcount == 1
+        return transaction.connection.execute(statement.values(values)).rowcount == 1

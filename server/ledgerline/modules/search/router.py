@@ -1,14 +1,10 @@
-from typing import Annotated
+from fastapi import APIRouter
 
-from fastapi import APIRouter, Query
-
-from ledgerline.core.dependencies import CurrentRuntime, PageQuery
+from ledgerline.core.dependencies import CurrentRuntime, PageQuery, RequiredSearchQuery
 from ledgerline.core.pagination import Page
 from ledgerline.modules.auth.dependencies import CurrentActor
 from ledgerline.modules.search import service
 from ledgerline.modules.search.schemas import MessageMatch, TranscriptMatch
-
-RequiredSearchQuery = Annotated[str, Query(min_length=1, max_length=200)]
 
 router = APIRouter(tags=["search"])
 
