@@ -19,6 +19,8 @@ RECORD_DOMAIN = "ledgerline.invalid"
 # For the headers that numbering and relaying servers add.
 HEADER_MARGIN_BYTES = 10_000
 MAX_LINE_LENGTH = 78
+# Even with every character escaped, such a name fits the 998 characters of an SMTP line.
+MAX_UNFOLDED_NAME_LENGTH = 255
 _ADDRESS_HEADERS = ("From", "To")
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f]")
 
@@ -128,7 +130,7 @@ def _format_address(participant: RecordParticipant) -> str:
     username, _, domain = participant.address.partition("@")
     display_name = _sanitize_header_text(participant.name or "")
     address = Address(display_name, username, domain or RECORD_DOMAIN)
-    if display_name.isascii():
+    if display_name.isascii() and len(display_name) <= MAX_UNFOLDED_NAME_LENGTH:
         return str(address)
     encoded_name = Header(display_name, "utf-8", header_name="From").encode()
     return f"{encoded_name}\n <{address.addr_spec}>"

@@ -2,6 +2,9 @@ from email import message_from_bytes, policy
 
 import pytest
 
+from ledgerline.modules.archive.journal import render_record_text
+from ledgerline.modules.archive.schemas import RecordContent
+from tests.support.archive import build_record
 from tests.support.messaging import CLIENT_PHONE, create_contact, send_message, start_conversation
 
 LONG_NAME = "Margaret and Thomas Okafor, Trustees of the Okafor Family Revocable Living Trust"
@@ -41,3 +44,13 @@ def test_record_keeps_the_name(archive_text_to, name):
     [recipient] = list_recipients(archive_text_to(name))
 
     assert recipient.display_name == name
+
+
+def test_name_of_any_length_fits_smtp_lines():
+    record = build_record(storage=None)
+    content = RecordContent.model_validate_json(record.content)
+    content.sender.name = "x" * 2000
+
+    lines = render_record_text(record, content).as_bytes().splitlines()
+
+    assert max(map(len, lines)) <= 998
