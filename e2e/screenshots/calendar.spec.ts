@@ -1,6 +1,6 @@
 import { callSimulator } from '../support/api';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
-import { captureScreen, openSeededApp } from './capture';
+import { captureScreen, captureSheet, openSeededApp } from './capture';
 
 test.afterEach(() => callSimulator('PUT', '/calendar-service', {}));
 
@@ -27,13 +27,24 @@ test('calendar', async ({ page }) => {
 
   await getButton(page, /^Investment committee/).click();
   await expect(getText(page, /^To change this event/)).toBeInViewport({ ratio: 1 });
-  await captureScreen(page, 'calendar-event');
+  await captureSheet(page, 'calendar-event');
+
+  await getButton(page, 'Add teammate').click();
+  for (const name of ['Marcus Chen', 'Renee Dubois', 'Sofia Alvarez'])
+    await page.getByRole('checkbox', { name }).click();
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, 'Done')).toBeHidden();
+  await captureScreen(page, 'calendar-day-teammates');
 });
 
 test('calendar that is not connected, and then fails to sync', async ({ page, advisor }) => {
   await openApp(page, advisor, '/calendar');
   await expect(getText(page, 'No calendar connected')).toBeVisible();
   await captureScreen(page, 'calendar-empty');
+  await getButton(page, 'Connect calendar').click();
+  await getButton(page, 'Connect').click();
+  await captureScreen(page, 'calendar-connect');
+  await getButton(page, 'Back').click();
 
   const url = 'https://calendar.example.com/alex.ics';
   await advisor.callApi('PUT', '/calendar/connection', { url });

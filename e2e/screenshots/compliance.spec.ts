@@ -1,5 +1,9 @@
-import { expect, getButton, getText, test } from '../support/fixtures';
-import { captureScreen, openSeededApp } from './capture';
+import { randomUUID } from 'node:crypto';
+
+import { callSimulator, CLIENT_PHONE } from '../support/api';
+import { createContact } from '../support/contacts';
+import { expect, getButton, getText, openApp, test } from '../support/fixtures';
+import { captureScreen, captureSheet, LONG_NAME, LONG_TEXT, openSeededApp } from './capture';
 
 test('review', async ({ page }) => {
   await openSeededApp(page, '/admin/review');
@@ -9,6 +13,37 @@ test('review', async ({ page }) => {
   await getText(page, 'Jordan Park').click();
   await expect(getButton(page, 'Approve')).toBeVisible();
   await captureScreen(page, 'review-message');
+  await getButton(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Escalated' }).click();
+  await page.getByText(/never approved/).click();
+  await expect(getText(page, 'Review history')).toBeVisible();
+  await captureScreen(page, 'review-escalated');
+});
+
+test('own message with a photo and a long text', async ({ page, advisor }) => {
+  await createContact(advisor, { name: LONG_NAME, phone: CLIENT_PHONE });
+  await callSimulator('POST', '/inbound-messages', {
+    from: CLIENT_PHONE,
+    to: advisor.businessNumber,
+    body: `Can you guarantee this? ${LONG_TEXT}`,
+    hasPhoto: true,
+  });
+  await openApp(page, advisor, '/admin/review');
+  await getText(page, LONG_NAME).click();
+  await expect(getButton(page, 'View photo').locator('img')).toBeVisible();
+  await captureScreen(page, 'review-attachment');
+});
+
+test('empty lists', async ({ page, advisor }) => {
+  for (const [path, emptyTitle] of [
+    ['review', 'Nothing to review'],
+    ['exports', 'No exports yet'],
+    ['audit-log', 'Nothing logged yet'],
+  ]) {
+    await openApp(page, advisor, `/admin/${path}`);
+    await expect(getText(page, emptyTitle)).toBeVisible();
+    await captureScreen(page, `${path}-empty`);
+  }
 });
 
 test('review terms', async ({ page }) => {
@@ -38,6 +73,27 @@ test('exports', async ({ page }) => {
   await getButton(page, 'New export').click();
   await expect(getButton(page, 'Create export')).toBeVisible();
   await captureScreen(page, 'export-new');
+  await getButton(page, /^Advisor/).click();
+  await captureSheet(page, 'export-advisor');
+  await getButton(page, /^Client/).click();
+  await page.getByRole('textbox', { name: 'Name or number' }).fill('becker');
+  await expect(getButton(page, /^Tom Becker/)).toBeVisible();
+  await captureSheet(page, 'export-client');
+});
+
+test('export without a file', async ({ page, advisor }) => {
+  const request = { id: randomUUID(), startDate: '2026-01-01', endDate: '2026-12-31' };
+  const created = await advisor.callApi('POST', '/admin/exports', request);
+  // The server passes through these states too quickly, or only after days.
+  for (const status of ['building', 'failed']) {
+    const json = { ...created, status, recordCount: 12_480, writtenCount: 4500 };
+    await page.route(`${process.env.E2E_API_URL}/admin/exports/${request.id}`, (route) =>
+      route.fulfill({ json }),
+    );
+    await openApp(page, advisor, `/admin/exports/${request.id}`);
+    await expect(getText(page, 'Covers')).toBeVisible();
+    await captureScreen(page, `export-${status}`);
+  }
 });
 
 test('audit log', async ({ page }) => {

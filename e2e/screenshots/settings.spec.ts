@@ -1,27 +1,59 @@
-import { callSimulator, sendClientText, signInMember } from '../support/api';
+import { signInMember } from '../support/api';
+import { verifyCellNumber } from '../support/calls';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
-import { captureScreen, openSeededApp } from './capture';
-
-async function openAndCapture(page, buttonName, expectedText, screenshotName) {
-  await getButton(page, buttonName).click();
-  await expect(getText(page, expectedText)).toBeInViewport({ ratio: 1 });
-  await captureScreen(page, screenshotName);
-}
-
-const goBack = (page) => getButton(page, 'Back').click();
+import { captureScreen, captureSheet, LONG_NAME, openSeededApp } from './capture';
 
 test('more and settings', async ({ page }) => {
-  await signInMember('alex@example.com');
   await openSeededApp(page, '/more');
   await expect(getText(page, 'Admin Settings')).toBeVisible();
   await captureScreen(page, 'more');
-  await openAndCapture(page, /^Notifications/, 'Mentions', 'settings-notifications');
-  await goBack(page);
-  await openAndCapture(page, 'Settings', 'Profile', 'settings');
-  await openAndCapture(page, 'Signed-in devices', 'This device', 'settings-devices');
-  await goBack(page);
-  await openAndCapture(page, /^Profile/, 'Time zone', 'settings-profile');
-  await openAndCapture(page, /^Time zone/, 'Hawaii (Honolulu)', 'settings-timezone');
+  await getButton(page, 'Settings').click();
+  await expect(getText(page, 'Connected')).toBeVisible();
+  await captureScreen(page, 'settings');
+  await getButton(page, /^Appearance/).click();
+  await captureSheet(page, 'settings-appearance');
+  await getButton(page, /^Profile/).click();
+  await expect(getText(page, 'Time zone')).toBeVisible();
+  await captureScreen(page, 'settings-profile');
+  await getButton(page, /^Time zone/).click();
+  await expect(getText(page, 'Hawaii (Honolulu)')).toBeVisible();
+  await captureSheet(page, 'settings-timezone');
+});
+
+test('denied notifications and a long name', async ({ page, advisor }) => {
+  await page.addInitScript(() =>
+    localStorage.setItem('ledgerline-dev.pushScript', '{"permission":"denied"}'),
+  );
+  await advisor.callApi('PATCH', '/me', { name: LONG_NAME });
+  await openApp(page, advisor, '/more');
+  await expect(getText(page, LONG_NAME)).toBeVisible();
+  await captureScreen(page, 'more-long');
+  await getButton(page, /^Notifications/).click();
+  await expect(getText(page, 'Mentions')).toBeVisible();
+  await captureScreen(page, 'settings-notifications');
+});
+
+test('devices', async ({ page, advisor }) => {
+  await signInMember(advisor.email);
+  await openApp(page, advisor, '/settings/devices');
+  await expect(getText(page, 'This device')).toBeVisible();
+  await captureScreen(page, 'settings-devices');
+  await getButton(page, /Sign out/).click();
+  await captureSheet(page, 'settings-device-sign-out');
+});
+
+test('cell number', async ({ page, advisor }) => {
+  await verifyCellNumber(advisor);
+  await openApp(page, advisor, '/settings/cell-number');
+  await expect(getText(page, 'Verified')).toBeVisible();
+  await captureScreen(page, 'cell-number');
+  await getButton(page, 'Change number').click();
+  await getButton(page, 'Send code').click();
+  await captureScreen(page, 'cell-number-form');
+  await page.getByRole('textbox', { name: 'Cell number' }).fill('917 555 0142');
+  await getButton(page, 'Send code').click();
+  await expect(getButton(page, 'Send a new code')).toBeVisible();
+  await captureScreen(page, 'cell-number-code');
 });
 
 test('app lock', async ({ page }) => {
@@ -31,30 +63,4 @@ test('app lock', async ({ page }) => {
   await openSeededApp(page);
   await expect(getButton(page, 'Unlock')).toBeVisible();
   await captureScreen(page, 'app-lock');
-});
-
-test('admin settings', async ({ page }) => {
-  await openSeededApp(page, '/admin');
-  await expect(getText(page, 'Harbor Point Wealth')).toBeVisible();
-  await captureScreen(page, 'admin');
-  await openAndCapture(page, /^Archiver/, 'Last success', 'admin-archiver');
-  await openAndCapture(page, /^Connection/, 'SMTP server', 'admin-archiver-connection');
-  await goBack(page);
-  await goBack(page);
-  await openAndCapture(page, /^Members/, 'Jordan Park', 'admin-members');
-  await openAndCapture(page, /^Jordan Park/, 'Work email', 'admin-member');
-  await openAndCapture(page, 'Deactivate', 'Sofia Alvarez', 'admin-member-successor');
-});
-
-test('alerts', async ({ page, advisor }) => {
-  await page.addInitScript(() =>
-    localStorage.setItem('ledgerline-dev.pushScript', '{"permission":"denied"}'),
-  );
-  await callSimulator('PUT', '/archiver', { isRefusing: true });
-  await sendClientText(advisor, 'Can we move our review to Friday?');
-  await callSimulator('PUT', '/clock', { time: new Date(Date.now() + 61 * 60_000) });
-  await openApp(page, advisor);
-  await expect(getButton(page, 'Check the archiver')).toBeVisible();
-  await captureScreen(page, 'inbox-alerts');
-  await openAndCapture(page, 'Check the archiver', 'Retry', 'admin-archiver-failing');
 });
