@@ -113,6 +113,9 @@ def list_teammates(
 
 
 def publish_team(transaction: Transaction, team: Team) -> TeamResponse:
+    # Read again under the row's lock, so that the event includes a concurrent admin's change.
+    transaction.session.flush()
+    transaction.session.refresh(team, with_for_update=True)
     response = TeamResponse.model_validate(team)
     transaction.publish(team.id, TeamUpdatedEvent(team=response), audience=None)
     return response

@@ -34,8 +34,10 @@ def reassign_clients(transaction: Transaction, owner: User, successor: User) -> 
     session = transaction.session
     # Every change to a conversation locks its contacts first, so these locks cover both.
     is_involved = Contact.owner_id.in_([owner.id, successor.id])
-    owner_ids = session.scalars(select(Contact.owner_id).where(is_involved).with_for_update()).all()
-    if owner.id not in owner_ids:
+    contacts.lock_contact_rows(
+        transaction, session.scalars(select(Contact.id).where(is_involved)).all()
+    )
+    if session.scalar(select(Contact.id).filter_by(owner_id=owner.id).limit(1)) is None:
         return
     # They were written to go out under the previous owner's name and number.
     has_scheduled = Conversation.next_scheduled_for.is_not(None)

@@ -7,7 +7,9 @@ from email.message import EmailMessage
 from email.policy import EmailPolicy
 from email.utils import format_datetime
 from functools import lru_cache
+from string import punctuation
 from typing import Any
+from urllib.parse import quote
 
 from ledgerline.modules.archive.models import ArchiveRecord
 from ledgerline.modules.archive.parts import RecordFile, split_into_parts
@@ -51,8 +53,7 @@ class _RecordPolicy(EmailPolicy):
         if not isinstance(value, str):
             return super().header_store_parse(name, value)
         if name in _ADDRESS_HEADERS:
-            # Only an internationalized email address is not ASCII here.
-            return name, value if value.isascii() else self.header_fetch_parse(name, value)
+            return name, value
         is_one_line = value.isprintable() and len(f"{name}: {value}") <= MAX_LINE_LENGTH
         if value.isascii() and is_one_line:
             return name, value
@@ -127,7 +128,8 @@ def _create_message(
 
 
 def _format_address(participant: RecordParticipant) -> str:
-    username, _, domain = participant.address.partition("@")
+    # A header's address must be ASCII, so an internationalized one is percent-encoded.
+    username, _, domain = quote(participant.address, safe=punctuation).partition("@")
     display_name = _sanitize_header_text(participant.name or "")
     address = Address(display_name, username, domain or RECORD_DOMAIN)
     if display_name.isascii() and len(display_name) <= MAX_UNFOLDED_NAME_LENGTH:

@@ -54,3 +54,15 @@ def test_name_of_any_length_fits_smtp_lines():
     lines = render_record_text(record, content).as_bytes().splitlines()
 
     assert max(map(len, lines)) <= 998
+
+
+def test_internationalized_address_stays_one_sender():
+    record = build_record(storage=None)
+    content = RecordContent.model_validate_json(record.content)
+    content.sender.name, content.sender.address = LONG_NAME, "zoë@example.com"
+
+    message = message_from_bytes(
+        render_record_text(record, content).as_bytes(), policy=policy.default
+    )
+
+    assert [sender.addr_spec for sender in message["From"].addresses] == ["zo%C3%AB@example.com"]
