@@ -83,9 +83,8 @@ function CheckBanner({ check }: { check: CallbackCheckResponse }) {
 }
 
 function describeCheck({ kind, phoneOnFile, isCalledBack }: CallbackCheckResponse): string {
+  if (isCalledBack) return 'Did the client confirm it? Voicemail doesn’t count.';
   const request = REQUEST_LABELS[kind];
-  if (isCalledBack)
-    return `Did the client confirm the request to ${request}? Voicemail doesn’t count.`;
   return phoneOnFile
     ? `Call ${formatPhoneNumber(phoneOnFile)} before you ${request}.`
     : `A number that wasn’t on file asked to ${request}. Call one you trust.`;

@@ -1,22 +1,22 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
+import type { TextInputProps } from '@/components/ui/TextInput';
 import { TermHint } from '@/features/reviewTerms/TermHint';
 import { countCharacters, findLengthError, formatCount } from '@/lib/text';
 import { replaceSelection, type TextSelection } from '@/lib/textSelection';
 
 import { MAX_BODY_LENGTH, VARIABLE_LABELS, VARIABLES } from './variables';
 
-interface TemplateBodyFieldProps {
+interface TemplateBodyFieldProps extends Pick<TextInputProps, 'ref'> {
   value: string;
   error?: string;
   onChange(value: string): void;
 }
 
-export function TemplateBodyField({ value, error, onChange }: TemplateBodyFieldProps) {
+export function TemplateBodyField({ ref, value, error, onChange }: TemplateBodyFieldProps) {
   const [selection, setSelection] = useState<TextSelection>();
   const characterCount = countCharacters(value);
 
@@ -29,10 +29,11 @@ export function TemplateBodyField({ value, error, onChange }: TemplateBodyFieldP
   return (
     <Column gap="xs">
       <TextField
+        ref={ref}
         label="Message"
         multiline
         value={value}
-        hint={`${characterCount.toLocaleString('en-US')} of ${formatCount(MAX_BODY_LENGTH, 'character')}`}
+        hint={`${characterCount.toLocaleString('en-US')} of ${formatCount(MAX_BODY_LENGTH, 'character')}. Tap to insert:`}
         error={findLengthError(value, MAX_BODY_LENGTH) ?? error}
         onChangeText={(text) => {
           // The input reports its new selection next.
@@ -46,7 +47,6 @@ export function TemplateBodyField({ value, error, onChange }: TemplateBodyFieldP
         {VARIABLES.map((variable) => (
           <Chip
             key={variable}
-            icon={Plus}
             label={VARIABLE_LABELS[variable]}
             aria-label={`Insert ${VARIABLE_LABELS[variable].toLowerCase()}`}
             onPress={() => insertVariable(variable)}

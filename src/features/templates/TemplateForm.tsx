@@ -113,6 +113,7 @@ export function TemplateForm({ header, template, isAdmin }: TemplateFormProps) {
         name="body"
         render={({ field, fieldState }) => (
           <TemplateBodyField
+            ref={field.ref}
             value={field.value}
             error={fieldState.error?.message}
             onChange={field.onChange}
