@@ -54,6 +54,19 @@ test('the list keeps its scroll position beneath another screen', async ({ page,
   await expect(getButton(page, /^Client 50/)).toBeInViewport();
 });
 
+test('offline, a search finds a cached contact', async ({ page, context, advisor }) => {
+  await createContact(advisor, { name: 'José Marín', phone: '+12125550141' });
+  await createContact(advisor, { name: 'Priya Nair', phone: '+12125550142' });
+  await openApp(page, advisor, '/contacts');
+  await expect(getText(page, 'Priya Nair')).toBeVisible();
+  await context.setOffline(true);
+
+  await page.getByRole('searchbox').filter({ visible: true }).fill('jose');
+
+  await expect(getText(page, 'Priya Nair')).toBeHidden();
+  await expect(getText(page, 'José Marín')).toBeVisible();
+});
+
 test('a 5,000-row file is previewed and imported', async ({ page, advisor }) => {
   const rows = Array.from({ length: ROW_COUNT }, (_, index) => {
     const phone = `${201 + Math.floor(index / 100)}55501${String(index % 100).padStart(2, '0')}`;

@@ -65,6 +65,18 @@ test('shared copies can be deleted', async () => {
   expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
 });
 
+test('an upload reports the bytes that were sent', async () => {
+  jest.spyOn(File.prototype, 'upload').mockImplementationOnce(async (_url, { onProgress }) => {
+    onProgress({ bytesSent: 3, totalBytes: 7 });
+    return { status: 200, body: '{}' };
+  });
+  const onProgress = jest.fn();
+
+  await createFileStorage().upload('sent.pdf', { url: 'https://example.com/media', onProgress });
+
+  expect(onProgress).toHaveBeenCalledWith(3);
+});
+
 test('a picked document keeps its name', async () => {
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///1.pdf', name: 'Trust.pdf' }] });
 

@@ -1,0 +1,73 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { callSimulator, createFirm } from '../support/api';
+import { connectCall, verifyCellNumber } from '../support/calls';
+import { expect, getButton, getText, openApp, test } from '../support/fixtures';
+import { makeRecordedCall, waitForSummaryStatus } from '../support/summaries';
+import { captureScreen } from './capture';
+
+async function advanceClock(minuteCount) {
+  const time = addMinutes(await callSimulator('GET', '/clock'), minuteCount);
+  await callSimulator('PUT', '/clock', { time });
+}
+
+test.afterEach(() => callSimulator('PUT', '/model-servers', {}));
+
+test('reconnecting call', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/dialer');
+  const callId = await connectCall(page, advisor);
+  await page.route(`**/calls/${callId}/**`, () => {});
+  await callSimulator('POST', '/calls/app-loses-connection', { callId });
+  await expect(getText(page, 'Reconnecting…')).toBeVisible();
+  await captureScreen(page, 'call-reconnecting');
+});
+
+test('cell that did not answer', async ({ page, advisor }) => {
+  await verifyCellNumber(advisor);
+  await openApp(page, advisor, '/dialer');
+  await connectCall(page, advisor);
+  await getButton(page, 'Move to cell').click();
+  await expect(getText(page, 'Ringing your cell…')).toBeVisible();
+  await advanceClock(1);
+  await expect(page.getByText('Your cell didn’t answer')).toBeVisible();
+  await captureScreen(page, 'call-cell-failed');
+});
+
+test('declined transfer', async ({ page }) => {
+  const [advisor, teammate] = await createFirm(['Alex Morgan', 'Jordan Park']);
+  await openApp(page, advisor, '/dialer');
+  const callId = await connectCall(page, advisor);
+  await getButton(page, 'Transfer').click();
+  await getButton(page, /Jordan Park/).click();
+  await getButton(page, /Warm transfer/).click();
+  await expect(getButton(page, /^Cancel/)).toBeVisible();
+  await teammate.callApi('POST', `/calls/${callId}/decline`);
+  await expect(page.getByText('Jordan Park didn’t take the call')).toBeVisible();
+  await captureScreen(page, 'call-transfer-declined');
+});
+
+test('call that could not be transcribed', async ({ page, advisor }) => {
+  await callSimulator('PUT', '/model-servers', { isTranscriptionFailing: true });
+  await openApp(page, advisor, `/calls/${await makeRecordedCall(advisor)}`);
+
+  // Each jump passes the delay before the next attempt.
+  await expect(async () => {
+    await advanceClock(2);
+    expect(await page.getByText(/couldn’t be transcribed/).count()).toBeGreaterThan(0);
+  }).toPass();
+  await captureScreen(page, 'transcript-failed');
+});
+
+test('discarded summary', async ({ page, advisor }) => {
+  const callId = await makeRecordedCall(advisor);
+  await waitForSummaryStatus(advisor, callId, 'draft');
+  await openApp(page, advisor, `/calls/${callId}`);
+  await getButton(page, 'Discard').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Discard/ })
+    .click();
+  await expect(page.getByText(/^You discarded this summary/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'summary-discarded');
+});
