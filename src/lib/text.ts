@@ -1,3 +1,5 @@
+const TITLE_OR_SUFFIX = /^(dr|mr|mrs|ms|prof|rev)\.?\s|\s(jr|sr|ii|iii|iv)\.?$/gi;
+
 /** "1 message", "2,000 messages" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
@@ -9,7 +11,8 @@ export function joinNames(names: readonly string[]): string {
 }
 
 export function getInitials(name: string): string {
-  const initials = name.split(/\s+/).flatMap((word) => [...word].slice(0, 1));
+  const words = name.replace(TITLE_OR_SUFFIX, '').split(/\s+/);
+  const initials = words.flatMap((word) => [...word].slice(0, 1));
   return [initials[0], initials.slice(1).at(-1)].join('').toUpperCase();
 }
 

@@ -78,7 +78,7 @@ function ClientsSection() {
     <Section title="Clients and meetings">
       <SectionRow
         icon={CalendarPlus}
-        label="Booking link"
+        label="Meeting link"
         value={user && (user.bookingLink ? 'Added' : 'Not set')}
         onPress={() => router.push('/settings/booking-link')}
       />
