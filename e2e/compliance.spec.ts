@@ -75,8 +75,10 @@ test('a completed call and a confirmation clear “Verify by phone”', async ({
   await getButton(page, 'End call').click();
 
   await expect(getButton(page, /^Call: Outgoing/)).toBeVisible();
+  await expect(getText(page, 'Did they confirm?')).toBeVisible();
   await getButton(page, 'Client confirmed').click();
 
+  await expect(getText(page, 'Did they confirm?')).toBeHidden();
   await expect(getText(page, 'Verify by phone')).toBeHidden();
 });
 

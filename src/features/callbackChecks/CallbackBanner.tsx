@@ -19,6 +19,7 @@ import { formatPhoneNumber } from '@/lib/phoneNumbers';
 import { refetchCachedQueries } from '@/sync/cacheUpdates';
 import { spacing } from '@/theme/tokens';
 
+import { getCheckTitle } from './labels';
 import { promptDismissal } from './promptDismissal';
 import { callbackChecksQuery, useOpenCallbackCheck } from './queries';
 
@@ -46,7 +47,7 @@ function CheckBanner({ check }: { check: CallbackCheckResponse }) {
     <Banner
       icon={ShieldAlert}
       color="accentWarning"
-      title="Verify by phone"
+      title={getCheckTitle(check)}
       description={isCollapsed ? undefined : describeCheck(check)}
       iconButtons={
         <>
@@ -83,7 +84,7 @@ function CheckBanner({ check }: { check: CallbackCheckResponse }) {
 }
 
 function describeCheck({ kind, phoneOnFile, isCalledBack }: CallbackCheckResponse): string {
-  if (isCalledBack) return 'Did the client confirm it? Voicemail doesn’t count.';
+  if (isCalledBack) return 'Voicemail doesn’t count.';
   const request = REQUEST_LABELS[kind];
   return phoneOnFile
     ? `Call ${formatPhoneNumber(phoneOnFile)} before you ${request}.`
