@@ -25,6 +25,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core free, so two cores would run every file in one slow process.
+  maxWorkers: '100%',
   // With an empty cache, the first screen test compiles the whole app.
   testTimeout: 300_000,
 };
