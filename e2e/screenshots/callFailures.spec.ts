@@ -1,15 +1,8 @@
-import { addMinutes } from 'date-fns/addMinutes';
-
-import { callSimulator, createFirm } from '../support/api';
+import { advanceClock, callSimulator, createFirm } from '../support/api';
 import { connectCall, verifyCellNumber } from '../support/calls';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 import { makeRecordedCall, waitForSummaryStatus } from '../support/summaries';
 import { captureScreen } from './capture';
-
-async function advanceClock(minuteCount) {
-  const time = addMinutes(await callSimulator('GET', '/clock'), minuteCount);
-  await callSimulator('PUT', '/clock', { time });
-}
 
 test.afterEach(() => callSimulator('PUT', '/model-servers', {}));
 

@@ -1,6 +1,4 @@
-import { addMinutes } from 'date-fns/addMinutes';
-
-import { callSimulator } from '../support/api';
+import { advanceClock, callSimulator } from '../support/api';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 import {
   connectCrm,
@@ -63,8 +61,7 @@ test('summary that could not be written', async ({ page, advisor }) => {
 
   // Each jump passes the delay before the next attempt.
   await expect(async () => {
-    const time = addMinutes(await callSimulator('GET', '/clock'), 20);
-    await callSimulator('PUT', '/clock', { time });
+    await advanceClock(20);
     expect((await fetchSummary(advisor, callId)).status).toBe('failed');
   }).toPass();
   await expect(getButton(page, 'Retry')).toBeVisible();

@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { randomUUID } from 'node:crypto';
 
 export const CLIENT_PHONE = '+12125550134';
@@ -42,4 +43,9 @@ export function sendClientText(member, body, from = CLIENT_PHONE) {
 export async function listCarrierTexts(member) {
   const texts = await callSimulator('GET', '/outbound-texts');
   return texts.filter(({ from }) => from === member.businessNumber).map(({ body }) => body);
+}
+
+export async function advanceClock(minuteCount) {
+  const time = addMinutes(await callSimulator('GET', '/clock'), minuteCount);
+  await callSimulator('PUT', '/clock', { time });
 }
