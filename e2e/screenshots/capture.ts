@@ -42,23 +42,28 @@ export async function captureSheet(page, name) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-/** Saves the current screen in every variant, and checks its accessibility. */
+/** Saves the current screen in every variant, and checks its accessibility in both themes. */
 export async function captureScreen(page, name) {
-  await page.evaluate(waitUntilLayoutIsStable);
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa'])
-    .disableRules(BROWSER_ONLY_RULES)
-    .setLegacyMode()
-    .analyze();
-  const findings = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`),
-  );
-  expect.soft(findings, `accessibility of ${name}`).toEqual([]);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`) });
+    if (variant.name === 'light' || variant.name === 'dark') {
+      const violations = await findAccessibilityViolations(page, variant.colorScheme);
+      expect.soft(violations, `accessibility of ${name}.${variant.name}`).toEqual([]);
+    }
   }
   await applyVariant(page, VARIANTS[0]);
+}
+
+/** Of all rules, only contrast depends on `colorScheme`, so the dark theme runs no other. */
+async function findAccessibilityViolations(page, colorScheme) {
+  const builder = new AxeBuilder({ page }).setLegacyMode();
+  if (colorScheme === 'dark') builder.withRules('color-contrast');
+  else builder.withTags(['wcag2a', 'wcag2aa']).disableRules(BROWSER_ONLY_RULES);
+  const { violations } = await builder.analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`),
+  );
 }
 
 async function applyVariant(page, { colorScheme, viewport, fontScale }) {
