@@ -17,7 +17,7 @@ from ledgerline.modules.consent import service as consent
 from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import Contact
 from ledgerline.modules.crm.models import CrmNote
-from ledgerline.modules.messaging import conversations, outbound
+from ledgerline.modules.messaging import cancellation, conversations, outbound
 from ledgerline.modules.messaging.models import AttemptStatus, Conversation, DeliveryAttempt
 
 # The id of each duplicate row, and the id of the row that replaces it.
@@ -42,7 +42,7 @@ def reassign_clients(transaction: Transaction, owner: User, successor: User) -> 
     # They were written to go out under the previous owner's name and number.
     has_scheduled = Conversation.next_scheduled_for.is_not(None)
     for conversation in _list_conversations(transaction, owner, has_scheduled):
-        outbound.cancel_scheduled_messages(transaction, conversation)
+        cancellation.cancel_scheduled_messages(transaction, conversation)
 
     contact_replacements, restricted_contacts = {}, []
     for duplicate, kept in _list_duplicate_contacts(transaction, owner, successor):

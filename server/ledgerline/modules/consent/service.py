@@ -14,7 +14,7 @@ from ledgerline.modules.contacts import editing
 from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import ClientOptOut, Contact
 from ledgerline.modules.contacts.schemas import ContactDetails
-from ledgerline.modules.messaging import conversations, outbound
+from ledgerline.modules.messaging import cancellation, conversations
 from ledgerline.modules.messaging.models import Conversation, ConversationParticipant
 
 
@@ -182,7 +182,7 @@ def _apply_consent(transaction: Transaction, contact: Contact) -> None:
         if contact.can_be_messaged:
             conversations.publish_conversation(transaction, conversation)
         else:
-            outbound.cancel_unsent_messages(transaction, conversation)
+            cancellation.cancel_unsent_messages(transaction, conversation)
 
 
 def _record_client_change(

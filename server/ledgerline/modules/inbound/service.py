@@ -25,7 +25,7 @@ from ledgerline.modules.contacts.models import Contact
 from ledgerline.modules.flagging import service as flagging
 from ledgerline.modules.media import service as media
 from ledgerline.modules.media.uploads import store_inbound_media
-from ledgerline.modules.messaging import conversations, messages, outbound
+from ledgerline.modules.messaging import cancellation, conversations, messages, outbound
 from ledgerline.modules.messaging.models import Channel, MessageKind
 from ledgerline.modules.notifications import service as notifications
 from ledgerline.modules.notifications.models import NotificationKind
@@ -123,8 +123,8 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
         message_text=conversation.last_message_preview,
     )
     if conversation.next_scheduled_for:
-        scheduled_messages = outbound.list_scheduled_messages(transaction, conversation)
-        outbound.cancel_on_reply(transaction, conversation, scheduled_messages)
+        scheduled_messages = cancellation.list_scheduled_messages(transaction, conversation)
+        cancellation.cancel_on_reply(transaction, conversation, scheduled_messages)
     if keyword is Keyword.HELP and contact.can_be_messaged:
         _send_help_reply(transaction, inbound.channel, contact)
     elif keyword is None:

@@ -26,6 +26,7 @@ from ledgerline.modules.messaging.models import (
     ConversationParticipant,
     Message,
     MessageDirection,
+    MessageStatus,
 )
 from ledgerline.modules.messaging.schemas import (
     ConversationResponse,
@@ -189,6 +190,22 @@ def publish_conversation(transaction: Transaction, conversation: Conversation) -
     conversation.version += 1
     event = ConversationUpdatedEvent(conversation=ConversationResponse.model_validate(conversation))
     transaction.publish(conversation.team_id, event, audience=[conversation.owner_id])
+
+
+def publish_with_next_send_times(transaction: Transaction, changed: Sequence[Conversation]) -> None:
+    """Recompute each conversation's `next_scheduled_for` from its messages, and publish it."""
+    rows = transaction.session.execute(
+        select(Message.conversation_id, func.min(Message.scheduled_for))
+        .where(
+            Message.conversation_id.in_([conversation.id for conversation in changed]),
+            Message.status == MessageStatus.SCHEDULED,
+        )
+        .group_by(Message.conversation_id)
+    )
+    next_send_times = dict(rows.all())
+    for conversation in changed:
+        conversation.next_scheduled_for = next_send_times.get(conversation.id)
+        publish_conversation(transaction, conversation)
 
 
 def _lock_conversation_rows(

@@ -17,7 +17,7 @@ from sqlalchemy import select
 from ledgerline.core.jobs import enqueue_job
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
-from ledgerline.modules.messaging import chat_window, conversations, outbound, reports
+from ledgerline.modules.messaging import cancellation, chat_window, conversations, outbound, reports
 from ledgerline.modules.messaging.models import (
     AttemptStatus,
     Conversation,
@@ -97,7 +97,7 @@ def _claim_next_attempt(
     transaction: Transaction, conversation: Conversation, open_attempts: Sequence[DeliveryAttempt]
 ) -> DeliveryAttempt | None:
     if not conversation.can_be_messaged:
-        outbound.cancel_unsent_messages(transaction, conversation)
+        cancellation.cancel_unsent_messages(transaction, conversation)
         return None
     attempt = next((each for each in open_attempts if each.status is AttemptStatus.QUEUED), None)
     if attempt is None:

@@ -1,10 +1,8 @@
-"""Creating, scheduling, retrying and canceling outbound messages. `dispatch` sends them."""
+"""Queuing outbound messages: at once, at a scheduled time or again. `dispatch` sends them."""
 
 from collections.abc import Iterable, Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
-
-from sqlalchemy import func, select
 
 from ledgerline.core.actor import Actor
 from ledgerline.core.errors import ConflictError
@@ -15,6 +13,7 @@ from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.messaging import (
     archiving,
     attachments,
+    cancellation,
     chat_window,
     conversations,
     delivery_state,
@@ -64,7 +63,7 @@ def send_message(
         and request.last_inbound_at != conversation.last_inbound_at
     )
     if has_missed_reply:
-        cancel_on_reply(transaction, conversation, [message])
+        cancellation.cancel_on_reply(transaction, conversation, [message])
     return message
 
 
@@ -99,7 +98,7 @@ def add_outbound_message(
     )
     attachments.attach_to_message(transaction, transaction.insert(message), media_ids)
     if not conversation.can_be_messaged:
-        _mark_canceled(transaction, message, StatusReason.OPTED_OUT)
+        cancellation.mark_canceled(transaction, message, StatusReason.OPTED_OUT)
     elif scheduled_for:
         _schedule_message(transaction, message, scheduled_for)
     else:
@@ -108,7 +107,7 @@ def add_outbound_message(
     if conversation.last_message_at is None:
         messages.set_last_message(transaction, conversation, message)
     messages.publish_new_message(transaction, conversation, message)
-    _publish_conversations(transaction, [conversation])
+    conversations.publish_with_next_send_times(transaction, [conversation])
     return message
 
 
@@ -116,7 +115,7 @@ def edit_scheduled_message(
     transaction: Transaction, actor: Actor, message_id: UUID, request: EditScheduledMessageRequest
 ) -> Message:
     conversation, message = messages.lock_own_message(transaction, actor, message_id)
-    _require_scheduled(message)
+    validation.require_scheduled(message)
     message.body = validation.prepare_body(
         transaction, conversation, request.body, has_attachments=bool(message.attachments)
     )
@@ -124,43 +123,9 @@ def edit_scheduled_message(
     if request.scheduled_for != message.scheduled_for:
         _schedule_message(transaction, message, request.scheduled_for)
     chat_window.check_window(transaction, conversation, message)
-    _publish_change(transaction, conversation, message)
+    messages.publish_message_change(transaction, conversation, message)
+    conversations.publish_with_next_send_times(transaction, [conversation])
     return message
-
-
-def cancel_scheduled_message(transaction: Transaction, actor: Actor, message_id: UUID) -> Message:
-    conversation, message = messages.lock_own_message(transaction, actor, message_id)
-    if message.status is not MessageStatus.CANCELED:
-        _require_scheduled(message)
-        _mark_canceled(transaction, message, StatusReason.CANCELED_BY_ADVISOR)
-        _publish_change(transaction, conversation, message)
-    return message
-
-
-def cancel_scheduled_messages(transaction: Transaction, conversation: Conversation) -> None:
-    """Cancel every scheduled message in the locked `conversation`."""
-    for message in list_scheduled_messages(transaction, conversation):
-        _mark_canceled(transaction, message, StatusReason.CANCELED_BY_ADVISOR)
-        _publish_change(transaction, conversation, message)
-
-
-def list_scheduled_messages(
-    transaction: Transaction, conversation: Conversation
-) -> Sequence[Message]:
-    statement = select(Message).filter_by(
-        conversation_id=conversation.id, status=MessageStatus.SCHEDULED
-    )
-    return transaction.session.scalars(statement).all()
-
-
-def cancel_on_reply(
-    transaction: Transaction, conversation: Conversation, candidates: Iterable[Message]
-) -> None:
-    """Cancel those of `candidates` that were scheduled to go only if the client does not reply."""
-    for message in candidates:
-        if message.status is MessageStatus.SCHEDULED and message.cancels_on_reply:
-            _mark_canceled(transaction, message, StatusReason.CLIENT_REPLIED)
-            _publish_change(transaction, conversation, message)
 
 
 def queue_due_messages(
@@ -173,9 +138,11 @@ def queue_due_messages(
             if conversation.can_be_messaged:
                 _queue_message(transaction, conversation, message)
             else:
-                _mark_canceled(transaction, message, StatusReason.OPTED_OUT)
+                cancellation.mark_canceled(transaction, message, StatusReason.OPTED_OUT)
             messages.publish_message_change(transaction, conversation, message)
-    _publish_conversations(transaction, [conversation for conversation, _ in due_messages])
+    conversations.publish_with_next_send_times(
+        transaction, [conversation for conversation, _ in due_messages]
+    )
 
 
 def retry_message(
@@ -198,37 +165,6 @@ def retry_message(
     enqueue_job(transaction, DISPATCH_JOB, conversation.id)
     messages.update_delivery_status(transaction, conversation, message)
     return message
-
-
-def cancel_unsent_messages(transaction: Transaction, conversation: Conversation) -> None:
-    """Cancel everything in the locked `conversation` that no provider has been given yet."""
-    has_queued_attempt = Message.attempts.any(DeliveryAttempt.status == AttemptStatus.QUEUED)
-    unsent_messages = transaction.session.scalars(
-        select(Message).where(
-            Message.conversation_id == conversation.id,
-            Message.status.in_(
-                [MessageStatus.SCHEDULED, MessageStatus.QUEUED, MessageStatus.FAILED]
-            ),
-            (Message.status == MessageStatus.SCHEDULED) | has_queued_attempt,
-        )
-    )
-    for message in unsent_messages.all():
-        if message.status is MessageStatus.SCHEDULED:
-            _mark_canceled(transaction, message, StatusReason.OPTED_OUT)
-            messages.publish_message_change(transaction, conversation, message)
-        else:
-            _cancel_queued_attempts(transaction, conversation, message)
-    _publish_conversations(transaction, [conversation])
-
-
-def _cancel_queued_attempts(
-    transaction: Transaction, conversation: Conversation, message: Message
-) -> None:
-    for attempt in message.attempts:
-        if attempt.status is AttemptStatus.QUEUED:
-            attempt.status, attempt.status_reason = AttemptStatus.CANCELED, StatusReason.OPTED_OUT
-    archiving.archive_cancellation(transaction, conversation, message)
-    messages.update_delivery_status(transaction, conversation, message)
 
 
 def _schedule_message(transaction: Transaction, message: Message, send_time: datetime) -> None:
@@ -258,33 +194,3 @@ def _add_attempts(transaction: Transaction, message: Message, contact_ids: Itera
             created_at=transaction.now,
         )
         message.attempts.append(attempt)
-
-
-def _mark_canceled(transaction: Transaction, message: Message, reason: StatusReason) -> None:
-    message.status, message.status_reason = MessageStatus.CANCELED, reason
-    message.occurred_at = transaction.now
-
-
-def _require_scheduled(message: Message) -> None:
-    if message.status is not MessageStatus.SCHEDULED:
-        raise ConflictError("not_scheduled", "This message is no longer scheduled.")
-
-
-def _publish_change(transaction: Transaction, conversation: Conversation, message: Message) -> None:
-    messages.publish_message_change(transaction, conversation, message)
-    _publish_conversations(transaction, [conversation])
-
-
-def _publish_conversations(transaction: Transaction, changed: Sequence[Conversation]) -> None:
-    rows = transaction.session.execute(
-        select(Message.conversation_id, func.min(Message.scheduled_for))
-        .where(
-            Message.conversation_id.in_([conversation.id for conversation in changed]),
-            Message.status == MessageStatus.SCHEDULED,
-        )
-        .group_by(Message.conversation_id)
-    )
-    next_send_times = dict(rows.all())
-    for conversation in changed:
-        conversation.next_scheduled_for = next_send_times.get(conversation.id)
-        conversations.publish_conversation(transaction, conversation)

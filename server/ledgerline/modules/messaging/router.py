@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from ledgerline.core.dependencies import CurrentRuntime, PageQuery, SearchQuery
 from ledgerline.core.pagination import Page
 from ledgerline.modules.auth.dependencies import CurrentActor
-from ledgerline.modules.messaging import conversations, messages, outbound
+from ledgerline.modules.messaging import cancellation, conversations, messages, outbound
 from ledgerline.modules.messaging.schemas import (
     ConversationResponse,
     EditScheduledMessageRequest,
@@ -114,7 +114,7 @@ def cancel_scheduled_message(
     runtime: CurrentRuntime, actor: CurrentActor, message_id: UUID
 ) -> MessageResponse:
     with runtime.begin() as transaction:
-        message = outbound.cancel_scheduled_message(transaction, actor, message_id)
+        message = cancellation.cancel_scheduled_message(transaction, actor, message_id)
         return messages.serialize_message(message)
 
 

@@ -7,7 +7,7 @@ from dateutil.relativedelta import relativedelta
 from ledgerline.core.errors import ConflictError, InvalidInputError
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts import service as accounts
-from ledgerline.modules.messaging.models import Conversation
+from ledgerline.modules.messaging.models import Conversation, Message, MessageStatus
 from ledgerline.modules.messaging.schemas import MAX_GROUP_SIZE
 from ledgerline.modules.templates import rendering
 
@@ -35,6 +35,11 @@ def check_group_size(conversation: Conversation) -> None:
     """A client can start a larger group than an advisor can send to."""
     if len(conversation.contacts) > MAX_GROUP_SIZE:
         raise ConflictError("group_too_large", f"A text can go to at most {MAX_GROUP_SIZE} people.")
+
+
+def require_scheduled(message: Message) -> None:
+    if message.status is not MessageStatus.SCHEDULED:
+        raise ConflictError("not_scheduled", "This message is no longer scheduled.")
 
 
 def check_send_time(send_time: datetime, now: datetime) -> None:
