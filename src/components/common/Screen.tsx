@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   banner: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm },
   separator: { height: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -25,11 +25,7 @@ interface SectionProps {
 export function Section({ title, footer, children }: SectionProps) {
   return (
     <Column gap="sm">
-      {title ? (
-        <Text role="heading" variant="secondary" font="medium" color="textSecondary">
-          {title}
-        </Text>
-      ) : null}
+      {title ? <SectionHeading>{title}</SectionHeading> : null}
       <Card style={styles.card}>
         <View style={styles.rows}>{children}</View>
       </Card>
@@ -39,6 +35,14 @@ export function Section({ title, footer, children }: SectionProps) {
         </Text>
       ) : null}
     </Column>
+  );
+}
+
+export function SectionHeading({ children }: { children: ReactNode }) {
+  return (
+    <Text role="heading" variant="secondary" font="medium" color="textSecondary">
+      {children}
+    </Text>
   );
 }
 

@@ -12,6 +12,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const DURATION_MS = { success: 2500, error: 6000 };
+/** Clears a screen's header, so that its title and buttons stay readable. */
+const TOP_OFFSET = 68;
 
 interface Toast {
   message: string;
@@ -39,7 +41,7 @@ export function ToastHost() {
   }, [toast]);
   if (!toast) return null;
   return (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
       <View role="status" style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
         <Icon
           icon={toast.kind === 'error' ? CircleAlert : CircleCheck}

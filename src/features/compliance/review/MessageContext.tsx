@@ -7,6 +7,7 @@ import { getBubbleSurface, getBubbleTextColor } from '@/components/common/messag
 import { MessageTime } from '@/components/common/messages/MessageBubble';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Column, Row } from '@/components/ui/Layout';
+import { SectionHeading } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { formatDayAndTime } from '@/lib/dates';
 import { radius, spacing } from '@/theme/tokens';
@@ -50,9 +51,7 @@ export function TermBadges({ terms }: { terms: readonly string[] }) {
 export function ConversationExcerpt({ context }: Pick<MessageContextProps, 'context'>) {
   return (
     <Column gap="sm">
-      <Text role="heading" variant="secondary" font="medium" color="textSecondary">
-        In the conversation
-      </Text>
+      <SectionHeading>In the conversation</SectionHeading>
       <Card>
         {context.map((message) => (
           <ContextMessage key={message.id} message={message} />
