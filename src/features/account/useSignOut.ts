@@ -11,13 +11,13 @@ import { eraseUserStorage } from '@/sync/userStorage';
 
 import { useCurrentUserId } from './queries';
 
-/** Revokes the session and erases the user's data from the phone, after asking about unsent messages. */
+/** After a confirmation, revokes the session and erases the user's data from the phone. */
 export function useSignOut() {
   const { fileStorage, push, secureStorage } = useServices();
   const userId = useCurrentUserId();
   return useMutation({
     async mutationFn() {
-      if (!userId || !(await confirmUnsentMessages())) return;
+      if (!userId || !(await confirmSignOut())) return;
       // Signing out must work offline too. The session then stays valid on the server, so its
       // notifications are stopped from this side.
       await signOut().catch(() => void push.unregister().catch(() => {}));
@@ -28,9 +28,17 @@ export function useSignOut() {
   });
 }
 
-async function confirmUnsentMessages(): Promise<boolean> {
+function confirmSignOut(): Promise<boolean> {
   const unsentCount = outboxStore.useState.getState().length;
-  if (unsentCount === 0) return true;
+  if (unsentCount === 0) {
+    return confirmAction({
+      title: 'Sign out?',
+      message:
+        'This phone stops getting your calls and messages, and any drafts on it are deleted.',
+      confirmLabel: 'Sign out of this phone',
+      isDestructive: true,
+    });
+  }
   return confirmAction({
     title: 'Sign out with unsent messages?',
     message: `${formatCount(unsentCount, 'message')} on this phone will be deleted without being sent.`,

@@ -122,6 +122,7 @@ describe('sending', () => {
 
     act(() => router.navigate('/more'));
     await pressButton('Sign out');
+    await pressButton('Sign out of this phone');
 
     expect(await services.fileStorage.listKeys()).toEqual([]);
   });
