@@ -102,10 +102,8 @@ def opt_in_contact(
 
 
 def block_contact(transaction: Transaction, actor: Actor, contact_id: UUID) -> Contact:
-    """Block the contact and remove their one-to-one conversations from the Inbox."""
     contact = contacts.lock_own_contact(transaction, actor, contact_id)
     if not contact.blocked:
-        _delete_one_to_one_conversations(transaction, contact)
         contact.blocked = True
         _record_advisor_change(transaction, contact, ConsentAction.BLOCKED)
         _apply_consent(transaction, contact)
@@ -135,8 +133,6 @@ def edit_contact(transaction: Transaction, contact: Contact, details: ContactDet
 
 def apply_merged_consent(transaction: Transaction, contact: Contact) -> None:
     """Apply the consent that the locked `contact` took over from its duplicate."""
-    if contact.blocked:
-        _delete_one_to_one_conversations(transaction, contact)
     _apply_consent(transaction, contact)
 
 
@@ -158,12 +154,6 @@ def list_consent_changes(
     )
 
 
-def _delete_one_to_one_conversations(transaction: Transaction, contact: Contact) -> None:
-    for conversation in conversations.lock_conversations_of_contact(transaction, contact):
-        if len(conversation.contacts) == 1:
-            _delete_conversation(transaction, conversation)
-
-
 def _delete_conversation(transaction: Transaction, conversation: Conversation) -> None:
     conversation.deleted_at = conversation.deleted_at or transaction.now
     conversation.unread_count = 0
@@ -174,11 +164,16 @@ def _lock_team_contacts(transaction: Transaction, team_id: UUID, phone: str) -> 
 
 
 def _apply_consent(transaction: Transaction, contact: Contact) -> None:
-    """Publish the locked contact's new consent, and cancel what it no longer allows."""
+    """Publish the locked contact's new consent, and cancel what it no longer allows.
+
+    A block also removes the contact's one-to-one conversations from the Inbox.
+    """
     transaction.session.flush()
     transaction.session.refresh(contact)
     contacts.publish_contact(transaction, contact)
     for conversation in conversations.lock_conversations_of_contact(transaction, contact):
+        if contact.blocked and len(conversation.contacts) == 1:
+            _delete_conversation(transaction, conversation)
         if contact.can_be_messaged:
             conversations.publish_conversation(transaction, conversation)
         else:

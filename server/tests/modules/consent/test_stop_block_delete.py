@@ -62,3 +62,13 @@ def test_only_the_chosen_group_participant_is_blocked(advisor):
     )
 
     assert get_only_contact(advisor, blocked=True)["id"] == chosen_id
+
+
+def test_blocking_from_a_group_also_hides_the_participants_own_conversation(advisor):
+    receive_text(advisor, "Hello")
+    request = {"contactIds": [get_only_contact(advisor)["id"]]}
+    group = start_conversation(advisor, CLIENT_PHONE, OTHER_CLIENT_PHONE)
+
+    advisor.post(f"/conversations/{group['id']}/stop-block-delete", json=request)
+
+    assert advisor.list_all("/conversations") == []
