@@ -5,13 +5,14 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from ledgerline.core.errors import ConflictError
+from ledgerline.core.actor import Actor
+from ledgerline.core.errors import ConflictError, NotFoundError
 from ledgerline.core.phone_numbers import normalize_phone_number
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts.models import User
 from ledgerline.modules.contacts import service
 from ledgerline.modules.contacts.models import Contact
-from ledgerline.modules.contacts.schemas import ContactDetails
+from ledgerline.modules.contacts.schemas import ContactDetails, CreateContactRequest
 
 
 def create_contact(
@@ -27,6 +28,17 @@ def create_contact(
     merged_details = ContactDetails(**known_details | details.model_dump(exclude_none=True))
     update_contact(transaction, contact, merged_details)
     return contact
+
+
+def get_created_contact(
+    transaction: Transaction, actor: Actor, request: CreateContactRequest
+) -> Contact:
+    """Find it by number too, because an unnamed contact that `request` completed kept its id."""
+    for key in ({"id": request.id}, {"phone": normalize_phone_number(request.phone)}):
+        statement = select(Contact).filter_by(owner_id=actor.user_id, **key)
+        if contact := transaction.session.scalar(statement):
+            return contact
+    raise NotFoundError("This contact was not found.")
 
 
 def update_contact(transaction: Transaction, contact: Contact, details: ContactDetails) -> None:

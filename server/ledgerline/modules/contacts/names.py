@@ -33,7 +33,8 @@ def derive_first_name(name: str | None) -> str | None:
 
 
 def _is_surname(words: list[str]) -> bool:
-    return all(_normalize_word(word) in _SURNAME_PARTICLES for word in words[:-1])
+    name_words = [word for word in map(_normalize_word, words) if word not in _SUFFIXES]
+    return all(word in _SURNAME_PARTICLES for word in name_words[:-1])
 
 
 def _is_initial(word: str) -> bool:

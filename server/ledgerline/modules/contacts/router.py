@@ -5,7 +5,6 @@ from fastapi import APIRouter
 from ledgerline.core.dependencies import CurrentRuntime, PageQuery, SearchQuery
 from ledgerline.core.idempotency import is_repeated_write
 from ledgerline.core.pagination import Page
-from ledgerline.core.phone_numbers import normalize_phone_number
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.auth.dependencies import CurrentActor
 from ledgerline.modules.contacts import editing, service
@@ -37,11 +36,10 @@ def create_contact(
     runtime: CurrentRuntime, actor: CurrentActor, request: CreateContactRequest
 ) -> ContactResponse:
     with runtime.begin() as transaction:
-        owner = accounts.get_user(transaction, actor.user_id)
         if is_repeated_write(transaction, request.id, actor.user_id, request):
-            phone = normalize_phone_number(request.phone)
-            contact = service.get_or_create_contact(transaction, owner, phone)
+            contact = editing.get_created_contact(transaction, actor, request)
         else:
+            owner = accounts.get_user(transaction, actor.user_id)
             contact = editing.create_contact(transaction, owner, request, new_id=request.id)
         return ContactResponse.model_validate(contact)
 

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.dialects.mysql import insert
 
 from ledgerline.core.actor import Actor
-from ledgerline.core.errors import NotFoundError
+from ledgerline.core.errors import ConflictError, NotFoundError
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts.models import User
@@ -71,9 +71,12 @@ def get_or_create_contact(
             sort_name=phone,
             created_at=transaction.now,
         )
-        .on_duplicate_key_update(phone=phone)
+        .on_duplicate_key_update(id=Contact.id)
     )
-    contact = transaction.session.scalars(statement).one()
+    contact = transaction.session.scalar(statement)
+    if contact is None:
+        # `new_id` is the id of a contact with another owner or number.
+        raise ConflictError("id_reused", "This was already saved with different content.")
     publish_contact(transaction, contact)
     return contact
 

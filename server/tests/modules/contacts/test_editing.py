@@ -29,6 +29,32 @@ def test_repeated_create_returns_the_first_contact(advisor):
     assert results == [contact_id, contact_id]
 
 
+def test_repeated_create_returns_the_unknown_sender_that_it_named(advisor):
+    receive_text(advisor, "Hello")
+    contact_id = str(uuid4())
+
+    assert add_contact(advisor, id=contact_id) == add_contact(advisor, id=contact_id)
+
+
+def test_repeated_create_after_a_new_number_adds_no_contact(advisor):
+    contact = add_contact(advisor)
+    put_contact(advisor, contact, phone=OTHER_CLIENT_PHONE)
+
+    add_contact(advisor, id=contact["id"])
+
+    assert get_only_contact(advisor)["phone"] == OTHER_CLIENT_PHONE
+
+
+@pytest.mark.parametrize("owner_name", ["advisor", "other_firm_admin"])
+def test_create_with_the_id_of_an_existing_contact_is_a_conflict(request, advisor, owner_name):
+    owner = request.getfixturevalue(owner_name)
+    receive_text(owner, "STOP")
+
+    response = post_contact(advisor, id=get_only_contact(owner)["id"], phone=OTHER_CLIENT_PHONE)
+
+    assert (response.status_code, get_only_contact(owner)["phone"]) == (409, CLIENT_PHONE)
+
+
 def test_second_contact_with_a_number_is_refused_by_name(advisor):
     add_contact(advisor)
 
@@ -131,6 +157,7 @@ def test_count_separates_blocked_contacts(advisor):
         ("Dr. Ruth Feldman", "Ruth"),
         ("Feldman, Ruth A.", "Ruth"),
         ("Tom Becker, Jr.", "Tom"),
+        ("Becker Jr., Tom", "Tom"),
         ("Mr. and Mrs. Becker", None),
         ("Mrs. Feldman", None),
         ("De Luca, Maria", "Maria"),
