@@ -24,6 +24,8 @@ _MONTH_NAME = re.compile(r"[a-z]{3}", re.IGNORECASE)
 # Case matters for these, because "Null" and "Nan" are names.
 _EMPTY_MARKERS = frozenset({"N/A", "n/a", "#N/A", "NA", "NULL", "null", "NaN", "-", "--", "–", "—"})
 _EMPTY_DATES = frozenset({"", "none", "unknown", "0/0/00", "00/00/0000", "0000-00-00"})
+# What .NET and SQL Server export for a missing date.
+_DEFAULT_DATES = frozenset({date(1, 1, 1), date(1900, 1, 1)})
 _TRUE_VALUES = frozenset({"yes", "y", "true", "t", "1", "x", "checked", "opted out"})
 _FALSE_VALUES = frozenset({"", "no", "n", "false", "f", "0", "unchecked"})
 
@@ -88,13 +90,11 @@ def parse_date(cell: str, order: DateOrder | None, today: date) -> date | None:
         # Its epoch, 1900 or 1904, is a workbook setting that the file does not carry.
         raise InvalidCellError(cell, "is a spreadsheet’s day count. Format the column as dates.")
     try:
-        year, month, day = _split_date(cell, order)
-        if year < 100:
-            # Birthdays and anniversaries are in the past.
-            year += 2000 if (2000 + year, month, day) <= today.timetuple()[:3] else 1900
-        value = date(year, month, day)
-    except (ValueError, OverflowError):
+        value = _read_date(cell, order, today)
+    except (ValueError, ArithmeticError):
         raise InvalidCellError(cell, "isn’t a full date such as March 7, 1958.") from None
+    if value in _DEFAULT_DATES:
+        return None
     if value.year < MIN_YEAR:
         raise InvalidCellError(cell, f"is before {MIN_YEAR}.")
     return value
@@ -109,14 +109,15 @@ def _get_only_order(cell: str) -> DateOrder | None:
     return None
 
 
-def _split_date(cell: str, order: DateOrder | None) -> tuple[int, int, int]:
-    """Return the year, with the digits that `cell` gives it, and the month and day."""
+def _read_date(cell: str, order: DateOrder | None, today: date) -> date:
     if match := _YEAR_FIRST_DATE.fullmatch(cell) or _COMPACT_DATE.fullmatch(cell):
-        return int(match[1]), int(match[2]), int(match[3])
+        return date(*map(int, match.groups()))
     if match := _YEAR_LAST_DATE.fullmatch(cell):
         first, second, year = map(int, match.groups())
         is_day_first = (_get_only_order(cell) or order) is DateOrder.DAY_FIRST
-        return (year, second, first) if is_day_first else (year, first, second)
+        month, day = (second, first) if is_day_first else (first, second)
+        has_century = len(match[3]) == 4
+        return date(year, month, day) if has_century else _add_century(year, month, day, today)
     if not _MONTH_NAME.search(cell):
         raise ValueError(f"cell={cell!r} has no known date format")
     # dateutil takes missing parts from `default`, so two defaults reveal an incomplete date.
@@ -126,6 +127,12 @@ def _split_date(cell: str, order: DateOrder | None) -> tuple[int, int, int]:
     )
     if first_result != second_result:
         raise ValueError(f"cell={cell!r} lacks a year, month or day")
-    has_century = str(first_result.year) in cell
-    year = first_result.year if has_century else first_result.year % 100
-    return year, first_result.month, first_result.day
+    year, month, day = first_result.year, first_result.month, first_result.day
+    has_century = str(year) in cell
+    return date(year, month, day) if has_century else _add_century(year % 100, month, day, today)
+
+
+def _add_century(two_digit_year: int, month: int, day: int, today: date) -> date:
+    """Birthdays and anniversaries are in the past."""
+    is_past = (2000 + two_digit_year, month, day) <= (today.year, today.month, today.day)
+    return date(two_digit_year + (2000 if is_past else 1900), month, day)

@@ -23,8 +23,10 @@ ColumnMapping = dict[ImportField, int]
 _HEADER_PATTERNS = {
     ImportField.PHONE: (
         r"(mobile|cell|cellular|sms|text)(phone)?(number|no)?1?",
-        r"(primary|main)?(phone|telephone|tel)(number|no)?(1|1value)?|number",
+        r"(primary|main)?(phone|telephone|tel)(number|no)?(1|1value)?",
         r"(home|business|work|office|other)(phone|telephone)(number)?",
+        # "Contact Number" is a phone number, but "Client Number" can be an account's.
+        r"number",
     ),
     ImportField.NAME: (r"(full|display)?name|",),
     ImportField.FIRST_NAME: (r"(first|given|fore|f)name|first",),
@@ -33,7 +35,8 @@ _HEADER_PATTERNS = {
     ImportField.ANNIVERSARY: (r"(wedding)?anniversary(date)?|weddingdate",),
     ImportField.CHAT_NETWORK_ID: (r"chat(network)?(id|handle|username)|chatnetwork",),
     ImportField.OPTED_OUT: (
-        r"donot(text|sms)|(sms|text)opt(ed)?out",
+        r"(donot|dont|no)(call(or)?)?(texts?|sms)(orcall|call)?",
+        r"(sms|text|texting)opt(ed)?out|opt(ed)?out(of)?(sms|texts?|texting)",
         r"opt(ed)?out|donotcontact|unsubscribed",
     ),
 }

@@ -73,6 +73,22 @@ def test_mobile_column_wins_over_other_phone_columns():
     assert row.phone == "+12125550103"
 
 
+@pytest.mark.parametrize("header", ["Phone", "Home Phone"])
+def test_phone_column_wins_over_a_client_number(header):
+    [row] = parse_file(f"Client Number,{header}\n7045550881,2125550102")
+
+    assert row.phone == "+12125550102"
+
+
+@pytest.mark.parametrize(
+    "header", ["Do Not Text", "Do Not Call/Text", "Opt Out of SMS", "Texting Opt-Out", "No Texts"]
+)
+def test_do_not_text_column_is_recognized(header):
+    [row] = parse_file(f"Phone,{header}\n2125550134,Yes")
+
+    assert row.opted_out
+
+
 def test_file_without_a_header_keeps_its_first_row():
     rows = parse_file("Ruth,5165550193\nTom,9145550121,Westchester")
 
@@ -110,7 +126,17 @@ def test_two_digit_year_is_the_latest_past_one(cell, expected_year):
     assert cells.parse_date(cell, DateOrder.MONTH_FIRST, TODAY).year == expected_year
 
 
-@pytest.mark.parametrize("cell", ["3/7", "7-Mar", "March 1958", "2/30/1960", "21251", "soon"])
+@pytest.mark.parametrize(
+    "cell", ["0001-01-01T00:00:00", "1/1/0001", "1900-01-01", "1/1/1900 12:00:00 AM", "0000-00-00"]
+)
+def test_databases_default_date_is_empty(cell):
+    assert cells.parse_date(cell, DateOrder.MONTH_FIRST, TODAY) is None
+
+
+@pytest.mark.parametrize(
+    "cell",
+    ["3/7", "7-Mar", "March 1958", "2/30/1960", "3/7/0058", "21251", "soon", f"Mar {'9' * 30}h"],
+)
 def test_incomplete_or_impossible_date_is_refused(cell):
     with pytest.raises(InvalidCellError):
         cells.parse_date(cell, DateOrder.MONTH_FIRST, TODAY)
