@@ -44,6 +44,7 @@ MAX_DURATION_MINUTES = {MediaKind.VIDEO: 2, MediaKind.AUDIO: 5}
 DURATION_TOLERANCE_SECONDS = 2
 MAX_PIXEL_COUNT = 64_000_000
 THUMBNAIL_SIZE = (800, 800)
+UPRIGHT_ORIENTATION = 1
 WAVEFORM_PEAK_COUNT = 64
 WAVEFORM_SAMPLE_RATE = 8000
 
@@ -66,7 +67,7 @@ def detect_content_type(signature: bytes, file_name: str) -> str:
         return text_content_type
     content_type: str = filetype.guess_mime(signature) or UNKNOWN_CONTENT_TYPE
     if content_type in PROGRAM_CONTENT_TYPES:
-        raise InvalidInputError("unsupported_file", "Programs can't be attached.")
+        raise InvalidInputError("unsupported_file", "Programs can’t be attached.")
     return content_type
 
 
@@ -83,8 +84,11 @@ def inspect_file(file: BinaryIO, file_name: str) -> FileProperties:
             return _inspect_image(file, content_type)
         if content_type in DEMUXERS:
             return _inspect_recording(file, content_type)
-    except (av.FFmpegError, OSError, SyntaxError, ValueError, Image.DecompressionBombError):
-        raise InvalidInputError("damaged_file", "This file is damaged and can't be sent.") from None
+    except InvalidInputError:
+        raise
+    # On malformed input the decoders raise TypeError, struct.error and other undocumented types.
+    except Exception:
+        raise InvalidInputError("damaged_file", "This file is damaged and can’t be sent.") from None
     return FileProperties(MediaKind.FILE, content_type)
 
 
@@ -92,12 +96,12 @@ def _inspect_image(file: BinaryIO, content_type: str) -> FileProperties:
     image = Image.open(file, formats=[IMAGE_FORMATS[content_type]])
     width, height = image.size
     _check_pixel_count(width * height)
-    # Orientations 5 to 8 turn the picture by a quarter.
-    if image.getexif().get(ExifTags.Base.Orientation) in (5, 6, 7, 8):
+    orientation = image.getexif().get(ExifTags.Base.Orientation, UPRIGHT_ORIENTATION)
+    # Orientations 5 to 8 rotate the picture by 90 degrees.
+    if orientation in (5, 6, 7, 8):
         width, height = height, width
-    return FileProperties(
-        MediaKind.IMAGE, content_type, width, height, thumbnail=_create_thumbnail(image)
-    )
+    thumbnail = _create_thumbnail(image, orientation)
+    return FileProperties(MediaKind.IMAGE, content_type, width, height, thumbnail=thumbnail)
 
 
 def _inspect_recording(file: BinaryIO, content_type: str) -> FileProperties:
@@ -153,10 +157,14 @@ def _inspect_audio(container: InputContainer, content_type: str) -> FileProperti
     )
 
 
-def _create_thumbnail(image: Image.Image) -> bytes:
+def _create_thumbnail(image: Image.Image, orientation: int = UPRIGHT_ORIENTATION) -> bytes:
     image.thumbnail(THUMBNAIL_SIZE)
+    thumbnail = image.convert("RGBA")
+    # `exif_transpose` serializes the other tags again, and raises if one has the wrong type.
+    thumbnail.info.clear()
+    thumbnail.getexif()[ExifTags.Base.Orientation] = orientation
     output = io.BytesIO()
-    ImageOps.exif_transpose(image).convert("RGBA").save(output, "WEBP", quality=75)
+    ImageOps.exif_transpose(thumbnail).save(output, "WEBP", quality=75)
     return output.getvalue()
 
 

@@ -28,13 +28,29 @@ def test_type_comes_from_the_content_and_not_the_name(advisor):
     assert (media["kind"], media["contentType"]) == ("image", "image/jpeg")
 
 
-def test_photo_dimensions_follow_its_orientation(advisor):
+def create_rotated_photo():
     exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Orientation], exif[ExifTags.Base.Make] = 6, "Apple"
+    return encode_image(Image.new("RGB", (40, 30)), "JPEG", exif=exif)
 
-    media = upload_file(advisor, encode_image(Image.new("RGB", (40, 30)), "JPEG", exif=exif))
+
+def test_photo_dimensions_follow_its_orientation(advisor):
+    media = upload_file(advisor, create_rotated_photo())
 
     assert (media["width"], media["height"]) == (30, 40)
+
+
+def test_thumbnail_follows_the_photos_orientation(advisor, client):
+    link = create_link(advisor, upload_file(advisor, create_rotated_photo()))
+
+    assert Image.open(io.BytesIO(client.get(link["thumbnailUrl"]).content)).size == (30, 40)
+
+
+def test_clients_photo_with_a_mistyped_exif_tag_is_kept_as_a_photo(runtime):
+    # Gives the text of Make (0x010F) to XResolution (0x011A), which is a number.
+    content = create_rotated_photo().replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
+
+    assert uploads.store_inbound_media(runtime, content, "photo.jpg").kind == "image"
 
 
 def test_video_has_its_dimensions_and_duration(advisor):
