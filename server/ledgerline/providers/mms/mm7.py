@@ -111,7 +111,8 @@ def _build_part(
         subtype,
         cte=cte,
         cid=f"<{content_id}>",
-        filename=filename,
+        # `email` would decode "=?" as the start of an RFC 2047 encoded word, line breaks included.
+        filename=filename and filename.replace("=?", "= ?"),
         params={"charset": "utf-8"} if main_type == "text" else None,
     )
     return part
