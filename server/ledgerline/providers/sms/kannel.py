@@ -8,7 +8,7 @@ import httpx
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from ledgerline.providers.errors import ProviderError
+from ledgerline.providers.errors import ProviderError, UnknownOutcomeError
 from ledgerline.providers.sms.protocol import OutboundText
 from ledgerline.providers.submission import translate_transport_errors
 
@@ -16,6 +16,8 @@ TIMEOUT_SECONDS = 10
 ALL_REPORTS_MASK = 31
 # A text that waits out a carrier outage in Kannel's queue could otherwise leave after a STOP.
 VALIDITY_MINUTES = 2
+# A proxy in front of Kannel sends these also after it has passed the text on.
+PROXY_ERROR_CODES = (httpx.codes.BAD_GATEWAY, httpx.codes.GATEWAY_TIMEOUT)
 GSM7_CODING = 0
 UCS2_CODING = 2
 _GSM7_TEXT = re.compile(r"[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*")
@@ -40,7 +42,9 @@ class KannelGateway:
         with translate_transport_errors("Kannel"):
             response = self._client.get("/cgi-bin/sendsms", params=self._build_parameters(text))
         if response.status_code != httpx.codes.ACCEPTED:
-            raise ProviderError(f"Kannel responded with status_code={response.status_code}")
+            is_unknown = response.status_code in PROXY_ERROR_CODES
+            error_type = UnknownOutcomeError if is_unknown else ProviderError
+            raise error_type(f"Kannel responded with status_code={response.status_code}")
 
     def is_callback_authentic(self, secret: str) -> bool:
         expected_secret = self._settings.callback_secret.get_secret_value()
