@@ -75,9 +75,10 @@ def save_connection(transaction: Transaction, admin: Actor, target: CrmTarget) -
     connection = _lock_team_connection(transaction, admin.team_id)
     if connection and connection.url != target.url:
         _delete_connection(transaction, connection)
-        _clear_external_ids(transaction, admin.team_id)
         connection = None
-    connection = connection or CrmConnection(team_id=admin.team_id, url=target.url)
+    if connection is None:
+        _clear_external_ids(transaction, admin.team_id)
+        connection = CrmConnection(team_id=admin.team_id, url=target.url)
     connection.encrypted_api_key = encrypt_secret(transaction.settings, target.api_key)
     connection.next_sync_at, connection.last_error = transaction.now, None
     transaction.insert(connection)

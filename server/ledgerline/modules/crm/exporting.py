@@ -51,6 +51,7 @@ def export_contact(runtime: Runtime, connection: CrmConnection, contact_id: UUID
         if locked is None:
             return None
         link, contact = locked
+        sent_version = contact.version
         changes = links.get_changed_fields(links.read_fields(contact), link.local_fields)
         if link.external_id and not changes:
             links.update_synced_version(link, contact)
@@ -82,7 +83,7 @@ def export_contact(runtime: Runtime, connection: CrmConnection, contact_id: UUID
             else:
                 # A refused contact is sent again after its next change.
                 links.set_external_id(transaction, link, contact, link.external_id)
-                link.synced_version = contact.version
+                link.synced_version = sent_version
     return external_id or change.id
 
 

@@ -47,6 +47,16 @@ def test_contact_is_not_synced_after_the_address_changes(admin):
     assert get_only_contact(admin)["crmExternalId"] is None
 
 
+def test_contact_is_not_synced_after_disconnecting_and_connecting_another_crm(admin):
+    connect_crm(admin)
+    create_contact(admin, crm_external_id="previous-id")
+    admin.delete("/admin/crm")
+
+    connect_crm(admin, "https://other.example.com")
+
+    assert get_only_contact(admin)["crmExternalId"] is None
+
+
 def test_key_is_never_returned(admin):
     assert CRM_API_KEY not in str(connect_crm(admin))
 

@@ -4,7 +4,7 @@ import pytest
 
 from dev.fakes.crm import CrmBehavior
 from ledgerline.modules.crm import sync
-from ledgerline.providers.crm.protocol import CrmContact
+from ledgerline.providers.crm.protocol import CrmContact, CrmRejectedError
 from tests.support.accounts import get_json
 from tests.support.calls import CLIENT_NUMBER
 from tests.support.messaging import (
@@ -274,3 +274,18 @@ def test_contact_that_failed_with_a_500_is_sent_again(advisor, crm, run_sync):
     run_sync()
 
     assert len(crm.list_contacts()) == 1
+
+
+def test_change_made_while_the_crm_refuses_the_contact_is_sent(advisor, crm, run_sync, monkeypatch):
+    create_contact(advisor)
+
+    def edit_and_refuse_contact(target, change):
+        edit_contact(advisor, name="Peggy Okafor")
+        raise CrmRejectedError
+
+    with monkeypatch.context() as patch:
+        patch.setattr(crm, "save_contact", edit_and_refuse_contact)
+        run_sync()
+    run_sync()
+
+    assert [record.name for record in crm.list_contacts()] == ["Peggy Okafor"]
