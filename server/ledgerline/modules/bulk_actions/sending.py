@@ -1,7 +1,6 @@
 """One template, sent to several contacts as separate texts."""
 
 from collections.abc import Mapping
-from uuid import uuid4
 
 from sqlalchemy import ColumnElement, and_, select
 
@@ -25,7 +24,6 @@ from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import Contact
 from ledgerline.modules.messaging import conversations, outbound
 from ledgerline.modules.messaging.models import Channel
-from ledgerline.modules.messaging.schemas import SendMessageRequest
 from ledgerline.modules.templates import rendering
 from ledgerline.modules.templates import service as templates
 
@@ -55,14 +53,14 @@ def send_texts(
             transaction, Channel.SMS, [recipients[text.phone]]
         )
         conversation.deleted_at = None
-        message_request = SendMessageRequest(
-            id=uuid4(),
-            body=text.body,
+        outbound.add_outbound_message(
+            transaction,
+            conversation,
+            text.body,
             template_id=request.template_id,
             scheduled_for=request.scheduled_for,
             cancels_on_reply=request.cancels_on_reply,
         )
-        outbound.send_message(transaction, actor, conversation.id, message_request)
     transaction.insert(BulkSend(id=request.id, document=plan.model_dump_json()))
     return plan
 

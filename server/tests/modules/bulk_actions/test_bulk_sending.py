@@ -53,6 +53,14 @@ def test_each_contact_gets_a_personalized_text(advisor, template):
     assert list_texts(advisor) == [("Hi Daniel", "queued"), ("Hi Margaret", "queued")]
 
 
+def test_name_is_sent_as_the_preview_showed_it(advisor, template):
+    create_contact(advisor, first_name="{advisor_name}")
+
+    get_json(advisor.post("/bulk-sends", json=build_request(template, [CLIENT_PHONE])))
+
+    assert list_texts(advisor) == [("Hi {advisor_name}", "queued")]
+
+
 def test_preview_sends_nothing(advisor, template):
     preview = get_json(advisor.post("/bulk-sends/preview", json=build_request(template)))
 
