@@ -9,7 +9,10 @@ from ledgerline.modules.flagging.matching import normalize_text
 GAP = r"(?: \S+){0,5}? "
 AMOUNT = r"(?:\$ \d\w*|\d+k|\d{1,3} \d{3}|\d+000|dollars|usd|grand|thousand|million)"
 MONEY = rf"(?:{AMOUNT}|money|funds|cash|payment|proceeds|balance|savings|bitcoin|crypto)"
-MOVE = r"(?:send|move|transfer|withdraw|pay|pull|take out|deposit|disburse|distribute|cut)"
+MOVE = (
+    r"(?:(?:send|withdraw|pay|pull|deposit)(?:ing)?|transfer(?:r?ing)?|cut(?:ting)?"
+    r"|(?:mov|disburs|distribut)(?:e|ing)|tak(?:e|ing) out)"
+)
 CHANGE = r"(?:new|different|another|chang(?:e|ed|ing)|updat(?:e|ed|ing)|switch(?:ed|ing)?)"
 BANK = r"(?:banks?|banking|checking|savings account|direct deposit|account (?:details|info\w*))"
 
@@ -21,7 +24,7 @@ PATTERNS = {
         r"(?:iban|swift code|(?:wire|wiring|payment) (?:instructions|details))",
     ],
     RequestKind.MONEY_MOVEMENT: [
-        rf"{MOVE}(?:r?ing)?{GAP}{MONEY}",
+        rf"{MOVE}{GAP}{MONEY}",
         rf"(?:send|move|transfer|deposit){GAP}to{GAP}(?:account|{BANK})",
         rf"(?:need|want){GAP}{AMOUNT}",
         rf"(?:make|need|want|request|start|initiate|process|set up){GAP}"

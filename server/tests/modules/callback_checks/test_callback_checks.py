@@ -37,6 +37,7 @@ def dismiss_check(member, check, reason="Confirmed in person"):
         ("Can you WIRE it today?", "money_movement"),
         ("Please send $25,000 to my contractor", "money_movement"),
         ("move 40k to checking", "money_movement"),
+        ("I'm moving $50,000 to my son", "money_movement"),
         ("I need to transfer some of my funds", "money_movement"),
         ("I’d like to make a withdrawal", "money_movement"),
         ("I need 15,000 by Friday", "money_movement"),
