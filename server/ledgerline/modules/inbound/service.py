@@ -1,7 +1,6 @@
 """Orchestrates everything that one message from a client causes, in one transaction."""
 
 from collections.abc import Sequence
-from contextlib import suppress
 from dataclasses import dataclass, replace
 from uuid import NAMESPACE_URL, UUID, uuid5
 
@@ -71,22 +70,18 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
     message_id = _get_message_id(inbound)
     if is_repeated_write(transaction, message_id):
         return
-    try:
-        phone = normalize_phone_number(inbound.sender)
-    except InvalidPhoneNumberError:
+    keyword = detect_keyword(inbound.body)
+    phone = _parse_phone(inbound.sender)
+    if phone is None:
         # A short code or an alphanumeric sender cannot be a contact.
+        _record_consent(transaction, owner, inbound, keyword)
         _archive_unshown_message(transaction, owner, message_id, inbound, "automated sender")
         return
 
     phones = {phone} | _get_participant_phones(owner, inbound)
     participants = _get_or_create_participants(transaction, owner, phones)
     contact = next(participant for participant in participants if participant.phone == phone)
-    keyword = detect_keyword(inbound.body)
-    if keyword is Keyword.STOP:
-        for sender_phone in _list_sender_phones(transaction, owner, inbound):
-            consent.record_client_stop(transaction, owner.team_id, sender_phone, inbound.body)
-    elif keyword is Keyword.START:
-        consent.record_client_start(transaction, owner.team_id, phone, inbound.body)
+    _record_consent(transaction, owner, inbound, keyword)
     contact = contacts.lock_contact(transaction, contact.id)
     if contact.blocked:
         _archive_unshown_message(transaction, owner, message_id, inbound, "blocked number")
@@ -146,27 +141,41 @@ def _get_message_id(inbound: InboundMessage) -> UUID:
     )
 
 
+def _parse_phone(address: str) -> str | None:
+    """Return None for an address such as a short code or an email address."""
+    try:
+        return normalize_phone_number(address)
+    except InvalidPhoneNumberError:
+        return None
+
+
 def _get_participant_phones(owner: User, inbound: InboundMessage) -> set[str]:
-    phones = set()
-    for address in [inbound.sender, *inbound.group_recipients]:
-        # A group can include an email address or a short code.
-        with suppress(InvalidPhoneNumberError):
-            phones.add(normalize_phone_number(address))
+    phones = set(filter(None, map(_parse_phone, [inbound.sender, *inbound.group_recipients])))
     # The two differ for a number that is forwarded to `owner`.
     return phones - {owner.get_business_number(), normalize_phone_number(inbound.recipient)}
+
+
+def _record_consent(
+    transaction: Transaction, owner: User, inbound: InboundMessage, keyword: Keyword | None
+) -> None:
+    if keyword is Keyword.STOP:
+        for sender_phone in _list_sender_phones(transaction, owner, inbound):
+            consent.record_client_stop(transaction, owner.team_id, sender_phone, inbound.body)
+    elif keyword is Keyword.START and (phone := _parse_phone(inbound.sender)):
+        consent.record_client_start(transaction, owner.team_id, phone, inbound.body)
 
 
 def _list_sender_phones(
     transaction: Transaction, owner: User, inbound: InboundMessage
 ) -> list[str]:
     """Include each number under which the team has stored the sender's chat network id."""
-    phones = {normalize_phone_number(inbound.sender)}
+    phones = {_parse_phone(inbound.sender)}
     if inbound.sender_chat_network_id:
         statement = select(Contact.phone).filter_by(
             team_id=owner.team_id, chat_network_id=inbound.sender_chat_network_id
         )
         phones.update(transaction.session.scalars(statement))
-    return sorted(phones)
+    return sorted(filter(None, phones))
 
 
 def _get_or_create_participants(
@@ -199,6 +208,10 @@ def _archive_unshown_message(
         parent_type=UNSHOWN_SOURCE_TYPE,
         parent_id=message_id,
     )
+    sender = _describe_sender(inbound.sender)
+    advisor = RecordParticipant(name=owner.name, address=owner.get_business_number())
+    other_phones = sorted(_get_participant_phones(owner, inbound) - {sender.address})
+    other_recipients = [RecordParticipant(name=None, address=phone) for phone in other_phones]
     archive.add_record(
         transaction,
         team_id=owner.team_id,
@@ -207,8 +220,8 @@ def _archive_unshown_message(
         source_id=message_id,
         content=RecordContent(
             subject=f"Message from {cause} {inbound.sender} to {inbound.recipient}",
-            sender=_describe_sender(inbound.sender),
-            recipients=[RecordParticipant(name=owner.name, address=owner.get_business_number())],
+            sender=sender,
+            recipients=[advisor, *other_recipients],
             thread_id=str(message_id),
             body=inbound.body,
             attachments=media.build_record_attachments(attachments),
@@ -217,7 +230,6 @@ def _archive_unshown_message(
 
 
 def _describe_sender(sender: str) -> RecordParticipant:
-    try:
-        return RecordParticipant(name=None, address=normalize_phone_number(sender))
-    except InvalidPhoneNumberError:
-        return RecordParticipant(name=sender, address="automated-sender")
+    if phone := _parse_phone(sender):
+        return RecordParticipant(name=None, address=phone)
+    return RecordParticipant(name=sender, address="automated-sender")

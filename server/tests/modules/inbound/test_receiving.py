@@ -1,11 +1,22 @@
+from ledgerline.modules.inbound.service import InboundMessage, receive_message_with_files
+from ledgerline.modules.messaging.models import Channel
 from tests.support.concurrency import run_concurrently
 from tests.support.messaging import (
     CLIENT_PHONE,
+    OTHER_CLIENT_PHONE,
+    create_contact,
     get_only_contact,
     list_messages,
     receive_text,
     start_conversation,
 )
+
+
+def receive_message(member, **fields):
+    inbound = InboundMessage(
+        provider_message_id="a1", recipient=member.user.business_number, **fields
+    )
+    receive_message_with_files(member.runtime, inbound, [])
 
 
 def test_unknown_sender_becomes_a_contact(advisor):
@@ -31,3 +42,30 @@ def test_text_from_a_short_code_is_archived(advisor, archiver, run_workers):
     run_workers()
 
     assert [record.body for record in archiver.list_records()] == ["Your package shipped"]
+
+
+def test_record_of_a_blocked_numbers_group_text_names_the_group(advisor, archiver, run_workers):
+    create_contact(advisor, blocked=True)
+    headers = []
+    archiver.deliver_record = lambda target, message: headers.append(message["To"])
+
+    receive_message(
+        advisor, sender=CLIENT_PHONE, group_recipients=[OTHER_CLIENT_PHONE], body="Hello"
+    )
+    run_workers()
+
+    assert OTHER_CLIENT_PHONE in headers[0]
+
+
+def test_stop_without_a_valid_number_covers_the_contact_with_its_chat_network_id(advisor):
+    create_contact(advisor, chat_network_id="margaret.o")
+
+    receive_message(
+        advisor,
+        channel=Channel.CHAT_NETWORK,
+        sender="",
+        sender_chat_network_id="margaret.o",
+        body="STOP",
+    )
+
+    assert get_only_contact(advisor)["optedOut"]
