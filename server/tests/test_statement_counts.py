@@ -24,10 +24,7 @@ ADDED_ROW_COUNT = 4
 
 
 def count_statements(runtime, action):
-    with record_statements(runtime) as statements:
-        action()
-    # The event hub polls the counters on its own schedule.
-    return sum(not sql.startswith("SELECT event_counters") for sql in statements)
+    return len(record_statements(runtime, action))
 
 
 def get_phone(index):
@@ -56,6 +53,7 @@ def row_factories(client, team, advisor, run_workers):
         "/chat-messages?search=Hello": lambda index: send_chat_message(advisor, channel),
         "/contacts": lambda index: create_contact(advisor, phone=get_phone(index)),
         "/conversations": add_conversation,
+        "/conversations?search=Hello": add_conversation,
         "/conversations/{id}/messages": add_message,
         "/receptionist-messages": add_receptionist_message,
         "/teammates": lambda index: create_member(client, team),
@@ -71,6 +69,7 @@ def row_factories(client, team, advisor, run_workers):
         "/chat-messages?search=Hello",
         "/contacts",
         "/conversations",
+        "/conversations?search=Hello",
         "/conversations/{id}/messages",
         "/receptionist-messages",
         "/teammates",

@@ -1,21 +1,21 @@
-from contextlib import contextmanager
-
 from sqlalchemy import event
 
 
-@contextmanager
-def record_statements(runtime):
-    """Yield a list that collects the SQL statements executed inside the block."""
+def record_statements(runtime, action):
+    """Call `action`, and return the SQL statements that it executed."""
     statements = []
 
     def add_statement(connection, cursor, statement, *_):
-        statements.append(statement)
+        # The event hub polls the counters on its own schedule.
+        if not statement.startswith("SELECT event_counters"):
+            statements.append(statement)
 
     engines = (runtime.engine, runtime.read_only_engine)
     for engine in engines:
         event.listen(engine, "before_cursor_execute", add_statement)
     try:
-        yield statements
+        action()
     finally:
         for engine in engines:
             event.remove(engine, "before_cursor_execute", add_statement)
+    return statements
