@@ -18,6 +18,11 @@ RowT = TypeVar("RowT")
 SortColumns = Sequence[InstrumentedAttribute[Any]]
 
 
+class InvalidCursorError(InvalidInputError):
+    def __init__(self) -> None:
+        super().__init__("invalid_cursor", "This list is out of date. Refresh it.", field="cursor")
+
+
 @dataclass(frozen=True)
 class PageRequest:
     cursor: str | None
@@ -65,9 +70,7 @@ def _decode_cursor(cursor: str, sort_columns: SortColumns) -> list[object]:
             for column, value in zip(sort_columns, json_values, strict=True)
         ]
     except ValueError as error:
-        raise InvalidInputError(
-            "invalid_cursor", "This list is out of date. Refresh it.", field="cursor"
-        ) from error
+        raise InvalidCursorError from error
 
 
 def _build_keyset_filter(

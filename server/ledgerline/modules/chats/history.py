@@ -7,8 +7,7 @@ from pydantic import Field, TypeAdapter, ValidationError
 from sqlalchemy import bindparam, exists, select
 
 from ledgerline.core.actor import Actor
-from ledgerline.core.errors import InvalidInputError
-from ledgerline.core.pagination import Page, PageRequest, fetch_page
+from ledgerline.core.pagination import InvalidCursorError, Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.chats import membership, messages
 from ledgerline.modules.chats.models import NO_ROOT_SEQUENCE, ChatMember, ChatMessage
@@ -82,6 +81,4 @@ def _decode_cursor(cursor: str | None) -> int:
     try:
         return _CURSOR_ADAPTER.validate_python(cursor or MAX_SEQUENCE)
     except ValidationError as error:
-        raise InvalidInputError(
-            "invalid_cursor", "This list is out of date. Refresh it.", field="cursor"
-        ) from error
+        raise InvalidCursorError from error
