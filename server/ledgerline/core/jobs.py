@@ -182,8 +182,13 @@ def _claim_jobs(runtime: Runtime, statement: Select[Job]) -> Sequence[Job]:
         jobs = transaction.session.scalars(statement, {"now": transaction.now}).all()
         # A retry runs alone, so that a job that always fails does not fail its batch again.
         jobs = list(takewhile(lambda job: job.attempt_count == 0, jobs)) or jobs[:1]
-        for job in jobs:
-            job_type, _ = job_handlers[job.name]
-            job.run_at = transaction.now + job_type.lease
-            job.attempt_count += 1
+        if jobs:
+            job_type, _ = job_handlers[jobs[0].name]
+            transaction.session.execute(
+                update(Job)
+                .where(Job.id.in_([job.id for job in jobs]))
+                .values(
+                    run_at=transaction.now + job_type.lease, attempt_count=Job.attempt_count + 1
+                )
+            )
         return jobs

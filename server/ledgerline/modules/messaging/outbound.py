@@ -187,6 +187,8 @@ def _queue_message(transaction: Transaction, conversation: Conversation, message
 def _add_attempts(transaction: Transaction, message: Message, contact_ids: Iterable[UUID]) -> None:
     for contact_id in contact_ids:
         attempt = DeliveryAttempt(
+            # With their ids set, the ORM inserts a batch's attempts in one statement.
+            id=uuid4(),
             conversation_id=message.conversation_id,
             contact_id=contact_id,
             attempt_index=len(message.attempts),

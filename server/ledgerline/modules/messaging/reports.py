@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.mysql import insert
 
 from ledgerline.core.jobs import enqueue_job
@@ -21,11 +21,6 @@ from ledgerline.modules.messaging.models import (
 REPORT_TIMEOUT = timedelta(minutes=5)
 
 _AWAITING_REPORT = (AttemptStatus.SENDING, AttemptStatus.SUBMITTED)
-_MARK_SUBMITTED = (
-    update(DeliveryAttempt)
-    .filter_by(id=bindparam("attempt_id"), status=AttemptStatus.SENDING)
-    .values(status=AttemptStatus.SUBMITTED)
-)
 
 
 def record_attempt_status(
@@ -53,9 +48,13 @@ def record_submissions(transaction: Transaction, attempt_ids: Collection[UUID]) 
 
     This changes no message, so it needs no lock on the conversations.
     """
-    # One statement per id, because for a list MySQL may choose and lock the index on `status`.
-    for attempt_id in attempt_ids:
-        transaction.connection.execute(_MARK_SUBMITTED, {"attempt_id": attempt_id})
+    transaction.connection.execute(
+        update(DeliveryAttempt)
+        # Otherwise MySQL may choose the index on `status`, and lock other workers' attempts.
+        .with_hint("FORCE INDEX (PRIMARY)")
+        .where(DeliveryAttempt.id.in_(attempt_ids), DeliveryAttempt.status == AttemptStatus.SENDING)
+        .values(status=AttemptStatus.SUBMITTED)
+    )
 
 
 def record_report(transaction: Transaction, attempt_id: UUID, status: AttemptStatus) -> None:
