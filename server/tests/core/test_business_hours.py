@@ -4,8 +4,14 @@ from zoneinfo import ZoneInfo
 import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
+from pydantic import ValidationError
 
-from ledgerline.core.business_hours import DEFAULT_BUSINESS_HOURS, WEEKDAYS, BusinessHours
+from ledgerline.core.business_hours import (
+    DEFAULT_BUSINESS_HOURS,
+    WEEKDAYS,
+    BusinessHours,
+    TimeRange,
+)
 from tests.support.time_strategies import (
     MINUTES_PER_DAY,
     format_minute,
@@ -47,6 +53,12 @@ def test_hours_follow_daylight_saving_time(day, expected_is_open):
     instant = datetime.fromisoformat(f"{day}T13:30Z")
 
     assert DEFAULT_BUSINESS_HOURS.is_open_at(instant, NEW_YORK) is expected_is_open
+
+
+@pytest.mark.parametrize("start", ["9:00", "24:00", "09:60", "0\u0669:00"])
+def test_malformed_time_of_day_is_refused(start):
+    with pytest.raises(ValidationError):
+        TimeRange(start=start, end="17:00")
 
 
 @seed(20270113)
