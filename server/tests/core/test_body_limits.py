@@ -11,6 +11,6 @@ def test_oversized_body_without_a_declared_length_is_refused(client):
 def test_deeply_nested_json_is_refused(client):
     headers = {"Content-Type": "application/json"}
 
-    assert (
-        client.post("/auth/request-code", content="[" * 100_000, headers=headers).status_code == 400
-    )
+    response = client.post("/auth/request-code", content="[" * 100_000, headers=headers)
+
+    assert response.status_code == 400

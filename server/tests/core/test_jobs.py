@@ -36,14 +36,26 @@ def test_concurrent_workers_run_a_job_once(runtime, enqueue_handler):
     assert len(subject_ids) == 1
 
 
-def test_failed_job_runs_again_after_its_backoff(runtime, clock, enqueue_handler):
+def test_failed_job_runs_again_after_a_doubling_backoff(runtime, clock, enqueue_handler):
     enqueue_handler(raise_error(RuntimeError()))
-    jobs.run_next_job(runtime)
+    run_seconds = []
 
-    ran_immediately = jobs.run_next_job(runtime)
-    clock.advance(seconds=2)
+    for second in range(15):
+        if jobs.run_next_job(runtime):
+            run_seconds.append(second)
+        clock.advance(seconds=1)
 
-    assert (ran_immediately, jobs.run_next_job(runtime)) == (False, True)
+    assert run_seconds == [0, 2, 6, 14]
+
+
+def test_claimed_job_waits_for_its_lease_to_end(runtime, clock, enqueue_handler):
+    enqueue_handler(raise_error(SystemExit()))
+    with pytest.raises(SystemExit):
+        jobs.run_next_job(runtime)
+
+    clock.advance(seconds=59)
+
+    assert not jobs.run_next_job(runtime)
 
 
 def test_job_of_a_crashed_worker_runs_again_after_its_lease(runtime, clock, enqueue_handler):

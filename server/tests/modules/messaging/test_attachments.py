@@ -79,10 +79,8 @@ def test_attachment_sets_the_kind_and_preview(
     message = send_file(advisor, create_file())
 
     [conversation] = advisor.list_all("/conversations")
-    assert (message["kind"], conversation["lastMessagePreview"]) == (
-        expected_kind,
-        expected_preview,
-    )
+    assert message["kind"] == expected_kind
+    assert conversation["lastMessagePreview"] == expected_preview
 
 
 def test_media_url_is_readable_only_by_the_owner(advisor, teammate):

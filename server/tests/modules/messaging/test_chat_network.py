@@ -217,10 +217,8 @@ def test_window_is_checked_again_at_dispatch(advisor, conversation, network, clo
     clock.advance(hours=24)
     run_workers()
 
-    assert (get_message(advisor, message)["statusReason"], network.messages) == (
-        "window_closed",
-        [],
-    )
+    assert network.messages == []
+    assert get_message(advisor, message)["statusReason"] == "window_closed"
 
 
 def test_approved_template_goes_out_outside_the_window(

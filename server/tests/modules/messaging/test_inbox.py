@@ -28,9 +28,9 @@ def test_messages_with_one_timestamp_page_without_gaps_or_repeats(advisor):
 
 
 def test_malformed_cursor_is_refused(advisor):
-    assert (
-        advisor.get("/conversations", params={"cursor": "abc"}).json()["code"] == "invalid_cursor"
-    )
+    response = advisor.get("/conversations", params={"cursor": "abc"})
+
+    assert response.json()["code"] == "invalid_cursor"
 
 
 def test_newest_conversation_is_first(advisor, clock):
