@@ -69,7 +69,17 @@ ALL_ROUTES = [
     for path, operations in DOCUMENT["paths"].items()
     for method, operation in operations.items()
 ]
+PROTECTED_ROUTES = [route for route in ALL_ROUTES if route.id not in registry.public_operations]
+LIST_ROUTES = [
+    route
+    for route in PROTECTED_ROUTES
+    if route.method == "GET" and not route.resource_names and "security" in route.operation
+]
 
 
 def parametrize_routes(routes):
     return pytest.mark.parametrize("route", routes, ids=lambda route: route.id)
+
+
+def read_every_list(member):
+    return "".join(route.send_request(member).text for route in LIST_ROUTES)

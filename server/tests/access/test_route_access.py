@@ -6,19 +6,13 @@ A route with a new path parameter fails here until a file in `resources` registe
 from uuid import uuid4
 
 from tests.access import registry
-from tests.access.routes import ALL_ROUTES, parametrize_routes
+from tests.access.routes import PROTECTED_ROUTES, parametrize_routes, read_every_list
 
-ROUTES = [route for route in ALL_ROUTES if route.id not in registry.public_operations]
-RESOURCE_ROUTES = [route for route in ROUTES if route.resource_names]
+RESOURCE_ROUTES = [route for route in PROTECTED_ROUTES if route.resource_names]
 PRIVATE_RESOURCE_ROUTES = [
     route
     for route in RESOURCE_ROUTES
     if not all(registry.resources[name].is_visible_to_team for name in route.resource_names)
-]
-LIST_ROUTES = [
-    route
-    for route in ROUTES
-    if route.method == "GET" and not route.resource_names and "security" in route.operation
 ]
 
 
@@ -26,18 +20,14 @@ def create_every_resource(owner):
     return {name: resource.create(owner) for name, resource in registry.resources.items()}
 
 
-def read_every_list(member):
-    return "".join(route.send_request(member).text for route in LIST_ROUTES)
-
-
-@parametrize_routes(ROUTES)
+@parametrize_routes(PROTECTED_ROUTES)
 def test_route_refuses_a_request_without_a_token(client, route):
     resource_ids = {name: uuid4() for name in route.resource_names}
 
     assert route.send_request(client, resource_ids=resource_ids).status_code == 401
 
 
-@parametrize_routes([route for route in ROUTES if route.is_for_admins])
+@parametrize_routes([route for route in PROTECTED_ROUTES if route.is_for_admins])
 def test_admin_route_refuses_a_member(advisor, route):
     assert route.send_request(advisor).status_code == 403
 

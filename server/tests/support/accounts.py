@@ -79,3 +79,10 @@ def create_member(client, team, *, name="Renee Dubois", role=Role.MEMBER):
     with client.app.state.runtime.begin() as transaction:
         user = accounts.create_user(transaction, team, new_user)
         return Member(client, user, create_session(transaction, user, None).token)
+
+
+def sign_in_device(member, device_name=None):
+    """Return `member` with a new session."""
+    with member.runtime.begin() as transaction:
+        token = create_session(transaction, member.user, device_name).token
+    return Member(member.client, member.user, token)

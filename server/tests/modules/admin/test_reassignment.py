@@ -4,11 +4,10 @@ import pytest
 from sqlalchemy import select
 
 from ledgerline.core.jobs import Job
-from ledgerline.modules.auth.sessions import create_session
 from ledgerline.modules.calls.models import Call
 from ledgerline.modules.inbound.service import InboundMessage, receive_message
 from ledgerline.modules.messaging.outbound import DISPATCH_JOB
-from tests.support.accounts import Member
+from tests.support.accounts import sign_in_device
 from tests.support.automations import create_automation
 from tests.support.calls import receive_call
 from tests.support.members import deactivate_member, put_member
@@ -184,17 +183,13 @@ def test_reassigned_number_is_no_participant_of_a_group_text(
     assert phones == {CLIENT_PHONE, OTHER_CLIENT_PHONE}
 
 
-def test_automations_stay_paused_after_a_reactivation(
-    client, runtime, admin, advisor, deactivate_advisor
-):
+def test_automations_stay_paused_after_a_reactivation(admin, advisor, deactivate_advisor):
     create_automation(advisor, "birthday")
     deactivate_advisor()
 
     put_member(admin, advisor, reactivate=True)
 
-    with runtime.begin() as transaction:
-        token = create_session(transaction, advisor.user, None).token
-    automations = Member(client, advisor.user, token).list_all("/automations")
+    automations = sign_in_device(advisor).list_all("/automations")
     assert [automation["enabled"] for automation in automations] == [False]
 
 

@@ -1,14 +1,12 @@
 import pytest
 
-from ledgerline.modules.auth.sessions import create_session
-from tests.support.accounts import Member
+from tests.support.accounts import sign_in_device
 
 
 @pytest.fixture
-def tablet(client, runtime, advisor, clock):
+def tablet(advisor, clock):
     clock.advance(minutes=1)
-    with runtime.begin() as transaction:
-        return Member(client, advisor.user, create_session(transaction, advisor.user, "iPad").token)
+    return sign_in_device(advisor, "iPad")
 
 
 def test_list_marks_the_current_device(tablet):

@@ -1,4 +1,4 @@
-from tests.access.test_route_access import read_every_list
+from tests.access.routes import read_every_list
 from tests.support.accounts import get_json
 from tests.support.calendars import WEEK, build_meeting, connect_calendar, publish_feed
 

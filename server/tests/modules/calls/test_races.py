@@ -1,10 +1,9 @@
 from functools import partial
 
-from ledgerline.modules.auth.sessions import create_session
 from ledgerline.modules.calls.engine_events import handle_event
 from ledgerline.providers.voice import events
 from ledgerline.providers.voice.events import EndReason
-from tests.support.accounts import Member, get_json
+from tests.support.accounts import get_json, sign_in_device
 from tests.support.calls import (
     CLIENT_NUMBER,
     get_presence,
@@ -13,12 +12,6 @@ from tests.support.calls import (
     start_active_call,
 )
 from tests.support.concurrency import run_concurrently
-
-
-def sign_in_second_device(member):
-    with member.runtime.begin() as transaction:
-        token = create_session(transaction, member.user, None).token
-    return Member(member.client, member.user, token)
 
 
 def prepare_client_hang_up(call):
@@ -49,7 +42,7 @@ def test_both_sides_hanging_up_ends_the_call_once(advisor):
 
 
 def test_one_of_two_devices_answers(advisor):
-    tablet = sign_in_second_device(advisor)
+    tablet = sign_in_device(advisor)
     call = receive_call(advisor)
 
     responses = run_concurrently(call.answer, partial(call.answer, tablet))
@@ -61,7 +54,7 @@ def test_late_decline_on_another_device_leaves_the_call_connected(advisor):
     call = receive_call(advisor)
     call.answer()
 
-    response = get_json(call.post("decline", sign_in_second_device(advisor)))
+    response = get_json(call.post("decline", sign_in_device(advisor)))
 
     assert response["state"] == "active"
 
@@ -70,14 +63,14 @@ def test_hang_up_on_another_device_leaves_the_call_connected(advisor):
     call = receive_call(advisor)
     call.answer()
 
-    response = get_json(call.post("hang-up", sign_in_second_device(advisor)))
+    response = get_json(call.post("hang-up", sign_in_device(advisor)))
 
     assert response["state"] == "active"
 
 
 def test_decline_on_another_device_during_the_audio_setup_is_ignored(advisor, monkeypatch):
     call = receive_call(advisor)
-    tablet = sign_in_second_device(advisor)
+    tablet = sign_in_device(advisor)
     run_during_audio_setup(call, monkeypatch, partial(call.post, "decline", tablet))
 
     assert get_json(call.answer())["call"]["state"] == "active"
@@ -131,7 +124,7 @@ def test_one_of_two_simultaneous_callers_rings(advisor):
 
 
 def test_two_devices_cannot_place_calls_at_once(advisor):
-    devices = [advisor, sign_in_second_device(advisor)]
+    devices = [advisor, sign_in_device(advisor)]
 
     responses = run_concurrently(
         *(partial(request_call, device, phone=CLIENT_NUMBER) for device in devices)

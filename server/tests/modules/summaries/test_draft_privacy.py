@@ -5,7 +5,7 @@ from sqlalchemy import select
 from structlog.testing import capture_logs
 
 from ledgerline.core.database import Base
-from tests.access.test_route_access import read_every_list
+from tests.access.routes import read_every_list
 from tests.support.accounts import get_json
 from tests.support.notifications import list_alerts, register_push_token
 from tests.support.summaries import (
