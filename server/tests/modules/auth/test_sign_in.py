@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from ledgerline.modules.auth.models import SignInCode
+from tests.support.members import put_member
 
 
 @pytest.fixture
@@ -71,6 +72,15 @@ def test_code_is_void_after_five_wrong_attempts(request_code, verify_code):
         verify_code(get_wrong_code(code))
 
     assert verify_code(code).json()["code"] == "expired_code"
+
+
+def test_code_sent_to_a_previous_email_is_refused(client, admin, advisor, request_code):
+    code = request_code()
+    put_member(admin, advisor, email="new@example.com")
+
+    response = client.post("/auth/verify", json={"email": "new@example.com", "code": code})
+
+    assert response.status_code == 422
 
 
 def test_code_is_not_stored_in_plain_text(runtime, request_code):
