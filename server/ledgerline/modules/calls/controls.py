@@ -39,7 +39,9 @@ def hang_up_call(transaction: Transaction, call: Call, actor: Actor) -> None:
 
 
 def set_muted(call: Call, user_id: UUID, is_muted: bool) -> None:
-    get_live_leg(call, user_id).is_muted = is_muted
+    leg = get_live_leg(call, user_id)
+    # A cell leg has no Unmute control, so a request that arrives after the move is ignored.
+    leg.is_muted = is_muted and leg.kind is LegKind.APP
 
 
 def set_held(call: Call, user_id: UUID, is_held: bool) -> None:

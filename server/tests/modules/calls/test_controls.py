@@ -182,6 +182,15 @@ def test_late_hold_from_the_app_leaves_the_client_with_the_cell(advisor):
     assert call.get_client_leg().room is Room.CONVERSATION
 
 
+def test_late_mute_from_the_app_leaves_the_cell_audible(advisor):
+    call = start_move_to_cell(advisor)
+    call.report(events.KeyPressed, call.get_cell_leg())
+
+    get_json(call.toggle("mute"))
+
+    assert [leg.is_muted for leg in call.get_plan().legs] == [False, False]
+
+
 def test_call_ends_if_neither_the_app_nor_the_cell_stays(advisor):
     call = start_move_to_cell(advisor)
 
