@@ -34,7 +34,7 @@ def handle_event(runtime: Runtime, event: events.EngineEvent) -> None:
                 with change_call(runtime, event.call_id) as (transaction, call):
                     state_machine.end_call(transaction, call, EndReason.FAILED)
                     if call.recording:
-                        enqueue_job(transaction, state_machine.ASSEMBLE_RECORDING_JOB, call.id)
+                        enqueue_job(transaction, recordings.FINISH_RECORDING_JOB, call.id)
             case _ if isinstance(event, LegEvent):
                 with change_call(runtime, event.call_id) as (transaction, call):
                     _apply_leg_event(transaction, call, event)

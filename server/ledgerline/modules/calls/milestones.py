@@ -24,7 +24,7 @@ class Milestone(Enum):
     # Receives the prompt's id.
     PROMPT_FINISHED = JobType("calls.prompt_finished")
     CALL_ENDED = JobType("calls.call_ended")
-    # Only for a recording that has audio.
+    # Also for an empty recording, and again if late audio is added.
     RECORDING_STORED = JobType("calls.recording_stored")
 
 

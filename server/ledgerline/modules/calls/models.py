@@ -138,6 +138,10 @@ class Recording(Base):
     waveform: Mapped[list[float]] = mapped_column(JSON, default=list)
     archived_at: Mapped[datetime | None]
 
+    @property
+    def is_empty(self) -> bool:
+        return self.stored_at is not None and not self.duration_ms
+
 
 class RecordingSegment(Base):
     """A few seconds of a recording, stored while the call goes on."""
@@ -146,7 +150,7 @@ class RecordingSegment(Base):
 
     call_id: Mapped[UUID] = mapped_column(primary_key=True)
     sequence: Mapped[int] = mapped_column(BigInteger, primary_key=True, autoincrement=False)
-    # Only such a segment is deleted. One that arrives after the assembly stays in storage.
+    # Whether the recording's tracks hold it. Only such a segment is deleted.
     is_assembled: Mapped[bool] = mapped_column(default=False)
 
 

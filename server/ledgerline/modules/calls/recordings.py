@@ -2,11 +2,13 @@
 
 import io
 from collections.abc import Iterator
+from datetime import timedelta
 from uuid import UUID
 
 import numpy as np
 from sqlalchemy import delete, select, update
 
+from ledgerline.core.jobs import JobType
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.archive.schemas import RecordAttachment
@@ -23,6 +25,9 @@ RECORDING_SOURCE_TYPE = "call_recording"
 MIXED_TRACK = "mixed"
 WAVEFORM_LENGTH = 64
 WINDOW_LENGTH = SAMPLE_RATE // 50
+
+# Follows CallClosed, after which no segment arrives.
+FINISH_RECORDING_JOB = JobType("calls.finish_recording", lease=timedelta(minutes=15))
 
 
 def get_track_key(call_id: UUID, track: str) -> str:
@@ -43,35 +48,35 @@ def store_segment(runtime: Runtime, event: AudioRecorded) -> None:
 
 
 def assemble_recording(runtime: Runtime, call_id: UUID) -> None:
-    with runtime.begin() as transaction:
+    """Encode and archive the stored segments, and do so again if more have arrived since."""
+    with runtime.read() as transaction:
         recording = transaction.session.get_one(Recording, call_id)
-        sequences = transaction.session.scalars(
-            select(RecordingSegment.sequence)
-            .where(RecordingSegment.call_id == call_id)
-            .order_by(RecordingSegment.sequence)
+        segments = transaction.session.scalars(
+            select(RecordingSegment).filter_by(call_id=call_id).order_by(RecordingSegment.sequence)
         ).all()
-    if recording.stored_at is not None:
-        return
-    segment_keys = [_get_segment_key(call_id, sequence) for sequence in sequences]
-    if segment_keys:
+    new_sequences = [segment.sequence for segment in segments if not segment.is_assembled]
+    if new_sequences:
+        segment_keys = [_get_segment_key(call_id, segment.sequence) for segment in segments]
         _write_tracks(runtime, recording, segment_keys)
+    elif recording.stored_at:
+        return
 
     with runtime.begin() as transaction:
         call = lock_call(transaction, call_id)
-        if transaction.session.get_one(Recording, call_id).stored_at is not None:
+        added_count = transaction.connection.execute(
+            update(RecordingSegment)
+            .filter_by(call_id=call_id, is_assembled=False)
+            .where(RecordingSegment.sequence.in_(new_sequences))
+            .values(is_assembled=True)
+        ).rowcount
+        # A concurrent job has stored the same segments.
+        if not added_count and transaction.session.get_one(Recording, call_id).stored_at:
             return
-        recording.stored_at = transaction.now
+        recording.stored_at, recording.archived_at = transaction.now, None
         transaction.session.merge(recording)
-        if segment_keys:
-            transaction.session.execute(
-                update(RecordingSegment)
-                .where(
-                    RecordingSegment.call_id == call_id, RecordingSegment.sequence.in_(sequences)
-                )
-                .values(is_assembled=True)
-            )
+        if added_count:
             _archive_recording(transaction, call)
-            report_milestone(transaction, Milestone.RECORDING_STORED, call_id)
+        report_milestone(transaction, Milestone.RECORDING_STORED, call_id)
         views.publish_call(transaction, call)
 
 

@@ -43,7 +43,7 @@ class CallFilter(StrEnum):
 class RecordingStatus(StrEnum):
     PROCESSING = "processing"
     READY = "ready"
-    # The engine failed before it had captured any audio.
+    # The call ended, or the engine failed, before any audio was captured.
     EMPTY = "empty"
 
 

@@ -172,7 +172,7 @@ def end_call(transaction: Transaction, call: Call, reason: EndReason) -> None:
     call.recording_mode = RecordingMode.OFF
     report_milestone(transaction, Milestone.CALL_ENDED, call.id)
     if call.recording:
-        # The engine's CallClosed starts this sooner, unless the engine has failed.
+        # Archives the audio so far if the engine's CallClosed is late or never arrives.
         run_at = transaction.now + LAST_SEGMENT_TIMEOUT
         enqueue_job(transaction, ASSEMBLE_RECORDING_JOB, call.id, run_at=run_at)
 

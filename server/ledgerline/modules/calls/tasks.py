@@ -25,6 +25,11 @@ def expire_legs(runtime: Runtime, call_id: UUID) -> None:
 @handle_job(state_machine.ASSEMBLE_RECORDING_JOB)
 def assemble_recording(runtime: Runtime, call_id: UUID) -> None:
     recordings.assemble_recording(runtime, call_id)
+
+
+@handle_job(recordings.FINISH_RECORDING_JOB)
+def finish_recording(runtime: Runtime, call_id: UUID) -> None:
+    recordings.assemble_recording(runtime, call_id)
     recordings.delete_assembled_segments(runtime, call_id)
 
 

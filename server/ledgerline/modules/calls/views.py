@@ -83,7 +83,7 @@ def get_recording_status(call: Call, user_id: UUID) -> RecordingStatus | None:
         return None
     if call.recording.stored_at is None:
         return RecordingStatus.PROCESSING
-    return RecordingStatus.READY if call.recording.duration_ms else RecordingStatus.EMPTY
+    return RecordingStatus.EMPTY if call.recording.is_empty else RecordingStatus.READY
 
 
 def _find_other_teammate(call: Call, user_id: UUID) -> User | None:

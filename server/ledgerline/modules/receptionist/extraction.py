@@ -53,30 +53,29 @@ def complete_message(runtime: Runtime, call_id: UUID) -> None:
     """Fill in the card from the transcript, or mark it as audio only if there is none yet."""
     with runtime.begin() as transaction:
         call = lock_call(transaction, call_id)
-        if _is_complete(messages.get_or_create_message(transaction, call)):
+        message = messages.get_or_create_message(transaction, call)
+        if message.status is ReceptionistMessageStatus.READY:
             return
         has_transcript = transcripts.is_transcript_ready(transaction, call_id)
         start_ms = get_receptionist_start_ms(call) or 0
         all_segments = transcripts.list_segments(transaction, call_id)
     segments = [segment for segment in all_segments if segment.start_ms >= start_ms]
     fields = _extract_fields(runtime, call_id, segments)
-    if not has_transcript:
-        status = ReceptionistMessageStatus.AUDIO_ONLY
+    if fields:
+        status = ReceptionistMessageStatus.READY
+    elif has_transcript or (call.recording and call.recording.is_empty):
+        status = ReceptionistMessageStatus.EMPTY
     else:
-        status = ReceptionistMessageStatus.READY if fields else ReceptionistMessageStatus.EMPTY
+        status = ReceptionistMessageStatus.AUDIO_ONLY
 
     with runtime.begin() as transaction:
         call = lock_call(transaction, call_id)
         message = messages.get_or_create_message(transaction, call)
-        if _is_complete(message) or message.status is status:
+        if message.status in (ReceptionistMessageStatus.READY, status):
             return
         if fields:
             _apply_fields(call, message, fields)
         messages.finish_message(transaction, call, message, status)
-
-
-def _is_complete(message: ReceptionistMessage) -> bool:
-    return message.status in (ReceptionistMessageStatus.READY, ReceptionistMessageStatus.EMPTY)
 
 
 def _extract_fields(

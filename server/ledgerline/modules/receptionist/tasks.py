@@ -30,6 +30,15 @@ def create_message(runtime: Runtime, call_id: UUID) -> None:
             messages.get_or_create_message(transaction, call)
 
 
+@milestones.subscribe(Milestone.RECORDING_STORED)
+def complete_message_without_audio(runtime: Runtime, call_id: UUID) -> None:
+    """An empty recording gets no transcript to wait for."""
+    with runtime.begin() as transaction:
+        call = transaction.session.get_one(Call, call_id)
+        if call.receptionist_answered_at and call.recording and call.recording.is_empty:
+            enqueue_job(transaction, messages.COMPLETE_MESSAGE_JOB, call_id)
+
+
 @transcripts.handle_status_change
 def follow_transcript(transaction: Transaction, call: Call, status: TranscriptStatus) -> None:
     if call.receptionist_answered_at and status is not TranscriptStatus.GENERATING:

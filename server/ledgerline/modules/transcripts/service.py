@@ -39,7 +39,8 @@ def handle_status_change(handler: StatusHandler) -> StatusHandler:
 
 def start_transcript(transaction: Transaction, call_id: UUID) -> None:
     call = lock_call(transaction, call_id)
-    if transaction.session.get(Transcript, call_id) is None:
+    has_audio = call.recording and not call.recording.is_empty
+    if has_audio and transaction.session.get(Transcript, call_id) is None:
         transcript = Transcript(call_id=call_id, status=TranscriptStatus.GENERATING)
         set_status(transaction, call, transaction.insert(transcript), TranscriptStatus.GENERATING)
         enqueue_job(transaction, TRANSCRIBE_JOB, call_id)

@@ -1,10 +1,13 @@
 import numpy as np
+import pytest
 from sqlalchemy import select
 
 from dev.fakes import speech
 from ledgerline.modules.archive.models import ArchiveRecord
 from ledgerline.modules.archive.schemas import RecordContent
 from ledgerline.modules.calls import recordings
+from ledgerline.modules.calls.engine_events import handle_event
+from ledgerline.providers.voice import events
 from ledgerline.providers.voice.audio import SAMPLE_RATE, decode_audio
 from ledgerline.providers.voice.protocol import Side
 from tests.support.accounts import get_json
@@ -13,6 +16,12 @@ from tests.support.calls import make_recorded_call, receive_call, start_active_c
 
 def fetch_recording(call):
     return get_json(call.owner.get(f"{call.path}/recording"))
+
+
+def list_archived_recordings(runtime):
+    statement = select(ArchiveRecord.content).filter_by(source_type="call_recording")
+    with runtime.read() as transaction:
+        return list(map(RecordContent.model_validate_json, transaction.session.scalars(statement)))
 
 
 def test_link_serves_audio_of_the_stated_duration(advisor, client, run_workers):
@@ -79,9 +88,7 @@ def test_recording_is_archived_once_with_its_tracks(advisor, runtime, clock, run
     clock.advance(minutes=20)
     run_workers()
 
-    with runtime.begin() as transaction:
-        statement = select(ArchiveRecord.content).filter_by(source_type="call_recording")
-        content = RecordContent.model_validate_json(transaction.session.scalars(statement).one())
+    [content] = list_archived_recordings(runtime)
     file_names = [attachment.file_name for attachment in content.attachments]
     assert file_names == ["mixed.mp3", "advisor.mp3", "remote.mp3"]
 
@@ -109,6 +116,29 @@ def test_audio_captured_before_an_engine_failure_is_kept(advisor, clock, run_wor
         run_workers()
 
     assert call.fetch()["recordingStatus"] == "ready"
+
+
+@pytest.mark.parametrize("early_segment_count", [0, 1])
+def test_audio_that_arrives_after_the_assembly_is_archived(
+    advisor, runtime, clock, run_workers, early_segment_count
+):
+    call = start_active_call(advisor)
+    call.toggle("record")
+    tracks = dict.fromkeys(Side, np.zeros(SAMPLE_RATE, np.int16).tobytes())
+    for sequence in range(early_segment_count):
+        handle_event(runtime, events.AudioRecorded(call.id, sequence, tracks))
+    call.engine.set_reachable(False)
+    call.post("hang-up")
+    clock.advance(minutes=15)
+    run_workers()
+
+    handle_event(runtime, events.AudioRecorded(call.id, early_segment_count, tracks))
+    handle_event(runtime, events.CallClosed(call.id))
+    run_workers()
+
+    segment_count = early_segment_count + 1
+    assert fetch_recording(call)["durationMs"] == segment_count * 1000
+    assert len(list_archived_recordings(runtime)) == segment_count
 
 
 def test_transfer_target_cannot_play_the_owners_recording(advisor, teammate, run_workers):

@@ -3,7 +3,9 @@ from dataclasses import replace
 import pytest
 
 from dev.fakes.model_servers import ModelServerBehavior, set_behavior
+from ledgerline.modules.calls.engine_events import handle_event
 from ledgerline.modules.receptionist.scripts import DISCLOSURE
+from ledgerline.providers.voice import events
 from tests.support.accounts import get_json
 from tests.support.calls import CLIENT_NUMBER, receive_call
 from tests.support.notifications import list_alerts, register_push_token
@@ -86,6 +88,17 @@ def test_caller_who_hangs_up_at_once_leaves_a_card_with_their_number(advisor, ru
 
     message = get_message(advisor)
     assert (message["status"], message["callbackNumber"]) == ("empty", CLIENT_NUMBER)
+
+
+def test_call_that_ends_before_any_audio_leaves_an_empty_card(advisor, runtime, run_workers):
+    call = receive_call(advisor)
+    call.engine.set_reachable(False)
+    call.post("decline")
+
+    handle_event(runtime, events.CallClosed(call.id))
+    run_workers()
+
+    assert get_message(advisor)["status"] == "empty"
 
 
 def test_withheld_caller_is_called_back_on_the_number_they_give(advisor):
