@@ -41,7 +41,7 @@ class RecordingMode(StrEnum):
     OFF = "off"
     # The engine plays the announcement to each leg that is in, or later enters, the conversation.
     ANNOUNCED = "announced"
-    # The receptionist's own greeting is the announcement.
+    # The receptionist's first prompt is the announcement, so recording starts with it.
     RECEPTIONIST = "receptionist"
 
 

@@ -29,7 +29,9 @@ class CallAudio:
         self._report = report
         self._tracks: dict[Side, bytearray] = {}
         self._last_sequence = 0
+        # Both are set while the announcement plays.
         self._announcement_file_id: str | None = None
+        self._announcement_listeners: list[LegState] = []
         self._key_detectors = {side: KeyDetector() for side in Side}
         # Set from the start of the first pending prompt until its reply ends.
         self._prompt_file_id: str | None = None
@@ -61,6 +63,8 @@ class CallAudio:
         self._call.pending_prompts.append(PromptState.model_validate(prompt, from_attributes=True))
 
     def handle_file_end(self, file_id: str) -> None:
+        if file_id == self._announcement_file_id:
+            self._announcement_file_id, self._announcement_listeners = None, []
         if file_id != self._prompt_file_id or self._reply_detector:
             return
         prompt = self._call.pending_prompts[0]
@@ -94,17 +98,28 @@ class CallAudio:
             for leg in self._call.legs.values():
                 leg.has_heard_announcement = False
             return
-        listeners = self._list_listeners(Room.CONVERSATION)
-        is_announced = all(leg.has_heard_announcement for leg in listeners)
         # The announcement comes first, so that nothing is recorded if it fails.
-        if mode is RecordingMode.ANNOUNCED and not is_announced:
-            if self._announcement_file_id:
-                await self._rooms.stop_file(self._announcement_file_id)
-            self._announcement_file_id = await self._rooms.play_file(self._sounds.announcement_path)
-            for leg in listeners:
-                leg.has_heard_announcement = True
-        if listeners:
+        if mode is RecordingMode.ANNOUNCED:
+            await self._announce_recording()
+        elif not self._call.accepted_prompt_ids:
+            return
+        if self._list_listeners(Room.CONVERSATION):
             await self._rooms.start_forwarding(Room.CONVERSATION, self._record_frame)
+
+    async def _announce_recording(self) -> None:
+        """Play the announcement from its start if a listener has not heard all of it."""
+        for leg in self._announcement_listeners:
+            if leg.room is not Room.CONVERSATION or not leg.is_listening:
+                leg.has_heard_announcement = False
+        listeners = self._list_listeners(Room.CONVERSATION)
+        if all(leg.has_heard_announcement for leg in listeners):
+            return
+        if self._announcement_file_id:
+            await self._rooms.stop_file(self._announcement_file_id)
+        self._announcement_file_id = await self._rooms.play_file(self._sounds.announcement_path)
+        self._announcement_listeners = listeners
+        for leg in listeners:
+            leg.has_heard_announcement = True
 
     async def _play_next_prompt(self) -> None:
         is_ready = self._prompt_file_id is None and self._list_listeners(Room.CONVERSATION)
