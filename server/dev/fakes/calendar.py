@@ -11,10 +11,10 @@ class FakeCalendarFeeds:
 
     def fetch_feed(self, url: str) -> bytes:
         if self._store.get_value("calendar-outage", False):
-            raise CalendarFeedError("The calendar service couldn't be reached.")
+            raise CalendarFeedError("The calendar service couldn’t be reached.")
         content: str | None = self._store.get_value(f"calendar-feed:{url}", SAMPLE_FEEDS.get(url))
         if content is None:
-            raise CalendarFeedError("This link doesn't work. Copy a new one from your calendar.")
+            raise CalendarFeedError("This link doesn’t work. Copy a new one from your calendar.")
         return content.encode()
 
     def publish_feed(self, url: str, content: str) -> None:

@@ -77,11 +77,11 @@ class _FeedReader:
         return FeedContent(occurrences, skipped_event_count)
 
     def _expand_event(self, event: Component) -> Iterator[Occurrence]:
-        first = event.find_property("DTSTART")
-        if first is None:
+        dtstart = event.find_property("DTSTART")
+        if dtstart is None:
             raise ValueError("VEVENT has no DTSTART")
-        is_all_day = is_date(first.value)
-        duration = self._get_duration(event, first)
+        is_all_day = is_date(dtstart.value)
+        duration = self._get_duration(event, dtstart)
         title = event.get_text("SUMMARY")[:MAX_TITLE_LENGTH]
         location = event.get_text("LOCATION")[:MAX_TITLE_LENGTH]
         description = event.get_text("DESCRIPTION")[:MAX_DESCRIPTION_LENGTH]
@@ -89,7 +89,7 @@ class _FeedReader:
             event.get_text("TRANSP").upper() != "TRANSPARENT"
             and event.get_text("X-MICROSOFT-CDO-BUSYSTATUS").upper() != "FREE"
         )
-        for start, wall_time in self._list_starts(event, first, duration).items():
+        for start, wall_time in self._list_starts(event, dtstart, duration).items():
             start_date, end_date, end = None, None, start + duration
             if is_all_day:
                 start_date, end_date = wall_time.date(), (wall_time + duration).date()
@@ -99,49 +99,54 @@ class _FeedReader:
                     start, end, start_date, end_date, title, location, description, is_busy
                 )
 
-    def _get_duration(self, event: Component, first: Property) -> timedelta:
-        last = event.find_property("DTEND")
-        if last is None:
+    def _get_duration(self, event: Component, dtstart: Property) -> timedelta:
+        dtend = event.find_property("DTEND")
+        if dtend is None:
             duration = icalendar.parse_duration(event.get_text("DURATION") or "P0D")
-        elif is_date(first.value):
-            duration = parse_wall_time(last.value) - parse_wall_time(first.value)
+        elif is_date(dtstart.value):
+            duration = parse_wall_time(dtend.value) - parse_wall_time(dtstart.value)
         else:
-            timezone_id = self._get_timezone_id(first, self._owner_timezone)
-            duration = self._read_time(last, timezone_id) - self._read_time(first, timezone_id)
-        return max(duration, ONE_DAY if is_date(first.value) else timedelta())
+            timezone_id = self._get_timezone_id(dtstart, self._owner_timezone)
+            duration = self._read_time(dtend, timezone_id) - self._read_time(dtstart, timezone_id)
+        return max(duration, ONE_DAY if is_date(dtstart.value) else timedelta())
 
     def _list_starts(
-        self, event: Component, first: Property, duration: timedelta
+        self, event: Component, dtstart: Property, duration: timedelta
     ) -> dict[datetime, datetime]:
         """Return the wall time of each instance by its start in UTC."""
-        timezone_id = self._get_timezone_id(first, self._owner_timezone)
-        first_time = parse_wall_time(first.value)
+        timezone_id = self._get_timezone_id(dtstart, self._owner_timezone)
+        first_time = parse_wall_time(dtstart.value)
         starts = {self._convert_to_utc(first_time, timezone_id): first_time}
         if "RECURRENCE-ID" in event.properties:
             return starts
         for item in event.list_values("RDATE"):
             starts[self._read_time(item, timezone_id)] = parse_wall_time(item.value)
         if rule_text := event.get_text("RRULE"):
-            starts |= self._list_rule_starts(rule_text, first_time, timezone_id, duration)
+            starts |= self._list_rule_starts(rule_text, dtstart, timezone_id, duration)
         exclusions = event.list_values("EXDATE") + self._replaced_starts[event.get_text("UID")]
         self._limit.add_steps(len(exclusions))
         excluded_dates: set[date] = set()
         for item in exclusions:
             # Outlook names an instance of an all-day event by midnight in its own timezone.
-            if is_date(item.value) or is_date(first.value):
+            if is_date(item.value) or is_date(dtstart.value):
                 excluded_dates.add(parse_wall_time(item.value).date())
             else:
                 starts.pop(self._read_time(item, timezone_id), None)
         return {start: time for start, time in starts.items() if time.date() not in excluded_dates}
 
     def _list_rule_starts(
-        self, rule_text: str, first_time: datetime, timezone_id: str, duration: timedelta
+        self, rule_text: str, dtstart: Property, timezone_id: str, duration: timedelta
     ) -> dict[datetime, datetime]:
         """The rule repeats the wall time, so an event keeps its hour across daylight saving."""
-        rule = parse_rule(rule_text, first_time)
+        rule = parse_rule(rule_text, parse_wall_time(dtstart.value))
         until = self._end
         if rule.until:
-            until_value = f"{rule.until}T235959" if is_date(rule.until) else rule.until
+            until_value = rule.until
+            if is_date(dtstart.value):
+                # Midnight UTC names a date here. As an instant, it precedes that date west of UTC.
+                until_value = until_value.removesuffix("T000000Z")
+            if is_date(until_value):
+                until_value += "T235959"
             # Some feeds write the year 9999, which would overflow in a conversion.
             if parse_wall_time(until_value).date() <= self._end.date() + ONE_DAY:
                 until = self._read_time(Property(until_value, None), timezone_id)

@@ -57,7 +57,7 @@ def parse_calendar(content: bytes) -> Component:
     # Unfolded before decoding, because a fold can split a UTF-8 sequence.
     text = FOLD_PATTERN.sub(b"", content).decode("utf-8-sig", errors="replace").lstrip()
     if text[:15].upper() != "BEGIN:VCALENDAR":
-        raise CalendarFeedError("This link isn't a calendar. Use the iCal or ICS link.")
+        raise CalendarFeedError("This link isn’t a calendar. Use the iCal or ICS link.")
     if text.count("\n") > MAX_LINE_COUNT:
         raise CalendarFeedError("This calendar has too many events.")
     open_components = [Component("")]

@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from urllib.parse import urlsplit
 from uuid import UUID, uuid5
 
+from cryptography.fernet import InvalidToken
 from pydantic_core import to_json
 from sqlalchemy import delete, insert
 
@@ -77,6 +78,9 @@ def refresh_calendar(runtime: Runtime, user_id: UUID) -> None:
         content = _fetch_content(runtime, user, url, fetched_at)
     except CalendarFeedError as error:
         error_message = str(error)
+    except InvalidToken:
+        # SECRET_KEY has changed since the URL was stored.
+        error_message = "Connect your calendar again."
     with runtime.begin() as transaction:
         connection = transaction.session.get(CalendarConnection, user_id, with_for_update=True)
         # During the fetch, the user may have changed the URL or a later refresh may have ended.

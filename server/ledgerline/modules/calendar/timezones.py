@@ -27,7 +27,7 @@ class FeedTimezones:
             definition.get_text("TZID"): definition
             for definition in calendar.list_children("VTIMEZONE")
         }
-        self._from_date, self._to_date = from_date - TRANSITION_LOOKBACK, to_date
+        self._from_date, self._to_date = from_date, to_date
         self._limit = limit
         self._transitions: dict[str, list[Transition]] = {}
 
@@ -62,5 +62,7 @@ class FeedTimezones:
         if rule_text := observance.get_text("RRULE"):
             rule = parse_rule(rule_text, start)
             until_date = parse_wall_time(rule.until).date() if rule.until else self._to_date
-            times += expand_rule(rule, self._from_date, min(until_date, self._to_date), self._limit)
+            # The last transition of a rule that has ended can still be the one in effect.
+            from_date = min(until_date, self._from_date) - TRANSITION_LOOKBACK
+            times += expand_rule(rule, from_date, min(until_date, self._to_date), self._limit)
         return [(time, offset or timedelta()) for time in times]

@@ -35,9 +35,9 @@ class HttpCalendarFeeds:
             message = f"This calendar is larger than {MAX_FEED_SIZE_BYTES // 1_000_000} MB."
             raise CalendarFeedError(message) from None
         except ProviderError:
-            raise CalendarFeedError("The calendar service couldn't be reached.") from None
+            raise CalendarFeedError("The calendar service couldn’t be reached.") from None
         if response.status_code in REVOKED_LINK_STATUSES:
-            raise CalendarFeedError("This link doesn't work. Copy a new one from your calendar.")
+            raise CalendarFeedError("This link doesn’t work. Copy a new one from your calendar.")
         if not response.is_success:
             raise CalendarFeedError("The calendar service reported a problem.")
         return response.content

@@ -1,8 +1,9 @@
 import pytest
+from pydantic import SecretStr
 from sqlalchemy import select
 
 from ledgerline.modules.calendar.models import CalendarConnection
-from tests.support.accounts import get_json
+from tests.support.accounts import get_json, sign_in_device
 from tests.support.calendars import FEED_URL, WEEK, build_meeting, connect_calendar, publish_feed
 
 
@@ -79,7 +80,7 @@ def test_failed_refresh_keeps_the_last_good_events(advisor, runtime, refresh_in_
 
     refresh_in_background()
 
-    assert get_connection(advisor)["errorMessage"] == "The calendar service couldn't be reached."
+    assert get_connection(advisor)["errorMessage"] == "The calendar service couldn’t be reached."
     assert list_titles(advisor) == ["Becker annual review"]
 
 
@@ -92,6 +93,15 @@ def test_successful_refresh_clears_the_failure(advisor, runtime, refresh_in_back
     response = get_json(advisor.post("/calendar/connection/refresh"))
 
     assert response["connection"]["errorMessage"] is None
+
+
+def test_link_stored_under_a_previous_secret_key_is_asked_for_again(advisor, settings, monkeypatch):
+    connect_calendar(advisor)
+    monkeypatch.setattr(settings, "secret_key", SecretStr("k" * 32))
+
+    response = get_json(sign_in_device(advisor).post("/calendar/connection/refresh"))
+
+    assert response["connection"]["errorMessage"] == "Connect your calendar again."
 
 
 def test_disconnecting_during_a_refresh_leaves_nothing(advisor, runtime, monkeypatch):

@@ -58,6 +58,20 @@ def test_series_keeps_its_local_hour_across_daylight_saving(timezone_id):
     assert list_starts(OUTLOOK_TIMEZONE, event) == ["03-08 14:00", "03-15 13:00"]
 
 
+def test_defined_timezone_that_ended_daylight_saving_keeps_its_last_offset():
+    definition = (
+        "BEGIN:VTIMEZONE\r\nTZID:Custom\r\n"
+        "BEGIN:STANDARD\r\nDTSTART:19961027T020000\r\nTZOFFSETTO:-0600\r\n"
+        "RRULE:FREQ=YEARLY;BYMONTH=10;BYDAY=-1SU;UNTIL=20221030T070000Z\r\nEND:STANDARD\r\n"
+        "BEGIN:DAYLIGHT\r\nDTSTART:20020407T020000\r\nTZOFFSETTO:-0500\r\n"
+        "RRULE:FREQ=YEARLY;BYMONTH=4;BYDAY=1SU;UNTIL=20220403T080000Z\r\nEND:DAYLIGHT\r\n"
+        "END:VTIMEZONE"
+    )
+    event = build_event("DTSTART;TZID=Custom:20270701T090000")
+
+    assert list_starts(definition, event) == ["07-01 15:00"]
+
+
 def test_time_without_a_timezone_is_the_owners():
     assert list_starts(build_event("DTSTART:20270113T090000")) == ["01-13 15:00"]
 
@@ -108,6 +122,15 @@ def test_outlook_moves_an_all_day_instance_by_its_own_midnight():
 )
 def test_until_is_inclusive(until, expected_count):
     event = build_event(NEW_YORK_START, f"RRULE:FREQ=WEEKLY;UNTIL={until}")
+
+    assert len(list_occurrences(event)) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("until", "expected_count"), [("20270310", 3), ("20270310T000000Z", 3), ("20270310T055959Z", 2)]
+)
+def test_all_day_series_ends_on_its_until_date(until, expected_count):
+    event = build_event("DTSTART;VALUE=DATE:20270308", f"RRULE:FREQ=DAILY;UNTIL={until}")
 
     assert len(list_occurrences(event)) == expected_count
 
@@ -187,7 +210,7 @@ def test_rule_that_never_matches_ends():
 @pytest.mark.parametrize(
     ("content", "expected_message"),
     [
-        ("<html>Sign in</html>", "isn't a calendar"),
+        ("<html>Sign in</html>", "isn’t a calendar"),
         (build_feed(build_meeting()).removesuffix("END:VCALENDAR\r\n"), "incomplete"),
         (build_feed(*[build_event(NEW_YORK_START, "RRULE:FREQ=DAILY")] * 40), "too many events"),
         (
