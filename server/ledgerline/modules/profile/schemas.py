@@ -1,3 +1,5 @@
+import re
+from contextlib import suppress
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, HttpUrl, StringConstraints
@@ -9,11 +11,12 @@ from ledgerline.modules.accounts.schemas import TimezoneName
 
 
 def _validate_booking_link(link: str) -> str:
-    try:
-        HttpUrl(link)
-    except ValueError:
-        raise ValueError("Enter a web address that starts with https://.") from None
-    return link
+    # The link is texted as it was typed, and HttpUrl accepts text that it can repair.
+    if re.fullmatch(r"https?://\S+", link, re.IGNORECASE):
+        with suppress(ValueError):
+            HttpUrl(link)
+            return link
+    raise ValueError("Enter a web address that starts with https:// and has no spaces.")
 
 
 BookingLink = Annotated[
