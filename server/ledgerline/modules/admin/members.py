@@ -12,7 +12,7 @@ from ledgerline.modules.accounts import numbers
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.accounts.models import Role, User
 from ledgerline.modules.accounts.schemas import TeammateResponse
-from ledgerline.modules.admin import offboarding
+from ledgerline.modules.admin import offboarding, reassignment
 from ledgerline.modules.admin.schemas import AddMemberRequest, MemberResponse, UpdateMemberRequest
 from ledgerline.modules.audit import service as audit
 from ledgerline.modules.auth import sessions
@@ -77,6 +77,8 @@ def update_member(
 def deactivate_member(
     transaction: Transaction, admin: Actor, user_id: UUID, successor_id: UUID
 ) -> User:
+    # Before the users, which is the order in which a text or a call locks them.
+    reassignment.lock_clients(transaction, admin.team_id, user_id, successor_id)
     admins = _lock_admins_and_members(transaction, admin, user_id, successor_id)
     user = get_member(transaction, admin, user_id)
     if not user.is_active:

@@ -16,29 +16,24 @@ from ledgerline.modules.admin.schemas import ClientsReassignedEvent
 from ledgerline.modules.consent import service as consent
 from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import Contact
-from ledgerline.modules.crm.models import CrmNote
 from ledgerline.modules.messaging import cancellation, conversations, outbound
 from ledgerline.modules.messaging.models import AttemptStatus, Conversation, DeliveryAttempt
 
 # The id of each duplicate row, and the id of the row that replaces it.
 Replacements = dict[UUID, UUID]
 
-# Columns that hold a row's id without a foreign key.
-UNCONSTRAINED_REFERENCES = {
-    Contact: Base.metadata.tables[CrmNote.__tablename__].c.contact_id,
-    Conversation: Base.metadata.tables[DeliveryAttempt.__tablename__].c.conversation_id,
-}
+
+def lock_clients(transaction: Transaction, team_id: UUID, *owner_ids: UUID) -> None:
+    """Every change to a conversation locks its contacts first, so these locks cover both."""
+    statement = select(Contact.id).filter_by(team_id=team_id).where(Contact.owner_id.in_(owner_ids))
+    contacts.lock_contact_rows(transaction, transaction.session.scalars(statement).all())
 
 
 def reassign_clients(transaction: Transaction, owner: User, successor: User) -> None:
     session = transaction.session
-    # Every change to a conversation locks its contacts first, so these locks cover both.
-    is_involved = Contact.owner_id.in_([owner.id, successor.id])
-    contacts.lock_contact_rows(
-        transaction, session.scalars(select(Contact.id).where(is_involved)).all()
-    )
     if session.scalar(select(Contact.id).filter_by(owner_id=owner.id).limit(1)) is None:
         return
+    lock_clients(transaction, owner.team_id, owner.id, successor.id)
     # They were written to go out under the previous owner's name and number.
     has_scheduled = Conversation.next_scheduled_for.is_not(None)
     for conversation in _list_conversations(transaction, owner, has_scheduled):
@@ -119,6 +114,9 @@ def _merge_conversations(
         else:
             conversation.participant_key = participant_key
     _replace_rows(transaction, Conversation, replacements)
+    # This column has no foreign key.
+    attempts_table = Base.metadata.tables[DeliveryAttempt.__tablename__]
+    _replace_references(transaction, attempts_table.c.conversation_id, replacements)
     # The dispatch jobs of the moved attempts name the deleted conversations.
     statement = select(DeliveryAttempt.conversation_id).where(
         DeliveryAttempt.conversation_id.in_(replacements.values()),
@@ -135,6 +133,8 @@ def _merge_conversation(duplicate: Conversation, kept: Conversation) -> None:
         kept.last_message_at = duplicate.last_message_at
         kept.last_message_preview = duplicate.last_message_preview
         kept.last_message_direction = duplicate.last_message_direction
+    inbound_times = filter(None, [kept.last_inbound_at, duplicate.last_inbound_at])
+    kept.last_inbound_at = max(inbound_times, default=None)
     kept.unread_count += duplicate.unread_count
     if duplicate.deleted_at is None:
         kept.deleted_at = None
@@ -154,7 +154,6 @@ def _replace_rows(
         for key in table.foreign_keys:
             if key.references(target_table):
                 _replace_references(transaction, key.parent, replacements)
-    _replace_references(transaction, UNCONSTRAINED_REFERENCES[model], replacements)
     transaction.connection.execute(delete(model).where(model.id.in_(replacements)))
 
 

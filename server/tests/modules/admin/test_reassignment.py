@@ -83,6 +83,20 @@ def test_reply_joins_the_conversation_of_a_merged_contact(advisor, teammate, dea
     assert list_inbox_bodies(teammate) == [["Before", "Reply"]]
 
 
+def test_merged_conversation_keeps_the_latest_inbound_time(
+    advisor, teammate, deactivate_advisor, clock
+):
+    """The chat network's 24-hour window is counted from it."""
+    receive_text(teammate, "Earlier")
+    clock.advance(days=2)
+    receive_text(advisor, "Later")
+
+    deactivate_advisor()
+
+    [conversation] = teammate.list_all("/conversations")
+    assert conversation["lastInboundAt"] == "2027-01-15T15:00:00Z"
+
+
 def test_merged_contact_keeps_its_details_and_gains_missing_ones(
     advisor, teammate, deactivate_advisor
 ):
