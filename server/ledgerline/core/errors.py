@@ -37,6 +37,11 @@ class ConflictError(ApiError):
     status = HTTPStatus.CONFLICT
 
 
+class IdReusedError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__("id_reused", "This was already saved with different content.")
+
+
 class InvalidInputError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
 

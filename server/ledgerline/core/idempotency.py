@@ -7,7 +7,7 @@ from sqlalchemy import String, insert, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ledgerline.core.database import Base
-from ledgerline.core.errors import ConflictError
+from ledgerline.core.errors import IdReusedError
 from ledgerline.core.transaction import Transaction
 
 
@@ -36,5 +36,5 @@ def is_repeated_write(transaction: Transaction, write_id: UUID, *content: object
         select(IdempotencyKey.content_hash).where(IdempotencyKey.id == write_id)
     )
     if stored_hash != content_hash:
-        raise ConflictError("id_reused", "This was already saved with different content.")
+        raise IdReusedError
     return True

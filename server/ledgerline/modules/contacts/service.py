@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.dialects.mysql import insert
 
 from ledgerline.core.actor import Actor
-from ledgerline.core.errors import ConflictError, NotFoundError
+from ledgerline.core.errors import IdReusedError, NotFoundError
 from ledgerline.core.pagination import Page, PageRequest, fetch_page
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.accounts.models import User
@@ -76,7 +76,7 @@ def get_or_create_contact(
     contact = transaction.session.scalar(statement)
     if contact is None:
         # `new_id` is the id of a contact with another owner or number.
-        raise ConflictError("id_reused", "This was already saved with different content.")
+        raise IdReusedError
     publish_contact(transaction, contact)
     return contact
 

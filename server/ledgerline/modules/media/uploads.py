@@ -9,7 +9,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.exc import IntegrityError
 
-from ledgerline.core.errors import ConflictError, InvalidInputError
+from ledgerline.core.errors import IdReusedError, InvalidInputError
 from ledgerline.core.runtime import Runtime
 from ledgerline.modules.media import inspection
 from ledgerline.modules.media.inspection import FileProperties
@@ -101,7 +101,7 @@ def _store_file(
             first_media = transaction.session.get_one(Media, media_id)
     if first_media.storage_key != media.storage_key:
         delete_stored_files(runtime, media)
-        raise ConflictError("id_reused", "This was already saved with different content.")
+        raise IdReusedError
     return first_media
 
 
