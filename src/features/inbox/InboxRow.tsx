@@ -1,23 +1,17 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { memo } from 'react';
 
 import type { ConversationResponse } from '@/api/generated';
-import { Badge, StatusLabel } from '@/components/ui/Badge';
 import { showMenu } from '@/components/ui/dialogs';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectionMark } from '@/components/ui/Section';
 import { SwipeAction } from '@/components/ui/SwipeAction';
-import { CallbackBadge } from '@/features/callbackChecks/CallbackBadge';
-import { OptedOutBadge } from '@/features/contacts/ContactRow';
 import { ConversationAvatar } from '@/features/conversations/ConversationAvatar';
-import { getScheduledStatus } from '@/features/conversations/history/deliveryStatus';
-import { CHANNEL_LABELS, getConversationTitle } from '@/features/conversations/labels';
+import { getConversationTitle } from '@/features/conversations/labels';
 import { getConversationHref } from '@/features/conversations/navigation';
 import { clientMessageKind } from '@/features/conversations/outbox';
 import {
@@ -28,6 +22,7 @@ import { formatListTime } from '@/lib/dates';
 import { useDraft } from '@/sync/drafts';
 import { useOutboxEntries } from '@/sync/outbox';
 
+import { ConversationBadges } from './ConversationBadges';
 import { useSetReadState } from './useSetReadState';
 
 interface InboxRowProps {
@@ -42,13 +37,11 @@ export const InboxRow = memo(function InboxRow({
   isSelected,
   onToggleSelected,
 }: InboxRowProps) {
-  const { id, contacts, lastMessageAt, lastMessageDirection, lastMessagePreview } = conversation;
+  const { id, contacts, lastMessageAt } = conversation;
   const confirmStopBlockDelete = useStopBlockDelete();
   const { mutate: setReadState } = useSetReadState();
-  const draft = useDraft(id).trim();
+  const preview = usePreview(conversation);
   const title = getConversationTitle(conversation);
-  const preview =
-    lastMessageDirection === 'out' ? `You: ${lastMessagePreview}` : lastMessagePreview;
   const stopBlockDelete = {
     label: STOP_BLOCK_DELETE_LABEL,
     icon: Ban,
@@ -59,14 +52,14 @@ export const InboxRow = memo(function InboxRow({
     leading: <ConversationAvatar contacts={contacts} />,
     title,
     timestamp: lastMessageAt ? formatListTime(lastMessageAt) : undefined,
-    description: draft ? `Draft: ${draft}` : preview,
+    description: preview,
     isEmphasized: isUnread,
     footer: <ConversationBadges conversation={conversation} />,
   };
   const toggleSelected = () => onToggleSelected(conversation);
   const openMenu = () =>
     showMenu(title, [
-      {
+      lastMessageAt !== null && {
         label: isUnread ? 'Mark read' : 'Mark unread',
         icon: isUnread ? MailOpen : Mail,
         onPress: () => setReadState({ conversations: [conversation], isUnread: !isUnread }),
@@ -103,20 +96,15 @@ export const InboxRow = memo(function InboxRow({
   );
 });
 
-function ConversationBadges({ conversation }: { conversation: ConversationResponse }) {
-  const entries = useOutboxEntries(clientMessageKind, conversation.id);
-  const hasFailedEntry = entries.some((entry) => entry.errorMessage);
-  return (
-    <>
-      <StatusLabel {...CHANNEL_LABELS[conversation.channel]} />
-      {conversation.unreadCount > 0 && <Badge color="accentInfo" label="Unread" />}
-      <CallbackBadge conversationId={conversation.id} />
-      {conversation.nextScheduledFor && (
-        <Badge {...getScheduledStatus(conversation.nextScheduledFor)} />
-      )}
-      {conversation.contacts.some((contact) => contact.optedOut) && <OptedOutBadge />}
-      {hasFailedEntry && <Badge icon={CircleAlert} color="accentDanger" label="Not sent" />}
-      {!hasFailedEntry && entries.length > 0 && <Badge icon={Hourglass} label="Waiting to send" />}
-    </>
-  );
+/** Returns the draft, else the latest text in the outbox, else the latest message. */
+function usePreview({
+  id,
+  lastMessageDirection,
+  lastMessagePreview,
+}: ConversationResponse): string {
+  const draft = useDraft(id).trim();
+  const queuedBody = useOutboxEntries(clientMessageKind, id).at(-1)?.payload.body;
+  if (draft) return `Draft: ${draft}`;
+  if (queuedBody) return `You: ${queuedBody}`;
+  return lastMessageDirection === 'out' ? `You: ${lastMessagePreview}` : lastMessagePreview;
 }

@@ -26,7 +26,7 @@ import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { InboxAlerts } from './InboxAlerts';
 import { InboxRow } from './InboxRow';
 import { SelectionBar } from './SelectionBar';
-import { useInboxSearch } from './useInboxSearch';
+import { useInboxConversations } from './useInboxConversations';
 import { useInboxSelection } from './useInboxSelection';
 
 const FILTERS = [
@@ -56,7 +56,7 @@ export function InboxScreen() {
   const [filter, setFilter] = useState<InboxFilter>('all');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
-  const { query, conversations } = useInboxSearch(filter, search);
+  const { query, conversations } = useInboxConversations(filter, search);
   const { selection, toggleConversation, clearSelection } = useInboxSelection();
   const isSelecting = selection.length > 0;
   const actions = isSelecting ? (

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildContact, buildConversation } from '@/testing/factories';
+import { buildContact, buildConversation, buildMessage } from '@/testing/factories';
 import { buildErrorResponse, buildPage, FakeServer } from '@/testing/FakeServer';
 import { advanceTime, pressButton, renderApp, typeText } from '@/testing/renderApp';
 
@@ -92,6 +92,54 @@ describe('while offline', () => {
     expect(screen.getByText('José Marín')).toBeVisible();
     expect(screen.queryByText('Margaret Okafor')).toBeNull();
   });
+});
+
+describe('a conversation without messages', () => {
+  beforeEach(async () => {
+    const conversation = buildConversation({ lastMessageAt: null, lastMessagePreview: '' });
+    server.on('GET /conversations/:id', () => conversation);
+    await renderApp(server, { path: `/conversations/${conversation.id}` });
+  });
+
+  test('is not listed', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByText('No conversations yet — start one with +')).toBeVisible();
+  });
+
+  test('is listed with its draft', async () => {
+    await typeText('Message', 'Hi Margaret');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Draft: Hi Margaret')).toBeVisible();
+  });
+
+  test('is listed with the text that waits to be sent', async () => {
+    server.on('POST /conversations/:id/messages', () => new Promise(() => {}));
+    await typeText('Message', 'Hi Margaret');
+    await pressButton('Send');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /You: Hi Margaret/ })).toHaveTextContent(
+      /Waiting to send/,
+    );
+  });
+});
+
+test('a text that fails after its conversation is closed has a badge', async () => {
+  const conversation = buildConversation();
+  const message = buildMessage(conversation, { status: 'sent' });
+  Object.assign(server, { conversations: [conversation], messages: [message] });
+  await renderApp(server, { path: `/conversations/${conversation.id}` });
+  await pressButton('Back');
+
+  const failedMessage = { ...message, status: 'failed', version: 2 };
+  act(() => server.publish({ type: 'message.status', message: failedMessage }));
+  await advanceTime(100);
+
+  expect(screen.getByRole('button', { name: /Margaret Okafor/ })).toHaveTextContent(/Failed/);
 });
 
 test('a conversation with a request to verify has a badge', async () => {

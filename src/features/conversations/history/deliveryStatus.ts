@@ -34,6 +34,12 @@ export function getScheduledStatus(scheduledFor: string): StatusProps {
   };
 }
 
+export function getFailedStatus(statusReason: StatusReason | null): StatusProps {
+  return statusReason === 'unconfirmed'
+    ? { icon: CircleQuestionMark, color: 'accentWarning', label: 'Not confirmed' }
+    : { icon: CircleAlert, color: 'accentDanger', label: 'Failed' };
+}
+
 /** In a group, returns each state with the recipients that are in it. */
 export function listDeliveryStatuses(
   message: MessageResponse,
@@ -69,9 +75,7 @@ function getDeliveryStatus({ status, statusReason }: Delivery): StatusProps | nu
     case 'canceled':
       return { icon: Ban, label: 'Canceled' };
     case 'failed':
-      return statusReason === 'unconfirmed'
-        ? { icon: CircleQuestionMark, color: 'accentWarning', label: 'Not confirmed' }
-        : { icon: CircleAlert, color: 'accentDanger', label: 'Failed' };
+      return getFailedStatus(statusReason);
     case 'received':
     case 'scheduled':
       return null;

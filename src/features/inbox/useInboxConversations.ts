@@ -7,19 +7,25 @@ import { createInboxQuery } from '@/features/conversations/queries';
 import { matchesSearch } from '@/lib/text';
 import { useIsOffline } from '@/sync/connection';
 
+import { useUnsentConversations } from './useUnsentConversations';
+
 /** Filters and searches on the server, or among the cached conversations while offline. */
-export function useInboxSearch(filter: InboxFilter, search: string) {
+export function useInboxConversations(filter: InboxFilter, search: string) {
   const isOffline = useIsOffline();
   const query = useInfiniteQuery(
     isOffline ? createInboxQuery('all', '') : createInboxQuery(filter, search),
   );
-  const conversations = isOffline
-    ? query.data?.filter(
-        (conversation) =>
-          FILTER_PREDICATES[filter](conversation) && matchesConversation(conversation, search),
-      )
-    : query.data;
-  return { query, conversations };
+  const isMatch = (conversation: ConversationResponse) =>
+    FILTER_PREDICATES[filter](conversation) && matchesConversation(conversation, search);
+  const listedConversations = isOffline ? query.data?.filter(isMatch) : query.data;
+  const unsentConversations = useUnsentConversations().filter(
+    (conversation) =>
+      isMatch(conversation) && !listedConversations?.some(({ id }) => id === conversation.id),
+  );
+  return {
+    query,
+    conversations: listedConversations && [...unsentConversations, ...listedConversations],
+  };
 }
 
 function matchesConversation(conversation: ConversationResponse, search: string): boolean {
