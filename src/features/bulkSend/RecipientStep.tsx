@@ -26,10 +26,9 @@ export function RecipientStep({ phones, isEditing, onChange, onContinue }: Recip
   const returnsToPreview = isEditing && phones.length > 0;
   useHardwareBack(returnsToPreview, onContinue);
 
-  function toggleRecipient({ id, phone }: Recipient) {
+  function toggleRecipient({ phone }: Recipient) {
     playHaptic('selection');
     if (phones.includes(phone)) return onChange(phones.filter((other) => other !== phone));
-    if (!id) return showToast('Add this number to your contacts first.', 'error');
     if (phones.length === MAX_RECIPIENT_COUNT) return showToast(RECIPIENT_LIMIT_MESSAGE, 'error');
     onChange([...phones, phone]);
   }
@@ -49,6 +48,7 @@ export function RecipientStep({ phones, isEditing, onChange, onContinue }: Recip
         <RecipientPicker
           search={search}
           selectedPhones={phones}
+          requiresContact
           onChangeSearch={setSearch}
           onPress={toggleRecipient}
         />

@@ -21,6 +21,8 @@ interface RecipientPickerProps {
   search: string;
   /** Turns the rows into checkboxes. */
   selectedPhones?: string[];
+  /** Offers no row for a typed number that is not a contact. */
+  requiresContact?: boolean;
   isDisabled?: boolean;
   /** Shown between the search field and the list. */
   children?: ReactNode;
@@ -31,13 +33,14 @@ interface RecipientPickerProps {
 export function RecipientPicker({
   search,
   selectedPhones,
+  requiresContact,
   isDisabled,
   children,
   onChangeSearch,
   onPress,
 }: RecipientPickerProps) {
   const { query, contacts } = useContactSearch(useDebouncedValue(search.trim()));
-  const typedPhone = parsePhoneNumber(search);
+  const typedPhone = !requiresContact && parsePhoneNumber(search);
   const isNewNumber = typedPhone && !contacts?.some(({ phone }) => phone === typedPhone);
 
   function getSelectionProps(phone: string) {
@@ -82,7 +85,11 @@ export function RecipientPicker({
             <EmptyState
               icon={UserSearch}
               title={search ? 'No matching contacts' : 'No contacts yet'}
-              description="Type a full phone number to text someone new."
+              description={
+                requiresContact
+                  ? 'Add or import them in Contacts first.'
+                  : 'Type a full phone number to text someone new.'
+              }
             />
           )
         }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -16,11 +16,13 @@ import { ScrollScreen } from '@/components/common/Screen';
 import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/dialogs';
+import { StackHeader } from '@/components/ui/headers';
 import { Section, SwitchRow } from '@/components/ui/Section';
 import { FormTextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toasts';
 import { countCharacters } from '@/lib/text';
 
+import { SendToContactsButton } from './SendToContactsButton';
 import { cacheTemplate, removeCachedTemplate } from './sync';
 import { TemplateBodyField } from './TemplateBodyField';
 import { TemplatePreview } from './TemplatePreview';
@@ -42,13 +44,13 @@ const templateSchema = z.object({
 });
 
 interface TemplateFormProps {
-  header: ReactNode;
   /** Undefined for a new template. */
   template?: TemplateResponse;
   isAdmin: boolean;
+  onSaved?(template: TemplateResponse): void;
 }
 
-export function TemplateForm({ header, template, isAdmin }: TemplateFormProps) {
+export function TemplateForm({ template, isAdmin, onSaved }: TemplateFormProps) {
   const queryClient = useQueryClient();
   const [newId] = useState(randomUUID);
   const form = useForm({
@@ -73,6 +75,7 @@ export function TemplateForm({ header, template, isAdmin }: TemplateFormProps) {
     },
     onSuccess(savedTemplate) {
       cacheTemplate(queryClient, savedTemplate);
+      onSaved?.(savedTemplate);
       showToast('Template saved');
     },
     onError: (error) => showFormError(form, error),
@@ -86,7 +89,8 @@ export function TemplateForm({ header, template, isAdmin }: TemplateFormProps) {
   });
 
   const isFinished = saving.isSuccess || deletion.isSuccess;
-  useFormExit({ isDirty: form.formState.isDirty, isFinished });
+  const { isDirty } = form.formState;
+  useFormExit({ isDirty, isFinished });
 
   async function confirmDeletion({ id, name, scope }: TemplateResponse) {
     const isConfirmed = await confirmAction({
@@ -98,6 +102,14 @@ export function TemplateForm({ header, template, isAdmin }: TemplateFormProps) {
     if (isConfirmed) deletion.mutate(id);
   }
 
+  const header = (
+    <StackHeader
+      title={template ? 'Edit template' : 'New template'}
+      actions={
+        template && <SendToContactsButton templateId={template.id} hasUnsavedEdits={isDirty} />
+      }
+    />
+  );
   const saveButton = (
     <Button
       label="Save"

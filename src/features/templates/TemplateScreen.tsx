@@ -1,27 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
-import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 
 import type { TemplateResponse } from '@/api/generated';
 import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { Banner } from '@/components/ui/Banner';
-import { IconButton } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/headers';
 import { EmptyState } from '@/components/ui/placeholders';
 import { currentUserQuery } from '@/features/account/queries';
-import { getBulkSendHref } from '@/features/bulkSend/navigation';
 
 import { templatesQuery } from './queries';
+import { SendToContactsButton } from './SendToContactsButton';
+import { useSetCreatedTemplate } from './templateCreation';
 import { TemplateForm } from './TemplateForm';
 import { TemplatePreview } from './TemplatePreview';
 
 export function NewTemplateScreen() {
   const isAdmin = useQuery(currentUserQuery).data?.role === 'admin';
-  return <TemplateForm header={<StackHeader title="New template" />} isAdmin={isAdmin} />;
+  return <TemplateForm isAdmin={isAdmin} onSaved={useSetCreatedTemplate()} />;
 }
 
 export function TemplateScreen({ templateId }: { templateId: string }) {
@@ -43,15 +41,8 @@ export function TemplateScreen({ templateId }: { templateId: string }) {
       </ScrollScreen>
     );
   }
-  const sendButton = (
-    <IconButton
-      icon={Send}
-      label="Send to contacts"
-      variant="secondary"
-      onPress={() => router.push(getBulkSendHref(templateId))}
-    />
-  );
   if (template.scope === 'team' && !isAdmin) {
+    const sendButton = <SendToContactsButton templateId={templateId} />;
     return (
       <ScrollScreen header={<StackHeader title={template.name} actions={sendButton} />}>
         <Banner icon={Lock} color="textSecondary" title="Only admins can edit team templates." />
@@ -59,6 +50,5 @@ export function TemplateScreen({ templateId }: { templateId: string }) {
       </ScrollScreen>
     );
   }
-  const header = <StackHeader title="Edit template" actions={sendButton} />;
-  return <TemplateForm header={header} template={template} isAdmin={isAdmin} />;
+  return <TemplateForm template={template} isAdmin={isAdmin} />;
 }

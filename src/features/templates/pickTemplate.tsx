@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -14,6 +13,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/theme/tokens';
 
 import { templatesQuery } from './queries';
+import { promptNewTemplate } from './templateCreation';
 import { searchTemplates } from './templateSearch';
 import { TemplateSections } from './TemplateSections';
 import type { VariableValues } from './variables';
@@ -29,7 +29,7 @@ interface PickerOptions {
 
 type PickerResult = TemplateResponse | 'create';
 
-/** Opens the template picker. Resolves to the chosen template, or undefined. */
+/** Opens the template picker. Resolves to the chosen or newly written template, or undefined. */
 export async function pickTemplate(
   options: PickerOptions = {},
 ): Promise<TemplateResponse | undefined> {
@@ -37,9 +37,7 @@ export async function pickTemplate(
   const result = await showDialog<PickerResult>(title, (close) => (
     <TemplatePicker {...options} onClose={close} />
   ));
-  if (result !== 'create') return result;
-  router.push('/templates/new');
-  return undefined;
+  return result === 'create' ? promptNewTemplate() : result;
 }
 
 function TemplatePicker({
