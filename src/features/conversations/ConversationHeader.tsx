@@ -1,8 +1,12 @@
+import { router } from 'expo-router';
+
 import type { ConversationResponse } from '@/api/generated';
 import { StatusLabel } from '@/components/ui/Badge';
+import { InlineButton } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/headers';
 import { CallButton } from '@/features/calls/CallButton';
 import { ContactDetailsButton } from '@/features/contacts/ContactDetailsButton';
+import { getEditContactHref } from '@/features/contacts/navigation';
 import { CrmBadge } from '@/features/crm/CrmBadge';
 
 import { CHANNEL_LABELS, getConversationTitle } from './labels';
@@ -17,6 +21,12 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         <>
           <StatusLabel {...CHANNEL_LABELS[conversation.channel]} />
           <CrmBadge contacts={contacts} />
+          {client && !client.name && (
+            <InlineButton
+              label="Add name"
+              onPress={() => router.push(getEditContactHref(client.id))}
+            />
+          )}
         </>
       }
       actions={

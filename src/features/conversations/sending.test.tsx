@@ -145,6 +145,18 @@ test('an opted-out contact disables the composer', async () => {
   expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
 });
 
+test('a failed text loses Retry when the contact opts out', async () => {
+  server.messages = [buildMessage(conversation, { status: 'failed' })];
+  await openConversation();
+  await screen.findByRole('button', { name: 'Retry' });
+
+  const contact = { ...conversation.contacts[0], optedOut: true, version: 2 };
+  act(() => server.publish({ type: 'contact.updated', contact }));
+  await advanceTime(100);
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 test('an unconfirmed text warns that the client may have it', async () => {
   server.messages = [buildMessage(conversation, { status: 'failed', statusReason: 'unconfirmed' })];
 
@@ -159,4 +171,15 @@ test('the header shows whether the contact is in the firm’s CRM', async () => 
   await openConversation();
 
   expect(await screen.findByText('Not in CRM')).toBeVisible();
+});
+
+test('the header of an unknown number leads to its name field', async () => {
+  const contact = buildContact({ name: null, firstName: null });
+  conversation.contacts = [contact];
+  server.on('GET /contacts/:id', () => contact);
+  await openConversation();
+
+  await pressButton('Add name');
+
+  expect(screen.getByLabelText('Full name')).toBeVisible();
 });

@@ -10,6 +10,7 @@ import { MAX_BODY_LENGTH } from '@/features/templates/variables';
 import { countCharacters } from '@/lib/text';
 
 import { getWindowEnd, useIsWindowClosed } from '../chatWindow';
+import { canBeMessaged } from '../consent';
 import { promptSchedule } from '../scheduling/promptSchedule';
 import { ClosedWindowNotice } from './ClosedWindowNotice';
 import { ComposerTools } from './ComposerTools';
@@ -24,7 +25,7 @@ export function ClientComposer({ conversation }: { conversation: ConversationRes
   const draft = useClientDraft(conversation);
   const isPreparing = useIsPreparingAttachments(conversation.id);
   const isWindowClosed = useIsWindowClosed(conversation);
-  const lacksConsent = conversation.contacts.some(({ optedOut, blocked }) => optedOut || blocked);
+  const lacksConsent = !conversation.contacts.every(canBeMessaged);
   if (isWindowClosed && !lacksConsent)
     return <ClosedWindowNotice conversation={conversation} values={draft.values} />;
 

@@ -9,14 +9,15 @@ import { getContactName } from '@/features/contacts/contactName';
 import { joinNames } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 
+import { canBeMessaged } from '../consent';
 import { getShortName } from '../labels';
 import { useStartConversation } from '../useStartConversation';
 
 /** For a conversation in which at least one of `contacts` is opted out or blocked. */
 export function ConsentBanner({ contacts }: { contacts: ContactResponse[] }) {
   const { mutate: startConversation, isPending } = useStartConversation('replace');
-  const unreachableContacts = contacts.filter(({ optedOut, blocked }) => optedOut || blocked);
-  const otherContacts = contacts.filter((contact) => !unreachableContacts.includes(contact));
+  const unreachableContacts = contacts.filter((contact) => !canBeMessaged(contact));
+  const otherContacts = contacts.filter(canBeMessaged);
   const isOptedOut = unreachableContacts.some(({ optedOut }) => optedOut);
   const groupDescription = `This group can’t be texted while it includes ${joinNames(unreachableContacts.map(getContactName))}.`;
   const contactDescription = isOptedOut ? 'They can text START to hear from you again.' : undefined;

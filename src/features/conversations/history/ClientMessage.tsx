@@ -14,6 +14,7 @@ import { StatusLabel, type StatusProps } from '@/components/ui/Badge';
 import { showMenu } from '@/components/ui/dialogs';
 import { getContactName } from '@/features/contacts/contactName';
 
+import { canBeMessaged } from '../consent';
 import { getScheduledMessageHref } from '../navigation';
 import { useCancelScheduledMessage } from '../scheduling/useCancelScheduledMessage';
 import { MessageFooter } from './MessageFooter';
@@ -82,13 +83,14 @@ export const ClientMessage = memo(function ClientMessage({
   );
 }, arePropsEqual);
 
-/** Each message changes its contact's `lastContactAt`, but a bubble only shows contacts' names. */
+/** Each message changes its contact's `lastContactAt`, which no bubble shows. */
 function arePropsEqual(previous: ClientMessageProps, next: ClientMessageProps): boolean {
-  const replaceContactsWithNames = ({ contacts, ...props }: ClientMessageProps) => ({
+  const getComparedProps = ({ contacts, ...props }: ClientMessageProps) => ({
     ...props,
+    hasConsent: contacts.every(canBeMessaged),
     names: contacts
       .flatMap(({ id, name, firstName, phone }) => [id, name, firstName, phone])
       .join(),
   });
-  return shallow(replaceContactsWithNames(previous), replaceContactsWithNames(next));
+  return shallow(getComparedProps(previous), getComparedProps(next));
 }

@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/Layout';
 import { formatTime } from '@/lib/dates';
 
 import { cacheMessage } from '../cache';
+import { canBeMessaged } from '../consent';
 import { getScheduledMessageHref } from '../navigation';
 import { getScheduledStatus, listDeliveryStatuses, STATUS_EXPLANATIONS } from './deliveryStatus';
 
@@ -31,7 +32,7 @@ export function MessageFooter({ message, contacts }: MessageFooterProps) {
     );
   }
   const explanation = message.statusReason && STATUS_EXPLANATIONS[message.statusReason];
-  const isFailed = message.status === 'failed';
+  const canRetry = message.status === 'failed' && contacts.every(canBeMessaged);
   return (
     <>
       <MessageTime>{formatTime(message.occurredAt)}</MessageTime>
@@ -39,10 +40,10 @@ export function MessageFooter({ message, contacts }: MessageFooterProps) {
         <StatusLabel key={status.label} {...status} />
       ))}
       {message.archivedAt && <StatusLabel icon={ShieldCheck} label="Archived" />}
-      {(explanation || isFailed) && (
+      {(explanation || canRetry) && (
         <Row justify="flex-end" style={styles.outcome}>
           {explanation && <StatusLabel label={explanation} />}
-          {isFailed && <RetryButton messageId={message.id} />}
+          {canRetry && <RetryButton messageId={message.id} />}
         </Row>
       )}
     </>
@@ -58,5 +59,5 @@ function RetryButton({ messageId }: { messageId: string }) {
   return <InlineButton label="Retry" disabled={retry.isPending} onPress={() => retry.mutate()} />;
 }
 
-// One item of the footer's row, so that Retry wraps together with its cause.
-const styles = StyleSheet.create({ outcome: { flexShrink: 1 } });
+// A line of its own, so that Retry stays beside its cause.
+const styles = StyleSheet.create({ outcome: { width: '100%' } });

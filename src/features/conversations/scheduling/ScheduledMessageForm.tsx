@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -10,6 +11,7 @@ import {
   type MessageResponse,
 } from '@/api/generated';
 import { showFormError } from '@/components/common/forms';
+import { ScrollScreen } from '@/components/common/Screen';
 import { useFormExit } from '@/components/common/useFormExit';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -35,11 +37,12 @@ const editSchema = z.object({
 });
 
 interface ScheduledMessageFormProps {
+  header: ReactNode;
   message: MessageResponse;
   scheduledFor: string;
 }
 
-export function ScheduledMessageForm({ message, scheduledFor }: ScheduledMessageFormProps) {
+export function ScheduledMessageForm({ header, message, scheduledFor }: ScheduledMessageFormProps) {
   const queryClient = useQueryClient();
   const { cancellation, confirmCancellation } = useCancelScheduledMessage(message.id);
   const form = useForm({
@@ -70,8 +73,17 @@ export function ScheduledMessageForm({ message, scheduledFor }: ScheduledMessage
     else saving.mutate({ body, scheduledFor: sendTime.toISOString(), cancelsOnReply });
   }
 
+  const saveButton = (
+    <Button
+      label="Save"
+      disabled={!isScheduled}
+      isBusy={saving.isPending}
+      onPress={form.handleSubmit(saveEdits)}
+    />
+  );
+  const attachmentCount = message.attachments.length;
   return (
-    <>
+    <ScrollScreen header={header} actions={saveButton}>
       {!isScheduled && !isFinished && (
         <Banner
           icon={Clock}
@@ -79,7 +91,17 @@ export function ScheduledMessageForm({ message, scheduledFor }: ScheduledMessage
           title={`This message ${message.status === 'canceled' ? 'was canceled' : 'has gone out'} and can’t be changed.`}
         />
       )}
-      <FormTextField control={form.control} name="body" label="Message" multiline />
+      <FormTextField
+        control={form.control}
+        name="body"
+        label="Message"
+        hint={
+          attachmentCount > 0
+            ? `Goes out with ${formatCount(attachmentCount, 'attachment')}.`
+            : undefined
+        }
+        multiline
+      />
       <TermHint text={editedBody} />
       <Controller
         control={form.control}
@@ -93,18 +115,12 @@ export function ScheduledMessageForm({ message, scheduledFor }: ScheduledMessage
         )}
       />
       <Button
-        label="Save"
-        disabled={!isScheduled}
-        isBusy={saving.isPending}
-        onPress={form.handleSubmit(saveEdits)}
-      />
-      <Button
         label="Cancel message"
         variant="secondaryDanger"
         disabled={!isScheduled}
         isBusy={cancellation.isPending}
         onPress={confirmCancellation}
       />
-    </>
+    </ScrollScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
 
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/ui/headers';
 import { EmptyState } from '@/components/ui/placeholders';
@@ -17,17 +17,19 @@ interface ScheduledMessageScreenProps {
 export function ScheduledMessageScreen({ conversationId, messageId }: ScheduledMessageScreenProps) {
   const query = useInfiniteQuery(createMessagesQuery(conversationId));
   const message = query.data?.find(({ id }) => id === messageId);
+  const header = <StackHeader title="Scheduled message" />;
+  if (message?.scheduledFor) {
+    return (
+      <ScheduledMessageForm header={header} message={message} scheduledFor={message.scheduledFor} />
+    );
+  }
   return (
-    <ScrollScreen header={<StackHeader title="Scheduled message" />}>
-      <QueryContent query={query}>
-        {() =>
-          message?.scheduledFor ? (
-            <ScheduledMessageForm message={message} scheduledFor={message.scheduledFor} />
-          ) : (
-            <EmptyState icon={Clock} title="This message isn’t scheduled" />
-          )
-        }
-      </QueryContent>
+    <ScrollScreen header={header}>
+      {query.data ? (
+        <EmptyState icon={Clock} title="This message isn’t scheduled" />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
     </ScrollScreen>
   );
 }

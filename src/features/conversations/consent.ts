@@ -1,0 +1,5 @@
+import type { ContactResponse } from '@/api/generated';
+
+export function canBeMessaged({ optedOut, blocked }: ContactResponse): boolean {
+  return !optedOut && !blocked;
+}
