@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { ContactResponse } from '@/api/generated';
 import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
+import { ScrollScreen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/TextField';
 
@@ -16,36 +17,54 @@ import {
   type ContactValues,
 } from './contactSchema';
 import { cacheContact } from './sync';
+import { useFirstNameReset } from './useFirstNameReset';
 
 interface ContactFormProps {
+  header: ReactNode;
+  /** Undefined for a new contact. */
   contact?: ContactResponse;
+  initialValues?: Partial<ContactValues>;
   saveContact(values: ContactValues): Promise<ContactResponse>;
   onSaved(contact: ContactResponse): void;
 }
 
-export function ContactForm({ contact, saveContact, onSaved }: ContactFormProps) {
+export function ContactForm({
+  header,
+  contact,
+  initialValues,
+  saveContact,
+  onSaved,
+}: ContactFormProps) {
   const queryClient = useQueryClient();
   const form = useForm({
     resolver: zodResolver(contactSchema),
-    defaultValues: getContactValues(contact),
+    defaultValues: { ...getContactValues(contact), ...initialValues },
   });
-  const save = useMutation({
+  useFirstNameReset(form);
+  const saving = useMutation({
     mutationFn: saveContact,
     onSuccess: (savedContact) => cacheContact(queryClient, savedContact),
     onError: (error) => showFormError(form, error),
   });
-  useDiscardConfirmation(form.formState.isDirty && !save.isSuccess);
+  useDiscardConfirmation(form.formState.isDirty && !saving.isSuccess);
   // An effect, so that the discard confirmation is off before the screen closes.
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
-    if (save.data) handleSaved(save.data);
-  }, [save.data]);
+    if (saving.data) handleSaved(saving.data);
+  }, [saving.data]);
 
   const lockHint = contact && getLockHint(contact);
   const isChatNetworkIdLocked = Boolean(lockHint && contact?.chatNetworkId);
   const textProps = { control: form.control, maxLength: MAX_TEXT_LENGTH, autoCorrect: false };
+  const saveButton = (
+    <Button
+      label="Save"
+      isBusy={saving.isPending}
+      onPress={form.handleSubmit((values) => saving.mutate(values))}
+    />
+  );
   return (
-    <>
+    <ScrollScreen header={header} actions={saveButton}>
       <FormTextField {...textProps} name="name" label="Full name" autoCapitalize="words" />
       <FormTextField
         {...textProps}
@@ -73,12 +92,7 @@ export function ContactForm({ contact, saveContact, onSaved }: ContactFormProps)
         readOnly={isChatNetworkIdLocked}
         autoCapitalize="none"
       />
-      <Button
-        label="Save"
-        isBusy={save.isPending}
-        onPress={form.handleSubmit((values) => save.mutate(values))}
-      />
-    </>
+    </ScrollScreen>
   );
 }
 

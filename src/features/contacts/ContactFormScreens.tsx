@@ -4,39 +4,44 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { createContact, updateContact } from '@/api/generated';
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { navigateBack, StackHeader } from '@/components/ui/headers';
 
 import { ContactForm } from './ContactForm';
 import { getContactHref } from './navigation';
 import { createContactQuery } from './queries';
+import { isPhoneFragment } from './useContactSearch';
 
-export function NewContactScreen() {
+/** `search` is the name or number that the contact list did not find. */
+export function NewContactScreen({ search = '' }: { search?: string }) {
   const [id] = useState(randomUUID);
   return (
-    <ScrollScreen header={<StackHeader title="New contact" />}>
-      <ContactForm
-        saveContact={(values) => createContact({ body: { id, ...values } })}
-        onSaved={(contact) => router.replace(getContactHref(contact.id))}
-      />
-    </ScrollScreen>
+    <ContactForm
+      header={<StackHeader title="New contact" />}
+      initialValues={isPhoneFragment(search) ? { phone: search } : { name: search }}
+      saveContact={(values) => createContact({ body: { id, ...values } })}
+      onSaved={(contact) => router.replace(getContactHref(contact.id))}
+    />
   );
 }
 
 export function EditContactScreen({ contactId }: { contactId: string }) {
   const contactQuery = useQuery(createContactQuery(useQueryClient(), contactId));
+  const header = <StackHeader title="Edit contact" />;
+  if (!contactQuery.data) {
+    return (
+      <ScrollScreen header={header}>
+        <QueryPlaceholder query={contactQuery} />
+      </ScrollScreen>
+    );
+  }
   return (
-    <ScrollScreen header={<StackHeader title="Edit contact" />}>
-      <QueryContent query={contactQuery}>
-        {(contact) => (
-          <ContactForm
-            contact={contact}
-            saveContact={(body) => updateContact({ path: { contact_id: contactId }, body })}
-            onSaved={navigateBack}
-          />
-        )}
-      </QueryContent>
-    </ScrollScreen>
+    <ContactForm
+      header={header}
+      contact={contactQuery.data}
+      saveContact={(body) => updateContact({ path: { contact_id: contactId }, body })}
+      onSaved={navigateBack}
+    />
   );
 }

@@ -68,7 +68,10 @@ function EmptyContacts({ search }: { search: string }) {
         icon={UserSearch}
         title={`No results for “${search}”`}
         description="Check the spelling, or try part of the number."
-        action={{ label: 'Add a contact', onPress: openNewContact }}
+        action={{
+          label: 'Add a contact',
+          onPress: () => router.push({ pathname: '/contacts/new', params: { search } }),
+        }}
       />
     );
   }

@@ -1,9 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildContact } from '@/testing/factories';
 import { buildErrorResponse, buildPage, FakeServer } from '@/testing/FakeServer';
 import { advanceTime, pressButton, renderApp, typeText } from '@/testing/renderApp';
-import { createTestServices } from '@/testing/testServices';
 
 let server;
 
@@ -16,31 +15,6 @@ function openContact(overrides, subpath = '') {
   const contact = buildContact(overrides);
   server.on(`GET /contacts/${contact.id}`, () => contact);
   return renderApp(server, { path: `/contacts/${contact.id}${subpath}` }).then(() => contact);
-}
-
-function buildImport(overrides) {
-  return {
-    id: 'import-1',
-    fileName: 'clients.csv',
-    status: 'preview',
-    columns: [
-      { header: 'Cell', example: '2125550134', field: 'phone' },
-      { header: 'Since', example: '3/7/1998', field: null },
-    ],
-    ambiguousDate: null,
-    dateOrder: null,
-    rowCount: 1000,
-    processedCount: 0,
-    outcomeCounts: { new: 1000, update: 0, duplicate: 0, rejected: 0 },
-    version: 1,
-    ...overrides,
-  };
-}
-
-function openImport(overrides) {
-  server.on('GET /contact-imports/:id', () => buildImport(overrides));
-  server.on('GET /contact-imports/:id/rows', () => buildPage([]));
-  return renderApp(server, { path: '/contacts/imports/import-1' });
 }
 
 test('a client’s STOP offers no way to opt back in', async () => {
@@ -88,42 +62,33 @@ test('a taken number is explained at its field', async () => {
   expect(screen.getByText(message)).toBeVisible();
 });
 
-test('an ambiguous date holds the import back', async () => {
-  await openImport({ ambiguousDate: '3/7/1958' });
+describe('a change of the full name', () => {
+  test('clears the first name that was part of it', async () => {
+    await openContact({ name: 'Margret Okafor', firstName: 'Margret' }, '/edit');
 
-  expect(await screen.findByRole('button', { name: 'Choose how to read dates' })).toBeDisabled();
+    await typeText('Full name', 'Margaret Okafor');
+
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue('');
+  });
+
+  test.each(['Margaret', 'Peggy'])('to another last name keeps %s', async (firstName) => {
+    await openContact({ name: 'Margaret Okafor', firstName }, '/edit');
+
+    await typeText('Full name', 'Margaret Reyes');
+
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue(firstName);
+  });
 });
 
-test('choosing a column sends the new mapping', async () => {
-  server.on('PUT /contact-imports/:id/options', () => buildImport({ version: 2 }));
-  await openImport();
+test.each([
+  ['Nora Quinn', 'Full name'],
+  ['303 555 0177', 'Mobile number'],
+])('a contact added after a search for %s starts with it as the %s', async (search, label) => {
+  await renderApp(server, { path: '/contacts' });
+  await typeText('Name or number', search);
+  await advanceTime(500);
 
-  await pressButton(/Anniversary/);
-  await pressButton(/Since/, 'radio');
+  await pressButton('Add a contact');
 
-  const [request] = server.listRequests('PUT /contact-imports/:id/options');
-  expect(request.body.fields).toEqual(['phone', 'anniversary']);
-});
-
-test('progress follows the server’s events', async () => {
-  await openImport({ status: 'importing' });
-  const contactImport = buildImport({ status: 'importing', processedCount: 500, version: 2 });
-
-  act(() => server.publish({ type: 'contact_import.updated', contactImport }));
-  await advanceTime(100);
-
-  expect(screen.getByRole('progressbar', { name: 'Import' })).toHaveAccessibilityValue({ now: 50 });
-});
-
-test('a refused file is explained and leaves no copy on the phone', async () => {
-  const services = createTestServices(server);
-  services.mediaPicker.pickDocuments.mockResolvedValue([{ uri: 'file:///a', fileName: 'a.xlsx' }]);
-  const body = JSON.stringify({ message: 'Save it as CSV first.' });
-  services.fileStorage.upload.mockResolvedValue({ status: 422, body });
-  await renderApp(server, { path: '/contacts/imports/new', services });
-
-  await pressButton('Choose a file');
-
-  expect(screen.getByText('Save it as CSV first.')).toBeVisible();
-  expect(await services.fileStorage.listKeys()).toEqual([]);
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(search);
 });

@@ -19,6 +19,10 @@ export function useContactSearch(search: string) {
 }
 
 export function matchesContact({ name, phone }: ContactResponse, search: string): boolean {
-  if (PHONE_FRAGMENT.test(search) && phone.includes(search.replace(/\D/g, ''))) return true;
+  if (isPhoneFragment(search) && phone.includes(search.replace(/\D/g, ''))) return true;
   return matchesSearch(name ?? '', search);
+}
+
+export function isPhoneFragment(search: string): boolean {
+  return PHONE_FRAGMENT.test(search);
 }
