@@ -27,7 +27,11 @@ export function RecipientPreview({ draft }: { draft: AutomationDraft }) {
           <LargeRunBanner preview={preview} />
           <Section
             title={draft.enabled ? 'Next recipients' : 'Next recipients, once it’s on'}
-            footer={`${formatCount(preview.recipientCount, 'recipient')} in all.`}
+            footer={
+              preview.recipientCount > 0
+                ? `${formatCount(preview.recipientCount, 'recipient')} in all.`
+                : undefined
+            }
           >
             {preview.nextRecipients.map(renderRecipient)}
             {preview.recipientCount === 0 && (

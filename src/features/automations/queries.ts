@@ -1,4 +1,4 @@
-import { keepPreviousData, queryOptions, skipToken } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions } from '@tanstack/react-query';
 
 import {
   listAutomations,
@@ -17,11 +17,11 @@ export const automationsQuery = queryOptions({
     fetchAllPages((cursor) => listAutomations({ query: { cursor }, signal })),
 });
 
-export function createPreviewQuery(draft: AutomationDraft | undefined) {
+export function createPreviewQuery(draft: AutomationDraft) {
   return queryOptions({
     ...TEMPORARY_QUERY,
     queryKey: [...RECIPIENTS_KEY, 'preview', draft],
-    queryFn: draft ? ({ signal }) => previewAutomation({ body: draft, signal }) : skipToken,
+    queryFn: ({ signal }) => previewAutomation({ body: draft, signal }),
     placeholderData: keepPreviousData,
     staleTime: 0,
   });
