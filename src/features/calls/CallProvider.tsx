@@ -4,7 +4,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getErrorMessage } from '@/api/errors';
 import { closeDialog } from '@/components/ui/dialogs';
 import { showToast } from '@/components/ui/toasts';
 import { useServices } from '@/services/context';
@@ -23,8 +22,8 @@ function showCallScreen(): void {
   router.navigate(ACTIVE_CALL_PATH);
 }
 
-function showError(error: unknown): void {
-  showToast(getErrorMessage(error), 'error');
+function showError(message: string): void {
+  showToast(message, 'error');
 }
 
 /** Places and receives calls for the signed-in user, and shows the return bar above `children`. */

@@ -1,10 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CompactText } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { playHaptic } from '@/lib/haptics';
 import { radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
+
+import { useKeySize } from './sizes';
 
 const KEY_ROWS = ['123', '456', '789', '*0#'];
 const KEY_LETTERS: Record<string, string> = {
@@ -18,17 +20,6 @@ const KEY_LETTERS: Record<string, string> = {
   9: 'WXYZ',
 };
 const KEY_LABELS: Record<string, string> = { '*': 'Star', '#': 'Pound' };
-
-/** True on a small phone, and with large text. */
-export function useIsSpaceLimited(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height < 740 || fontScale > 1.3;
-}
-
-/** The diameter of keys and round call buttons. */
-export function useKeySize(): number {
-  return useIsSpaceLimited() ? 54 : 68;
-}
 
 interface KeypadProps {
   /** Whether a long press on 0 enters the + of an international number. */

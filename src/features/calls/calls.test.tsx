@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 
 import { buildContact, buildConversation, buildUser } from '@/testing/factories';
 import { buildPage, FakeServer } from '@/testing/FakeServer';
 import { advanceTime, pressButton, renderApp, typeText } from '@/testing/renderApp';
 import { buildCall, buildCallLeg, buildIncomingCall, FakeCallRoutes } from '@/testing/testCalls';
+
+const DECLINED_TRANSFER = { toName: 'Jordan Park', status: 'ended', endReason: 'declined' };
 
 let server, routes;
 
@@ -176,6 +178,54 @@ describe('an active call', () => {
 
     expect(screen.getByText('Your cell didn’t answer')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'End call' })).toBeOnTheScreen();
+  });
+
+  test('reports a failed transfer while it is minimized', async () => {
+    await startActiveCall();
+    await pressButton('Minimize call');
+
+    await changeCall({ transfer: DECLINED_TRANSFER });
+
+    expect(screen.getByText('Jordan Park didn’t take the call')).toBeOnTheScreen();
+  });
+
+  test('does not report a failed transfer again when the user returns to it', async () => {
+    await startActiveCall();
+    await changeCall({ transfer: DECLINED_TRANSFER });
+    await advanceTime(10_000);
+    await pressButton('Minimize call');
+
+    await pressButton(/^Return to call/);
+    await pressButton('Mute');
+
+    expect(screen.queryByText('Jordan Park didn’t take the call')).toBeNull();
+  });
+
+  test('does not report a transfer that the user canceled', async () => {
+    await startActiveCall();
+
+    await changeCall({ transfer: { ...DECLINED_TRANSFER, endReason: 'hung_up' } });
+
+    expect(screen.queryByText('Jordan Park didn’t take the call')).toBeNull();
+  });
+
+  test('can be muted while the cell rings', async () => {
+    await startActiveCall();
+    await changeCall({ cellLeg: buildCallLeg({ kind: 'phone', status: 'ringing' }) });
+
+    await pressButton('Mute');
+
+    expect(routes.call.ownLeg.isMuted).toBe(true);
+  });
+
+  test('closes its keypad on Android’s back', async () => {
+    await startActiveCall();
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('Keypad');
+
+    act(() => void addListener.mock.lastCall[1]());
+
+    expect(screen.getByRole('button', { name: 'Mute' })).toBeOnTheScreen();
   });
 });
 

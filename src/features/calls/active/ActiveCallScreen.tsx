@@ -7,9 +7,11 @@ import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareBack } from '@/components/common/useHardwareBack';
 import { StatusLabel } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
 import { navigateBack } from '@/components/ui/headers';
+import { HeaderTextGroup } from '@/components/ui/Text';
 import { colorsByScheme, spacing } from '@/theme/tokens';
 import { ColorSchemeContext } from '@/theme/useColors';
 
@@ -19,7 +21,8 @@ import { useCurrentCall, type CurrentCall } from '../session/currentCall';
 import { CallControls } from './CallControls';
 import { CallFooter } from './CallFooter';
 import { CallIdentity } from './CallIdentity';
-import { CallProgress, findPendingAttempt } from './CallProgress';
+import { CallProgress } from './CallProgress';
+import { hasPendingHandoff } from './callStatus';
 import { InCallKeypad } from './InCallKeypad';
 
 /** The incoming, active and just-ended call. It is dark in both themes. */
@@ -55,25 +58,24 @@ function CallContent({ current }: { current: CurrentCall }) {
   const { phase, call } = current;
   const hasControls = phase === 'connecting' || phase === 'connected' || phase === 'reconnecting';
   const isKeypadOpen = hasControls && isKeypadRequested;
-  const hasPendingAttempt = hasControls && call !== null && findPendingAttempt(call) !== undefined;
+  const hasProgress = hasControls && hasPendingHandoff(current);
+  const closeKeypad = () => setIsKeypadRequested(false);
+  useHardwareBack(isKeypadOpen, closeKeypad);
   return (
     <>
-      <View style={styles.header}>
+      <HeaderTextGroup style={styles.header}>
         <IconButton icon={ChevronDown} label="Minimize call" onPress={navigateBack} />
         {hasControls && call && <RegionLabel regionId={call.region} />}
-      </View>
+      </HeaderTextGroup>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <CallIdentity current={current} isCompact={isKeypadOpen || hasPendingAttempt} />
-        {hasControls && call && <CallProgress call={call} />}
+        <CallIdentity current={current} isCompact={isKeypadOpen || hasProgress} />
+        {hasProgress && call && <CallProgress call={call} />}
         {isKeypadOpen && <InCallKeypad callId={current.id} />}
         {hasControls && !isKeypadOpen && (
           <CallControls current={current} onOpenKeypad={() => setIsKeypadRequested(true)} />
         )}
       </ScrollView>
-      <CallFooter
-        current={current}
-        onCloseKeypad={isKeypadOpen ? () => setIsKeypadRequested(false) : undefined}
-      />
+      <CallFooter current={current} onCloseKeypad={isKeypadOpen ? closeKeypad : undefined} />
     </>
   );
 }

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 
 import { useCallController } from '../session/context';
 import type { CurrentCall } from '../session/currentCall';
-import { canChangeCall } from './callStatus';
+import { canChangeCall, hasPendingHandoff } from './callStatus';
 import { RoundButton } from './RoundButton';
 import { TransferSheet } from './TransferSheet';
 import { useCallRequest } from './useCallRequest';
@@ -33,27 +33,42 @@ export function CallControls({ current, onOpenKeypad }: CallControlsProps) {
   const isLocked = !canChangeCall(current);
   const isHolding = call?.state === 'on_hold' && !call.isHeldByOtherParty;
   const isInternal = call?.direction === 'internal';
+  const muteButton = (
+    <RoundButton
+      icon={MicOff}
+      label={isMuted ? 'Unmute' : 'Mute'}
+      isOn={isMuted}
+      onPress={() => controller.setMuted(!isMuted)}
+    />
+  );
+  const speakerButton = (
+    <RoundButton
+      icon={Volume2}
+      label={isSpeakerOn ? 'Speaker on' : 'Speaker'}
+      isOn={isSpeakerOn}
+      onPress={() => controller.setSpeaker(!isSpeakerOn)}
+    />
+  );
+  // One row, so that the handoff's card fits on a small phone and with large text.
+  if (hasPendingHandoff(current)) {
+    return (
+      <View style={styles.row}>
+        {muteButton}
+        {speakerButton}
+      </View>
+    );
+  }
   return (
     <Column gap="xl">
       <View style={styles.row}>
-        <RoundButton
-          icon={MicOff}
-          label={isMuted ? 'Unmute' : 'Mute'}
-          isOn={isMuted}
-          onPress={() => controller.setMuted(!isMuted)}
-        />
+        {muteButton}
         <RoundButton
           icon={Grip}
           label="Keypad"
           disabled={isLocked || isInternal}
           onPress={onOpenKeypad}
         />
-        <RoundButton
-          icon={Volume2}
-          label={isSpeakerOn ? 'Speaker on' : 'Speaker'}
-          isOn={isSpeakerOn}
-          onPress={() => controller.setSpeaker(!isSpeakerOn)}
-        />
+        {speakerButton}
       </View>
       <View style={styles.row}>
         <RoundButton
@@ -64,10 +79,7 @@ export function CallControls({ current, onOpenKeypad }: CallControlsProps) {
           onPress={() => hold.mutate(!isHolding)}
         />
         <RecordButton callId={id} isRecording={call?.isRecording === true} disabled={isLocked} />
-        <TransferButton
-          callId={id}
-          disabled={isLocked || isInternal || call?.cellLeg?.status === 'ringing'}
-        />
+        <TransferButton callId={id} disabled={isLocked || isInternal} />
       </View>
     </Column>
   );

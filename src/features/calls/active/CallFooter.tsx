@@ -21,7 +21,7 @@ import { isCallable } from '../labels';
 import { useCallController } from '../session/context';
 import type { CurrentCall } from '../session/currentCall';
 import { useMicrophoneCheck } from '../useMicrophoneCheck';
-import { canChangeCall } from './callStatus';
+import { canChangeCall, hasPendingHandoff } from './callStatus';
 import { RoundButton } from './RoundButton';
 import { useCallRequest } from './useCallRequest';
 
@@ -68,7 +68,7 @@ export function CallFooter({ current, onCloseKeypad }: CallFooterProps) {
           style={styles.pill}
         />
       ) : (
-        <MoveToCellButton current={current} />
+        !hasPendingHandoff(current) && <MoveToCellButton current={current} />
       )}
       {/* The light theme's red, which is the one that people know from a phone. */}
       <ColorSchemeContext value="light">
@@ -127,7 +127,7 @@ function MoveToCellButton({ current }: { current: CurrentCall }) {
         label="Move to cell"
         variant="secondary"
         isBusy={move.isPending}
-        disabled={!canChangeCall(current) || current.call?.cellLeg?.status === 'ringing'}
+        disabled={!canChangeCall(current)}
         onPress={() => (needsCellNumber ? setIsSetupOpen(true) : move.mutate())}
         style={styles.pill}
       />

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
-import { CompactText, Text } from '@/components/ui/Text';
+import { CompactText, HeaderTextGroup, Text } from '@/components/ui/Text';
 import { formatPhoneNumber } from '@/lib/phoneNumbers';
 import { spacing } from '@/theme/tokens';
 
-import { useIsSpaceLimited } from '../Keypad';
+import { useIsSpaceLimited } from '../sizes';
 import { getPartyName } from '../labels';
 import type { CurrentCall } from '../session/currentCall';
 import { getStatusText } from './callStatus';
@@ -21,7 +21,7 @@ export function CallIdentity({ current, isCompact }: { current: CurrentCall; isC
   const isSpaceLimited = useIsSpaceLimited();
   const hasAvatar = !isCompact && (!isSpaceLimited || phase === 'incoming' || phase === 'ended');
   return (
-    <Column gap="lg" style={[styles.centered, hasAvatar && styles.spaced]}>
+    <HeaderTextGroup style={[styles.identity, hasAvatar && styles.spaced]}>
       {hasAvatar && <Avatar name={party.name} size={96} />}
       <Column gap="xs" style={styles.centered}>
         <CompactText role="heading" variant="largeTitle" align="center" numberOfLines={2}>
@@ -56,11 +56,12 @@ export function CallIdentity({ current, isCompact }: { current: CurrentCall; isC
           </Column>
         )}
       </Column>
-    </Column>
+    </HeaderTextGroup>
   );
 }
 
 const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: spacing.lg },
   centered: { alignItems: 'center' },
   spaced: { paddingTop: spacing.lg },
   recording: { marginTop: spacing.xs },

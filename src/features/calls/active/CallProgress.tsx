@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
-import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -12,7 +11,6 @@ import {
   type CallResponse,
   type CallTransferResponse,
 } from '@/api/generated';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
@@ -23,46 +21,19 @@ import { spacing } from '@/theme/tokens';
 
 import { useCallRequest } from './useCallRequest';
 
-const FAILURE_DURATION_MS = 10_000;
-
-type Attempt = 'cell' | 'transfer';
-
-/** A transfer or a move to the cell: while it is in progress, and after it has failed. */
-export function CallProgress({ call }: { call: CallResponse }) {
+/** The transfer or the move to the cell that is in progress. */
+export function CallProgress({ call: { id, transfer, cellLeg } }: { call: CallResponse }) {
   const userId = useCurrentUserId();
-  const { id, transfer, cellLeg } = call;
-  const attempt = findPendingAttempt(call);
-  // The server keeps both kinds of failure, and only the later one is news.
-  const [lastAttempt, setLastAttempt] = useState<Attempt>(transfer ? 'transfer' : 'cell');
-  if (attempt && attempt !== lastAttempt) setLastAttempt(attempt);
-  if (attempt === 'cell') return <CellProgress callId={id} />;
-  if (attempt === 'transfer' && transfer) {
-    if (transfer.fromUserId === userId) return <TransferProgress callId={id} transfer={transfer} />;
-    return (
-      <Progress
-        icon={PhoneForwarded}
-        title={`Talking with ${transfer.fromName}`}
-        description="The client is on hold until the transfer is completed."
-      />
-    );
-  }
-  const failedLeg = lastAttempt === 'cell' ? cellLeg : transfer;
-  // A leg that was hung up is one that the user canceled, which needs no explanation.
-  if (!failedLeg || failedLeg.endReason === 'hung_up') return null;
+  if (cellLeg?.status === 'ringing') return <CellProgress callId={id} />;
+  if (!transfer) return null;
+  if (transfer.fromUserId === userId) return <TransferProgress callId={id} transfer={transfer} />;
   return (
-    <Failure
-      title={
-        'toName' in failedLeg
-          ? `${failedLeg.toName} didn’t take the call`
-          : 'Your cell didn’t answer'
-      }
+    <Progress
+      icon={PhoneForwarded}
+      title={`Talking with ${transfer.fromName}`}
+      description="The client is on hold until the transfer is completed."
     />
   );
-}
-
-export function findPendingAttempt({ cellLeg, transfer }: CallResponse): Attempt | undefined {
-  if (cellLeg?.status === 'ringing') return 'cell';
-  return transfer && transfer.status !== 'ended' ? 'transfer' : undefined;
 }
 
 function CellProgress({ callId }: { callId: string }) {
@@ -139,23 +110,6 @@ function Progress({ icon, title, description, children }: ProgressProps) {
       </View>
       {children && <ButtonRow>{children}</ButtonRow>}
     </Card>
-  );
-}
-
-function Failure({ title }: { title: string }) {
-  const [isVisible, setIsVisible] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(false), FAILURE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!isVisible) return null;
-  return (
-    <Banner
-      icon={PhoneMissed}
-      color="accentWarning"
-      title={title}
-      description="You’re still on the call."
-    />
   );
 }
 

@@ -8,13 +8,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
+import { MIN_TARGET_SIZE, spacing, type ColorName } from '@/theme/tokens';
 import { ColorSchemeContext, useColors } from '@/theme/useColors';
 
 import { getPartyName } from '../labels';
-import type { CurrentCall } from '../session/currentCall';
+import type { CallPhase, CurrentCall } from '../session/currentCall';
 import { getStatusText } from './callStatus';
 import { CallTimer } from './CallTimer';
+
+const PHASE_COLORS: Partial<Record<CallPhase, ColorName>> = {
+  reconnecting: 'accentWarning',
+  disconnected: 'accentWarning',
+  ended: 'textPrimary',
+};
 
 export function ReturnToCallBar({ current, onPress }: { current: CurrentCall; onPress(): void }) {
   const colors = useColors();
@@ -23,7 +29,7 @@ export function ReturnToCallBar({ current, onPress }: { current: CurrentCall; on
   const name = getPartyName(current.party);
   const status = getStatusText(current);
   const hasEnded = current.phase === 'ended';
-  const backgroundColor = hasEnded ? colors.textPrimary : colors.accentSuccess;
+  const backgroundColor = colors[PHASE_COLORS[current.phase] ?? 'accentSuccess'];
   const liveIcon = current.isMuted ? MicOff : PhoneCall;
   return (
     <Pressable

@@ -8,7 +8,7 @@ import { playHaptic } from '@/lib/haptics';
 import { colorsByScheme, radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
-import { useKeySize } from '../Keypad';
+import { useKeySize } from '../sizes';
 
 interface RoundButtonProps {
   label: string;

@@ -21,6 +21,12 @@ export function canChangeCall({ phase, call }: CurrentCall): boolean {
   return phase !== 'connecting' && (call?.state === 'active' || call?.state === 'on_hold');
 }
 
+/** Returns whether a transfer or a move to the cell is in progress. */
+export function hasPendingHandoff({ call }: CurrentCall): boolean {
+  if (call?.cellLeg?.status === 'ringing') return true;
+  return call?.transfer ? call.transfer.status !== 'ended' : false;
+}
+
 /** "04:12" or "1:04:12" */
 export function formatTimer(totalSeconds: number): string {
   return formatPlaybackTime(totalSeconds * 1000).padStart(5, '0');

@@ -13,7 +13,8 @@ import { parsePhoneNumber } from '@/lib/phoneNumbers';
 import { fontFamilies, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
-import { Keypad, useKeySize } from '../Keypad';
+import { Keypad } from '../Keypad';
+import { useKeySize } from '../sizes';
 import { usePlaceCall } from '../usePlaceCall';
 import { ContactMatches } from './ContactMatches';
 import { cleanDialedNumber, formatDialedNumber, isEmergencyNumber } from './dialedNumbers';

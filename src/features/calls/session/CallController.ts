@@ -21,7 +21,7 @@ import {
   type CurrentCall,
 } from './currentCall';
 import { leaveCall } from './leaveCall';
-import { CALL_ENDED, CONNECTION_LOST, findOutcome } from './outcomes';
+import { CALL_ENDED, CONNECTION_LOST, describeFailedHandoff, findOutcome } from './outcomes';
 
 const OUTCOME_DURATION_MS = 1500;
 
@@ -29,7 +29,7 @@ interface CallControllerOptions {
   services: Pick<Services, 'callAudio' | 'systemCalls'>;
   queryClient: QueryClient;
   showCallScreen(): void;
-  showError(error: unknown): void;
+  showError(message: string): void;
 }
 
 interface ConnectionPlan {
@@ -138,7 +138,7 @@ export class CallController {
   sendDigits(callId: string, digits: string): void {
     this.pendingDigits = this.pendingDigits
       .then(() => api.sendCallDigits({ path: { call_id: callId }, body: { digits } }))
-      .catch(this.options.showError);
+      .catch((error: unknown) => this.reportError(error));
   }
 
   private async connectCall(
@@ -206,6 +206,8 @@ export class CallController {
       if (legStatus === 'reconnecting' && ongoing.phase !== 'connecting') this.audio.reconnect();
       this.reportIfConnected();
       this.sendMuteState();
+      const failure = ongoing.call && describeFailedHandoff(ongoing.call, call);
+      if (failure) this.options.showError(failure);
     }
   }
 
@@ -220,7 +222,8 @@ export class CallController {
     if (event.type === 'answered') this.joinCall();
     if (event.type === 'ended') this.hangUp();
     if (event.type === 'muted') this.setMuted(event.isOn);
-    if (event.type === 'held') this.setHeld(event.callId, event.isOn).catch(this.options.showError);
+    if (event.type === 'held')
+      this.setHeld(event.callId, event.isOn).catch((error: unknown) => this.reportError(error));
     if (event.type === 'digits') this.sendDigits(event.callId, event.digits);
   }
 
@@ -272,9 +275,13 @@ export class CallController {
       (error: unknown) => {
         if (ongoing.isMuted || getOngoingCall()?.id !== ongoing.id) return;
         this.setMuted(true);
-        this.options.showError(error);
+        this.reportError(error);
       },
     );
+  }
+
+  private reportError(error: unknown): void {
+    this.options.showError(getErrorMessage(error));
   }
 
   private updateCall(changes: Partial<CurrentCall>): void {

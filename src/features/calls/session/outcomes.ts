@@ -26,3 +26,16 @@ export function findOutcome({ ownLeg, transferredToName }: CallResponse): CallOu
   if (ownLeg?.endReason === 'transferred') return { title: `Transferred to ${transferredToName}` };
   return (ownLeg?.endReason && OUTCOMES[ownLeg.endReason]) ?? CALL_ENDED;
 }
+
+/** Describes the transfer or move to the cell that has failed since `previous`, if there is one. */
+export function describeFailedHandoff(previous: CallResponse, call: CallResponse): string | null {
+  if (hasFailed(call.cellLeg) && !hasFailed(previous.cellLeg)) return 'Your cell didn’t answer';
+  if (call.transfer && hasFailed(call.transfer) && !hasFailed(previous.transfer))
+    return `${call.transfer.toName} didn’t take the call`;
+  return null;
+}
+
+/** A leg that was hung up is one that the user canceled, which needs no explanation. */
+function hasFailed(leg: CallResponse['cellLeg' | 'transfer']): boolean {
+  return leg?.status === 'ended' && leg.endReason !== 'hung_up';
+}
