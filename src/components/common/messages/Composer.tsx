@@ -11,7 +11,7 @@ import { findLengthError } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
-interface ComposerProps extends Pick<TextInputProps, 'ref' | 'onSelectionChange'> {
+interface ComposerProps extends Pick<TextInputProps, 'ref' | 'autoFocus' | 'onSelectionChange'> {
   text: string;
   placeholder: string;
   maxCharacterCount: number;
