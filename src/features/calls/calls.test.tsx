@@ -95,6 +95,26 @@ describe('the dialer', () => {
     expect(server.listRequests('POST /calls')[0].body.phone).toBe('+12125550134');
   });
 
+  test('is empty after a call', async () => {
+    await renderApp(server, { path: '/dialer' });
+    await dialNumber('2125550134');
+
+    await pressButton('End call');
+    await advanceTime(2000);
+
+    expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('');
+  });
+
+  test('says why it places no second call', async () => {
+    await renderApp(server, { path: '/dialer' });
+    await dialNumber('2125550134');
+    await pressButton('Minimize call');
+
+    await dialNumber('2125550174');
+
+    expect(screen.getByText('End your current call first.')).toBeOnTheScreen();
+  });
+
   test('offers to call a busy line again', async () => {
     await renderApp(server, { path: '/dialer' });
     await dialNumber('2125550134');
@@ -246,6 +266,15 @@ test('the row of the current call returns to it', async () => {
   await pressButton(/In progress/);
 
   expect(screen.getByRole('button', { name: 'End call' })).toBeOnTheScreen();
+});
+
+test('a declined call is not called missed in its detail', async () => {
+  const ownLeg = buildCallLeg({ status: 'ended', endReason: 'declined' });
+  routes.call = buildCall({ isIncoming: true, isMissed: true, answeredAt: null, ownLeg });
+
+  await renderApp(server, { path: `/calls/${routes.call.id}` });
+
+  expect(await screen.findByText(/^Declined · /)).toBeOnTheScreen();
 });
 
 test('a call appears in its client’s conversation', async () => {

@@ -33,17 +33,17 @@ export function getCallTitle(call: CallResponse): string {
 }
 
 export function getDirectionLabel(call: CallResponse): string {
-  if (call.isMissed) return 'Missed';
+  if (call.isMissed) return isDeclined(call) ? 'Declined' : 'Missed';
   if (call.direction === 'internal') return 'Teammate';
   return call.isIncoming ? 'Incoming' : 'Outgoing';
 }
 
 /** "Missed", "Outgoing, 12 min" or "Outgoing, no answer", with its icon. */
 export function getCallResult(call: CallResponse): Required<StatusProps> {
-  if (call.isMissed && call.ownLeg?.endReason === 'declined') {
-    return { label: 'Declined', icon: PhoneMissed, color: 'textSecondary' };
+  if (call.isMissed) {
+    const color = isDeclined(call) ? 'textSecondary' : 'accentDanger';
+    return { label: getDirectionLabel(call), icon: PhoneMissed, color };
   }
-  if (call.isMissed) return { label: 'Missed', icon: PhoneMissed, color: 'accentDanger' };
   if (!call.endedAt) return { label: 'In progress', icon: PhoneCall, color: 'accentSuccess' };
   const result = call.answeredAt
     ? formatCallLength(differenceInSeconds(call.endedAt, call.answeredAt))
@@ -53,6 +53,10 @@ export function getCallResult(call: CallResponse): Required<StatusProps> {
     icon: call.isIncoming ? PhoneIncoming : PhoneOutgoing,
     color: 'textSecondary',
   };
+}
+
+function isDeclined(call: CallResponse): boolean {
+  return call.ownLeg?.endReason === 'declined';
 }
 
 /** "41 sec", "12 min" or "1 hr 5 min" */

@@ -19,7 +19,7 @@ export function CallDetailHeader({ call }: { call: CallResponse }) {
     <StackHeader
       title={title}
       subtitle={
-        <StatusLabel label={`${getDirectionLabel(call)}, ${formatDayAndTime(call.startedAt)}`} />
+        <StatusLabel label={`${getDirectionLabel(call)} · ${formatDayAndTime(call.startedAt)}`} />
       }
       actions={
         <>

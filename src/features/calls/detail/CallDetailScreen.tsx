@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
 
 import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
@@ -6,6 +7,7 @@ import { StackHeader } from '@/components/ui/headers';
 import { CallMessage } from '@/features/receptionist/messageLists';
 import { SummaryCard } from '@/features/summaries/SummaryCard';
 import { TranscriptSection } from '@/features/transcripts/TranscriptSection';
+import { spacing } from '@/theme/tokens';
 
 import { createCallQuery } from '../queries';
 import { CallDetailHeader } from './CallDetailHeader';
@@ -23,9 +25,19 @@ export function CallDetailScreen({ callId }: { callId: string }) {
       </ScrollScreen>
     );
   }
+  // The player does not scroll, so that Pause is in reach from any line of the transcript.
+  const header = (
+    <>
+      <CallDetailHeader call={call} />
+      {call.recordingStatus && (
+        <View style={styles.recording}>
+          <RecordingCard call={call} playback={playback} />
+        </View>
+      )}
+    </>
+  );
   return (
-    <ScrollScreen header={<CallDetailHeader call={call} />}>
-      <RecordingCard call={call} playback={playback} />
+    <ScrollScreen header={header}>
       <CallMessage call={call} />
       <SummaryCard call={call} />
       <TranscriptSection call={call} playback={playback} />
@@ -33,3 +45,7 @@ export function CallDetailScreen({ callId }: { callId: string }) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  recording: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

@@ -8,14 +8,17 @@ import { Text } from '@/components/ui/Text';
 import { ContactRow } from '@/features/contacts/ContactRow';
 import { createContactListQuery } from '@/features/contacts/queries';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
+import type { CallParty } from '@/services/systemCalls';
 import { spacing } from '@/theme/tokens';
 
-import { usePlaceCall } from '../usePlaceCall';
+interface ContactMatchesProps {
+  search: string;
+  onCall(party: CallParty): void;
+}
 
 /** The contacts whose name or number contains `search`. Pressing one calls it. */
-export function ContactMatches({ search }: { search: string }) {
+export function ContactMatches({ search, onCall }: ContactMatchesProps) {
   const contactsQuery = useInfiniteQuery(createContactListQuery(useDebouncedValue(search)));
-  const { placeCall } = usePlaceCall();
   // The results lag behind the keys, and a press must never call a number that no longer matches.
   const digits = /^\d+$/.test(search) ? search : '';
   const contacts = contactsQuery.data?.filter(({ phone }) => phone.includes(digits));
@@ -29,7 +32,7 @@ export function ContactMatches({ search }: { search: string }) {
           footer={undefined}
           trailing={<Icon icon={Phone} size={18} color="textSecondary" />}
           accessibilityHint="Calls this contact"
-          onPress={() => placeCall({ name: contact.name, phone: contact.phone })}
+          onPress={() => onCall({ name: contact.name, phone: contact.phone })}
         />
       )}
       emptyState={

@@ -12,6 +12,7 @@ import { currentUserQuery } from '@/features/account/queries';
 import { formatPhoneNumber } from '@/lib/phoneNumbers';
 
 import { createLatenciesQuery } from '../regions';
+import { usePlaceCall } from '../usePlaceCall';
 import { ContactMatches } from './ContactMatches';
 import { NumberEntry } from './NumberEntry';
 
@@ -40,6 +41,7 @@ export function DialerScreen() {
 
 function ContactSearch() {
   const [search, setSearch] = useState('');
+  const { placeCall } = usePlaceCall();
   return (
     <>
       <SearchField
@@ -48,7 +50,7 @@ function ContactSearch() {
         value={search}
         onChangeText={setSearch}
       />
-      <ContactMatches search={search.trim()} />
+      <ContactMatches search={search.trim()} onCall={placeCall} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { FieldError } from '@/components/ui/TextField';
 import { TextInput } from '@/components/ui/TextInput';
 import { showToast } from '@/components/ui/toasts';
 import { parsePhoneNumber } from '@/lib/phoneNumbers';
+import type { CallParty } from '@/services/systemCalls';
 import { fontFamilies, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
@@ -41,17 +42,21 @@ export function NumberEntry() {
     setDialedNumber(cleanDialedNumber(text));
   }
 
+  async function callParty(party: CallParty) {
+    if (await placeCall(party)) changeNumber('');
+  }
+
   function callNumber() {
     if (isEmergency) return openPhoneDialer(dialedNumber);
     const phone = parsePhoneNumber(dialedNumber);
-    if (phone) void placeCall({ phone });
+    if (phone) void callParty({ phone });
     else setError('Enter the full number, with its area code.');
   }
 
   return (
     <>
       <View style={styles.matches}>
-        <ContactMatches search={dialedNumber.replace(/\D/g, '')} />
+        <ContactMatches search={dialedNumber.replace(/\D/g, '')} onCall={callParty} />
       </View>
       <View
         style={[
