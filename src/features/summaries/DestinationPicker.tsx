@@ -73,7 +73,7 @@ export function DestinationPicker({ summary, clientName, onShare }: DestinationP
       )}
       <Button
         icon={Check}
-        label={getShareLabel(selection)}
+        label={getShareLabel(selection, isDraft)}
         disabled={!isDraft && selection.length === 0}
         onPress={() => onShare(selection)}
       />
@@ -81,8 +81,9 @@ export function DestinationPicker({ summary, clientName, onShare }: DestinationP
   );
 }
 
-function getShareLabel(selection: readonly Destination[]): string {
+function getShareLabel(selection: readonly Destination[], isDraft: boolean): string {
   if (selection.includes('conversation'))
     return selection.includes('crm') ? 'Share to CRM and send text' : 'Send text';
-  return selection.includes('crm') ? 'Share to CRM' : 'Share to archive';
+  if (selection.includes('crm')) return 'Share to CRM';
+  return isDraft ? 'Share to archive' : 'Share';
 }

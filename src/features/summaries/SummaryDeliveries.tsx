@@ -19,7 +19,7 @@ import { DELIVERY_LABELS, DESTINATION_LABELS } from './labels';
 import { useSummaryMutation } from './queries';
 
 const FAILURE_EXPLANATIONS: Record<Destination, string> = {
-  crm: 'The CRM didn’t take the note.',
+  crm: 'The CRM didn’t accept the note.',
   archive: 'Your administrator has been alerted and can send it again.',
   conversation: 'Delivery wasn’t confirmed. The client may already have this text.',
 };

@@ -62,7 +62,7 @@ export function SummaryReview({ summary, clientName }: SummaryReviewProps) {
 
   if (isEditing) return <SummaryEditor summary={summary} onClose={() => setIsEditing(false)} />;
   if (!isDraft) {
-    const canShareMore = listOpenDestinations(summary).some((each) => !each.unavailableReason);
+    const canShareMore = listOpenDestinations(summary).some((option) => !option.unavailableReason);
     return (
       <>
         <SummaryText body={summary.body} />

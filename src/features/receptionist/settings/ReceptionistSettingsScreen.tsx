@@ -12,7 +12,7 @@ import {
   type ReceptionistSettingsResponse,
 } from '@/api/generated';
 import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { StatusLabel } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
@@ -30,11 +30,14 @@ import { QuestionFields } from './QuestionFields';
 import { ScriptPreview } from './ScriptPreview';
 import { scriptSchema } from './scriptSchema';
 
+const HEADER = <StackHeader title="Receptionist" />;
+
 export function ReceptionistSettingsScreen() {
   const query = useQuery(receptionistSettingsQuery);
+  if (query.data) return <ScriptForm settings={query.data} />;
   return (
-    <ScrollScreen header={<StackHeader title="Receptionist" />}>
-      <QueryContent query={query}>{(settings) => <ScriptForm settings={settings} />}</QueryContent>
+    <ScrollScreen header={HEADER}>
+      <QueryPlaceholder query={query} />
     </ScrollScreen>
   );
 }
@@ -60,8 +63,24 @@ function ScriptForm({ settings }: { settings: ReceptionistSettingsResponse }) {
     },
   });
 
+  const actions = (
+    <ButtonRow>
+      <Button
+        icon={Play}
+        label="Preview"
+        variant="secondary"
+        isBusy={previewing.isPending}
+        onPress={form.handleSubmit((script) => previewing.mutate(script))}
+      />
+      <Button
+        label="Save"
+        isBusy={saving.isPending}
+        onPress={form.handleSubmit((script) => saving.mutate(script))}
+      />
+    </ButtonRow>
+  );
   return (
-    <>
+    <ScrollScreen header={HEADER} actions={actions}>
       <Text variant="secondary" color="textSecondary">
         It answers after 20 seconds, when an advisor is away, and outside their hours. Calls end
         after 3 minutes.
@@ -94,21 +113,7 @@ function ScriptForm({ settings }: { settings: ReceptionistSettingsResponse }) {
         <Text variant="secondary">{settings.disclosure}</Text>
       </Card>
       <QuestionFields control={form.control} />
-      <ButtonRow>
-        <Button
-          icon={Play}
-          label="Preview"
-          variant="secondary"
-          isBusy={previewing.isPending}
-          onPress={form.handleSubmit((script) => previewing.mutate(script))}
-        />
-        <Button
-          label="Save"
-          isBusy={saving.isPending}
-          onPress={form.handleSubmit((script) => saving.mutate(script))}
-        />
-      </ButtonRow>
-    </>
+    </ScrollScreen>
   );
 }
 
