@@ -17,6 +17,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
 import { listActiveColleagues, useDirectory } from '../team/directory';
 import { CalendarNotices } from './CalendarNotices';
+import { getInitialHour } from './dayLayout';
 import { DayView } from './grid/DayView';
 import { getDayInterval, parseInterval } from './intervals';
 import { calendarConnectionQuery, createEventsQuery } from './queries';
@@ -36,6 +37,7 @@ export function CalendarScreen() {
   const [view, setView] = useState<'day' | 'week'>('day');
   // Null follows the current day, also past midnight.
   const [chosenDay, setChosenDay] = useState<Date | null>(null);
+  const [scrollTarget, setScrollTarget] = useState({ hour: getInitialHour(now, now) });
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const selectedDay = chosenDay ?? now;
   const weekStart = startOfWeek(selectedDay);
@@ -62,8 +64,13 @@ export function CalendarScreen() {
     now,
   });
 
-  function showDay(day: Date) {
+  function selectDay(day: Date, hour = getInitialHour(day, now)) {
     setChosenDay(isSameDay(day, now) ? null : day);
+    setScrollTarget({ hour });
+  }
+
+  function showDay(day: Date, hour?: number) {
+    selectDay(day, hour);
     setView('day');
   }
 
@@ -80,7 +87,7 @@ export function CalendarScreen() {
         selectedDay={view === 'day' ? selectedDay : null}
         today={now}
         onSelectDay={showDay}
-        onShiftWeek={(weekCount) => setChosenDay(addDays(selectedDay, 7 * weekCount))}
+        onShiftWeek={(weekCount) => selectDay(addDays(selectedDay, 7 * weekCount))}
       />
       <TeammateBar
         teammates={teammates}
@@ -88,8 +95,8 @@ export function CalendarScreen() {
         freeTime={freeTime}
         canSync={!isEmpty}
         onChangeSelection={setSelectedIds}
-        onShowDay={showDay}
-        onShowToday={isSameDay(selectedDay, now) ? undefined : () => setChosenDay(null)}
+        onShowTime={(time) => showDay(time, Math.max(time.getHours() - 1, 0))}
+        onShowToday={isSameDay(selectedDay, now) ? undefined : () => selectDay(now)}
       />
       {isEmpty ? (
         <ScrollView>
@@ -112,7 +119,10 @@ export function CalendarScreen() {
           <QueryContent query={eventsQuery}>
             {(events) =>
               view === 'day' ? (
-                <DayView {...{ events, schedules, openIntervals, now }} day={selectedDay} />
+                <DayView
+                  {...{ events, schedules, openIntervals, now, scrollTarget }}
+                  day={selectedDay}
+                />
               ) : (
                 <WeekView
                   key={weekStart.getTime()}

@@ -21,7 +21,7 @@ interface TeammateBarProps {
   freeTime: FreeTime | null;
   canSync: boolean;
   onChangeSelection(ids: string[]): void;
-  onShowDay(day: Date): void;
+  onShowTime(time: Date): void;
   /** Undefined while today is shown. */
   onShowToday?(): void;
 }
@@ -32,47 +32,53 @@ export function TeammateBar({
   freeTime,
   canSync,
   onChangeSelection,
-  onShowDay,
+  onShowTime,
   onShowToday,
 }: TeammateBarProps) {
   const selectedIds = selectedTeammates.map(({ id }) => id);
 
   return (
     <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {onShowToday && <Chip label="Today" onPress={onShowToday} />}
-        {teammates.length > 0 && (
-          <Chip
-            icon={Plus}
-            label="Teammate"
-            aria-label="Add teammate"
-            onPress={() =>
-              pickTeammates({ teammates, initialIds: selectedIds, onChange: onChangeSelection })
-            }
-          />
-        )}
-        {selectedTeammates.map(({ id, name }) => (
-          <Chip
-            key={id}
-            icon={X}
-            label={name}
-            aria-label={`Remove ${name}`}
-            isSelected
-            onPress={() => onChangeSelection(toggleSelection(selectedIds, id))}
-          />
-        ))}
-        <View style={styles.sync}>{canSync && <SyncButton />}</View>
-      </ScrollView>
-      {freeTime && <FreeTimeLabel {...freeTime} onShowDay={onShowDay} />}
+      <View style={styles.bar}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          {onShowToday && <Chip label="Today" onPress={onShowToday} />}
+          {teammates.length > 0 && (
+            <Chip
+              icon={Plus}
+              label="Teammate"
+              aria-label="Add teammate"
+              onPress={() =>
+                pickTeammates({ teammates, initialIds: selectedIds, onChange: onChangeSelection })
+              }
+            />
+          )}
+          {selectedTeammates.map(({ id, name }) => (
+            <Chip
+              key={id}
+              icon={X}
+              label={name}
+              aria-label={`Remove ${name}`}
+              isSelected
+              onPress={() => onChangeSelection(toggleSelection(selectedIds, id))}
+            />
+          ))}
+        </ScrollView>
+        {canSync && <SyncButton />}
+      </View>
+      {freeTime && <FreeTimeLabel {...freeTime} onShowTime={onShowTime} />}
     </View>
   );
 }
 
-function FreeTimeLabel({ label, time, onShowDay }: FreeTime & Pick<TeammateBarProps, 'onShowDay'>) {
+function FreeTimeLabel({
+  label,
+  time,
+  onShowTime,
+}: FreeTime & Pick<TeammateBarProps, 'onShowTime'>) {
   if (!time) {
     return (
       <View style={styles.freeTime}>
@@ -83,7 +89,7 @@ function FreeTimeLabel({ label, time, onShowDay }: FreeTime & Pick<TeammateBarPr
   return (
     <Touchable
       hitSlop={{ top: 4, bottom: 16 }}
-      onPress={() => onShowDay(time)}
+      onPress={() => onShowTime(time)}
       style={styles.freeTime}
     >
       <StatusLabel icon={CalendarCheck} color="accentSuccess" label={label} />
@@ -92,7 +98,7 @@ function FreeTimeLabel({ label, time, onShowDay }: FreeTime & Pick<TeammateBarPr
 }
 
 const styles = StyleSheet.create({
-  chips: { flexGrow: 1, gap: spacing.sm, paddingLeft: spacing.lg, paddingBottom: spacing.xs },
-  sync: { marginLeft: 'auto' },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
+  chips: { gap: spacing.sm, paddingLeft: spacing.lg },
   freeTime: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

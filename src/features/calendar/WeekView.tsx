@@ -16,7 +16,7 @@ import { listDayEvents } from './dayLayout';
 import { DayMarker } from './DayMarker';
 import { showEventDetails } from './eventDetails';
 import { clipIntervals, getDayInterval, type Interval } from './intervals';
-import { describeEvent, formatEventDetails, formatTimeRange, getEventTitle } from './labels';
+import { describeEvent, formatEventDetails, formatTimeRanges, getEventTitle } from './labels';
 import { isScheduleKnown, listFreeIntervals, type Schedule } from './schedules';
 import { useCalendarRefresh } from './useCalendarRefresh';
 
@@ -130,7 +130,6 @@ interface AvailabilityEntryProps {
 function AvailabilityEntry({ name, busyIntervals, freeIntervals }: AvailabilityEntryProps) {
   const borderColor = useColors().separator;
   if (busyIntervals.length === 0 && freeIntervals.length === 0) return null;
-  const formatRanges = (intervals: Interval[]) => intervals.map(formatTimeRange).join(', ');
   return (
     <View accessible style={[styles.entry, styles.availability, { borderColor }]}>
       <Text variant="secondary" font="medium">
@@ -140,11 +139,11 @@ function AvailabilityEntry({ name, busyIntervals, freeIntervals }: AvailabilityE
         <StatusLabel
           icon={CircleCheck}
           color="accentSuccess"
-          label={`Free ${formatRanges(freeIntervals)}`}
+          label={`Free ${formatTimeRanges(freeIntervals)}`}
         />
       )}
       {busyIntervals.length > 0 && (
-        <StatusLabel icon={CircleMinus} label={`Busy ${formatRanges(busyIntervals)}`} />
+        <StatusLabel icon={CircleMinus} label={`Busy ${formatTimeRanges(busyIntervals)}`} />
       )}
     </View>
   );

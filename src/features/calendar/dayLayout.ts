@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import type { CalendarEventResponse } from '@/api/generated';
 
@@ -7,6 +8,8 @@ import { getDayInterval, parseInterval, type Interval } from './intervals';
 const DAY_MINUTES = 24 * 60;
 /** A shorter block could not hold its title or be tapped. */
 const MIN_BLOCK_MINUTES = 30;
+const FIRST_WORKING_HOUR = 8;
+const LATEST_INITIAL_HOUR = 12;
 
 export interface BlockPosition {
   startMinute: number;
@@ -41,6 +44,12 @@ export function listDayEvents(
 export function getMinuteOfDay(time: number): number {
   const date = new Date(time);
   return date.getHours() * 60 + date.getMinutes();
+}
+
+/** Returns the hour at which `day` opens: its working morning, or near `now` if it is today. */
+export function getInitialHour(day: Date, now: Date): number {
+  if (!isSameDay(day, now)) return FIRST_WORKING_HOUR;
+  return Math.min(Math.max(now.getHours() - 2, FIRST_WORKING_HOUR), LATEST_INITIAL_HOUR);
 }
 
 /** Positions the `blocks` that touch `day`. Blocks that overlap share the width. */

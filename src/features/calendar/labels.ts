@@ -22,6 +22,13 @@ export function formatTimeRange({ start, end }: Interval): string {
   return `${format(start, isSamePeriod ? 'h:mm' : 'h:mm a')} – ${formatTime(new Date(end))}`;
 }
 
+/** "9:00 – 10:30 AM, 1:00 – 3:30 PM", with no-break spaces within each range */
+export function formatTimeRanges(intervals: readonly Interval[]): string {
+  return intervals
+    .map((interval) => formatTimeRange(interval).replaceAll(' ', '\u00a0'))
+    .join(', ');
+}
+
 /** "Today", or "Monday, January 4 – Wednesday, January 6" for several whole days */
 export function formatEventDays({ start, startDate, endDate }: CalendarEventResponse): string {
   if (!startDate || !endDate) return formatDay(start);

@@ -7,7 +7,7 @@ import { isAllDayEventOn, layOutBlocks, listTimedEvents } from '../dayLayout';
 import { clipIntervals, getDayInterval, type Interval } from '../intervals';
 import { isScheduleKnown, listFreeIntervals, type Schedule } from '../schedules';
 import { AllDayEvents, AvailabilityBlock, EventBlock } from './blocks';
-import { CurrentTimeLine, TimeGrid } from './TimeGrid';
+import { CurrentTimeLine, TimeGrid, type ScrollTarget } from './TimeGrid';
 
 interface DayViewProps {
   day: Date;
@@ -16,16 +16,24 @@ interface DayViewProps {
   /** The firm's hours. A teammate is shown as free only within them. */
   openIntervals: readonly Interval[];
   now: Date;
+  scrollTarget: ScrollTarget;
 }
 
-export function DayView({ day, events, schedules, openIntervals, now }: DayViewProps) {
+export function DayView({
+  day,
+  events,
+  schedules,
+  openIntervals,
+  now,
+  scrollTarget,
+}: DayViewProps) {
   const allDayEvents = events.filter((event) => isAllDayEventOn(event, day));
   const bounds = getDayInterval(day);
   const dayOpenIntervals = clipIntervals(openIntervals, bounds);
   const knownSchedules = schedules.filter((schedule) => isScheduleKnown(schedule, bounds));
   return (
     <TimeGrid
-      now={now}
+      scrollTarget={scrollTarget}
       allDayContent={allDayEvents.length > 0 && <AllDayEvents events={allDayEvents} />}
     >
       <View style={styles.ownColumn}>

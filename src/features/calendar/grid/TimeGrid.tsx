@@ -12,32 +12,32 @@ import { useCalendarRefresh } from '../useCalendarRefresh';
 import { HOUR_HEIGHT, MINUTE_HEIGHT } from './dimensions';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-const FIRST_WORKING_HOUR = 8;
-const LATEST_INITIAL_HOUR = 12;
 const LABEL_WIDTH = 60;
 const LABEL_PROPS = { variant: 'caption', color: 'textSecondary', align: 'right' } as const;
 
+/** The grid scrolls each time it receives a new object, also for the same `hour`. */
+export interface ScrollTarget {
+  hour: number;
+}
+
 interface TimeGridProps {
-  now: Date;
+  scrollTarget: ScrollTarget;
   /** All-day events, which stay above the hours. */
   allDayContent: ReactNode;
   /** The columns. */
   children: ReactNode;
 }
 
-/** Twenty-four scrolling hours. It opens on the working day, near the current time. */
-export function TimeGrid({ now, allDayContent, children }: TimeGridProps) {
+/** Twenty-four scrolling hours. */
+export function TimeGrid({ scrollTarget, allDayContent, children }: TimeGridProps) {
   const { separator } = useColors();
   const refreshProps = useCalendarRefresh();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [initialHour] = useState(() =>
-    Math.min(Math.max(now.getHours() - 2, FIRST_WORKING_HOUR), LATEST_INITIAL_HOUR),
-  );
   const [hasLayout, setHasLayout] = useState(false);
   useEffect(() => {
     if (hasLayout)
-      scrollViewRef.current?.scrollTo({ y: initialHour * HOUR_HEIGHT, animated: false });
-  }, [hasLayout, initialHour]);
+      scrollViewRef.current?.scrollTo({ y: scrollTarget.hour * HOUR_HEIGHT, animated: false });
+  }, [hasLayout, scrollTarget]);
 
   return (
     <View style={[styles.grid, { borderTopColor: separator }]}>
