@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { buildUser } from '@/testing/factories';
@@ -128,6 +128,39 @@ test('a refused reply is flagged on its root message', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
+});
+
+test('a drafted first reply leads back to its thread', async () => {
+  const server = createServer();
+  server.on('GET /chat-messages/:id/replies', () => buildPage([]));
+  await renderApp(server, { path: '/chats/chat-1' });
+  await chooseMenuItem('Sell 100', 'Reply in thread');
+  await typeText('Message', 'At what');
+  await pressButton('Back');
+
+  await pressButton(/Draft/);
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('At what');
+});
+
+test('editing a message opens the keyboard', async () => {
+  await renderApp(createServer(), { path: '/chats/chat-1' });
+
+  await chooseMenuItem('Sell 100', 'Edit');
+
+  expect(screen.getByLabelText('Message')).toHaveProp('autoFocus', true);
+});
+
+test('a failed rename is explained inside its sheet', async () => {
+  const server = createServer();
+  server.on('PATCH /chats/:id', () => buildErrorResponse(503, 'Try again.'));
+  await renderApp(server, { path: '/chats/chat-1/details' });
+  await pressButton('Rename');
+
+  await pressButton('Save');
+
+  const [sheet] = screen.getAllByLabelText('Rename channel');
+  expect(within(sheet).getByText('Try again.')).toBeOnTheScreen();
 });
 
 test('an edited message is marked', async () => {

@@ -32,6 +32,7 @@ export function EditComposer({ message, onClose }: EditComposerProps) {
       chatId={message.chatId}
       text={text}
       placeholder="Edit your message"
+      autoFocus
       isDisabled={saving.isPending}
       hasAttachments={message.attachments.length > 0}
       header={

@@ -13,7 +13,13 @@ import { findDirectTeammate, getFirstName, useDirectory } from '../directory';
 import { teamMessageKind } from '../outbox';
 import { MentionComposer } from './MentionComposer';
 
-export function TeamComposer({ chat, rootId }: { chat: ChatResponse; rootId: string | null }) {
+interface TeamComposerProps {
+  chat: ChatResponse;
+  rootId: string | null;
+  autoFocus?: boolean;
+}
+
+export function TeamComposer({ chat, rootId, autoFocus }: TeamComposerProps) {
   const directory = useDirectory();
   const threadId = rootId ?? chat.id;
   const draft = useDraft(threadId);
@@ -40,6 +46,7 @@ export function TeamComposer({ chat, rootId }: { chat: ChatResponse; rootId: str
       chatId={chat.id}
       text={draft}
       placeholder={isDeactivated ? 'This teammate is no longer on your team' : placeholder}
+      autoFocus={autoFocus && !isDeactivated}
       isDisabled={isDeactivated}
       isSendBlocked={isPreparing}
       hasAttachments={attachments.length > 0}

@@ -26,6 +26,7 @@ interface TeamConversationProps {
   seenSequence: number;
   /** Shown above the composer. */
   notice?: ReactNode;
+  autoFocus?: boolean;
 }
 
 /** The messages and composer of a chat or a thread. */
@@ -36,6 +37,7 @@ export function TeamConversation({
   messages,
   seenSequence,
   notice,
+  autoFocus,
 }: TeamConversationProps) {
   const currentUserId = useCurrentUserId();
   const entries = useOutboxEntries(teamMessageKind, rootId ?? chat.id);
@@ -84,7 +86,7 @@ export function TeamConversation({
           onClose={() => setEditedMessage(null)}
         />
       ) : (
-        <TeamComposer chat={chat} rootId={rootId} />
+        <TeamComposer chat={chat} rootId={rootId} autoFocus={autoFocus} />
       )}
     </ThreadLayout>
   );

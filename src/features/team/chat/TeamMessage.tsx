@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatTime } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
+import { useDraft } from '@/sync/drafts';
 import type { OutboxEntry } from '@/sync/outbox';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
@@ -55,11 +57,15 @@ export const TeamMessage = memo(function TeamMessage({
   const variant = isDeleted ? 'outlined' : isOwn ? 'tinted' : 'muted';
   const isEdited = message.editedAt !== null && !isDeleted;
   const hasUnsentReplies = useUnsentStatus('parentId', message.id) !== null;
-  const hasThreadLink = !isInThread && (message.replyCount > 0 || hasUnsentReplies);
+  const hasDraftReply = useDraft(message.id).trim() !== '';
+  const hasThreadLink =
+    !isInThread && (message.replyCount > 0 || hasUnsentReplies || hasDraftReply);
   const footer = (isEdited || hasThreadLink || message.reactions.length > 0) && (
     <>
       <ReactionButtons reactions={message.reactions} onToggle={toggleReaction} />
-      {hasThreadLink && <ThreadLink root={message} seenSequence={seenSequence} />}
+      {hasThreadLink && (
+        <ThreadLink root={message} seenSequence={seenSequence} hasDraft={hasDraftReply} />
+      )}
       {isEdited && <StatusLabel label="Edited" />}
     </>
   );
@@ -133,7 +139,13 @@ function Byline({ name, sentAt }: { name: string; sentAt: string }) {
   );
 }
 
-function ThreadLink({ root, seenSequence }: { root: ChatMessageResponse; seenSequence: number }) {
+interface ThreadLinkProps {
+  root: ChatMessageResponse;
+  seenSequence: number;
+  hasDraft: boolean;
+}
+
+function ThreadLink({ root, seenSequence, hasDraft }: ThreadLinkProps) {
   const hasNewReplies = useHasNewReplies(root.id, root.lastReplySequence, seenSequence);
   const unsentStatus = useUnsentStatus('parentId', root.id);
   const label = root.replyCount > 0 ? formatCount(root.replyCount, 'reply', 'replies') : 'Thread';
@@ -145,6 +157,7 @@ function ThreadLink({ root, seenSequence }: { root: ChatMessageResponse; seenSeq
     >
       <StatusLabel icon={MessagesSquare} color="accentInfo" label={label} />
       {hasNewReplies && <Badge color="accentInfo" label="New" />}
+      {hasDraft && <Badge icon={PenLine} color="accentWarning" label="Draft" />}
       {unsentStatus && <Badge {...unsentStatus} />}
     </Touchable>
   );

@@ -46,6 +46,7 @@ export function ThreadScreen({ chat, rootId }: { chat: ChatResponse; rootId: str
               query={repliesQuery}
               messages={hasAllReplies ? [...replies, root] : replies}
               seenSequence={seenSequence}
+              autoFocus={root.replyCount === 0}
             />
           );
         }}

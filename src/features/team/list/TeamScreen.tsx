@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import Hash from 'lucide-react-native/icons/hash';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -8,6 +8,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
+import { useRef } from 'react';
 
 import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
@@ -33,10 +34,13 @@ export function TeamScreen() {
   const refreshProps = usePullToRefresh(() =>
     Promise.all([chatListQuery.refetch(), queryClient.refetchQueries(teammatesQuery)]),
   );
+  const listRef = useRef<FlashListRef<ChatListItem>>(null);
+  useScrollToTop(listRef);
 
   return (
     <Screen header={<TabHeader title="Team" actions={<TeamActions />} />}>
       <FlashList
+        ref={listRef}
         data={chats && buildChatListItems(chats)}
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.kind}

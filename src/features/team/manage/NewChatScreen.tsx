@@ -9,8 +9,9 @@ import { z } from 'zod';
 
 import { createChat } from '@/api/generated';
 import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
-import { ThreadLayout } from '@/components/common/messages/ThreadLayout';
+import { KeyboardAvoidingArea } from '@/components/common/KeyboardAvoidingArea';
 import { Screen } from '@/components/common/Screen';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/headers';
 import { Column } from '@/components/ui/Layout';
@@ -83,16 +84,17 @@ export function NewChatScreen({ type }: { type: keyof typeof CHAT_TYPES }) {
   );
   return (
     <Screen header={<StackHeader title={`New ${type}`} />}>
-      <ThreadLayout timeline={memberList}>
-        <Column gap="sm" style={styles.fields}>
+      <KeyboardAvoidingArea>
+        {memberList}
+        <ActionBar>
           <FieldError message={fieldState.error?.message} />
           <Button
             label={`Create ${type}`}
             isBusy={creation.isPending}
             onPress={form.handleSubmit((values) => creation.mutate(values))}
           />
-        </Column>
-      </ThreadLayout>
+        </ActionBar>
+      </KeyboardAvoidingArea>
     </Screen>
   );
 }

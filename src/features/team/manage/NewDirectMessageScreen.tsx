@@ -1,4 +1,6 @@
-import { ThreadLayout } from '@/components/common/messages/ThreadLayout';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { KeyboardAvoidingArea } from '@/components/common/KeyboardAvoidingArea';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/ui/headers';
 
@@ -7,9 +9,12 @@ import { TeammateList } from './TeammateList';
 
 export function NewDirectMessageScreen() {
   const opening = useOpenDirectMessage('replace');
+  const insets = useSafeAreaInsets();
   return (
     <Screen header={<StackHeader title="Direct message" />}>
-      <ThreadLayout timeline={<TeammateList onPress={opening.mutate} />}>{null}</ThreadLayout>
+      <KeyboardAvoidingArea>
+        <TeammateList onPress={opening.mutate} bottomInset={insets.bottom} />
+      </KeyboardAvoidingArea>
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { getErrorMessage } from '@/api/errors';
 import { renameChat, type ChatResponse } from '@/api/generated';
-import { showFormError } from '@/components/common/forms';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/TextField';
 
@@ -19,7 +19,8 @@ export function RenameForm({ chat, onSaved }: { chat: ChatResponse; onSaved(): v
   const renaming = useMutation({
     mutationFn: (body: z.infer<typeof schema>) => renameChat({ path: { chat_id: chat.id }, body }),
     onSuccess: (renamedChat) => updateChat(queryClient, renamedChat),
-    onError: (error) => showFormError(form, error),
+    // At the field, because the sheet covers toasts.
+    onError: (error) => form.setError('name', { message: getErrorMessage(error) }),
   });
   const saveName = form.handleSubmit((values) => renaming.mutate(values, { onSuccess: onSaved }));
   return (
@@ -29,6 +30,7 @@ export function RenameForm({ chat, onSaved }: { chat: ChatResponse; onSaved(): v
         name="name"
         label="Name"
         autoCapitalize={chat.type === 'channel' ? 'none' : 'sentences'}
+        autoFocus
         returnKeyType="done"
         onSubmitEditing={saveName}
       />

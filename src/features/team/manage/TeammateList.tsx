@@ -22,11 +22,19 @@ interface TeammateListProps {
   excludedIds?: readonly string[];
   /** Scrolls with the list, above its search field. */
   header?: ReactElement;
+  /** For a list that reaches the bottom of the screen. */
+  bottomInset?: number;
   onPress(teammateId: string): void;
 }
 
 /** The user's active teammates, with search. */
-export function TeammateList({ selectedIds, excludedIds, header, onPress }: TeammateListProps) {
+export function TeammateList({
+  selectedIds,
+  excludedIds,
+  header,
+  bottomInset,
+  onPress,
+}: TeammateListProps) {
   const query = useQuery(teammatesQuery);
   const [search, setSearch] = useState('');
   const teammates = listActiveColleagues(useDirectory()).filter(
@@ -41,6 +49,7 @@ export function TeammateList({ selectedIds, excludedIds, header, onPress }: Team
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
         ListHeaderComponent={
           <>
             {header}
