@@ -28,7 +28,7 @@ def add_member(
 
 @router.get("/members/{user_id}")
 def get_member(runtime: CurrentRuntime, admin: CurrentAdmin, user_id: UUID) -> MemberResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return members.describe_member(transaction, members.get_member(transaction, admin, user_id))
 
 

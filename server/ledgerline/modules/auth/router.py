@@ -71,7 +71,7 @@ def sign_out(runtime: CurrentRuntime, actor: CurrentActor) -> None:
 def list_devices(
     runtime: CurrentRuntime, actor: CurrentActor, page: PageQuery
 ) -> Page[DeviceResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return devices.list_devices(transaction, actor, page)
 
 

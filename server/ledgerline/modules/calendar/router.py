@@ -67,7 +67,7 @@ def disconnect_calendar(runtime: CurrentRuntime, actor: CurrentActor) -> Calenda
 def list_calendar_events(
     runtime: CurrentRuntime, actor: CurrentActor, period: PeriodQuery, page_request: PageQuery
 ) -> Page[CalendarEventResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return service.list_own_events(transaction, actor, period, page_request)
 
 
@@ -75,10 +75,10 @@ def list_calendar_events(
 def get_teammate_availability(
     runtime: CurrentRuntime, actor: CurrentActor, user_id: UUID, period: PeriodQuery
 ) -> AvailabilityResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return service.get_availability(transaction, actor, user_id, period)
 
 
 def _describe_connection(runtime: Runtime, actor: Actor) -> CalendarConnectionResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return service.describe_connection(transaction, actor)

@@ -35,7 +35,7 @@ def get_known_period(synced_at: datetime) -> Period:
 
 def connect_calendar(runtime: Runtime, user_id: UUID, url: str) -> None:
     """Reads the feed first, so that a wrong `url` never replaces a working connection."""
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         user = accounts.get_user(transaction, user_id)
     fetched_at = transaction.now
     try:
@@ -66,7 +66,7 @@ def disconnect_calendar(transaction: Transaction, user_id: UUID) -> None:
 
 def refresh_calendar(runtime: Runtime, user_id: UUID) -> None:
     """A failure is recorded on the connection, and the last good occurrences stay."""
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         user = accounts.get_user(transaction, user_id)
         connection = transaction.session.get(CalendarConnection, user_id)
     if connection is None:

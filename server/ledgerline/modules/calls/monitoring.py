@@ -16,7 +16,7 @@ ENGINE_OUTAGE_LIMIT = timedelta(seconds=60)
 
 
 def check_open_calls(runtime: Runtime) -> None:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         statement = select(Call).where(Call.engine_checked_at.is_not(None))
         calls = transaction.session.scalars(statement).all()
     # One timeout for each region, and not for each of its calls, keeps the workers free.

@@ -33,7 +33,7 @@ def describe_recording(transaction: Transaction, actor: Actor, call: Call) -> Re
 
 
 def stream_recording(runtime: Runtime, token: str, range_header: str) -> Response:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         _, call_id = verify_link_token(transaction, KEY_PURPOSE, token)
         recording = transaction.session.get_one(Recording, call_id)
     return stream_stored_file(

@@ -82,7 +82,7 @@ def assemble_recording(runtime: Runtime, call_id: UUID) -> None:
 
 def delete_assembled_segments(runtime: Runtime, call_id: UUID) -> None:
     conditions = (RecordingSegment.call_id == call_id, RecordingSegment.is_assembled.is_(True))
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         sequences = transaction.session.scalars(
             select(RecordingSegment.sequence).where(*conditions)
         ).all()

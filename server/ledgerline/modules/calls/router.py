@@ -40,7 +40,7 @@ def list_calls(
     conditions = [history.FILTER_CONDITIONS[call_filter]]
     if contact_id:
         conditions.append(Call.contact_id == contact_id)
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return history.list_calls(transaction, actor, page, *conditions)
 
 
@@ -54,7 +54,7 @@ def place_call(
 @router.get("/calls/live")
 def list_live_calls(runtime: CurrentRuntime, actor: CurrentActor) -> schemas.LiveCallsResponse:
     """The call that rings for the user or that they are on. There is at most one."""
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return schemas.LiveCallsResponse(items=history.list_live_calls(transaction, actor))
 
 
@@ -62,7 +62,7 @@ def list_live_calls(runtime: CurrentRuntime, actor: CurrentActor) -> schemas.Liv
 def get_missed_call_count(
     runtime: CurrentRuntime, actor: CurrentActor
 ) -> schemas.MissedCallCountResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         missed_count = history.count_unseen_calls(transaction, actor)
         return schemas.MissedCallCountResponse(missed_count=missed_count)
 
@@ -78,14 +78,14 @@ def mark_calls_seen(
 
 @router.get("/calls/regions")
 def list_call_regions(runtime: CurrentRuntime, actor: CurrentActor) -> schemas.CallRegionsResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         team = accounts.get_team(transaction, actor.team_id)
     return engine.describe_regions(runtime, team)
 
 
 @router.get("/calls/{call_id}")
 def get_call(runtime: CurrentRuntime, actor: CurrentActor, call_id: UUID) -> CallResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return views.build_response(history.get_call(transaction, actor, call_id), actor.user_id)
 
 
@@ -150,7 +150,7 @@ def set_call_recording(
 def send_call_digits(
     runtime: CurrentRuntime, actor: CurrentActor, call_id: UUID, request: schemas.SendDigitsRequest
 ) -> None:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         call = history.get_call(transaction, actor, call_id)
         controls.get_party_leg(call, actor.user_id)
     try:
@@ -167,7 +167,7 @@ def start_call_transfer(
     request: schemas.StartTransferRequest,
 ) -> CallResponse:
     """Holds the client and rings the teammate. The user stays connected until it completes."""
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         teammate = accounts.get_active_teammate(transaction, actor.team_id, request.teammate_id)
     with change_call(runtime, call_id, new_user_id=teammate.id) as (transaction, call):
         controls.start_transfer(transaction, call, actor.user_id, teammate.id, request.kind)
@@ -213,7 +213,7 @@ def cancel_move_to_cell(
 def get_call_recording(
     runtime: CurrentRuntime, actor: CurrentActor, call_id: UUID
 ) -> schemas.RecordingResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         call = history.get_call(transaction, actor, call_id)
         if views.get_recording_status(call, actor.user_id) is None:
             raise NotFoundError("This call has no recording.")

@@ -20,7 +20,7 @@ from ledgerline.providers.voice.protocol import CallPlan, LegKind, Side
 
 
 def place_call(runtime: Runtime, actor: Actor, request: PlaceCallRequest) -> CallConnectionResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         user = accounts.get_user(transaction, actor.user_id)
         team = accounts.get_team(transaction, actor.team_id)
     region = engine.choose_region(runtime, team, request.latencies_ms)
@@ -45,7 +45,7 @@ def receive_call(runtime: Runtime, event: CallArrived) -> None:
     """Ring the number's owner or start the receptionist. Any other call is rejected unrecorded."""
     business_number = _parse_number(event.callee_number)
     caller_number = _parse_number(event.caller_number)
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         owner = accounts.find_user_by_business_number(transaction, business_number or "")
     call = None
     if owner:

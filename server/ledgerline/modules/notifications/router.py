@@ -25,7 +25,7 @@ def register_push_token(
 def get_notification_preferences(
     runtime: CurrentRuntime, actor: CurrentActor
 ) -> NotificationPreferences:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return service.get_preferences(transaction, actor.user_id)
 
 

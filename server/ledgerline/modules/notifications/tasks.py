@@ -12,7 +12,7 @@ from ledgerline.providers.push.protocol import PushAlert, PushTarget
 @handle_job(service.SEND_PUSH)
 def send_push(runtime: Runtime, push_id: UUID) -> None:
     """A ProviderError propagates, so that the job is retried until the push expires."""
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         push = transaction.session.get(PendingPush, push_id)
         if push is None:
             return

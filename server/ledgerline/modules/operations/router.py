@@ -45,5 +45,5 @@ def get_metrics(runtime: CurrentRuntime, credentials: BearerCredentials) -> Resp
         credentials.credentials.encode(), expected_token.get_secret_value().encode()
     ):
         raise UnauthorizedError
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return Response(render_metrics(transaction), media_type=CONTENT_TYPE_LATEST)

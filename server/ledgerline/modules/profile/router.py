@@ -15,7 +15,7 @@ router = APIRouter(tags=["profile"])
 
 @router.get("/me")
 def get_current_user(runtime: CurrentRuntime, actor: CurrentActor) -> UserResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return UserResponse.model_validate(accounts.get_user(transaction, actor.user_id))
 
 
@@ -29,7 +29,7 @@ def update_current_user(
 
 @router.get("/team")
 def get_current_team(runtime: CurrentRuntime, actor: CurrentActor) -> TeamResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return TeamResponse.model_validate(accounts.get_team(transaction, actor.team_id))
 
 
@@ -37,7 +37,7 @@ def get_current_team(runtime: CurrentRuntime, actor: CurrentActor) -> TeamRespon
 def list_teammates(
     runtime: CurrentRuntime, actor: CurrentActor, page: PageQuery
 ) -> Page[TeammateResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return accounts.list_teammates(transaction, actor.team_id, page)
 
 

@@ -31,7 +31,7 @@ def list_receptionist_messages(
     handled: bool | None = None,
     call_id: Annotated[UUID | None, Query(alias="callId")] = None,
 ) -> Page[ReceptionistMessageResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return messages.list_messages(transaction, actor, page, handled=handled, call_id=call_id)
 
 
@@ -51,7 +51,7 @@ def set_receptionist_message_handled(
 def get_receptionist_settings(
     runtime: CurrentRuntime, admin: CurrentAdmin
 ) -> ReceptionistSettingsResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         script = scripts.get_script(transaction, admin.team_id)
     return ReceptionistSettingsResponse(
         greeting=script.greeting,
@@ -78,6 +78,6 @@ def preview_receptionist(
     runtime: CurrentRuntime, admin: CurrentAdmin, script: ReceptionistScript
 ) -> ReceptionistPreviewResponse:
     enforce_rate_limit(runtime, PREVIEW_LIMIT, str(admin.user_id))
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         lines = scripts.render_lines(transaction, script, admin.user_id)
     return scripts.build_preview(runtime.providers.speech, lines)

@@ -27,7 +27,7 @@ router = APIRouter(tags=["summaries"], dependencies=[Depends(forbid_caching)])
 def get_call_summary(
     runtime: CurrentRuntime, actor: CurrentActor, call_id: UUID
 ) -> CallSummaryResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         call = history.get_call(transaction, actor, call_id)
         summary = service.find_call_summary(transaction, call_id)
         if summary is None or summary.owner_id != actor.user_id:

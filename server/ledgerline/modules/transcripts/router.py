@@ -14,7 +14,7 @@ router = APIRouter(tags=["transcripts"])
 def get_call_transcript(
     runtime: CurrentRuntime, actor: CurrentActor, call_id: UUID
 ) -> TranscriptResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         call = service.get_recorded_call(transaction, actor, call_id)
         return service.build_response(transaction, call, actor.user_id)
 
