@@ -23,7 +23,7 @@ class SpokenLine(ApiModel):
     text: str
 
 
-def synthesize_murmur(text: str, pitch_hz: float = 180) -> Samples:
+def synthesize_placeholder_speech(text: str, pitch_hz: float = 180) -> Samples:
     """Return a hummed note for each word of `text`, and a pause."""
     notes = []
     for word in text.split():
@@ -40,7 +40,7 @@ def add_spoken_line(store: FakeStore, title: str, line: SpokenLine) -> None:
 
 def create_speech_audio(store: FakeStore, text: str) -> bytes:
     """Return a WAV file for which `list_spoken_lines` gives `text`."""
-    title, samples = str(uuid4()), synthesize_murmur(text)
+    title, samples = str(uuid4()), synthesize_placeholder_speech(text)
     duration_ms = len(samples) * 1000 // SAMPLE_RATE
     add_spoken_line(store, title, SpokenLine(start_ms=0, end_ms=duration_ms, text=text))
     return encode_audio([samples], WAV, title=title)

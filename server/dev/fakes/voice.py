@@ -112,7 +112,7 @@ class FakeVoiceEngine:
         if plan is None or plan.recording_mode is RecordingMode.OFF:
             return
         if samples is None:
-            samples = speech.synthesize_murmur(text, PITCH_HZ_BY_SIDE[side])
+            samples = speech.synthesize_placeholder_speech(text, PITCH_HZ_BY_SIDE[side])
         start_ms, end_ms = self._record_samples(runtime, call_id, side, samples)
         if text:
             line = speech.SpokenLine(start_ms=start_ms, end_ms=end_ms, text=text)

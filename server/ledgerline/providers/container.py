@@ -21,29 +21,16 @@ class Providers:
     """Every outside system. None means that the operator has not configured it."""
 
     archiver: Archiver
-
     calendar_feeds: CalendarFeeds
-
     chat_network: ChatNetworkGateway | None
-
     crm: Crm
-
     email: EmailSender
-
     language_model: LanguageModel | None
-
     mms: MmsGateway | None
-
     push: PushGateway | None
-
     sms: SmsGateway | None
-
     speech: SpeechSynthesizer | None
-
     sso: IdentityProvider | None
-
     storage: FileStorage
-
     transcriber: Transcriber | None
-
     voice: VoiceEngine | None

@@ -4,7 +4,7 @@ import httpx
 import numpy as np
 import pytest
 
-from dev.fakes.speech import synthesize_murmur
+from dev.fakes.speech import synthesize_placeholder_speech
 from ledgerline.modules.summaries.generation import SpeakerLine, SummaryOutput
 from ledgerline.providers.errors import ProviderError
 from ledgerline.providers.language_model import openai_compatible as language_model
@@ -15,7 +15,7 @@ from ledgerline.providers.voice.audio import SAMPLE_RATE, WAV, encode_audio
 
 SETTINGS = {"url": "http://127.0.0.1/v1", "model": "test-model"}
 OUTPUT = {"keyPoints": ["She retires in June."], "nextSteps": []}
-SPEECH_SAMPLES = synthesize_murmur("Hello there")
+SPEECH_SAMPLES = synthesize_placeholder_speech("Hello there")
 
 
 def create_completion(content):

@@ -1,4 +1,4 @@
-"""Everything that deactivating a user ends or hands over."""
+"""Everything that deactivating a user ends or reassigns."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -15,7 +15,7 @@ from ledgerline.modules.auth import sessions
 from ledgerline.modules.automations.models import AutomationRule
 from ledgerline.modules.receptionist.messages import reassign_unhandled_messages
 
-REASSIGN_LATE_CLIENTS = JobType("admin.reassign_late_clients", lease=timedelta(minutes=5))
+REASSIGN_LATE_CLIENTS_JOB = JobType("admin.reassign_late_clients", lease=timedelta(minutes=5))
 # Longer than any request that was in flight during the deactivation.
 LATE_CLIENTS_DELAY = timedelta(minutes=1)
 
@@ -36,7 +36,7 @@ def offboard_user(transaction: Transaction, user: User, successor: User) -> None
     sessions.revoke_sessions(transaction, user)
     accounts.publish_user(transaction, user)
     run_at = transaction.now + LATE_CLIENTS_DELAY
-    enqueue_job(transaction, REASSIGN_LATE_CLIENTS, user.id, run_at=run_at)
+    enqueue_job(transaction, REASSIGN_LATE_CLIENTS_JOB, user.id, run_at=run_at)
 
 
 def reassign_late_clients(transaction: Transaction, user_id: UUID) -> None:

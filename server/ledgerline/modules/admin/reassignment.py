@@ -51,7 +51,7 @@ def reassign_clients(transaction: Transaction, owner: User, successor: User) -> 
         transaction.connection.execute(
             update(model).filter_by(owner_id=owner.id).values(owner_id=successor.id)
         )
-    # The statements above changed rows behind the loaded objects.
+    # The statements above bypassed the ORM, so its objects are stale.
     session.expire_all()
     for contact in restricted_contacts:
         consent.apply_merged_consent(transaction, contact)
@@ -79,7 +79,7 @@ def _list_conversations(
 
 
 def _merge_contact(duplicate: Contact, kept: Contact) -> None:
-    """The kept contact's details win, and the stricter consent does."""
+    """The details of `kept` and the stricter consent take precedence."""
     if kept.name is None:
         contacts.set_name(kept, duplicate.name, duplicate.first_name)
     kept.chat_network_id = kept.chat_network_id or duplicate.chat_network_id
@@ -160,7 +160,7 @@ def _replace_rows(
 def _replace_references(
     transaction: Transaction, column: Column[UUID], replacements: Replacements
 ) -> None:
-    """A row that a unique key keeps from moving has a counterpart on the kept row, so it goes."""
+    """A row that would violate a unique key duplicates one of the kept row's, and is deleted."""
     if not replacements:
         return
     connection = transaction.connection

@@ -5,7 +5,7 @@ from ledgerline.core.runtime import Runtime
 from ledgerline.modules.admin import offboarding
 
 
-@handle_job(offboarding.REASSIGN_LATE_CLIENTS)
+@handle_job(offboarding.REASSIGN_LATE_CLIENTS_JOB)
 def reassign_late_clients(runtime: Runtime, user_id: UUID) -> None:
     with runtime.begin() as transaction:
         offboarding.reassign_late_clients(transaction, user_id)

@@ -18,7 +18,8 @@ def list_devices(transaction: Transaction, actor: Actor, page: PageRequest) -> P
     return fetch_page(
         transaction.session,
         select(UserSession).where(
-            UserSession.user_id == actor.user_id, sessions.is_session_valid(transaction.now)
+            UserSession.user_id == actor.user_id,
+            sessions.build_valid_session_filter(transaction.now),
         ),
         page,
         sort_columns=(UserSession.created_at, UserSession.id),

@@ -21,7 +21,7 @@ SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 
 
-def is_session_valid(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
+def build_valid_session_filter(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     return and_(UserSession.revoked_at.is_(None), UserSession.expires_at > now)
 
 
@@ -30,7 +30,7 @@ _SELECT_ACTOR = (
     .join(UserSession, UserSession.user_id == User.id)
     .where(
         UserSession.id == bindparam("session_id"),
-        is_session_valid(bindparam("now")),
+        build_valid_session_filter(bindparam("now")),
         User.deactivated_at.is_(None),
     )
 )

@@ -150,7 +150,7 @@ def _get_period_index(rule: Rule, day: date) -> int:
 
 def _list_period_times(rule: Rule, index: int, limit: WorkLimit) -> list[datetime]:
     period_dates = _list_period_dates(rule, index)
-    days = [day for day in period_dates if _is_match(rule, day)]
+    days = [day for day in period_dates if _matches_rule(rule, day)]
     time_count = len(days) * len(rule.hours) * len(rule.minutes) * len(rule.seconds)
     limit.add_steps(max(len(period_dates), time_count) + 1)
     wall_times = (
@@ -187,7 +187,7 @@ def _list_month_dates(year: int, month: int) -> list[date]:
     return [date(year, month, day + 1) for day in range(calendar.monthrange(year, month)[1])]
 
 
-def _is_match(rule: Rule, day: date) -> bool:
+def _matches_rule(rule: Rule, day: date) -> bool:
     if rule.months and day.month not in rule.months:
         return False
     if rule.month_days and rule.month_days.isdisjoint(_get_month_positions(day)):

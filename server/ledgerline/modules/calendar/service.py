@@ -42,7 +42,7 @@ def describe_connection(transaction: Transaction, actor: Actor) -> CalendarConne
 def list_own_events(
     transaction: Transaction, actor: Actor, period: Period, page_request: PageRequest
 ) -> Page[CalendarEventResponse]:
-    statement = select(CalendarEvent).where(_filter_events(actor.user_id, period))
+    statement = select(CalendarEvent).where(_build_event_filter(actor.user_id, period))
     return fetch_page(
         transaction.session,
         statement,
@@ -61,7 +61,7 @@ def get_availability(
     connection = transaction.session.get(CalendarConnection, user_id)
     intervals = transaction.session.execute(
         select(CalendarEvent.start, CalendarEvent.end).where(
-            _filter_events(user_id, period),
+            _build_event_filter(user_id, period),
             CalendarEvent.is_busy,
             CalendarEvent.end > CalendarEvent.start,
         )
@@ -76,7 +76,7 @@ def get_availability(
     )
 
 
-def _filter_events(user_id: UUID, period: Period) -> ColumnElement[bool]:
+def _build_event_filter(user_id: UUID, period: Period) -> ColumnElement[bool]:
     if not timedelta() <= period.end - period.start <= MAX_PERIOD_DURATION:
         message = f"Choose a period of up to {MAX_PERIOD_DURATION.days} days."
         raise InvalidInputError("invalid_period", message, field="end")

@@ -1,4 +1,4 @@
-"""The frame around every change to a call: locks, presence, the event and the engine's plan.
+"""The context manager for every change to a call: locks, presence, the event and the engine's plan.
 
 Locks are taken in the order contact, call, users by id.
 """

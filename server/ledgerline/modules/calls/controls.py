@@ -1,4 +1,4 @@
-"""What a user does during a call. Each checks that they may, and can be repeated safely."""
+"""What a user does during a call. Each function checks access and is idempotent."""
 
 from uuid import UUID
 

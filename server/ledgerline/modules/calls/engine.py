@@ -27,7 +27,7 @@ def get_engine(runtime: Runtime) -> VoiceEngine:
 def describe_regions(runtime: Runtime, team: Team) -> CallRegionsResponse:
     if runtime.providers.voice is None:
         return CallRegionsResponse(items=[], default_region=None)
-    regions = [CallRegionResponse.model_validate(r) for r in runtime.providers.voice.list_regions()]
+    regions = list(map(CallRegionResponse.model_validate, runtime.providers.voice.list_regions()))
     for region in regions:
         region.probe_url = urljoin(runtime.settings.public_url, region.probe_url)
     return CallRegionsResponse(items=regions, default_region=choose_region(runtime, team, {}))
@@ -37,7 +37,7 @@ def choose_region(runtime: Runtime, team: Team, latencies_ms: Mapping[str, float
     region_ids = [region.id for region in get_engine(runtime).list_regions()]
     if measured_ids := [region_id for region_id in region_ids if region_id in latencies_ms]:
         return min(measured_ids, key=latencies_ms.__getitem__)
-    return next((each for each in region_ids if each == team.region_default), region_ids[0])
+    return team.region_default if team.region_default in region_ids else region_ids[0]
 
 
 def build_plan(call: Call) -> CallPlan:

@@ -12,7 +12,7 @@ from ledgerline.providers.voice.events import EndReason
 from ledgerline.providers.voice.protocol import RegionUnreachableError
 
 # Janus keeps a session's calls for this long without the voice process.
-ENGINE_OUTAGE_LIMIT = timedelta(seconds=60)
+ENGINE_OUTAGE_TIMEOUT = timedelta(seconds=60)
 
 
 def check_open_calls(runtime: Runtime) -> None:
@@ -25,11 +25,11 @@ def check_open_calls(runtime: Runtime) -> None:
         if _list_deactivated_legs(call):
             _end_deactivated_legs(runtime, call)
         if call.region in unreachable_regions:
-            _end_if_lost(runtime, call)
+            _end_call_after_outage(runtime, call)
         elif error := engine.send_plan(runtime, engine.build_plan(call)):
             if isinstance(error, RegionUnreachableError):
                 unreachable_regions.add(call.region)
-            _end_if_lost(runtime, call)
+            _end_call_after_outage(runtime, call)
         else:
             _record_check(runtime, call)
 
@@ -42,12 +42,12 @@ def _record_check(runtime: Runtime, call: Call) -> None:
         )
 
 
-def _end_if_lost(runtime: Runtime, call: Call) -> None:
+def _end_call_after_outage(runtime: Runtime, call: Call) -> None:
     if not call.is_live:
         return
     with change_call(runtime, call.id, sends_plan=False) as (transaction, current_call):
         checked_at = current_call.engine_checked_at
-        if checked_at and transaction.now - checked_at > ENGINE_OUTAGE_LIMIT:
+        if checked_at and transaction.now - checked_at > ENGINE_OUTAGE_TIMEOUT:
             state_machine.end_call(transaction, current_call, EndReason.FAILED)
 
 

@@ -40,11 +40,11 @@ def send_incoming_call_push(transaction: Transaction, leg_id: UUID) -> None:
 def notify_of_missed_call(transaction: Transaction, call_id: UUID) -> None:
     call = transaction.session.get_one(Call, call_id)
     # The receptionist's message has its own notification.
-    notified_user_id = call.user_id if call.receptionist_answered_at else None
+    excluded_user_id = call.user_id if call.receptionist_answered_at else None
     user_ids = [
         participant.user_id
         for participant in call.participants
-        if participant.is_unseen and participant.user_id != notified_user_id
+        if participant.is_unseen and participant.user_id != excluded_user_id
     ]
     if not user_ids or is_repeated_write(transaction, uuid5(call_id, "missed-call-push")):
         return

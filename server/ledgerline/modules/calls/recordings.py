@@ -24,7 +24,7 @@ RECORDING_FORMAT = MP3
 RECORDING_SOURCE_TYPE = "call_recording"
 MIXED_TRACK = "mixed"
 WAVEFORM_LENGTH = 64
-WINDOW_LENGTH = SAMPLE_RATE // 50
+PEAK_WINDOW_LENGTH = SAMPLE_RATE // 50
 
 # Follows CallClosed, after which no segment arrives.
 FINISH_RECORDING_JOB = JobType("calls.finish_recording", lease=timedelta(minutes=15))
@@ -112,14 +112,20 @@ def _write_tracks(runtime: Runtime, recording: Recording, segment_keys: list[str
         runtime.providers.storage.write_file(key, io.BytesIO(audio))
         if track == MIXED_TRACK:
             recording.size_bytes = len(audio)
+    mixed_chunks = _read_segments(runtime, segment_keys, MIXED_TRACK)
+    recording.duration_ms, recording.waveform = _measure_audio(mixed_chunks)
+
+
+def _measure_audio(chunks: Iterator[Samples]) -> tuple[int, list[float]]:
+    """Return the duration in milliseconds, and the waveform."""
     sample_count = 0
     window_peaks: list[int] = []
-    for chunk in _read_segments(runtime, segment_keys, MIXED_TRACK):
+    for chunk in chunks:
         sample_count += len(chunk)
-        window_peaks += np.maximum.reduceat(chunk, range(0, len(chunk), WINDOW_LENGTH)).tolist()
-    recording.duration_ms = sample_count * 1000 // SAMPLE_RATE
+        window_indexes = range(0, len(chunk), PEAK_WINDOW_LENGTH)
+        window_peaks += np.maximum.reduceat(chunk, window_indexes).tolist()
     peaks = [int(part.max(initial=0)) for part in np.array_split(window_peaks, WAVEFORM_LENGTH)]
-    recording.waveform = [round(peak / max(*peaks, 1), 2) for peak in peaks]
+    return sample_count * 1000 // SAMPLE_RATE, [round(peak / max(*peaks, 1), 2) for peak in peaks]
 
 
 def _archive_recording(transaction: Transaction, call: Call) -> None:

@@ -88,7 +88,7 @@ def end_leg(transaction: Transaction, call: Call, leg: CallLeg, reason: EndReaso
         if call.find_live_leg(LegRole.PARTY, leg.side) is None:
             end_call(transaction, call, EndReason.HUNG_UP)
     elif call.find_live_leg(LegRole.CELL, leg.side):
-        # Answering the cell can make the phone end the app's call, so the cell decides.
+        # Answering the cell can make the phone end the app's call, so the cell leg keeps it open.
         pass
     elif target := call.find_live_leg(LegRole.TRANSFER_TARGET, leg.side):
         target.transfer_kind = TransferKind.COLD

@@ -11,7 +11,7 @@ from ledgerline.core.actor import Actor
 from ledgerline.core.jobs import JobType, enqueue_job
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.auth.models import UserSession
-from ledgerline.modules.auth.sessions import is_session_valid
+from ledgerline.modules.auth.sessions import build_valid_session_filter
 from ledgerline.modules.notifications.models import (
     NotificationKind,
     PendingPush,
@@ -25,7 +25,7 @@ from ledgerline.modules.notifications.schemas import (
 )
 from ledgerline.providers.push.protocol import PushAlert
 
-SEND_PUSH = JobType("send_push")
+SEND_PUSH_JOB = JobType("send_push")
 
 ALERT_LIFETIME = timedelta(hours=1)
 VOIP_LIFETIME = timedelta(seconds=20)
@@ -42,7 +42,7 @@ DEFAULT_BODIES = {
 }
 
 SELECT_VALID_PUSH_TOKENS = (
-    select(PushToken).join(UserSession).where(is_session_valid(bindparam("now")))
+    select(PushToken).join(UserSession).where(build_valid_session_filter(bindparam("now")))
 )
 _SELECT_USER_TOKEN_IDS = SELECT_VALID_PUSH_TOKENS.with_only_columns(PushToken.id).where(
     UserSession.user_id == bindparam("user_id"), PushToken.type == bindparam("push_type")
@@ -125,4 +125,4 @@ def _enqueue_pushes(
             payload=dict(payload),
             expires_at=transaction.now + lifetime,
         )
-        enqueue_job(transaction, SEND_PUSH, transaction.insert(push).id)
+        enqueue_job(transaction, SEND_PUSH_JOB, transaction.insert(push).id)

@@ -9,7 +9,7 @@ from ledgerline.modules.notifications.models import PendingPush, PushToken, Push
 from ledgerline.providers.push.protocol import PushAlert, PushTarget
 
 
-@handle_job(service.SEND_PUSH)
+@handle_job(service.SEND_PUSH_JOB)
 def send_push(runtime: Runtime, push_id: UUID) -> None:
     """A ProviderError propagates, so that the job is retried until the push expires."""
     with runtime.read() as transaction:

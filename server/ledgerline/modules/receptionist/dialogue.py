@@ -1,4 +1,4 @@
-"""Leads a caller through the script, one prompt at a time. Each step can safely run twice."""
+"""Plays the script to a caller, one prompt at a time. Each step is idempotent."""
 
 from datetime import timedelta
 from pathlib import Path
@@ -18,7 +18,7 @@ from ledgerline.providers.voice.protocol import Prompt
 
 VOICEMAIL_PROMPT_PATH = Path(__file__).with_name("voicemail-prompt.opus")
 # With less time left, the receptionist says goodbye instead of being cut off in a question.
-MIN_QUESTION_TIME = timedelta(seconds=20)
+MIN_QUESTION_DURATION = timedelta(seconds=20)
 ANSWER_END_SILENCE_SECONDS = 1.8
 VOICEMAIL_END_SILENCE_SECONDS = 5
 
@@ -46,8 +46,12 @@ def continue_dialogue(runtime: Runtime, prompt_id: UUID) -> None:
             return
         if dialogue.prompt_id == prompt_id:
             lines = dialogue.remaining_lines[1:]
-            time_left = call.receptionist_answered_at + RECEPTIONIST_TIME_LIMIT - transaction.now
-            dialogue.remaining_lines = lines if time_left > MIN_QUESTION_TIME else lines[-1:]
+            remaining_duration = (
+                call.receptionist_answered_at + RECEPTIONIST_TIME_LIMIT - transaction.now
+            )
+            dialogue.remaining_lines = (
+                lines if remaining_duration > MIN_QUESTION_DURATION else lines[-1:]
+            )
             dialogue.prompt_id = uuid4()
     _play_next_line(runtime, call, dialogue)
 

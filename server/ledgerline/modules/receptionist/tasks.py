@@ -40,7 +40,7 @@ def complete_message_without_audio(runtime: Runtime, call_id: UUID) -> None:
 
 
 @transcripts.handle_status_change
-def follow_transcript(transaction: Transaction, call: Call, status: TranscriptStatus) -> None:
+def apply_transcript_status(transaction: Transaction, call: Call, status: TranscriptStatus) -> None:
     if call.receptionist_answered_at and status is not TranscriptStatus.GENERATING:
         enqueue_job(transaction, messages.COMPLETE_MESSAGE_JOB, call.id)
 

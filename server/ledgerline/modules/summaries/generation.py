@@ -61,7 +61,7 @@ class SummaryInput(ApiModel):
     transcript: list[SpeakerLine]
 
 
-def follow_transcript(transaction: Transaction, call: Call, status: TranscriptStatus) -> None:
+def apply_transcript_status(transaction: Transaction, call: Call, status: TranscriptStatus) -> None:
     """The summary is for the call's owner if they recorded it, or else the teammate who did."""
     recorder_ids = [each.user_id for each in call.participants if each.has_recorded]
     if not recorder_ids:
@@ -105,7 +105,7 @@ def generate_draft(runtime: Runtime, summary_id: UUID) -> None:
     lines = [SpeakerLine(speaker=names[each.speaker], text=each.text) for each in segments]
     language_model, body = runtime.providers.language_model, None
     try:
-        body = _write_body(language_model, author, lines) if language_model else None
+        body = _generate_body(language_model, author, lines) if language_model else None
     except ProviderError as error:
         logger.warning("summary_failed", summary_id=str(summary_id), error=str(error))
 
@@ -124,7 +124,7 @@ def generate_draft(runtime: Runtime, summary_id: UUID) -> None:
             service.publish_summary(transaction, call, summary)
 
 
-def _write_body(language_model: LanguageModel, author: str, lines: list[SpeakerLine]) -> str:
+def _generate_body(language_model: LanguageModel, author: str, lines: list[SpeakerLine]) -> str:
     output = None
     for part in _split_lines(lines, language_model.max_input_length):
         model_input = SummaryInput(author=author, earlier_summary=output, transcript=part)

@@ -50,7 +50,7 @@ class SummaryDelivery(Base):
     status: Mapped[DeliveryStatus]
 
     @property
-    def has_arrived(self) -> bool:
+    def is_accepted(self) -> bool:
         return self.status in (DeliveryStatus.SENT, DeliveryStatus.DELIVERED)
 
 
@@ -77,7 +77,7 @@ class CallSummary(Base):
 
     @property
     def shared_to(self) -> list[Destination]:
-        return [delivery.destination for delivery in self.deliveries if delivery.has_arrived]
+        return [delivery.destination for delivery in self.deliveries if delivery.is_accepted]
 
     def find_delivery(self, destination: Destination) -> SummaryDelivery | None:
         return next((each for each in self.deliveries if each.destination is destination), None)

@@ -15,12 +15,12 @@ from ledgerline.modules.summaries.schemas import (
 )
 
 
-async def forbid_caching(response: Response) -> None:
+async def disable_caching(response: Response) -> None:
     """A phone's HTTP cache would keep a draft's text after Discard."""
     response.headers["Cache-Control"] = "no-store"
 
 
-router = APIRouter(tags=["summaries"], dependencies=[Depends(forbid_caching)])
+router = APIRouter(tags=["summaries"], dependencies=[Depends(disable_caching)])
 
 
 @router.get("/calls/{call_id}/summary")

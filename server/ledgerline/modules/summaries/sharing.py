@@ -48,7 +48,7 @@ def approve_summary(
                 id=uuid4(), destination=destination, status=DeliveryStatus.PENDING
             )
             summary.deliveries.append(delivery)
-            START_DELIVERY[destination](transaction, call, summary, delivery)
+            DELIVERY_HANDLERS[destination](transaction, call, summary, delivery)
     tracking.update_summary_status(transaction, call, summary)
 
 
@@ -149,7 +149,7 @@ def _archive_summary(
     )
 
 
-def _text_client(
+def _queue_client_text(
     transaction: Transaction, call: Call, summary: CallSummary, delivery: SummaryDelivery
 ) -> None:
     assert call.contact is not None
@@ -160,8 +160,8 @@ def _text_client(
     outbound.add_outbound_message(transaction, conversation, summary.body, message_id=delivery.id)
 
 
-START_DELIVERY = {
+DELIVERY_HANDLERS = {
     Destination.CRM: _queue_note,
     Destination.ARCHIVE: _archive_summary,
-    Destination.CONVERSATION: _text_client,
+    Destination.CONVERSATION: _queue_client_text,
 }

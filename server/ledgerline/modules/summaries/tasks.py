@@ -6,7 +6,7 @@ from ledgerline.core.runtime import Runtime
 from ledgerline.modules.summaries import generation, tracking
 from ledgerline.modules.transcripts import service as transcripts
 
-transcripts.handle_status_change(generation.follow_transcript)
+transcripts.handle_status_change(generation.apply_transcript_status)
 
 
 @handle_job(generation.GENERATE_JOB)

@@ -91,7 +91,7 @@ def track_deliveries(runtime: Runtime) -> None:
 def update_summary_status(transaction: Transaction, call: Call, summary: CallSummary) -> None:
     """It is shared once it has reached what the user chose; the archive counts if nothing else."""
     chosen = [each for each in summary.deliveries if each.destination is not Destination.ARCHIVE]
-    is_shared = all(delivery.has_arrived for delivery in chosen or summary.deliveries)
+    is_shared = all(delivery.is_accepted for delivery in chosen or summary.deliveries)
     summary.status = SummaryStatus.SHARED if is_shared else SummaryStatus.APPROVED
     service.publish_summary(transaction, call, summary)
 

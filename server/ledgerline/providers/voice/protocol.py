@@ -85,8 +85,8 @@ class Prompt:
     # Whether PromptFinished waits for the end of what the caller says next.
     captures_reply: bool
     # A reply ends after this much silence, or at `max_reply_seconds`.
-    end_silence_seconds: float = 1.2
-    max_reply_seconds: float = 45
+    end_silence_seconds: float
+    max_reply_seconds: float
 
 
 @dataclass(frozen=True, kw_only=True)

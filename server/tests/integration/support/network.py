@@ -25,9 +25,11 @@ class PrivateNetwork:
     def __init__(self, processes, socket_directory):
         self.processes = processes
         self._socket_directory = socket_directory
-        holder = processes.start("network", ["unshare", "--map-root-user", "--net", "sleep", "1d"])
-        wait_until(lambda: Path(f"/proc/{holder.pid}/comm").read_text() == "sleep\n")
-        self._prefix = ["nsenter", f"--target={holder.pid}", "--user", "--net"]
+        namespace_process = processes.start(
+            "network", ["unshare", "--map-root-user", "--net", "sleep", "1d"]
+        )
+        wait_until(lambda: Path(f"/proc/{namespace_process.pid}/comm").read_text() == "sleep\n")
+        self._prefix = ["nsenter", f"--target={namespace_process.pid}", "--user", "--net"]
         self._prefix.append("--preserve-credentials")
         for command in INTERFACE_COMMANDS:
             subprocess.run([*self._prefix, find_program("ip"), *command.split()], check=True)

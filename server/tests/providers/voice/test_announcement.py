@@ -95,7 +95,13 @@ def test_receptionist_records_nothing_before_its_greeting(audio, rooms):
 
 
 def test_receptionist_records_from_its_greeting_on(audio, rooms):
-    greeting = Prompt(id=uuid4(), audio=read_speech("press-a-key"), captures_reply=True)
+    greeting = Prompt(
+        id=uuid4(),
+        audio=read_speech("press-a-key"),
+        captures_reply=True,
+        end_silence_seconds=2,
+        max_reply_seconds=60,
+    )
     asyncio.run(audio.add_prompt(greeting))
 
     apply_recording_mode(audio, RecordingMode.RECEPTIONIST)

@@ -49,11 +49,11 @@ class JanusCall:
         return None
 
     async def apply_plan(self, plan: CallPlan) -> None:
-        async with self._change():
+        async with self._apply_change():
             self._accept_plan(plan)
 
     async def connect_app_leg(self, plan: CallPlan, leg_id: UUID, offer_sdp: str) -> str:
-        async with self._change():
+        async with self._apply_change():
             current_plan = self._accept_plan(plan)
             leg_plan = next((leg for leg in current_plan.legs if leg.id == leg_id), None)
             if leg_plan is None or self.is_closed:
@@ -62,7 +62,7 @@ class JanusCall:
             return await self._rooms.join(leg, leg_plan, offer_sdp=offer_sdp)
 
     async def play_prompt(self, prompt: Prompt) -> None:
-        async with self._change():
+        async with self._apply_change():
             await self.audio.add_prompt(prompt)
 
     async def send_digits(self, digits: str) -> None:
@@ -73,7 +73,7 @@ class JanusCall:
                 await asyncio.sleep(DTMF_TONE_SECONDS + DTMF_GAP_SECONDS)
 
     async def handle_message(self, leg_id: UUID, message: Message) -> None:
-        async with self._change():
+        async with self._apply_change():
             if leg := self.state.legs.get(leg_id):
                 if "sip" in message.data:
                     await self._handle_sip_event(leg_id, leg, message)
@@ -82,7 +82,7 @@ class JanusCall:
 
     async def resume(self) -> None:
         """Report what happened while no process received Janus's events."""
-        async with self._change():
+        async with self._apply_change():
             connected_ids = await self._rooms.list_connected_leg_ids()
             for leg_id, leg in self.state.legs.items():
                 leg.has_media = str(leg_id) in connected_ids
@@ -104,8 +104,8 @@ class JanusCall:
             self._report(events.CallClosed(self.state.id))
 
     @asynccontextmanager
-    async def _change(self) -> AsyncIterator[None]:
-        """Run the block alone, then bring Janus in line with the plan and save the state."""
+    async def _apply_change(self) -> AsyncIterator[None]:
+        """Run the block under the lock, then reconcile Janus with the plan and save the state."""
         async with self._lock:
             try:
                 yield

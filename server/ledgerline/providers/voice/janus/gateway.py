@@ -36,11 +36,11 @@ class Gateway:
         self._reporter = EventReporter(handle_event)
         self._session = JanusSession(settings, self._route_message)
         self._calls: dict[UUID, JanusCall] = {}
-        # So that a request that was overtaken by the call's end does not open it and dial.
+        # So that a request that arrives after its call has ended does not open it and dial.
         self._ended_call_ids: deque[UUID] = deque(maxlen=10_000)
         self._tasks: set[asyncio.Task[None]] = set()
         self._is_ready = False
-        self._use_session(self._store.load_session())
+        self._set_session_state(self._store.load_session())
         for call_state in self._store.load_calls():
             self._add_call(call_state)
 
@@ -101,21 +101,23 @@ class Gateway:
             self._close_calls()
             session_id = await self._session.create()
             handle_id = await self._session.attach(AUDIOBRIDGE_PLUGIN)
-            self._use_session(SessionState(session_id=session_id, control_handle_id=handle_id))
+            self._set_session_state(
+                SessionState(session_id=session_id, control_handle_id=handle_id)
+            )
             self._store.save_session(self._state)
         await self._trunk.register()
 
     async def _resume_calls(self) -> None:
         for call in list(self._calls.values()):
             if call.state.plan is None:
-                # The calls module may never have heard of it, so no plan would ever come.
+                # Its CallArrived may have been lost, and then no plan would ever arrive.
                 await call.apply_plan(
                     CallPlan(call_id=call.state.id, region=self._region, version=0)
                 )
             else:
                 await call.resume()
 
-    def _use_session(self, state: SessionState) -> None:
+    def _set_session_state(self, state: SessionState) -> None:
         self._state = state
         self._trunk = Trunk(self._sip_settings, self._session, state, self._store)
 
