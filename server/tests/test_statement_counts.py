@@ -16,8 +16,8 @@ from tests.support.messaging import (
     send_message,
     start_conversation,
 )
+from tests.support.receptionist import reach_receptionist
 from tests.support.statements import record_statements
-from tests.support.summaries import reach_receptionist
 from tests.support.templates import create_template
 
 ADDED_ROW_COUNT = 4

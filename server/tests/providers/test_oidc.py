@@ -11,6 +11,9 @@ from ledgerline.providers.sso.protocol import AuthorizationRequest, Identity
 ISSUER = "https://127.0.0.1:8443"
 SIGNING_KEY = ec.generate_private_key(ec.SECP256R1())
 REQUEST = AuthorizationRequest("https://127.0.0.1/callback", "state", "nonce", "verifier")
+SETTINGS = OidcSettings(
+    issuer=ISSUER, client_id="app", client_secret="secret", email_domains=["Example.com"]
+)
 
 
 @pytest.fixture
@@ -21,9 +24,6 @@ def exchange_code(respx_mock):
     public_key = jwt.algorithms.ECAlgorithm.to_jwk(SIGNING_KEY.public_key(), as_dict=True)
     respx_mock.get(f"{ISSUER}/.well-known/openid-configuration").respond(json=metadata)
     respx_mock.get(f"{ISSUER}/keys").respond(json={"keys": [public_key]})
-    settings = OidcSettings(
-        issuer=ISSUER, client_id="app", client_secret="secret", email_domains=["example.com"]
-    )
 
     def redeem_code(signing_key=SIGNING_KEY, **overrides):
         claims = {"iss": ISSUER, "aud": "app", "sub": "1", "nonce": "nonce", "iat": 0}
@@ -31,7 +31,7 @@ def exchange_code(respx_mock):
         id_token = jwt.encode(claims | overrides, signing_key, "ES256")
         tokens = {"access_token": "access", "token_type": "Bearer", "id_token": id_token}
         respx_mock.post(f"{ISSUER}/token").respond(json=tokens)
-        return OidcProvider(settings).exchange_code(REQUEST, "code")
+        return OidcProvider(SETTINGS).exchange_code(REQUEST, "code")
 
     return redeem_code
 
@@ -55,3 +55,16 @@ def test_valid_id_token_yields_its_email(exchange_code):
 def test_invalid_id_token_is_refused(exchange_code, overrides):
     with pytest.raises(ProviderError):
         exchange_code(**overrides)
+
+
+@pytest.mark.parametrize("claim", [False, "false", None])
+def test_email_is_verified_only_if_the_claim_is_true(exchange_code, claim):
+    assert not exchange_code(email_verified=claim).is_email_verified
+
+
+@pytest.mark.parametrize(
+    ("email", "expected"),
+    [("Alex@EXAMPLE.com", True), ("alex@notexample.com", False), ("example.com@other.org", False)],
+)
+def test_provider_is_trusted_only_for_its_domains(email, expected):
+    assert OidcProvider(SETTINGS).is_trusted_for(email) is expected

@@ -106,3 +106,7 @@ def set_cell_number(member, phone=CELL_NUMBER):
 
 def get_presence(member):
     return get_json(member.get("/me"))["presence"]
+
+
+def get_missed_count(member):
+    return get_json(member.get("/calls/missed-count"))["missedCount"]

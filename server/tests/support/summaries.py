@@ -2,7 +2,7 @@ from dev.background_work import run_background_work
 from dev.fakes.crm import CRM_URL
 from ledgerline.providers.voice.protocol import Side
 from tests.support.accounts import get_json
-from tests.support.calls import CLIENT_NUMBER, make_recorded_call, receive_call
+from tests.support.calls import CLIENT_NUMBER, make_recorded_call
 
 DIALOGUE = (
     (Side.REMOTE, "I plan to retire in June on six thousand a month."),
@@ -47,13 +47,3 @@ def get_delivery_statuses(call):
 def connect_crm(admin, url=CRM_URL):
     request = {"url": url, "apiKey": CRM_API_KEY}
     return get_json(admin.put("/admin/crm", json=request))["connection"]
-
-
-def reach_receptionist(member, *replies, caller_number=CLIENT_NUMBER):
-    """Call `member` while they are away. The call goes on if the replies run out."""
-    get_json(member.patch("/me", json={"chosenPresence": "away"}))
-    call = receive_call(member, caller_number)
-    for reply in replies:
-        call.engine.queue_reply(call.id, reply)
-    run_background_work(member.runtime)
-    return call

@@ -1,7 +1,8 @@
 from dev.background_work import run_background_work
 from tests.access.registry import public_operations, register_resource
 from tests.support.accounts import get_json
-from tests.support.summaries import fetch_summary, make_summarized_call, reach_receptionist
+from tests.support.receptionist import reach_receptionist
+from tests.support.summaries import fetch_summary, make_summarized_call
 
 public_operations["receive_crm_webhook"] = "an HMAC signature made with the API key"
 

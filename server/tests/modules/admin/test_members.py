@@ -1,13 +1,13 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
 from starlette.websockets import WebSocketDisconnect
 
 from ledgerline.modules.accounts.models import Role
-from ledgerline.modules.audit.models import AuditEntry
 from tests.support.accounts import create_member, get_json
+from tests.support.compliance import list_audit_descriptions
+from tests.support.concurrency import run_concurrently
 from tests.support.members import deactivate_member, post_deactivation, put_member
 from tests.support.messaging import receive_text
 
@@ -91,12 +91,11 @@ def test_role_change_is_sent_to_the_members_devices(admin, advisor):
     assert advisor.list_events("user.updated")[-1]["user"]["role"] == "admin"
 
 
-def test_role_change_is_audited(runtime, admin, advisor):
+def test_role_change_is_audited(admin, advisor):
     put_member(admin, advisor, role="admin")
 
-    with runtime.begin() as transaction:
-        description = transaction.session.scalar(select(AuditEntry.description))
-    assert description == "Changed Alex Morgan’s role from member to admin"
+    expected = ["Changed Alex Morgan’s role from member to admin"]
+    assert list_audit_descriptions(admin, "change") == expected
 
 
 def test_email_change_signs_the_member_out(admin, advisor):
@@ -116,9 +115,10 @@ def test_last_admin_cannot_be_deactivated(admin, advisor):
 def test_two_admins_cannot_demote_each_other_at_once(client, team, admin):
     other_admin = create_member(client, team, role=Role.ADMIN)
 
-    with ThreadPoolExecutor() as pool:
-        pool.submit(put_member, admin, other_admin, role="member")
-        pool.submit(put_member, other_admin, admin, role="member")
+    run_concurrently(
+        partial(put_member, admin, other_admin, role="member"),
+        partial(put_member, other_admin, admin, role="member"),
+    )
 
     assert sorted(each["role"] for each in admin.list_all("/teammates")) == ["admin", "member"]
 
@@ -138,27 +138,25 @@ def test_successor_from_another_firm_is_refused(admin, advisor, other_firm_admin
     assert post_deactivation(admin, advisor, other_firm_admin).json()["code"] == "invalid_successor"
 
 
+def test_member_cannot_be_their_own_successor(admin, advisor):
+    assert post_deactivation(admin, advisor, advisor).json()["code"] == "invalid_successor"
+
+
+def test_deactivated_member_cannot_request_a_code(client, admin, advisor):
+    deactivate_member(admin, advisor, admin)
+
+    assert client.post("/auth/request-code", json={"email": advisor.user.email}).status_code == 404
+
+
 def test_edit_does_not_undo_a_deactivation(admin, advisor):
     deactivate_member(admin, advisor, admin)
 
     assert put_member(admin, advisor).status_code == 409
 
 
-def test_reactivation_does_not_revive_old_tokens(admin, advisor):
+def test_reactivation_does_not_restore_old_tokens(admin, advisor):
     deactivate_member(admin, advisor, admin)
 
     member = get_json(put_member(admin, advisor, reactivate=True))
 
     assert (member["isActive"], advisor.get("/me").status_code) == (True, 401)
-
-
-def test_default_region_applies_to_the_team(admin, advisor):
-    region_id = admin.get("/calls/regions").json()["items"][-1]["id"]
-
-    admin.put("/admin/default-region", json={"regionId": region_id})
-
-    assert advisor.get("/calls/regions").json()["defaultRegion"] == region_id
-
-
-def test_unknown_region_is_refused(admin):
-    assert admin.put("/admin/default-region", json={"regionId": "moon"}).status_code == 422

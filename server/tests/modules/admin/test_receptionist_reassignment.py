@@ -1,9 +1,9 @@
+import pytest
+
 from tests.support.accounts import get_json
 from tests.support.members import deactivate_member
-from tests.support.summaries import fetch_transcript, reach_receptionist
-
-REASON = "I need to confirm the withdrawal date for my closing."
-REPLIES = ("My name is Helen Brandt.", REASON, "Call 212-555-0174.", "Yes, it is urgent.")
+from tests.support.receptionist import REASON, REPLIES, reach_receptionist
+from tests.support.summaries import fetch_transcript
 
 
 def list_reasons(member):
@@ -36,26 +36,13 @@ def test_handled_message_is_not_reassigned(admin, advisor, teammate):
     assert list_reasons(teammate) == []
 
 
-def test_successor_gets_a_message_from_a_call_that_was_live(
-    admin, advisor, teammate, clock, run_workers
+@pytest.mark.parametrize("elapsed_minutes", [0, 2])
+def test_successor_gets_the_message_of_a_call_that_ends_after_the_deactivation(
+    admin, advisor, teammate, clock, run_workers, elapsed_minutes
 ):
     call = reach_receptionist(advisor, REASON)
     deactivate_member(admin, advisor, teammate)
-    call.hang_up_as_client()
-    run_workers()
-
-    clock.advance(minutes=1)
-    run_workers()
-
-    assert list_reasons(teammate) == [REASON]
-
-
-def test_successor_gets_a_message_that_ends_minutes_after_the_deactivation(
-    admin, advisor, teammate, clock, run_workers
-):
-    call = reach_receptionist(advisor, REASON)
-    deactivate_member(admin, advisor, teammate)
-    clock.advance(minutes=2)
+    clock.advance(minutes=elapsed_minutes)
     run_workers()
 
     call.hang_up_as_client()

@@ -41,3 +41,9 @@ def test_personal_template_is_not_logged(admin):
     create_template(admin)
 
     assert list_audit_descriptions(admin, "change") == []
+
+
+def test_another_firm_does_not_see_the_entries(admin, other_firm_admin):
+    create_template(admin, scope="team")
+
+    assert other_firm_admin.list_all("/admin/audit-entries") == []

@@ -1,8 +1,11 @@
 import re
+from dataclasses import replace
 
+import jwt
 import pytest
 from sqlalchemy import select
 
+from ledgerline.modules.auth import dependencies
 from ledgerline.modules.auth.models import SignInCode
 from tests.support.members import put_member
 
@@ -87,7 +90,7 @@ def test_code_is_not_stored_in_plain_text(runtime, request_code):
     code = request_code()
 
     with runtime.begin() as transaction:
-        assert transaction.session.scalar(select(SignInCode.code_hash)) != code
+        assert code not in transaction.session.scalar(select(SignInCode.code_hash))
 
 
 def test_sixth_code_request_for_one_email_is_rate_limited(client, advisor):
@@ -96,6 +99,25 @@ def test_sixth_code_request_for_one_email_is_rate_limited(client, advisor):
     statuses = [client.post("/auth/request-code", json=body).status_code for _ in range(6)]
 
     assert statuses == [204] * 5 + [429]
+
+
+def test_requests_from_one_address_are_rate_limited_across_emails(client, monkeypatch):
+    limit = replace(dependencies.REQUESTS_PER_ADDRESS, max_count=1)
+    monkeypatch.setattr(dependencies, "REQUESTS_PER_ADDRESS", limit)
+
+    statuses = [
+        client.post("/auth/request-code", json={"email": email}).status_code
+        for email in ("first@example.com", "second@example.com")
+    ]
+
+    assert statuses == [404, 429]
+
+
+def test_token_signed_with_another_key_is_refused(client, advisor):
+    token = advisor.headers["Authorization"].removeprefix("Bearer ")
+    other_token = jwt.encode(jwt.decode(token, options={"verify_signature": False}), "k" * 32)
+
+    assert client.get("/me", headers={"Authorization": f"Bearer {other_token}"}).status_code == 401
 
 
 def test_signing_out_revokes_the_token(advisor):

@@ -1,7 +1,9 @@
+import pytest
+
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.providers.voice import events
 from ledgerline.providers.voice.events import EndReason
-from ledgerline.providers.voice.protocol import Room
+from ledgerline.providers.voice.protocol import RecordingMode, Room
 from tests.support.accounts import get_json
 from tests.support.calls import (
     CELL_NUMBER,
@@ -48,6 +50,19 @@ def test_held_teammate_cannot_end_the_hold(advisor, teammate):
 
 def test_ringing_call_cannot_be_recorded(advisor):
     assert place_call(advisor).toggle("record").json()["code"] == "call_not_connected"
+
+
+@pytest.mark.parametrize(
+    ("toggles", "expected_mode"),
+    [([True], RecordingMode.ANNOUNCED), ([True, False], RecordingMode.OFF)],
+)
+def test_record_toggle_reaches_the_engine(advisor, toggles, expected_mode):
+    call = start_active_call(advisor)
+
+    for is_on in toggles:
+        call.toggle("record", is_on)
+
+    assert call.get_plan().recording_mode is expected_mode
 
 
 def test_digits_reach_the_engine(advisor):

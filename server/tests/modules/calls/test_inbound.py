@@ -1,11 +1,9 @@
+import pytest
+
 from ledgerline.core.business_hours import WEEKDAYS
-from ledgerline.modules.contacts import service as contacts
 from tests.support.accounts import get_json
-from tests.support.calls import CLIENT_NUMBER, receive_call, start_active_call
-
-
-def get_missed_count(member):
-    return get_json(member.get("/calls/missed-count"))["missedCount"]
+from tests.support.calls import CLIENT_NUMBER, get_missed_count, receive_call, start_active_call
+from tests.support.messaging import create_contact
 
 
 def test_incoming_call_rings_the_owner_of_the_number(advisor):
@@ -30,9 +28,8 @@ def test_withheld_number_rings_without_a_contact(advisor):
     assert (call["state"], call["contactId"]) == ("ringing", None)
 
 
-def test_blocked_caller_is_rejected_without_a_trace(advisor, runtime):
-    with runtime.begin() as transaction:
-        contacts.get_or_create_contact(transaction, advisor.user, CLIENT_NUMBER).blocked = True
+def test_blocked_caller_is_rejected_without_a_call_or_event(advisor):
+    create_contact(advisor, phone=CLIENT_NUMBER, blocked=True)
 
     call = receive_call(advisor)
 
@@ -46,17 +43,6 @@ def test_call_that_the_caller_abandons_counts_as_missed(advisor):
     call.hang_up_as_client()
 
     assert (call.fetch()["state"], get_missed_count(advisor)) == ("missed", 1)
-
-
-def test_marking_calls_seen_leaves_later_ones_unseen(advisor, clock):
-    first_call = receive_call(advisor)
-    first_call.hang_up_as_client()
-    clock.advance(minutes=1)
-    receive_call(advisor).hang_up_as_client()
-
-    advisor.post("/calls/seen", json={"upTo": first_call.fetch()["startedAt"]})
-
-    assert get_missed_count(advisor) == 1
 
 
 def test_receptionist_answers_after_20_seconds_and_not_before(advisor, clock, run_workers):
@@ -109,6 +95,14 @@ def test_own_hours_replace_the_team_hours(advisor, clock):
     assert receive_call(advisor).fetch()["state"] == "ringing"
 
 
+def test_own_hours_are_in_the_users_timezone(advisor):
+    hours = {day: [{"start": "09:00", "end": "17:00"}] for day in WEEKDAYS}
+    # The clock is at 10:00 in the team's timezone, and at 07:00 in this one.
+    advisor.patch("/me", json={"businessHours": hours, "timezone": "America/Los_Angeles"})
+
+    assert receive_call(advisor).fetch()["state"] == "receptionist"
+
+
 def test_second_call_goes_to_the_receptionist_and_leaves_the_first_alone(advisor):
     first_call = start_active_call(advisor)
 
@@ -117,11 +111,14 @@ def test_second_call_goes_to_the_receptionist_and_leaves_the_first_alone(advisor
     assert (first_call.fetch()["state"], second_call.fetch()["state"]) == ("active", "receptionist")
 
 
-def test_receptionist_ends_the_call_after_3_minutes(advisor, clock, run_workers):
+@pytest.mark.parametrize(("elapsed_seconds", "expected_leg_count"), [(179, 1), (180, 0)])
+def test_receptionist_ends_the_call_after_3_minutes(
+    advisor, clock, run_workers, elapsed_seconds, expected_leg_count
+):
     call = receive_call(advisor)
     call.post("decline")
 
-    clock.advance(minutes=3)
+    clock.advance(seconds=elapsed_seconds)
     run_workers()
 
-    assert call.get_plan().legs == ()
+    assert len(call.get_plan().legs) == expected_leg_count

@@ -3,7 +3,6 @@ from uuid import uuid4
 import pytest
 
 from ledgerline.modules.accounts import service as accounts
-from ledgerline.modules.contacts import service as contacts
 from ledgerline.providers.voice import events
 from ledgerline.providers.voice.events import EndReason
 from ledgerline.providers.voice.protocol import Dial
@@ -15,6 +14,7 @@ from tests.support.calls import (
     request_call,
     start_active_call,
 )
+from tests.support.messaging import create_contact, receive_text
 
 
 def test_call_is_dialed_from_the_business_number(advisor):
@@ -62,9 +62,21 @@ def test_answered_call_counts_as_contact_with_the_client(advisor, run_workers):
     assert advisor.list_all("/contacts")[0]["lastContactAt"] is not None
 
 
-def test_blocked_contact_cannot_be_called(advisor, runtime):
-    with runtime.begin() as transaction:
-        contacts.get_or_create_contact(transaction, advisor.user, CLIENT_NUMBER).blocked = True
+def test_unanswered_call_does_not_count_as_contact_with_the_client(advisor, run_workers):
+    place_call(advisor).post("hang-up")
+    run_workers()
+
+    assert advisor.list_all("/contacts")[0]["lastContactAt"] is None
+
+
+def test_opted_out_client_can_be_called(advisor):
+    receive_text(advisor, "STOP")
+
+    assert request_call(advisor, phone=CLIENT_NUMBER).is_success
+
+
+def test_blocked_contact_cannot_be_called(advisor):
+    create_contact(advisor, phone=CLIENT_NUMBER, blocked=True)
 
     assert request_call(advisor, phone=CLIENT_NUMBER).json()["code"] == "contact_blocked"
 

@@ -1,5 +1,5 @@
-from ledgerline.modules.contacts import service as contacts
 from tests.support.calls import CLIENT_NUMBER, place_call, receive_call, start_active_call
+from tests.support.messaging import create_contact
 from tests.support.notifications import list_alerts, register_push_token
 
 
@@ -19,9 +19,7 @@ def test_incoming_call_sends_a_voip_push(advisor, runtime, run_workers):
 
 def test_push_for_a_named_contact_has_the_name_and_no_number(advisor, runtime, run_workers):
     register_push_token(advisor, push_type="voip")
-    with runtime.begin() as transaction:
-        contact = contacts.get_or_create_contact(transaction, advisor.user, CLIENT_NUMBER)
-        contacts.set_name(contact, "Margaret Okafor")
+    create_contact(advisor, name="Margaret Okafor", phone=CLIENT_NUMBER)
 
     receive_call(advisor)
     run_workers()

@@ -26,8 +26,11 @@ def test_cold_transfer_completes_when_the_teammate_answers(advisor, teammate):
 
 def test_unanswered_cold_transfer_returns_after_30_seconds(advisor, teammate, clock, run_workers):
     call = start_transfer(advisor, teammate, "cold")
+    clock.advance(seconds=29)
+    run_workers()
+    assert call.fetch()["state"] == "transferring"
 
-    clock.advance(seconds=30)
+    clock.advance(seconds=1)
     run_workers()
 
     response = call.fetch()
@@ -49,6 +52,16 @@ def test_returned_transfer_that_nobody_answers_reaches_the_receptionist(advisor,
 
     call.post("decline", teammate)
     call.post("decline")
+
+    assert call.fetch()["state"] == "receptionist"
+
+
+def test_returned_transfer_does_not_ring_a_user_on_another_call(advisor, teammate):
+    call = start_transfer(advisor, teammate, "cold")
+    call.post("hang-up")
+    start_active_call(advisor, "+12125550199")
+
+    call.post("decline", teammate)
 
     assert call.fetch()["state"] == "receptionist"
 
@@ -117,8 +130,7 @@ def test_former_party_cannot_end_a_transferred_call(advisor, teammate):
 
 
 def test_cold_transfer_returns_when_the_teammates_audio_fails(advisor, teammate):
-    call = start_active_call(advisor)
-    call.transfer(teammate, "cold")
+    call = start_transfer(advisor, teammate, "cold")
 
     call.answer_without_audio(teammate)
 

@@ -46,3 +46,20 @@ def test_number_in_a_country_that_cannot_be_called_is_refused(advisor):
     response = advisor.post("/me/cell-number/request-code", json={"phone": "+442079460958"})
 
     assert response.json()["code"] == "country_not_allowed"
+
+
+def test_business_number_is_refused(advisor, teammate):
+    request = {"phone": teammate.user.business_number}
+
+    assert (
+        advisor.post("/me/cell-number/request-code", json=request).json()["code"]
+        == "business_number"
+    )
+
+
+def test_removed_number_is_cleared(advisor):
+    set_cell_number(advisor)
+
+    advisor.delete("/me/cell-number")
+
+    assert get_json(advisor.get("/me"))["cellNumber"] is None

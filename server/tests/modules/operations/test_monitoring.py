@@ -35,6 +35,10 @@ def test_session_token_does_not_open_the_metrics(admin, metrics_token):
     assert admin.get("/metrics").status_code == 401
 
 
+def test_metrics_are_closed_without_a_configured_token(client):
+    assert client.get("/metrics", headers=METRICS_HEADERS).status_code == 401
+
+
 def test_request_log_names_the_operation_and_no_content(advisor):
     with capture_logs() as logs:
         receive_text(advisor, "My account number")

@@ -74,7 +74,8 @@ def test_draft_text_exists_only_in_its_own_row(call, find_draft_text):
     assert find_draft_text() == {"call_summaries"}
 
 
-def test_search_finds_the_text_once_it_is_approved(call, find_draft_text, run_workers):
+def test_approved_text_reaches_its_destinations(call, find_draft_text, run_workers):
+    """Shows that `find_draft_text` would notice a copy."""
     approve_summary(call, "crm")
     run_workers()
 
@@ -89,6 +90,10 @@ def test_admin_cannot_read_the_draft(call, admin):
     visible_text = read_every_list(admin) + admin.get(f"{call.path}/summary").text
 
     assert EDITED_TEXT not in visible_text
+
+
+def test_draft_is_excluded_from_http_caches(call, advisor):
+    assert advisor.get(f"{call.path}/summary").headers["Cache-Control"] == "no-store"
 
 
 def test_draft_text_is_gone_after_discard(call, find_draft_text, run_workers):

@@ -6,13 +6,13 @@ from dev.fakes.model_servers import ModelServerBehavior, set_behavior
 from ledgerline.providers.voice.protocol import Side
 from tests.support.accounts import get_json
 from tests.support.calls import start_active_call
+from tests.support.receptionist import reach_receptionist
 from tests.support.summaries import (
     approve_summary,
     edit_summary,
     fetch_summary,
     make_summarized_call,
     post_summary_action,
-    reach_receptionist,
 )
 
 
@@ -102,12 +102,18 @@ def test_edit_of_an_outdated_text_is_refused(advisor):
     assert edit_summary(call, "Mine", previous_body="Outdated").json()["code"] == "summary_changed"
 
 
-def test_approved_summary_cannot_be_edited_or_discarded(advisor):
+def test_approved_summary_cannot_be_edited(advisor):
     call = make_summarized_call(advisor)
     approve_summary(call)
 
-    assert edit_summary(call, "Changed").status_code == 409
-    assert post_summary_action(call, "discard").status_code == 409
+    assert edit_summary(call, "Changed").json()["code"] == "not_a_draft"
+
+
+def test_approved_summary_cannot_be_discarded(advisor):
+    call = make_summarized_call(advisor)
+    approve_summary(call)
+
+    assert post_summary_action(call, "discard").json()["code"] == "not_a_draft"
 
 
 def test_to_review_filter_lists_only_calls_with_a_draft(advisor):

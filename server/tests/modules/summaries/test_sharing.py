@@ -4,6 +4,7 @@ import pytest
 
 from dev.fakes.crm import CrmBehavior
 from tests.support.accounts import get_json
+from tests.support.calls import SimulatedCall, start_active_call
 from tests.support.concurrency import run_concurrently
 from tests.support.messaging import receive_text
 from tests.support.summaries import (
@@ -87,6 +88,19 @@ def test_opted_out_client_is_not_texted_and_nothing_is_shared(advisor, call, crm
 
     assert response.json()["message"] == "Contact opted out."
     assert (fetch_summary(call)["status"], crm.list_notes()) == ("draft", [])
+
+
+def test_teammate_cannot_text_the_owners_contact(advisor, teammate, run_workers):
+    call = start_active_call(advisor)
+    call.transfer(teammate, "cold")
+    call.answer(teammate)
+    call.toggle("record", member=teammate)
+    call.hang_up_as_client()
+    run_workers()
+
+    response = approve_summary(SimulatedCall(teammate, call.id), "conversation")
+
+    assert response.json()["code"] == "destination_unavailable"
 
 
 def test_summary_above_the_text_limit_cannot_be_texted(call):
