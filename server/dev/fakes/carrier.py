@@ -45,10 +45,10 @@ class FakeCarrier:
 
     def send_text(self, text: OutboundText) -> None:
         item = {"from": text.sender, "to": text.recipient, "body": text.body}
-        self.submit(text.attempt_id, "outbound-texts", item)
+        self.submit_message(text.attempt_id, "outbound-texts", item)
 
-    def submit(self, attempt_id: UUID, list_key: str, item: object) -> None:
-        """Append `item` to `list_key` and report on it, as far as the mode lets it get."""
+    def submit_message(self, attempt_id: UUID, list_key: str, item: object) -> None:
+        """Append `item` to `list_key` and queue its reports, or raise, as the mode says."""
         mode = CarrierMode(self._store.get_value("carrier-mode", CarrierMode.DELIVER))
         if mode is CarrierMode.UNREACHABLE:
             raise ProviderError("the carrier is unreachable")

@@ -12,7 +12,9 @@ class FakeChatNetwork:
         self._store = store
 
     def send_message(self, message: OutboundChatMessage) -> None:
-        FakeCarrier(self._store).submit(message.attempt_id, "outbound-chat-messages", message)
+        FakeCarrier(self._store).submit_message(
+            message.attempt_id, "outbound-chat-messages", message
+        )
 
     def is_webhook_authentic(
         self, body: bytes, *, timestamp: str, signature: str, now: datetime

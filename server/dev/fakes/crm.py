@@ -57,7 +57,9 @@ class FakeCrm:
         else:
             identity = (change.owner_email, change.fields.phone)
             matches = [
-                c for c in self.list_contacts(target.url) if (c.owner_email, c.phone) == identity
+                contact
+                for contact in self.list_contacts(target.url)
+                if (contact.owner_email, contact.phone) == identity
             ]
             new_contact = CrmContact(id=f"C-{uuid4().hex[:8]}", owner_email=change.owner_email)
             contact = matches[0] if matches else new_contact

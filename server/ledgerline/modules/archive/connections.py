@@ -43,7 +43,7 @@ def send_test_message(
     runtime: Runtime, team_id: UUID, request: SaveArchiverConnectionRequest
 ) -> None:
     """Deliver a message with the settings in `request`, without saving them."""
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         connection = _build_connection(transaction, team_id, request)
     message = EmailMessage()
     message["Message-ID"] = make_msgid(domain=RECORD_DOMAIN)

@@ -40,12 +40,12 @@ logger = structlog.get_logger()
 def deliver_due_records(runtime: Runtime) -> None:
     if _run_semaphore.acquire(blocking=False):
         try:
-            _deliver_records_in_turn(runtime)
+            _deliver_records_round_robin(runtime)
         finally:
             _run_semaphore.release()
 
 
-def _deliver_records_in_turn(runtime: Runtime) -> None:
+def _deliver_records_round_robin(runtime: Runtime) -> None:
     """Deliver one record per team in turn, so that one team's backlog delays no other."""
     deadline = time.monotonic() + POLL_DURATION_SECONDS
     with runtime.read() as transaction:

@@ -21,7 +21,7 @@ router = APIRouter(prefix="/admin/archive", tags=["archive"])
 
 @router.get("/connection")
 def get_archiver_connection(runtime: CurrentRuntime, admin: CurrentAdmin) -> ArchiverStatusResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         connection = connections.find_connection(transaction, admin.team_id)
         return ArchiverStatusResponse.model_validate({"connection": connection})
 
@@ -58,7 +58,7 @@ def check_archiver_connection(
 
 @router.get("/health")
 def get_archive_health(runtime: CurrentRuntime, admin: CurrentAdmin) -> ArchiveHealthResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return service.get_health(transaction, admin.team_id)
 
 

@@ -36,8 +36,8 @@ def preview_rule(
             .filter_by(owner_id=owner.id)
         )
     )
-    complete: list[UpcomingRecipient] = []
-    incomplete: list[UpcomingRecipient] = []
+    texted_recipients: list[UpcomingRecipient] = []
+    skipped_recipients: list[UpcomingRecipient] = []
     for contact in transaction.session.scalars(
         select(Contact).filter_by(owner_id=owner.id).order_by(Contact.sort_name)
     ):
@@ -51,15 +51,17 @@ def preview_rule(
                 is_too_long=rendering.is_too_long(body, values),
             )
             is_skipped = recipient.missing_variables or recipient.is_too_long
-            (incomplete if is_skipped else complete).append(recipient)
-    for recipients in (complete, incomplete):
+            (skipped_recipients if is_skipped else texted_recipients).append(recipient)
+    for recipients in (texted_recipients, skipped_recipients):
         recipients.sort(key=lambda recipient: recipient.send_on)
     return AutomationPreview(
-        recipient_count=len(complete),
-        first_date_count=sum(recipient.send_on == complete[0].send_on for recipient in complete),
-        next_recipients=complete[:LISTED_RECIPIENT_COUNT],
-        incomplete_count=len(incomplete),
-        next_incomplete=incomplete[:LISTED_RECIPIENT_COUNT],
+        recipient_count=len(texted_recipients),
+        first_date_count=sum(
+            recipient.send_on == texted_recipients[0].send_on for recipient in texted_recipients
+        ),
+        next_recipients=texted_recipients[:LISTED_RECIPIENT_COUNT],
+        incomplete_count=len(skipped_recipients),
+        next_incomplete=skipped_recipients[:LISTED_RECIPIENT_COUNT],
     )
 
 

@@ -23,7 +23,7 @@ router = APIRouter(prefix="/automations", tags=["automations"])
 def list_automations(
     runtime: CurrentRuntime, actor: CurrentActor, page: PageQuery
 ) -> Page[AutomationResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return rules.list_rules(transaction, actor, page)
 
 
@@ -39,7 +39,7 @@ def create_automation(
 def preview_automation(
     runtime: CurrentRuntime, actor: CurrentActor, request: AutomationDraft
 ) -> AutomationPreview:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return preview.preview_rule(transaction, actor, request)
 
 
@@ -62,6 +62,6 @@ def delete_automation(runtime: CurrentRuntime, actor: CurrentActor, automation_i
 def list_skipped_contacts(
     runtime: CurrentRuntime, actor: CurrentActor, automation_id: UUID, page: PageQuery
 ) -> Page[SkippedContact]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         rule = rules.get_rule(transaction, actor, automation_id)
         return rules.list_skipped_contacts(transaction, rule, page)

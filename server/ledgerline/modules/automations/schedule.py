@@ -1,9 +1,10 @@
 """When an automation is due. Sending and the preview share these functions."""
 
-from calendar import monthrange
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
+
+from dateutil.relativedelta import relativedelta
 
 from ledgerline.modules.automations.models import AutomationRule, AutomationType
 from ledgerline.modules.contacts.models import Contact
@@ -55,8 +56,10 @@ class DailySchedule:
 def get_next_occurrence(original_date: date, first_date: date) -> date:
     """Return the first anniversary on or after `first_date`. February 29 falls back to the 28th."""
     year = max(first_date.year, original_date.year + 1)
-    occurrence = _move_to_year(original_date, year)
-    return occurrence if occurrence >= first_date else _move_to_year(original_date, year + 1)
+    occurrence: date = original_date + relativedelta(year=year)
+    if occurrence < first_date:
+        occurrence = original_date + relativedelta(year=year + 1)
+    return occurrence
 
 
 def get_next_send_date(
@@ -73,8 +76,3 @@ def get_next_send_date(
         start = contact.last_contact_at or max(rule.enabled_at, contact.created_at)
         return max(schedule.get_first_date_after(start, rule.interval_days), first_date)
     return None
-
-
-def _move_to_year(original_date: date, year: int) -> date:
-    _, day_count = monthrange(year, original_date.month)
-    return date(year, original_date.month, min(original_date.day, day_count))

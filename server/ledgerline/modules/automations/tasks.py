@@ -17,7 +17,7 @@ def start_due_automations(runtime: Runtime) -> None:
 
 @handle_job(sending.RUN_JOB)
 def run_automation(runtime: Runtime, rule_id: UUID) -> None:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         contact_ids = sending.list_due_contact_ids(transaction, rule_id)
     for contact_id in contact_ids:
         with runtime.begin() as transaction:

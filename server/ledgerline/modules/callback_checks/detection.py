@@ -1,4 +1,4 @@
-"""Recognizes requests to move money or change bank details. It prefers a false alarm to a miss."""
+"""Recognizes requests to move money or change bank details. It favors false positives."""
 
 import re
 
@@ -6,10 +6,11 @@ from ledgerline.modules.callback_checks.models import RequestKind
 from ledgerline.modules.flagging.matching import normalize_text
 
 # The patterns run on `normalize_text`, where "$5,000" reads "$ 5 000".
+# Up to five other words.
 GAP = r"(?: \S+){0,5}? "
 AMOUNT = r"(?:\$ \d\w*|\d+k|\d{1,3} \d{3}|\d+000|dollars|usd|grand|thousand|million)"
 MONEY = rf"(?:{AMOUNT}|money|funds|cash|payment|proceeds|balance|savings|bitcoin|crypto)"
-MOVE = (
+MOVE_VERB = (
     r"(?:(?:send|withdraw|pay|pull|deposit)(?:ing)?|transfer(?:r?ing)?|cut(?:ting)?"
     r"|(?:mov|disburs|distribut)(?:e|ing)|tak(?:e|ing) out)"
 )
@@ -24,7 +25,7 @@ PATTERNS = {
         r"(?:iban|swift code|(?:wire|wiring|payment) (?:instructions|details))",
     ],
     RequestKind.MONEY_MOVEMENT: [
-        rf"{MOVE}{GAP}{MONEY}",
+        rf"{MOVE_VERB}{GAP}{MONEY}",
         rf"(?:send|move|transfer|deposit){GAP}to{GAP}(?:account|{BANK})",
         rf"(?:need|want){GAP}{AMOUNT}",
         rf"(?:make|need|want|request|start|initiate|process|set up){GAP}"

@@ -46,7 +46,7 @@ def update_contact(
 def list_consent_changes(
     runtime: CurrentRuntime, actor: CurrentActor, contact_id: UUID, page: PageQuery
 ) -> Page[ConsentChangeResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         contact = contacts.get_contact(transaction, actor, contact_id)
         return service.list_consent_changes(transaction, contact, page)
 

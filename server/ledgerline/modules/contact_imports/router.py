@@ -3,7 +3,6 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Request
-from starlette.requests import ClientDisconnect
 
 from ledgerline.core.dependencies import CurrentRuntime, PageQuery
 from ledgerline.core.pagination import Page
@@ -26,15 +25,11 @@ router = APIRouter(prefix="/contact-imports", tags=["contact imports"])
 
 async def receive_file(request: Request) -> bytes:
     content = bytearray()
-    try:
-        async for chunk in request.stream():
-            content += chunk
-            if len(content) > MAX_FILE_BYTES:
-                raise InvalidFileError(
-                    f"This file is over {MAX_FILE_BYTES // 1_000_000} MB. Split it into parts."
-                )
-    except ClientDisconnect:
-        raise InvalidFileError("The upload was interrupted.") from None
+    async for chunk in request.stream():
+        content += chunk
+        if len(content) > MAX_FILE_BYTES:
+            message = f"This file is over {MAX_FILE_BYTES // 1_000_000} MB. Split it into parts."
+            raise InvalidFileError(message)
     return bytes(content)
 
 
@@ -57,7 +52,7 @@ def create_contact_import(
 def get_contact_import(
     runtime: CurrentRuntime, actor: CurrentActor, import_id: UUID
 ) -> ContactImportResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         contact_import = service.get_import(transaction, actor, import_id)
         return service.serialize_import(transaction, contact_import)
 
@@ -88,6 +83,6 @@ def list_contact_import_rows(
     outcome: RowOutcome,
     page: PageQuery,
 ) -> Page[ImportRowResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         contact_import = service.get_import(transaction, actor, import_id)
         return service.list_rows(transaction, contact_import, outcome, page)

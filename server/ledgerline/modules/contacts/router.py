@@ -25,7 +25,7 @@ def list_contacts(
     search: SearchQuery = "",
     blocked: bool = False,
 ) -> Page[ContactResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return service.list_contacts(
             transaction, actor, page, search=search.strip(), blocked=blocked
         )
@@ -46,11 +46,11 @@ def create_contact(
 
 @router.get("/count")
 def get_contact_count(runtime: CurrentRuntime, actor: CurrentActor) -> ContactCountResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return service.count_contacts(transaction, actor)
 
 
 @router.get("/{contact_id}")
 def get_contact(runtime: CurrentRuntime, actor: CurrentActor, contact_id: UUID) -> ContactResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return ContactResponse.model_validate(service.get_contact(transaction, actor, contact_id))

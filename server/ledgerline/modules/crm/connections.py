@@ -40,7 +40,7 @@ def build_target(settings: Settings, connection: CrmConnection) -> CrmTarget:
 
 def verify_target(runtime: Runtime, team_id: UUID, request: CrmConnectionRequest) -> CrmTarget:
     """Read one contact from the CRM in `request`, and raise the reason if that fails."""
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         connection = find_connection(transaction, team_id)
     if request.api_key:
         target = CrmTarget(request.url, request.api_key)
@@ -86,7 +86,7 @@ def save_connection(transaction: Transaction, admin: Actor, target: CrmTarget) -
     _set_connected(transaction, admin.team_id, is_connected=True)
 
 
-def disconnect(transaction: Transaction, admin: Actor) -> None:
+def disconnect_crm(transaction: Transaction, admin: Actor) -> None:
     """Contacts stay as they are."""
     if connection := _lock_team_connection(transaction, admin.team_id):
         _delete_connection(transaction, connection)
@@ -94,7 +94,7 @@ def disconnect(transaction: Transaction, admin: Actor) -> None:
         _set_connected(transaction, admin.team_id, is_connected=False)
 
 
-def describe_settings(transaction: Transaction, team_id: UUID) -> CrmSettingsResponse:
+def get_settings(transaction: Transaction, team_id: UUID) -> CrmSettingsResponse:
     connection = find_connection(transaction, team_id)
     if connection is None:
         return CrmSettingsResponse(connection=None)

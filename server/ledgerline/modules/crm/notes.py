@@ -32,7 +32,7 @@ def queue_note(transaction: Transaction, note: CrmNote) -> None:
 
 
 def deliver_note(runtime: Runtime, note_id: UUID) -> None:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         note = transaction.session.get_one(CrmNote, note_id)
         connection = connections.find_connection(transaction, note.team_id)
         author_email = accounts.get_user(transaction, note.author_id).email

@@ -28,8 +28,8 @@ router = APIRouter(tags=["crm"])
 
 @router.get("/admin/crm")
 def get_crm_settings(runtime: CurrentRuntime, admin: CurrentAdmin) -> CrmSettingsResponse:
-    with runtime.begin() as transaction:
-        return connections.describe_settings(transaction, admin.team_id)
+    with runtime.read() as transaction:
+        return connections.get_settings(transaction, admin.team_id)
 
 
 @router.post("/admin/crm/test", status_code=HTTPStatus.NO_CONTENT)
@@ -49,14 +49,14 @@ def save_crm_connection(
     target = connections.verify_target(runtime, admin.team_id, request)
     with runtime.begin() as transaction:
         connections.save_connection(transaction, admin, target)
-        return connections.describe_settings(transaction, admin.team_id)
+        return connections.get_settings(transaction, admin.team_id)
 
 
 @router.delete("/admin/crm")
 def disconnect_crm(runtime: CurrentRuntime, admin: CurrentAdmin) -> CrmSettingsResponse:
     with runtime.begin() as transaction:
-        connections.disconnect(transaction, admin)
-        return connections.describe_settings(transaction, admin.team_id)
+        connections.disconnect_crm(transaction, admin)
+        return connections.get_settings(transaction, admin.team_id)
 
 
 @router.post("/admin/crm/sync")
@@ -64,7 +64,7 @@ def start_crm_sync(runtime: CurrentRuntime, admin: CurrentAdmin) -> CrmSettingsR
     with runtime.begin() as transaction:
         if connection := connections.find_connection(transaction, admin.team_id):
             sync.request_sync(transaction, connection)
-        return connections.describe_settings(transaction, admin.team_id)
+        return connections.get_settings(transaction, admin.team_id)
 
 
 async def read_body(request: Request) -> bytes:

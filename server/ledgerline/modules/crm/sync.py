@@ -39,7 +39,7 @@ def start_due_syncs(transaction: Transaction) -> None:
 
 
 def continue_sync(runtime: Runtime, connection_id: UUID) -> None:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         connection = transaction.session.get(CrmConnection, connection_id)
     if connection is None:
         return
@@ -79,7 +79,7 @@ def _import_page(runtime: Runtime, connection: CrmConnection) -> bool:
 
 def _export_batch(runtime: Runtime, connection: CrmConnection) -> bool:
     """Return whether another batch may follow."""
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         contact_ids = exporting.list_changed_contact_ids(transaction, connection, EXPORT_BATCH_SIZE)
     failure_count = 0
     for contact_id in contact_ids:

@@ -84,7 +84,7 @@ def _store_zip(runtime: Runtime, export: Export) -> None:
 
     with tempfile.TemporaryFile() as file, create_bundle(file, export.created_at) as bundle:
         ContentWriter(runtime, export, bundle, report_progress).write_contents()
-        export.manifest_sha256 = bundle.finish()
+        export.manifest_sha256 = bundle.write_manifest()
         export.size_bytes = file.tell()
         file.seek(0)
         runtime.providers.storage.write_file(export.storage_key, file)

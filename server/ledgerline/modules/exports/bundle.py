@@ -43,7 +43,7 @@ class Bundle:
             text_file.flush()
             self.add_file(path, _read_chunks(file))
 
-    def finish(self) -> str:
+    def write_manifest(self) -> str:
         """Write the manifest, complete the ZIP, and return the manifest's own SHA-256."""
         digest = self._write_entry(MANIFEST_PATH, _read_chunks(self._manifest_file))
         self._zip_writer.write_directory()

@@ -77,23 +77,25 @@ class ContentWriter:
         self._report_progress = report_progress
         self._addresses: set[str] = set()
         with runtime.read() as transaction:
-            self._records = selection.select_records(transaction, export)
+            self._records_statement = selection.select_records(transaction, export)
             self._firm_name = accounts.get_team(transaction, export.team_id).name
             users = transaction.session.scalars(select(User).filter_by(team_id=export.team_id))
-            self._names: logs.MemberNames = {user.id: user.name for user in users}
+            self._member_names: logs.MemberNames = {user.id: user.name for user in users}
 
     def write_contents(self) -> None:
         self._write_records()
-        runtime, bundle, names = self._runtime, self._bundle, self._names
+        runtime, bundle, names = self._runtime, self._bundle, self._member_names
         logs.write_consent_history(runtime, bundle, names, self._export, self._addresses)
-        logs.write_review_log(runtime, bundle, names, self._records)
-        logs.write_callback_checks(runtime, bundle, names, self._records)
+        logs.write_review_log(runtime, bundle, names, self._records_statement)
+        logs.write_callback_checks(runtime, bundle, names, self._records_statement)
         bundle.add_file("README.txt", [self._render_summary().encode()])
 
     def _write_records(self) -> None:
         sort_columns = (ArchiveRecord.created_at, ArchiveRecord.id)
         with self._bundle.open_table("index.csv", INDEX_COLUMNS) as write_row:
-            for records in selection.iterate_batches(self._runtime, self._records, sort_columns):
+            for records in selection.iterate_batches(
+                self._runtime, self._records_statement, sort_columns
+            ):
                 delivery_statuses = self._get_delivery_statuses(records)
                 for record in records:
                     write_row(self._write_record(record, delivery_statuses.get(record.source_id)))
@@ -122,7 +124,7 @@ class ContentWriter:
         return [
             record.created_at,
             record.source_type,
-            self._names[record.user_id],
+            self._member_names[record.user_id],
             _describe_participant(content.sender),
             ", ".join(map(_describe_participant, content.recipients)),
             content.body[:MAX_INDEX_TEXT_LENGTH],
@@ -145,9 +147,9 @@ class ContentWriter:
         return SUMMARY_TEMPLATE.format(
             export=export,
             firm=self._firm_name,
-            requester=self._names[export.requested_by_id],
+            requester=self._member_names[export.requested_by_id],
             client=" ".join(filter(None, [export.client_name, export.client_phone])) or "all",
-            advisor=self._names.get(export.advisor_id, "all"),
+            advisor=self._member_names.get(export.advisor_id, "all"),
             team_chats="included" if export.includes_team_chats else "not included",
             manifest=MANIFEST_PATH,
         )

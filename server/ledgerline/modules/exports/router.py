@@ -14,8 +14,7 @@ from ledgerline.modules.exports.schemas import (
     ExportResponse,
     FirmClientResponse,
 )
-from ledgerline.modules.media.router import BINARY_CONTENT
-from ledgerline.modules.media.streaming import stream_stored_file
+from ledgerline.modules.media.streaming import BINARY_CONTENT, stream_stored_file
 
 router = APIRouter(tags=["exports"])
 
@@ -25,7 +24,7 @@ def search_firm_clients(
     runtime: CurrentRuntime, admin: CurrentAdmin, page: PageQuery, search: SearchQuery = ""
 ) -> Page[FirmClientResponse]:
     with runtime.begin() as transaction:
-        return service.search_clients(transaction, admin, search, page)
+        return service.search_clients(transaction, admin, search.strip(), page)
 
 
 @router.get("/admin/exports")

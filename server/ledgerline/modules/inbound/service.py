@@ -51,7 +51,7 @@ class InboundMessage:
 def receive_message_with_files(
     runtime: Runtime, inbound: InboundMessage, files: Sequence[MessageFile]
 ) -> None:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         owner = _get_owner(transaction, inbound)
         # Checked early too, so that a repeated webhook does not store its files again.
         if transaction.session.get(IdempotencyKey, _get_message_id(inbound)):

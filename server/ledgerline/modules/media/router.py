@@ -7,19 +7,20 @@ from uuid import UUID
 from fastapi import APIRouter, Header, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import PlainTextResponse, Response
-from starlette.requests import ClientDisconnect
 
 from ledgerline.core.dependencies import CurrentRuntime
-from ledgerline.core.errors import InvalidInputError
 from ledgerline.core.rate_limits import RateLimit, enforce_rate_limit
 from ledgerline.modules.auth.dependencies import CurrentActor
 from ledgerline.modules.media import links, service, uploads
 from ledgerline.modules.media.schemas import MediaLinkResponse, MediaResponse
-from ledgerline.modules.media.streaming import create_storage_error, stream_stored_file
+from ledgerline.modules.media.streaming import (
+    BINARY_CONTENT,
+    create_storage_error,
+    stream_stored_file,
+)
 from ledgerline.providers.errors import ProviderError
 
 UPLOAD_LIMIT = RateLimit("media-uploads", max_count=200, window=timedelta(minutes=10))
-BINARY_CONTENT = {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}}
 
 router = APIRouter(tags=["media"])
 
@@ -42,8 +43,6 @@ async def upload_media(
             media = await run_in_threadpool(
                 uploads.store_upload, runtime, actor.user_id, media_id, file, file_name
             )
-        except ClientDisconnect:
-            raise InvalidInputError("incomplete_upload", "The upload was interrupted.") from None
         except ProviderError as error:
             raise create_storage_error(error) from error
     return MediaResponse.model_validate(media)
@@ -51,7 +50,7 @@ async def upload_media(
 
 @router.get("/media/{media_id}")
 def get_media(runtime: CurrentRuntime, actor: CurrentActor, media_id: UUID) -> MediaResponse:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         media = service.get_readable_media(transaction, actor, media_id)
     return MediaResponse.model_validate(media)
 
@@ -71,7 +70,7 @@ def download_linked_file(
     thumbnail: bool = False,
     range_header: Annotated[str, Header(alias="Range")] = "",
 ) -> Response:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         media = links.find_linked_media(transaction, token)
     if media is None:
         # Plain text, because a client reads it in a browser.

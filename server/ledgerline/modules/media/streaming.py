@@ -13,6 +13,8 @@ from ledgerline.modules.media.inspection import IMAGE_FORMATS
 from ledgerline.providers.errors import ProviderError
 from ledgerline.providers.storage.protocol import FileStorage
 
+# Describes a file in a request or response, for openapi.json.
+BINARY_CONTENT = {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}}
 RANGE_PATTERN = re.compile(r"bytes=(\d{1,18})?-(\d{1,18})?", re.ASCII)
 COMMON_HEADERS = {
     "Accept-Ranges": "bytes",

@@ -66,7 +66,7 @@ def validate_variables(body: str) -> str:
     """Refuse a misspelled variable, which clients would receive with its braces."""
     for braced_text in _BRACED_TEXT.findall(body):
         if not _VARIABLE.fullmatch(braced_text):
-            raise ValueError(f"{braced_text} isn't a variable.")
+            raise ValueError(f"{braced_text} isn’t a variable.")
     return body
 
 

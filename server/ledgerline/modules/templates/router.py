@@ -20,7 +20,7 @@ router = APIRouter(tags=["templates"])
 def list_templates(
     runtime: CurrentRuntime, actor: CurrentActor, page: PageQuery
 ) -> Page[TemplateResponse]:
-    with runtime.begin() as transaction:
+    with runtime.read() as transaction:
         return service.list_templates(transaction, actor, page)
 
 

@@ -76,7 +76,7 @@ def test_body_is_limited_to_1600_characters(advisor, length, expected_status):
 def test_unknown_variable_is_named(advisor, placeholder):
     response = post_template(advisor, f"Hi {placeholder}")
 
-    assert response.json()["message"] == f"{placeholder} isn't a variable."
+    assert response.json()["message"] == f"{placeholder} isn’t a variable."
 
 
 def test_personal_template_cannot_be_approved(advisor):
