@@ -5,6 +5,9 @@ from zoneinfo import ZoneInfo
 from tests.support.accounts import get_json
 from tests.support.templates import create_template
 
+# 1,600 characters, and more once the 14 of the variable become a longer name.
+LONGEST_BODY = "{advisor_name}".ljust(1600, "!")
+
 
 def build_draft(member, automation_type, body="Hi {first_name}", **fields):
     template_id = create_template(member, body)["id"]

@@ -1,7 +1,11 @@
 import pytest
+from sqlalchemy import select
 
 from dev.fakes.archiver import ArchiverBehavior
+from ledgerline.modules.archive.models import ArchiverConnection
+from ledgerline.providers.submission import MessageFile
 from tests.support.accounts import get_json
+from tests.support.inbound import receive_message
 from tests.support.messaging import receive_text
 
 CONNECTION_PATH = "/admin/archive/connection"
@@ -34,6 +38,13 @@ def get_health(admin):
 
 def test_password_is_never_returned(admin, saved_connection):
     assert "password" not in admin.get(CONNECTION_PATH).text.lower()
+
+
+def test_password_is_encrypted_at_rest(runtime, saved_connection):
+    with runtime.read() as transaction:
+        stored_value = transaction.session.scalar(select(ArchiverConnection.encrypted_password))
+
+    assert PASSWORD not in stored_value
 
 
 def test_omitted_password_keeps_the_stored_one(admin, archiver, saved_connection):
@@ -98,10 +109,14 @@ def test_retry_delivers_a_failed_record(admin, archiver, refused_text, clock, ru
 
 
 def test_members_learn_of_connecting_and_disconnecting(admin, advisor):
-    admin.delete("/admin/archive/connection")
+    admin.delete(CONNECTION_PATH)
 
     events = advisor.list_events("team.updated")
     assert [event["team"]["archiverConnected"] for event in events] == [True, False]
+
+
+def test_health_omits_another_firms_records(other_firm_admin, refused_text):
+    assert get_health(other_firm_admin)["pendingCount"] == 0
 
 
 def test_retry_leaves_another_firms_failed_record(
@@ -125,3 +140,13 @@ def test_record_never_reaches_another_firms_archiver(
     run_workers()
 
     assert [record.body for record in archiver.list_records()] == ["Hello"]
+
+
+def test_record_above_the_size_limit_is_delivered_in_parts(admin, archiver, run_workers):
+    admin.put(CONNECTION_PATH, json=CONNECTION | {"password": PASSWORD, "maxMessageMegabytes": 1})
+    receive_message(admin, files=[MessageFile("Scan.bin", "", bytes(1_000_000))])
+
+    run_workers()
+
+    file_names = [record.attachment_names for record in archiver.list_records()]
+    assert file_names == [["Scan.bin.001"], ["Scan.bin.002"]]

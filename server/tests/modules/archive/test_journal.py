@@ -39,6 +39,10 @@ def test_punctuation_in_a_name_adds_no_recipient(archive_text_to, name):
     assert [recipient.addr_spec for recipient in recipients] == [CLIENT_ADDRESS]
 
 
+def test_line_break_in_a_name_adds_no_header(archive_text_to):
+    assert b"\r\nBcc:" not in archive_text_to("Eve\r\nBcc: eve@example.com")
+
+
 @pytest.mark.parametrize("name", [LONG_NAME, "Müller, Zoë"])
 def test_record_keeps_the_name(archive_text_to, name):
     [recipient] = list_recipients(archive_text_to(name))

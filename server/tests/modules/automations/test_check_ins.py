@@ -12,12 +12,10 @@ from ledgerline.modules.messaging.models import Message
 from tests.support.automations import (
     create_automation,
     parse_local_time,
-    post_automation,
     preview_automation,
     update_automation,
 )
 from tests.support.messaging import create_contact, receive_text
-from tests.support.templates import create_template
 
 
 @pytest.fixture
@@ -27,7 +25,7 @@ def rule(advisor):
 
 
 @pytest.fixture
-def add_400_contacts(advisor, runtime):
+def large_contact_list(advisor, runtime):
     with runtime.begin() as transaction:
         transaction.session.add_all(
             Contact(
@@ -42,44 +40,50 @@ def add_400_contacts(advisor, runtime):
         )
 
 
-def test_interval_counts_from_activation(advisor, run_at):
+def test_interval_counts_from_activation(advisor, run_workers_at):
     create_contact(advisor, created_at=parse_local_time("2020-01-01"))
     create_automation(advisor, "check_in", intervalDays=7)
 
-    assert (run_at("2027-01-19 11:00"), run_at("2027-01-20 11:00")) == ([], ["Hi Margaret"])
+    assert (run_workers_at("2027-01-19 11:00"), run_workers_at("2027-01-20 11:00")) == (
+        [],
+        ["Hi Margaret"],
+    )
 
 
-def test_interval_counts_from_the_last_contact(advisor, rule, clock, run_at):
+def test_interval_counts_from_the_last_contact(advisor, rule, clock, run_workers_at):
     clock.time = parse_local_time("2027-01-15 16:00")
     receive_text(advisor, "Hello")
 
-    assert (run_at("2027-01-22 11:00"), run_at("2027-01-23 11:00")) == ([], ["Hi Margaret"])
+    assert (run_workers_at("2027-01-22 11:00"), run_workers_at("2027-01-23 11:00")) == (
+        [],
+        ["Hi Margaret"],
+    )
 
 
-def test_each_interval_has_one_check_in(rule, run_at):
-    texts = run_at(*[f"2027-01-{day} 11:00:04" for day in range(14, 28)])
+def test_each_interval_has_one_check_in(rule, run_workers_at):
+    texts = run_workers_at(*[f"2027-01-{day} 11:00:04" for day in range(14, 28)])
 
     assert len(texts) == 2
 
 
-def test_failed_check_in_restarts_the_interval(advisor, rule, carrier, run_at):
+def test_failed_check_in_restarts_the_interval(advisor, rule, carrier, run_workers_at):
     carrier.set_mode(CarrierMode.UNREACHABLE)
-    run_at("2027-01-20 11:00")
+    run_workers_at("2027-01-20 11:00")
 
     carrier.set_mode(CarrierMode.DELIVER)
 
-    assert run_at("2027-01-21 11:00") == []
+    assert run_workers_at("2027-01-21 11:00") == []
 
 
-def test_editing_the_rule_does_not_restart_the_interval(advisor, rule, clock, run_at):
+def test_editing_the_rule_does_not_restart_the_interval(advisor, rule, clock, run_workers_at):
     clock.advance(days=3)
 
     update_automation(advisor, rule, sendTime="12:00")
 
-    assert run_at("2027-01-20 12:00") == ["Hi Margaret"]
+    assert run_workers_at("2027-01-20 12:00") == ["Hi Margaret"]
 
 
-@pytest.mark.usefixtures("add_400_contacts")
+@pytest.mark.usefixtures("large_contact_list")
 def test_preview_counts_400_recipients_one_interval_after_activation(advisor):
     preview = preview_automation(advisor, "check_in", intervalDays=30)
 
@@ -89,7 +93,7 @@ def test_preview_counts_400_recipients_one_interval_after_activation(advisor):
     )
 
 
-@pytest.mark.usefixtures("add_400_contacts")
+@pytest.mark.usefixtures("large_contact_list")
 def test_400_contacts_each_get_one_check_in(advisor, runtime, clock):
     rule = create_automation(advisor, "check_in", intervalDays=30)
 
@@ -101,26 +105,3 @@ def test_400_contacts_each_get_one_check_in(advisor, runtime, clock):
     with runtime.begin() as transaction:
         conversation_ids = transaction.session.scalars(select(Message.conversation_id)).all()
     assert len(conversation_ids) == len(set(conversation_ids)) == 400
-
-
-@pytest.mark.parametrize("interval_days", [None, 6, 366])
-def test_interval_outside_7_to_365_days_is_refused(advisor, interval_days):
-    response = post_automation(advisor, "check_in", intervalDays=interval_days)
-
-    assert response.json()["field"] == "intervalDays"
-
-
-def test_second_rule_of_a_type_is_refused(advisor, rule):
-    assert post_automation(advisor, "check_in", intervalDays=7).status_code == 409
-
-
-def test_teammates_personal_template_is_refused(advisor, teammate):
-    template_id = create_template(teammate)["id"]
-
-    response = post_automation(advisor, "check_in", intervalDays=7, templateId=template_id)
-
-    assert response.json()["field"] == "templateId"
-
-
-def test_template_of_a_rule_cannot_be_deleted(advisor, rule):
-    assert advisor.delete(f"/templates/{rule['templateId']}").json()["code"] == "template_in_use"

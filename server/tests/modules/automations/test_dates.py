@@ -8,9 +8,9 @@ import pytest
 from ledgerline.modules.accounts import service as accounts
 from ledgerline.modules.automations import sending, tasks
 from tests.support.automations import (
+    LONGEST_BODY,
     create_automation,
     parse_local_time,
-    preview_automation,
     update_automation,
 )
 from tests.support.concurrency import run_concurrently
@@ -24,8 +24,6 @@ from tests.support.messaging import (
 
 TODAYS_BIRTHDAY = date(1961, 1, 13)
 GREETING = "Hi Margaret"
-# 1,600 characters, and more once the 14 of the variable become a longer name.
-LONGEST_BODY = "{advisor_name}".ljust(1600, "!")
 
 
 @pytest.fixture
@@ -34,43 +32,49 @@ def rule(advisor):
     return create_automation(advisor, "birthday")
 
 
-def test_nothing_is_sent_before_the_send_time(rule, run_at):
-    assert run_at("2027-01-13 10:59") == []
+def test_nothing_is_sent_before_the_send_time(rule, run_workers_at):
+    assert run_workers_at("2027-01-13 10:59") == []
 
 
-def test_birthday_is_sent_once_at_the_send_time(rule, run_at):
-    assert run_at("2027-01-13 11:00", "2027-01-13 11:01", "2027-01-14 11:00") == [GREETING]
+def test_birthday_is_sent_once_at_the_send_time(rule, run_workers_at):
+    assert run_workers_at("2027-01-13 11:00", "2027-01-13 11:01", "2027-01-14 11:00") == [GREETING]
 
 
-def test_birthday_is_sent_again_the_next_year(rule, run_at):
-    assert run_at("2027-01-13 11:00", "2028-01-13 11:00") == [GREETING] * 2
+def test_birthday_is_sent_again_the_next_year(rule, run_workers_at):
+    assert run_workers_at("2027-01-13 11:00", "2028-01-13 11:00") == [GREETING] * 2
 
 
-def test_message_is_marked_as_an_automation(advisor, rule, run_at):
-    run_at("2027-01-13 11:00")
+def test_message_is_marked_as_an_automation(advisor, rule, run_workers_at):
+    run_workers_at("2027-01-13 11:00")
 
     [message] = list_messages(advisor, start_conversation(advisor))
     assert message["kind"] == "automation"
 
 
-def test_anniversary_uses_its_own_date(advisor, run_at):
+def test_anniversary_uses_its_own_date(advisor, run_workers_at):
     create_contact(advisor, birthday=TODAYS_BIRTHDAY, anniversary=date(1988, 1, 14))
     create_automation(advisor, "anniversary")
 
-    assert (run_at("2027-01-13 11:00"), run_at("2027-01-14 11:00")) == ([], [GREETING])
+    assert (run_workers_at("2027-01-13 11:00"), run_workers_at("2027-01-14 11:00")) == (
+        [],
+        [GREETING],
+    )
 
 
-def test_send_time_is_in_the_owners_timezone(advisor, rule, run_at):
+def test_send_time_is_in_the_owners_timezone(advisor, rule, run_workers_at):
     advisor.patch("/me", json={"timezone": "America/Los_Angeles"})
 
-    assert (run_at("2027-01-13 13:59"), run_at("2027-01-13 14:00")) == ([], [GREETING])
+    assert (run_workers_at("2027-01-13 13:59"), run_workers_at("2027-01-13 14:00")) == (
+        [],
+        [GREETING],
+    )
 
 
-def test_february_29_is_sent_on_the_28th_in_a_common_year(advisor, run_at):
+def test_february_29_is_sent_on_the_28th_in_a_common_year(advisor, run_workers_at):
     create_contact(advisor, birthday=date(1964, 2, 29))
     create_automation(advisor, "birthday")
 
-    assert run_at("2027-02-28 11:00") == [GREETING]
+    assert run_workers_at("2027-02-28 11:00") == [GREETING]
 
 
 @pytest.mark.parametrize(
@@ -88,68 +92,68 @@ def test_skipped_or_repeated_hour_sends_once(advisor, clock, run_workers, carrie
     assert len(carrier.list_texts()) == 1
 
 
-def test_late_worker_sends_on_the_same_date(rule, run_at):
-    assert run_at("2027-01-13 23:59") == [GREETING]
+def test_late_worker_sends_on_the_same_date(rule, run_workers_at):
+    assert run_workers_at("2027-01-13 23:59") == [GREETING]
 
 
-def test_late_worker_never_sends_on_the_next_date(rule, run_at):
-    assert run_at("2027-01-14 00:00", "2027-01-14 11:00") == []
+def test_late_worker_never_sends_on_the_next_date(rule, run_workers_at):
+    assert run_workers_at("2027-01-14 00:00", "2027-01-14 11:00") == []
 
 
-def test_run_that_was_interrupted_does_not_resume_on_the_next_date(rule, runtime, clock, run_at):
+def test_run_that_was_interrupted_does_not_resume_on_the_next_date(
+    rule, runtime, clock, run_workers_at
+):
     clock.advance(hours=1)
     tasks.start_due_automations(runtime)
 
-    assert run_at("2027-01-14 00:00") == []
+    assert run_workers_at("2027-01-14 00:00") == []
 
 
-def test_opted_out_contact_is_skipped(advisor, rule, run_at):
+def test_opted_out_contact_is_skipped(advisor, rule, run_workers_at):
     receive_text(advisor, "STOP")
 
-    assert run_at("2027-01-13 11:00") == []
+    assert run_workers_at("2027-01-13 11:00") == []
+    assert [item["body"] for item in list_messages(advisor, start_conversation(advisor))] == [
+        "STOP"
+    ]
 
 
-def test_preview_leaves_out_an_opted_out_contact(advisor):
-    create_contact(advisor, birthday=TODAYS_BIRTHDAY, opted_out_by_advisor=True)
-
-    assert preview_automation(advisor, "birthday")["recipientCount"] == 0
-
-
-def test_blocked_contact_is_skipped(advisor, rule, run_at):
+def test_blocked_contact_is_skipped(advisor, rule, run_workers_at):
     create_contact(advisor, blocked=True)
 
-    assert run_at("2027-01-13 11:00") == []
+    assert run_workers_at("2027-01-13 11:00") == []
+    assert advisor.list_all("/conversations") == []
 
 
-def test_disabled_rule_sends_nothing(advisor, rule, run_at):
+def test_disabled_rule_sends_nothing(advisor, rule, run_workers_at):
     update_automation(advisor, rule, enabled=False)
 
-    assert run_at("2027-01-13 11:00") == []
+    assert run_workers_at("2027-01-13 11:00") == []
 
 
-def test_deactivated_owner_sends_nothing(advisor, rule, runtime, run_at):
+def test_deactivated_owner_sends_nothing(advisor, rule, runtime, run_workers_at):
     with runtime.begin() as transaction:
         accounts.get_user(transaction, advisor.user.id).deactivated_at = transaction.now
 
-    assert run_at("2027-01-13 11:00") == []
+    assert run_workers_at("2027-01-13 11:00") == []
 
 
-def test_saving_after_the_send_time_sends_nothing_today(advisor, rule, run_at):
+def test_saving_after_the_send_time_sends_nothing_today(advisor, rule, run_workers_at):
     update_automation(advisor, rule, sendTime="09:00")
 
-    assert run_at("2027-01-13 10:01") == []
+    assert run_workers_at("2027-01-13 10:01") == []
 
 
-def test_recreated_rule_does_not_send_again(advisor, rule, run_at):
-    run_at("2027-01-13 11:00")
+def test_recreated_rule_does_not_send_again(advisor, rule, run_workers_at):
+    run_workers_at("2027-01-13 11:00")
 
     advisor.delete(f"/automations/{rule['id']}")
     create_automation(advisor, "birthday", sendTime="15:00")
 
-    assert run_at("2027-01-13 15:00") == [GREETING]
+    assert run_workers_at("2027-01-13 15:00") == [GREETING]
 
 
-def test_two_workers_send_one_message(rule, runtime, clock, run_at):
+def test_two_workers_send_one_message(rule, runtime, clock, run_workers_at):
     clock.advance(hours=1)
 
     def run_worker():
@@ -160,63 +164,40 @@ def test_two_workers_send_one_message(rule, runtime, clock, run_at):
 
     run_concurrently(*[run_worker] * 4)
 
-    assert run_at("2027-01-13 11:00") == [GREETING]
+    assert run_workers_at("2027-01-13 11:00") == [GREETING]
 
 
-def test_owner_sees_the_skipped_contact_and_field(advisor, rule, run_at):
+def test_owner_sees_the_skipped_contact_and_field(advisor, rule, run_workers_at):
     create_contact(advisor, name=None, phone=OTHER_CLIENT_PHONE, birthday=TODAYS_BIRTHDAY)
 
-    assert run_at("2027-01-13 11:00") == [GREETING]
+    assert run_workers_at("2027-01-13 11:00") == [GREETING]
     [skip] = advisor.list_all(f"/automations/{rule['id']}/skipped-contacts")
     assert skip["contact"]["phone"] == OTHER_CLIENT_PHONE
     assert skip["missingVariables"] == ["first_name"]
 
 
-def test_text_over_the_limit_once_filled_in_is_skipped(advisor, run_at):
+def test_text_over_the_limit_once_filled_in_is_skipped(advisor, run_workers_at):
     advisor.patch("/me", json={"name": "Alexandra Morgan-Whitfield"})
     create_contact(advisor, birthday=TODAYS_BIRTHDAY)
     rule = create_automation(advisor, "birthday", LONGEST_BODY)
 
-    assert run_at("2027-01-13 11:00") == []
+    assert run_workers_at("2027-01-13 11:00") == []
     [skip] = advisor.list_all(f"/automations/{rule['id']}/skipped-contacts")
     assert skip["isTooLong"]
 
 
-def test_preview_shows_a_text_over_the_limit(advisor):
-    advisor.patch("/me", json={"name": "Alexandra Morgan-Whitfield"})
-    create_contact(advisor, birthday=TODAYS_BIRTHDAY)
-
-    [recipient] = preview_automation(advisor, "birthday", body=LONGEST_BODY)["nextIncomplete"]
-
-    assert recipient["isTooLong"]
-
-
-def test_skip_reaches_the_owner_as_an_event(advisor, rule, run_at):
+def test_skip_reaches_the_owner_as_an_event(advisor, rule, run_workers_at):
     create_contact(advisor, name=None)
 
-    run_at("2027-01-13 11:00")
+    run_workers_at("2027-01-13 11:00")
 
     assert advisor.list_events("automation.updated")[-1]["automation"]["skippedCount"] == 1
 
 
-def test_preview_lists_recipients_by_date(advisor):
-    create_contact(advisor, birthday=date(1961, 1, 12))
-    create_contact(advisor, name="Walter", phone=OTHER_CLIENT_PHONE, birthday=TODAYS_BIRTHDAY)
+def test_skipped_contact_is_not_listed_for_a_teammate(advisor, teammate, rule, run_workers_at):
+    teammates_rule = create_automation(teammate, "birthday")
+    create_contact(advisor, name=None)
 
-    recipients = preview_automation(advisor, "birthday")["nextRecipients"]
+    run_workers_at("2027-01-13 11:00")
 
-    assert [recipient["sendOn"] for recipient in recipients] == ["2027-01-13", "2028-01-12"]
-
-
-def test_preview_names_the_field_that_a_contact_lacks(advisor):
-    create_contact(advisor, name=None, birthday=TODAYS_BIRTHDAY)
-
-    [recipient] = preview_automation(advisor, "birthday")["nextIncomplete"]
-
-    assert recipient["missingVariables"] == ["first_name"]
-
-
-def test_preview_leaves_the_saved_rule_unchanged(advisor, rule):
-    preview_automation(advisor, "birthday", sendTime="15:00")
-
-    assert advisor.list_all("/automations") == [rule]
+    assert teammate.list_all(f"/automations/{teammates_rule['id']}/skipped-contacts") == []

@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from ledgerline.modules.consent.models import ConsentChange
+from tests.support.contacts import add_contact, post_consent
 from tests.support.messaging import (
     create_contact,
     get_message,
@@ -89,9 +90,8 @@ def test_text_from_an_opted_out_client_still_appears(advisor):
 
     receive_text(advisor, "One more question")
 
-    assert "One more question" in [
-        m["body"] for m in list_messages(advisor, start_conversation(advisor))
-    ]
+    messages = list_messages(advisor, start_conversation(advisor))
+    assert "One more question" in [message["body"] for message in messages]
 
 
 def test_stop_is_recorded_with_its_source_and_time(advisor, runtime, clock):
@@ -135,3 +135,11 @@ def test_start_to_another_firm_keeps_the_stop(advisor, other_firm_admin):
     receive_text(other_firm_admin, "START")
 
     assert get_only_contact(advisor)["optedOutByClient"]
+
+
+def test_start_to_another_firm_keeps_the_advisors_opt_out(advisor, other_firm_admin):
+    post_consent(advisor, add_contact(advisor), "opt-out")
+
+    receive_text(other_firm_admin, "START")
+
+    assert get_only_contact(advisor)["optedOut"]

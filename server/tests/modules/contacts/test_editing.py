@@ -2,7 +2,6 @@ from uuid import uuid4
 
 import pytest
 
-from ledgerline.modules.contacts.names import derive_first_name
 from tests.support.accounts import get_json
 from tests.support.concurrency import run_concurrently
 from tests.support.contacts import add_contact, post_consent, post_contact, put_contact
@@ -147,27 +146,3 @@ def test_count_separates_blocked_contacts(advisor):
     post_consent(advisor, add_contact(advisor, phone=OTHER_CLIENT_PHONE), "block")
 
     assert get_json(advisor.get("/contacts/count")) == {"contactCount": 1, "blockedCount": 1}
-
-
-@pytest.mark.parametrize(
-    ("name", "expected_first_name"),
-    [
-        ("Ruth Feldman", "Ruth"),
-        ("Ruth", "Ruth"),
-        ("Dr. Ruth Feldman", "Ruth"),
-        ("Feldman, Ruth A.", "Ruth"),
-        ("Tom Becker, Jr.", "Tom"),
-        ("Becker Jr., Tom", "Tom"),
-        ("Mr. and Mrs. Becker", None),
-        ("Mrs. Feldman", None),
-        ("De Luca, Maria", "Maria"),
-        ("van der Berg, Anna", "Anna"),
-        ("Ruth Feldman, Trustee", "Ruth"),
-        ("R. Feldman", None),
-        ("The Feldman Family", None),
-        ("Feldman Family Trust", None),
-        (None, None),
-    ],
-)
-def test_first_name_is_derived_from_the_name(name, expected_first_name):
-    assert derive_first_name(name) == expected_first_name

@@ -30,12 +30,26 @@ def test_invalid_address_is_refused(admin, url):
     assert admin.post("/admin/crm/test", json={"url": url, "apiKey": "key"}).status_code == 422
 
 
-def test_stored_key_is_used_only_for_the_stored_address(admin):
+def test_stored_key_is_used_for_the_stored_address(admin):
     connect_crm(admin)
 
     assert admin.post("/admin/crm/test", json={"url": f"{CRM_URL}/"}).status_code == 204
+
+
+def test_stored_key_is_not_sent_to_another_address(admin):
+    connect_crm(admin)
+
     response = admin.post("/admin/crm/test", json={"url": "https://other.example.com"})
+
     assert response.json()["code"] == "api_key_required"
+
+
+def test_connecting_keeps_another_firms_contacts_synced(admin, other_firm_admin):
+    create_contact(other_firm_admin, crm_external_id="C1")
+
+    connect_crm(admin)
+
+    assert get_only_contact(other_firm_admin)["crmExternalId"] == "C1"
 
 
 def test_contact_is_not_synced_after_the_address_changes(admin):

@@ -6,8 +6,9 @@ from dev.fakes.crm import CrmBehavior
 from ledgerline.modules.crm import sync
 from ledgerline.providers.crm.protocol import CrmContact, CrmRejectedError
 from tests.support.accounts import get_json
-from tests.support.calls import CLIENT_NUMBER
 from tests.support.messaging import (
+    CLIENT_PHONE,
+    OTHER_CLIENT_PHONE,
     create_contact,
     get_message,
     get_only_contact,
@@ -16,8 +17,6 @@ from tests.support.messaging import (
     start_conversation,
 )
 from tests.support.summaries import connect_crm
-
-OTHER_NUMBER = "+12125550188"
 
 
 @pytest.fixture
@@ -56,7 +55,7 @@ def test_crm_record_becomes_a_contact_of_its_owner(advisor, admin, put_record):
     put_record()
 
     contact = get_only_contact(advisor)
-    assert (contact["phone"], contact["crmExternalId"]) == (CLIENT_NUMBER, "C1")
+    assert (contact["phone"], contact["crmExternalId"]) == (CLIENT_PHONE, "C1")
     assert admin.list_all("/contacts") == []
 
 
@@ -82,18 +81,34 @@ def test_record_without_an_owner_is_matched_by_number(advisor, put_record):
     assert get_only_contact(advisor)["name"] == "Margaret Okafor"
 
 
+def test_record_without_an_owner_matches_no_contact_of_another_firm(other_firm_admin, put_record):
+    create_contact(other_firm_admin, name="Maggie")
+
+    put_record(owner_email=None)
+
+    assert get_only_contact(other_firm_admin)["name"] == "Maggie"
+
+
+def test_first_of_two_records_with_one_number_keeps_the_contact(advisor, put_record):
+    put_record()
+
+    put_record(id="C2", name="Sam Okafor")
+
+    assert get_only_contact(advisor)["name"] == "Margaret Okafor"
+
+
 def test_external_id_is_matched_before_the_number(advisor, put_record):
     put_record()
 
-    put_record(phone=OTHER_NUMBER)
+    put_record(phone=OTHER_CLIENT_PHONE)
 
-    assert get_only_contact(advisor)["phone"] == OTHER_NUMBER
+    assert get_only_contact(advisor)["phone"] == OTHER_CLIENT_PHONE
 
 
 def test_ids_that_differ_in_case_are_different_contacts(advisor, put_record):
     put_record(id="aB")
 
-    put_record(id="Ab", phone=OTHER_NUMBER)
+    put_record(id="Ab", phone=OTHER_CLIENT_PHONE)
 
     assert len(advisor.list_all("/contacts")) == 2
 
@@ -126,6 +141,22 @@ def test_unknown_sender_is_not_added_to_the_crm(advisor, crm, run_sync):
     assert crm.list_contacts() == []
 
 
+def test_blocked_contact_is_not_added_to_the_crm(advisor, crm, run_sync):
+    create_contact(advisor, blocked=True)
+
+    run_sync()
+
+    assert crm.list_contacts() == []
+
+
+def test_contact_of_another_firm_is_not_added_to_the_crm(other_firm_admin, crm, run_sync):
+    create_contact(other_firm_admin)
+
+    run_sync()
+
+    assert crm.list_contacts() == []
+
+
 def test_changes_to_different_fields_are_merged(advisor, crm, put_record):
     put_record()
     edit_contact(advisor, birthday="1961-06-14")
@@ -150,32 +181,32 @@ def test_new_number_neither_clears_a_stop_nor_is_overwritten(advisor, crm, put_r
     put_record()
     receive_text(advisor, "STOP")
 
-    put_record(phone=OTHER_NUMBER)
+    put_record(phone=OTHER_CLIENT_PHONE)
 
     contact = get_only_contact(advisor)
-    assert (contact["phone"], contact["optedOut"]) == (CLIENT_NUMBER, True)
-    assert crm.list_contacts()[0].phone == OTHER_NUMBER
+    assert (contact["phone"], contact["optedOut"]) == (CLIENT_PHONE, True)
+    assert crm.list_contacts()[0].phone == OTHER_CLIENT_PHONE
 
 
 def test_new_number_that_has_sent_stop_cancels_the_scheduled_message(advisor, teammate, put_record):
     put_record()
     message = schedule_message(advisor, start_conversation(advisor), minutes=60)
-    receive_text(teammate, "STOP", sender=OTHER_NUMBER)
+    receive_text(teammate, "STOP", sender=OTHER_CLIENT_PHONE)
 
-    put_record(phone=OTHER_NUMBER)
+    put_record(phone=OTHER_CLIENT_PHONE)
 
     assert get_message(advisor, message)["status"] == "canceled"
 
 
 def test_number_of_another_contact_is_skipped_and_the_rest_applied(advisor, put_record):
     put_record()
-    create_contact(advisor, name="Tom Becker", phone=OTHER_NUMBER)
+    create_contact(advisor, name="Tom Becker", phone=OTHER_CLIENT_PHONE)
 
-    put_record(name="Peggy Okafor", phone=OTHER_NUMBER)
+    put_record(name="Peggy Okafor", phone=OTHER_CLIENT_PHONE)
 
     assert [(each["name"], each["phone"]) for each in advisor.list_all("/contacts")] == [
-        ("Peggy Okafor", CLIENT_NUMBER),
-        ("Tom Becker", OTHER_NUMBER),
+        ("Peggy Okafor", CLIENT_PHONE),
+        ("Tom Becker", OTHER_CLIENT_PHONE),
     ]
 
 
@@ -190,7 +221,9 @@ def test_deletion_in_the_crm_only_unlinks_the_contact(advisor, crm, put_record, 
 
 
 @pytest.mark.parametrize("is_down", [True, False], ids=["outage", "empty page"])
-def test_contacts_and_consent_survive(advisor, crm, put_record, run_sync, is_down):
+def test_sync_without_changes_keeps_the_contact_and_its_consent(
+    advisor, crm, put_record, run_sync, is_down
+):
     put_record()
     receive_text(advisor, "STOP")
     expected_contact = get_only_contact(advisor)
@@ -216,7 +249,7 @@ def test_every_page_and_batch_is_synced(advisor, crm, run_sync, monkeypatch):
 
 @pytest.mark.parametrize("invalid_fields", [{"phone": "n/a"}, {"name": "x" * 500}])
 def test_invalid_record_does_not_stop_the_sync(advisor, crm, put_record, invalid_fields):
-    fields = {"id": "C0", "phone": OTHER_NUMBER, "owner_email": advisor.user.email}
+    fields = {"id": "C0", "phone": OTHER_CLIENT_PHONE, "owner_email": advisor.user.email}
     crm.put_contact(CrmContact(**fields | invalid_fields))
 
     put_record()

@@ -167,6 +167,14 @@ def test_consent_history_starts_before_the_date_range(advisor, admin):
     assert [row["Change"] for row in read_table(zip_file, "consent-history.csv")] == ["opted_out"]
 
 
+def test_consent_history_of_one_client_omits_the_others(advisor, admin):
+    receive_text(advisor, "STOP", sender=OTHER_CLIENT_PHONE)
+
+    zip_file = download_export(admin, clientPhone=CLIENT_PHONE)
+
+    assert read_table(zip_file, "consent-history.csv") == []
+
+
 def test_consent_history_omits_another_firm(advisor, other_firm_admin):
     receive_text(advisor, "STOP")
 

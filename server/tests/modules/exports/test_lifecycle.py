@@ -14,7 +14,7 @@ from tests.support.compliance import (
     post_export,
 )
 from tests.support.members import put_member
-from tests.support.messaging import receive_text
+from tests.support.messaging import create_contact, receive_text
 
 
 def test_export_states_captured_and_acknowledged_counts(client, runtime):
@@ -57,6 +57,13 @@ def test_advisor_of_another_firm_is_refused(admin, other_firm_admin):
     assert post_export(admin, advisorId=other_firm_admin.id).json()["field"] == "advisorId"
 
 
+def test_third_concurrent_export_is_refused(admin):
+    for _ in range(2):
+        get_json(post_export(admin))
+
+    assert post_export(admin).json()["code"] == "too_many_exports"
+
+
 def test_each_download_is_audited(client, admin):
     url = create_export_url(admin, build_export(admin))
 
@@ -67,7 +74,16 @@ def test_each_download_is_audited(client, admin):
     assert sorted(verbs) == ["Downloaded", "Downloaded", "Requested"]
 
 
-def test_client_search_is_audited(advisor, admin):
+def test_client_search_covers_only_the_firms_members(advisor, admin, other_firm_admin):
+    create_contact(advisor)
+    create_contact(other_firm_admin, name="Sam Okafor")
+
+    clients = admin.list_all("/admin/clients", search="Okafor ")
+
+    assert [client["name"] for client in clients] == ["Margaret Okafor"]
+
+
+def test_client_search_is_audited(admin):
     admin.get("/admin/clients", params={"search": "Okafor"})
 
     assert list_audit_descriptions(admin, "read") == ["Searched the firm’s clients for “Okafor”"]

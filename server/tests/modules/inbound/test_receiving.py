@@ -1,6 +1,6 @@
-from ledgerline.modules.inbound.service import InboundMessage, receive_message_with_files
 from ledgerline.modules.messaging.models import Channel
 from tests.support.concurrency import run_concurrently
+from tests.support.inbound import receive_message
 from tests.support.messaging import (
     CLIENT_PHONE,
     OTHER_CLIENT_PHONE,
@@ -10,13 +10,6 @@ from tests.support.messaging import (
     receive_text,
     start_conversation,
 )
-
-
-def receive_message(member, **fields):
-    inbound = InboundMessage(
-        provider_message_id="a1", recipient=member.user.business_number, **fields
-    )
-    receive_message_with_files(member.runtime, inbound, [])
 
 
 def test_unknown_sender_becomes_a_contact(advisor):
@@ -29,6 +22,13 @@ def test_repeated_webhook_stores_one_message(advisor):
     run_concurrently(*[lambda: receive_text(advisor, "Hello", provider_message_id="a1")] * 3)
 
     assert len(list_messages(advisor, start_conversation(advisor))) == 1
+
+
+def test_one_provider_id_reaches_each_business_number(advisor, teammate):
+    for member in (advisor, teammate):
+        receive_text(member, "Hello", provider_message_id="a1")
+
+    assert [len(member.list_all("/conversations")) for member in (advisor, teammate)] == [1, 1]
 
 
 def test_concurrent_first_texts_share_one_conversation(advisor):
@@ -49,9 +49,7 @@ def test_record_of_a_blocked_numbers_group_text_names_the_group(advisor, archive
     headers = []
     archiver.deliver_record = lambda target, message: headers.append(message["To"])
 
-    receive_message(
-        advisor, sender=CLIENT_PHONE, group_recipients=[OTHER_CLIENT_PHONE], body="Hello"
-    )
+    receive_message(advisor, group_recipients=[OTHER_CLIENT_PHONE])
     run_workers()
 
     assert OTHER_CLIENT_PHONE in headers[0]

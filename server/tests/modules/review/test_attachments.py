@@ -1,10 +1,7 @@
-from uuid import uuid4
-
 import pytest
 
 from dev.sample_media import PDF
 from ledgerline.modules.accounts.models import Role, User
-from ledgerline.modules.inbound.service import InboundMessage, receive_message_with_files
 from ledgerline.providers.submission import MessageFile
 from tests.support.accounts import get_json
 from tests.support.compliance import (
@@ -12,8 +9,9 @@ from tests.support.compliance import (
     list_flagged_messages,
     send_flagged_message,
 )
+from tests.support.inbound import receive_message
 from tests.support.media import upload_file
-from tests.support.messaging import CLIENT_PHONE, create_contact, send_message, start_conversation
+from tests.support.messaging import create_contact, send_message, start_conversation
 
 
 @pytest.fixture
@@ -47,15 +45,9 @@ def test_reviewer_downloads_the_attachment_of_a_neighbor(advisor, admin, flagged
     assert download_attachment(admin, flagged, media) == PDF
 
 
-def test_reviewer_downloads_the_attachment_of_a_blocked_number(advisor, admin, runtime):
+def test_reviewer_downloads_the_attachment_of_a_blocked_number(advisor, admin):
     create_contact(advisor, blocked=True)
-    inbound = InboundMessage(
-        provider_message_id=str(uuid4()),
-        sender=CLIENT_PHONE,
-        recipient=advisor.user.business_number,
-        body="My complaint",
-    )
-    receive_message_with_files(runtime, inbound, [MessageFile("A.pdf", "application/pdf", PDF)])
+    receive_message(advisor, "My complaint", files=[MessageFile("A.pdf", "application/pdf", PDF)])
     [flagged] = list_flagged_messages(admin)
 
     [message] = get_json(admin.get(f"/admin/flagged-messages/{flagged['id']}"))["context"]
