@@ -10,7 +10,8 @@ import { ApiError, getErrorMessage, isTransientError } from '@/api/errors';
 import { getBackoffDelayMs } from '@/lib/backoff';
 
 import { deleteAttachmentFiles, unlistAttachments, type LocalAttachment } from './attachments';
-import { uploadAttachments, type UploadServices } from './uploads';
+import type { UploadServices } from './uploadFile';
+import { uploadAttachments } from './uploads';
 import { createUserStore } from './userStorage';
 
 export interface OutboxEntry<Payload = unknown> {
@@ -113,7 +114,7 @@ function setErrorMessage(id: string, errorMessage: string | null): Promise<void>
 
 export class OutboxSender {
   private readonly sendingThreadIds = new Set<string>();
-  private readonly lifetime = new AbortController();
+  private readonly abortController = new AbortController();
   private failureCount = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
 
@@ -130,7 +131,7 @@ export class OutboxSender {
 
   stop(): void {
     activeSender = null;
-    this.lifetime.abort();
+    this.abortController.abort();
     clearTimeout(this.retryTimer);
   }
 
@@ -170,7 +171,12 @@ export class OutboxSender {
     try {
       const kind = this.kinds.find(({ name }) => name === entry.kind);
       if (!kind) throw new Error(`outbox entry has unknown kind=${entry.kind}`);
-      await uploadAttachments(this.services, entry.id, entry.attachments, this.lifetime.signal);
+      await uploadAttachments(
+        this.services,
+        entry.id,
+        entry.attachments,
+        this.abortController.signal,
+      );
       // After a sign-out, the request would carry the next user's token.
       if (activeSender !== this) return;
       await kind.send(entry, this.queryClient);

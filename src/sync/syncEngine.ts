@@ -1,4 +1,4 @@
-/** Keeps one signed-in user's cache, outbox and socket in step with the server. */
+/** Keeps one signed-in user's cache, outbox and socket synchronized with the server. */
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import { subscribeToForeground } from '@/lib/appState';
@@ -77,7 +77,7 @@ function startSync(
   );
 
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
-  function saveNow(): void {
+  function flushCache(): void {
     clearTimeout(saveTimer);
     saveTimer = undefined;
     if (useSessionStore.getState().session !== session) return;
@@ -89,7 +89,7 @@ function startSync(
   const unsubscribeFunctions = [
     queryClient.getQueryCache().subscribe(({ type }) => {
       if (type === 'updated' || type === 'removed')
-        saveTimer ??= setTimeout(saveNow, CACHE_WRITE_DELAY_MS);
+        saveTimer ??= setTimeout(flushCache, CACHE_WRITE_DELAY_MS);
     }),
     services.connectivity.subscribe((hasNetwork) => {
       if (hasNetwork === hadNetwork) return;
@@ -102,7 +102,7 @@ function startSync(
     }),
     subscribeToForeground((isInForeground) => {
       focusManager.setFocused(isInForeground);
-      if (!isInForeground) saveNow();
+      if (!isInForeground) flushCache();
       else if (hadNetwork) socket.connect();
     }),
   ];

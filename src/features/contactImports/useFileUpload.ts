@@ -5,7 +5,7 @@ import { DeviceError } from '@/api/errors';
 import { useCurrentUserId } from '@/features/account/queries';
 import { useServices } from '@/services/context';
 import { deleteAttachmentFiles, saveAttachmentFile } from '@/sync/attachments';
-import { uploadFile } from '@/sync/uploads';
+import { uploadFile } from '@/sync/uploadFile';
 
 const MAX_FILE_BYTES = 10_000_000;
 

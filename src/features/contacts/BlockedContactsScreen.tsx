@@ -20,14 +20,14 @@ import { describeUnblocking, useConsentActions } from './useConsentActions';
 
 export function BlockedContactsScreen() {
   const contactsQuery = useInfiniteQuery(blockedContactsQuery);
-  const { unblock } = useConsentActions();
+  const { removeBlock } = useConsentActions();
   const openMenu = (contact: ContactResponse) =>
     showMenu(getContactName(contact), [
       {
         label: 'Unblock',
         icon: ShieldCheck,
         description: describeUnblocking(contact),
-        onPress: () => unblock(contact),
+        onPress: () => removeBlock(contact),
       },
       { label: 'View contact', icon: User, onPress: () => router.push(getContactHref(contact.id)) },
     ]);

@@ -30,7 +30,7 @@ export function useConsentActions() {
     },
   });
 
-  async function optOut(contact: ContactResponse) {
+  async function confirmOptOut(contact: ContactResponse) {
     const isConfirmed = await confirmAction({
       title: 'Mark opted out?',
       message: `Use this when ${getContactName(contact)} asks you to stop texting. Scheduled texts are canceled and automations skip them. You can still call.`,
@@ -40,7 +40,7 @@ export function useConsentActions() {
     if (isConfirmed) mutate({ contact, sendRequest: optOutContact, successMessage: 'Opted out' });
   }
 
-  async function block(contact: ContactResponse) {
+  async function confirmBlocking(contact: ContactResponse) {
     const isConfirmed = await confirmAction({
       title: `Block ${getContactName(contact)}?`,
       message:
@@ -53,10 +53,10 @@ export function useConsentActions() {
 
   return {
     isPending,
-    optOut,
-    block,
-    optIn: (contact: ContactResponse) => promptOptIn(queryClient, contact),
-    unblock: (contact: ContactResponse) =>
+    confirmOptOut,
+    confirmBlocking,
+    confirmOptIn: (contact: ContactResponse) => promptOptIn(queryClient, contact),
+    removeBlock: (contact: ContactResponse) =>
       mutate({ contact, sendRequest: unblockContact, successMessage: 'Unblocked' }),
   };
 }

@@ -34,6 +34,6 @@ export function buildExcerpt(text: string, search: string): Excerpt {
 
 function shortenStart(characters: string[]): string {
   if (characters.length <= LEADING_CHARACTER_COUNT) return characters.join('');
-  const ending = characters.slice(-LEADING_CHARACTER_COUNT).join('');
-  return `…${ending.replace(/^\S* /, '')}`;
+  const suffix = characters.slice(-LEADING_CHARACTER_COUNT).join('');
+  return `…${suffix.replace(/^\S* /, '')}`;
 }

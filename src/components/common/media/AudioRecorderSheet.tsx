@@ -66,39 +66,41 @@ export function AudioRecorderSheet({ onRecorded, onHidden }: AudioRecorderSheetP
     showToast('Couldn’t record. Check that no other app is using the microphone.', 'error');
   }
 
-  const keepRecording = () => void stopRecording(true).catch(handleFailure);
-  const onInterruption = useEffectEvent(keepRecording);
+  const finishRecording = () => void stopRecording(true).catch(handleFailure);
+  const onInterruption = useEffectEvent(finishRecording);
   const onStartFailure = useEffectEvent(handleFailure);
   const onMeteringTick = useEffectEvent(() => {
     const { isRecording, durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
     if (!isRecording) return;
     setDurationMs(durationMillis);
     setLevels([...levels, Math.max(0, 1 - metering / SILENCE_DECIBELS)]);
-    if (durationMillis >= MAX_AUDIO_DURATION_MS) keepRecording();
+    if (durationMillis >= MAX_AUDIO_DURATION_MS) finishRecording();
   });
 
   useEffect(() => {
     if (!isOpen) return;
     let isActive = true;
-    const interrupt = () => onInterruption();
-    requestAudioFocus(interrupt);
+    const handleInterruption = () => onInterruption();
+    requestAudioFocus(handleInterruption);
     setAudioModeAsync({ playsInSilentMode: true, allowsRecording: true })
       .then(() => recorder.prepareToRecordAsync())
       .then(() => isActive && recorder.record())
       .catch(() => isActive && onStartFailure());
     const timer = setInterval(() => onMeteringTick(), METERING_INTERVAL_MS);
-    const unsubscribe = subscribeToForeground((isInForeground) => isInForeground || interrupt());
+    const unsubscribe = subscribeToForeground(
+      (isInForeground) => isInForeground || handleInterruption(),
+    );
     return () => {
       isActive = false;
       clearInterval(timer);
       unsubscribe();
-      releaseAudioFocus(interrupt);
+      releaseAudioFocus(handleInterruption);
     };
   }, [isOpen, recorder]);
 
   const recentLevels = [...Array<number>(BAR_COUNT).fill(0), ...levels].slice(-BAR_COUNT);
   return (
-    <Sheet isOpen={isOpen} title="Audio message" onClose={keepRecording} onHidden={onHidden}>
+    <Sheet isOpen={isOpen} title="Audio message" onClose={finishRecording} onHidden={onHidden}>
       <Column style={styles.status}>
         <Badge icon={CircleDot} color="accentDanger" label="Recording" />
         <Text role="timer" variant="largeTitle" font="mono">
@@ -111,7 +113,7 @@ export function AudioRecorderSheet({ onRecorded, onHidden }: AudioRecorderSheetP
           Up to 5 minutes. You can listen before you send.
         </Text>
       </Column>
-      <Button icon={Square} label="Stop and review" onPress={keepRecording} />
+      <Button icon={Square} label="Stop and review" onPress={finishRecording} />
       <Button
         label="Discard"
         variant="secondaryDanger"

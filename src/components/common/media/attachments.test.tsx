@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer, useAudioRecorder } from 'expo-audio';
 import { router } from 'expo-router';
 
-import { NO_PROGRESS_TIMEOUT_MS } from '@/sync/uploads';
+import { NO_PROGRESS_TIMEOUT_MS } from '@/sync/uploadFile';
 import { buildConversation, buildMessage } from '@/testing/factories';
 import { FakeServer } from '@/testing/FakeServer';
 import { advanceTime, pressButton, renderApp, typeText } from '@/testing/renderApp';
@@ -64,7 +64,7 @@ describe('sending', () => {
     expect(services.fileStorage.upload.mock.calls[0][1].url).toContain(mediaId);
   });
 
-  test('a sent file leaves the phone', async () => {
+  test('a sent file is deleted from the phone', async () => {
     await sendFiles('Plan.pdf');
 
     expect(await services.fileStorage.listKeys()).toEqual([]);

@@ -9,7 +9,8 @@ import { Section, SectionRow } from '@/components/ui/Section';
 import { describeUnblocking, useConsentActions } from '../useConsentActions';
 
 export function ConsentSection({ contact }: { contact: ContactResponse }) {
-  const { isPending, optOut, optIn, block, unblock } = useConsentActions();
+  const { isPending, confirmOptOut, confirmOptIn, confirmBlocking, removeBlock } =
+    useConsentActions();
   const actionProps = { hasChevron: false, disabled: isPending };
   return (
     <Section title="Consent">
@@ -25,7 +26,7 @@ export function ConsentSection({ contact }: { contact: ContactResponse }) {
           {...actionProps}
           icon={CircleCheck}
           label="Opt back in"
-          onPress={() => optIn(contact)}
+          onPress={() => confirmOptIn(contact)}
         />
       )}
       {!contact.optedOut && (
@@ -34,7 +35,7 @@ export function ConsentSection({ contact }: { contact: ContactResponse }) {
           icon={Ban}
           label="Mark opted out"
           color="accentDanger"
-          onPress={() => optOut(contact)}
+          onPress={() => confirmOptOut(contact)}
         />
       )}
       {contact.blocked ? (
@@ -43,7 +44,7 @@ export function ConsentSection({ contact }: { contact: ContactResponse }) {
           icon={ShieldCheck}
           label="Unblock"
           description={describeUnblocking(contact)}
-          onPress={() => unblock(contact)}
+          onPress={() => removeBlock(contact)}
         />
       ) : (
         <SectionRow
@@ -51,7 +52,7 @@ export function ConsentSection({ contact }: { contact: ContactResponse }) {
           icon={ShieldBan}
           label="Block contact"
           color="accentDanger"
-          onPress={() => block(contact)}
+          onPress={() => confirmBlocking(contact)}
         />
       )}
     </Section>

@@ -32,9 +32,9 @@ export function buildHistoryItems(
 
 function createMessageItem(message: MessageResponse): HistoryItem {
   // Only the last message of a group shows a state, so a group shares one.
-  const isSettled = message.status === 'received' || message.status === 'delivered';
+  const isComplete = message.status === 'received' || message.status === 'delivered';
   const sharedState = [message.senderContactId, message.kind, message.archivedAt !== null].join();
-  const groupKey = isSettled ? sharedState : message.id;
+  const groupKey = isComplete ? sharedState : message.id;
   return { type: 'message', id: message.id, occurredAt: message.occurredAt, groupKey, message };
 }
 
