@@ -1,6 +1,6 @@
 import type { ImportColumn, ImportField } from '@/api/generated';
-import { showDialog } from '@/components/ui/dialogs';
-import { ChoiceRow, Section, SectionRow } from '@/components/ui/Section';
+import { pickOption } from '@/components/ui/pickOption';
+import { Section, SectionRow } from '@/components/ui/Section';
 
 const FIELD_LABELS: Record<ImportField, string> = {
   phone: 'Mobile number',
@@ -13,7 +13,8 @@ const FIELD_LABELS: Record<ImportField, string> = {
   opted_out: 'Do not text',
 };
 const FIELDS = Object.keys(FIELD_LABELS) as ImportField[];
-const NO_COLUMN_INDEX = -1;
+/** Each option's value is a column index, so this one is what `findIndex` returns for no column. */
+const NO_COLUMN_OPTION = { value: '-1', label: 'None' };
 
 interface ColumnMappingProps {
   columns: ImportColumn[];
@@ -24,27 +25,19 @@ interface ColumnMappingProps {
 
 export function ColumnMapping({ columns, disabled, onChange }: ColumnMappingProps) {
   async function chooseColumn(field: ImportField) {
-    const chosenIndex = await showDialog<number>(`Column for “${FIELD_LABELS[field]}”`, (close) => (
-      <Section>
-        <ChoiceRow
-          label="None"
-          isSelected={columns.every((column) => column.field !== field)}
-          onPress={() => close(NO_COLUMN_INDEX)}
-        />
-        {columns.map((column, index) => (
-          <ChoiceRow
-            key={index}
-            label={column.header}
-            description={column.example}
-            isSelected={column.field === field}
-            onPress={() => close(index)}
-          />
-        ))}
-      </Section>
-    ));
-    if (chosenIndex === undefined) return;
+    const options = columns.map(({ header, example }, index) => ({
+      value: String(index),
+      label: header,
+      description: example,
+    }));
+    const chosenValue = await pickOption(
+      `Column for “${FIELD_LABELS[field]}”`,
+      [NO_COLUMN_OPTION, ...options],
+      String(columns.findIndex((column) => column.field === field)),
+    );
+    if (chosenValue === undefined) return;
     const otherFields = columns.map((column) => (column.field === field ? null : column.field));
-    onChange(otherFields.map((other, index) => (index === chosenIndex ? field : other)));
+    onChange(otherFields.map((other, index) => (index === Number(chosenValue) ? field : other)));
   }
 
   return (

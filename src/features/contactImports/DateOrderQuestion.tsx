@@ -17,7 +17,7 @@ export function DateOrderQuestion({
   disabled,
   onChange,
 }: DateOrderQuestionProps) {
-  const [first = 1, second = 1] = ambiguousDate.split(/\D+/).map(Number);
+  const [firstNumber = 1, secondNumber = 1] = ambiguousDate.split(/\D+/).map(Number);
   const renderChoice = (order: DateOrder, orderLabel: string, month: number, day: number) => (
     <ChoiceRow
       label={format(new Date(2000, month - 1, day), 'MMMM d')}
@@ -29,8 +29,8 @@ export function DateOrderQuestion({
   );
   return (
     <Section title={`Which date is ${ambiguousDate}?`}>
-      {renderChoice('month_first', 'Month first', first, second)}
-      {renderChoice('day_first', 'Day first', second, first)}
+      {renderChoice('month_first', 'Month first', firstNumber, secondNumber)}
+      {renderChoice('day_first', 'Day first', secondNumber, firstNumber)}
     </Section>
   );
 }

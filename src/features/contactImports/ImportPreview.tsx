@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
 import {
   setContactImportOptions,
@@ -6,6 +7,7 @@ import {
   type ContactImportResponse,
   type ImportOptionsRequest,
 } from '@/api/generated';
+import { StatusLabel } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { formatCount } from '@/lib/text';
 
@@ -23,15 +25,29 @@ export function ImportPreview({ contactImport }: { contactImport: ContactImportR
     mutationFn: (body: ImportOptionsRequest) => setContactImportOptions({ path, body }),
     onSuccess,
   });
-  const start = useMutation({ mutationFn: () => startContactImport({ path }), onSuccess });
-  const isBusy = optionsChange.isPending || start.isPending;
+  const importing = useMutation({ mutationFn: () => startContactImport({ path }), onSuccess });
+  const isBusy = optionsChange.isPending || importing.isPending;
   const fields = columns.map(({ field }) => field);
-  const { label, disabled } = getStartAction(contactImport);
+  const startError = findStartError(contactImport);
   return (
     <ImportRows
       contactImport={contactImport}
       action={
-        <Button label={label} disabled={disabled} isBusy={isBusy} onPress={() => start.mutate()} />
+        <>
+          {startError && (
+            <StatusLabel icon={CircleAlert} color="accentWarning" label={startError} />
+          )}
+          <Button
+            label={
+              startError
+                ? 'Import'
+                : `Import ${formatCount(countImportedContacts(contactImport), 'contact')}`
+            }
+            disabled={startError !== undefined}
+            isBusy={isBusy}
+            onPress={() => importing.mutate()}
+          />
+        </>
       }
     >
       {ambiguousDate ? (
@@ -51,12 +67,14 @@ export function ImportPreview({ contactImport }: { contactImport: ContactImportR
   );
 }
 
-function getStartAction(contactImport: ContactImportResponse) {
-  const { columns, ambiguousDate, dateOrder, outcomeCounts } = contactImport;
-  const contactCount = outcomeCounts.new + outcomeCounts.update;
-  if (!columns.some(({ field }) => field === 'phone'))
-    return { label: 'Choose the mobile number column', disabled: true };
-  if (ambiguousDate && !dateOrder) return { label: 'Choose how to read dates', disabled: true };
-  if (contactCount === 0) return { label: 'Nothing new to import', disabled: true };
-  return { label: `Import ${formatCount(contactCount, 'contact')}`, disabled: false };
+/** Returns what keeps the import from starting, if anything. */
+function findStartError(contactImport: ContactImportResponse): string | undefined {
+  const { columns, ambiguousDate, dateOrder } = contactImport;
+  if (!columns.some(({ field }) => field === 'phone')) return 'Choose the mobile number column.';
+  if (ambiguousDate && !dateOrder) return 'Choose how to read dates.';
+  return countImportedContacts(contactImport) === 0 ? 'There is nothing new to import.' : undefined;
+}
+
+function countImportedContacts({ outcomeCounts }: ContactImportResponse): number {
+  return outcomeCounts.new + outcomeCounts.update;
 }

@@ -38,7 +38,8 @@ function openImport(overrides) {
 test('an ambiguous date blocks the import', async () => {
   await openImport({ ambiguousDate: '3/7/1958' });
 
-  expect(await screen.findByRole('button', { name: 'Choose how to read dates' })).toBeDisabled();
+  expect(await screen.findByText('Choose how to read dates.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
 });
 
 test('choosing a column sends the new mapping', async () => {
@@ -62,15 +63,25 @@ test('progress follows the server’s events', async () => {
   expect(screen.getByRole('progressbar', { name: 'Import' })).toHaveAccessibilityValue({ now: 50 });
 });
 
-test('a refused file is explained and leaves no copy on the phone', async () => {
-  const services = createTestServices(server);
-  services.mediaPicker.pickDocuments.mockResolvedValue([{ uri: 'file:///a', fileName: 'a.xlsx' }]);
-  const body = JSON.stringify({ message: 'Save it as CSV first.' });
-  services.fileStorage.upload.mockResolvedValue({ status: 422, body });
-  await renderApp(server, { path: '/contacts/imports/new', services });
+describe('a refused file', () => {
+  let services;
 
-  await pressButton('Choose a file');
+  beforeEach(async () => {
+    services = createTestServices(server);
+    services.mediaPicker.pickDocuments.mockResolvedValue([
+      { uri: 'file:///a', fileName: 'a.xlsx' },
+    ]);
+    const body = JSON.stringify({ message: 'Save it as CSV first.' });
+    services.fileStorage.upload.mockResolvedValue({ status: 422, body });
+    await renderApp(server, { path: '/contacts/imports/new', services });
+    await pressButton('Choose a file');
+  });
 
-  expect(screen.getByText('Save it as CSV first.')).toBeVisible();
-  expect(await services.fileStorage.listKeys()).toEqual([]);
+  test('is explained', () => {
+    expect(screen.getByText('Save it as CSV first.')).toBeVisible();
+  });
+
+  test('leaves no copy on the phone', async () => {
+    expect(await services.fileStorage.listKeys()).toEqual([]);
+  });
 });
