@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
 
 import type { ConversationResponse } from '@/api/generated';
 import { StatusLabel } from '@/components/ui/Badge';
@@ -20,6 +21,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
       subtitle={
         <>
           <StatusLabel {...CHANNEL_LABELS[conversation.channel]} />
+          {contacts.length > 2 && <StatusLabel icon={Users} label={`${contacts.length} people`} />}
           <CrmBadge contacts={contacts} />
           {client && !client.name && (
             <InlineButton

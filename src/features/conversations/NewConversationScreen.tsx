@@ -27,7 +27,7 @@ export function NewConversationScreen() {
       ...CHANNEL_LABELS[channel],
       onPress: () => startConversation({ phones, channel }),
     }));
-    void showMenu(`Message ${getContactName(recipient)} on`, items);
+    void showMenu(`Message ${getContactName(recipient)}`, items);
   }
 
   return (
@@ -42,7 +42,7 @@ export function NewConversationScreen() {
           <ListRow
             leading={<Avatar icon={Users} />}
             title="New group"
-            description={`Text up to ${MAX_GROUP_SIZE} people together`}
+            description={`Text up to ${MAX_GROUP_SIZE} people`}
             onPress={() => router.replace('/conversations/new-group')}
           />
         )}

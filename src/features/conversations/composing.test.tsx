@@ -112,7 +112,7 @@ describe('scheduling', () => {
     await pressButton('Schedule');
   }
 
-  test('a message scheduled offline is handed over on reconnect', async () => {
+  test('a message scheduled offline reaches the server on reconnect', async () => {
     const services = await openConversation();
     act(() => services.connectivity.setHasNetwork(false));
     await scheduleText('Did you sign?');
@@ -160,6 +160,13 @@ describe('groups', () => {
 
     expect(await screen.findByText('Delivered: Tom and Linda')).toBeVisible();
     expect(screen.getByText('Failed: Sam')).toBeVisible();
+  });
+
+  test('a group of more than ten has no composer', async () => {
+    await openConversation({ contacts: Array.from({ length: 11 }, () => buildContact()) });
+
+    expect(screen.getByText('This group is too large to text')).toBeVisible();
+    expect(screen.queryByLabelText('Message')).toBeNull();
   });
 
   test('a new group leaves out the participant who opted out', async () => {

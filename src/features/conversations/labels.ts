@@ -14,13 +14,12 @@ export const CHANNEL_LABELS: Record<Channel, StatusProps & { icon: LucideIcon }>
   chat_network: { label: 'Chat network', icon: MessageCircle },
 };
 
-/** A household shares its last name: "Linda and Tom Becker". */
+/** "Margaret Okafor", "Linda and Tom Becker" for a household, or "Linda, Sam and Tom" */
 export function getConversationTitle({ contacts }: ConversationResponse): string {
   const lastName = contacts[0]?.name?.split(' ').at(-1);
   const isHousehold = contacts.every(({ name, firstName }) => name === `${firstName} ${lastName}`);
-  return isHousehold
-    ? `${joinNames(contacts.map(getShortName))} ${lastName}`
-    : joinNames(contacts.map(getContactName));
+  if (isHousehold) return `${joinNames(contacts.map(getShortName))} ${lastName}`;
+  return joinNames(contacts.map(contacts.length > 2 ? getShortName : getContactName));
 }
 
 export function getShortName(contact: ContactResponse): string {

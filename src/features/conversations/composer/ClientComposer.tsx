@@ -11,11 +11,13 @@ import { countCharacters } from '@/lib/text';
 
 import { getWindowEnd, useIsWindowClosed } from '../chatWindow';
 import { canBeMessaged } from '../consent';
+import { MAX_GROUP_SIZE } from '../labels';
 import { promptSchedule } from '../scheduling/promptSchedule';
 import { ClosedWindowNotice } from './ClosedWindowNotice';
 import { ComposerTools } from './ComposerTools';
 import { ConsentBanner } from './ConsentBanner';
 import { DraftNotices } from './DraftNotices';
+import { LargeGroupNotice } from './LargeGroupNotice';
 import { TemplateSuggestions } from './TemplateSuggestions';
 import { useClientDraft } from './useClientDraft';
 
@@ -26,6 +28,7 @@ export function ClientComposer({ conversation }: { conversation: ConversationRes
   const isPreparing = useIsPreparingAttachments(conversation.id);
   const isWindowClosed = useIsWindowClosed(conversation);
   const lacksConsent = !conversation.contacts.every(canBeMessaged);
+  if (conversation.contacts.length > MAX_GROUP_SIZE) return <LargeGroupNotice />;
   if (isWindowClosed && !lacksConsent)
     return <ClosedWindowNotice conversation={conversation} values={draft.values} />;
 

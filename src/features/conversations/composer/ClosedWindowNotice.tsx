@@ -27,7 +27,7 @@ interface ClosedWindowNoticeProps {
   values: VariableValues;
 }
 
-/** Takes the composer's place while the chat network accepts only approved templates. */
+/** Replaces the composer while the chat network accepts only approved templates. */
 export function ClosedWindowNotice({ conversation, values }: ClosedWindowNoticeProps) {
   async function sendApprovedTemplate() {
     const template = await pickTemplate({ values, requiresApproval: true });

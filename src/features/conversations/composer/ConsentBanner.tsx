@@ -20,7 +20,9 @@ export function ConsentBanner({ contacts }: { contacts: ContactResponse[] }) {
   const otherContacts = contacts.filter(canBeMessaged);
   const isOptedOut = unreachableContacts.some(({ optedOut }) => optedOut);
   const groupDescription = `This group can’t be texted while it includes ${joinNames(unreachableContacts.map(getContactName))}.`;
-  const contactDescription = isOptedOut ? 'They can text START to hear from you again.' : undefined;
+  const contactDescription = isOptedOut
+    ? 'They can text START to hear from you again.'
+    : 'Unblock them in their details to text them.';
   return (
     <Banner
       icon={Ban}

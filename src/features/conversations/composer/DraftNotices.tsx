@@ -5,11 +5,11 @@ import type { ConversationResponse } from '@/api/generated';
 import { StatusLabel } from '@/components/ui/Badge';
 import { InlineButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { formatDayAndTime } from '@/lib/dates';
 import { countSmsSegments } from '@/lib/smsSegments';
 import { formatCount } from '@/lib/text';
 
 import { getWindowEnd } from '../chatWindow';
+import { formatInlineTime } from '../scheduling/sendTimes';
 import { explainMissingVariable } from './missingVariables';
 import type { ClientDraft } from './useClientDraft';
 
@@ -18,7 +18,7 @@ interface DraftNoticesProps {
   draft: ClientDraft;
 }
 
-/** What blocks the draft, or else how it will travel. */
+/** Shows the first of: a missing variable, the chat network's window, the SMS segment count. */
 export function DraftNotices({ conversation, draft }: DraftNoticesProps) {
   const [missingVariable] = draft.missingVariables;
   if (missingVariable) {
@@ -33,7 +33,7 @@ export function DraftNotices({ conversation, draft }: DraftNoticesProps) {
   const windowEnd = getWindowEnd(conversation);
   if (windowEnd) {
     return (
-      <StatusLabel icon={Timer} label={`24-hour window closes ${formatDayAndTime(windowEnd)}`} />
+      <StatusLabel icon={Timer} label={`24-hour window closes ${formatInlineTime(windowEnd)}`} />
     );
   }
   // Groups and attachments go as one multimedia message, which has no segments.

@@ -36,7 +36,8 @@ export function TemplateSuggestions({ draft }: { draft: ClientDraft }) {
 }
 
 const styles = StyleSheet.create({
-  card: { maxHeight: 168, padding: 0, marginHorizontal: spacing.md },
+  // Shrinks, so that the keyboard leaves room for the composer on a small screen.
+  card: { flexShrink: 1, maxHeight: 168, padding: 0, marginHorizontal: spacing.md },
   // Hides the last row's separator under the card's edge.
   rows: { marginBottom: -1 },
 });

@@ -5,11 +5,11 @@ import { OutboxStatus } from '@/components/common/messages/OutboxStatus';
 import { StatusLabel } from '@/components/ui/Badge';
 import { InlineButton } from '@/components/ui/Button';
 import { showMenu } from '@/components/ui/dialogs';
-import { formatDayAndTime } from '@/lib/dates';
 import { draftStore, saveDraft } from '@/sync/drafts';
 import { unlistEntry, type OutboxEntry } from '@/sync/outbox';
 
 import type { ClientMessagePayload } from '../outbox';
+import { formatInlineTime } from '../scheduling/sendTimes';
 
 export function UnsentMessage({ entry }: { entry: OutboxEntry<ClientMessagePayload> }) {
   const { body, scheduledFor } = entry.payload;
@@ -31,7 +31,7 @@ export function UnsentMessage({ entry }: { entry: OutboxEntry<ClientMessagePaylo
       }
       footer={
         <>
-          {scheduledFor && <StatusLabel label={`For ${formatDayAndTime(scheduledFor)}`} />}
+          {scheduledFor && <StatusLabel label={`For ${formatInlineTime(scheduledFor)}`} />}
           <OutboxStatus entry={entry} />
           {entry.errorMessage && (
             <InlineButton label="Edit" onPress={() => returnToComposer(entry)} />

@@ -8,10 +8,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import type { ContactResponse, MessageResponse, StatusReason } from '@/api/generated';
 import type { StatusProps } from '@/components/ui/Badge';
-import { formatDayAndTime } from '@/lib/dates';
 import { joinNames } from '@/lib/text';
 
 import { getShortName } from '../labels';
+import { formatInlineTime } from '../scheduling/sendTimes';
 
 type Delivery = Pick<MessageResponse, 'status' | 'statusReason'>;
 
@@ -30,7 +30,7 @@ export function getScheduledStatus(scheduledFor: string): StatusProps {
   return {
     icon: Clock,
     color: 'accentWarning',
-    label: `Scheduled ${formatDayAndTime(scheduledFor)}`,
+    label: `Scheduled ${formatInlineTime(scheduledFor)}`,
   };
 }
 

@@ -41,7 +41,7 @@ export function ScheduleFields({ schedule, error, onChange }: ScheduleFieldsProp
       <Section>
         <SwitchRow
           label="Cancel if they reply first"
-          description="For a follow-up that a reply makes unnecessary."
+          description="Useful for follow-ups."
           isOn={schedule.cancelsOnReply}
           onChange={(cancelsOnReply) => onChange({ ...schedule, cancelsOnReply })}
         />

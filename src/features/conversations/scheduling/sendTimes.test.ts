@@ -15,7 +15,7 @@ test.each([
 test('a time after the chat network’s window is refused', () => {
   const windowEnd = new Date(2027, 0, 14, 8, 0);
 
-  expect(findSendTimeError(windowEnd, windowEnd, NOW)).toMatch('closes Tomorrow 8:00 AM');
+  expect(findSendTimeError(windowEnd, windowEnd, NOW)).toMatch('closes tomorrow 8:00 AM');
 });
 
 test.each([

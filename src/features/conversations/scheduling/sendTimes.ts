@@ -25,6 +25,13 @@ export function getLatestSendTime(now: Date): Date {
   return addYears(now, 1);
 }
 
+/** For the middle of a sentence: "tomorrow 9:00 AM" or "Fri 9:00 AM" */
+export function formatInlineTime(time: Date | string, now = new Date()): string {
+  return formatDayAndTime(time, now).replace(/^(Yesterday|Today|Tomorrow)/, (day) =>
+    day.toLowerCase(),
+  );
+}
+
 export function listPresets(now: Date): { label: string; sendTime: Date }[] {
   const tomorrow = addDays(now, 1);
   const mornings = [tomorrow, nextMonday(tomorrow)].map((day) =>
@@ -49,6 +56,6 @@ export function findSendTimeError(
     return 'Choose a time at least 2 minutes from now.';
   if (sendTime > getLatestSendTime(now)) return 'Choose a time at most 1 year ahead.';
   if (windowEnd && sendTime >= windowEnd)
-    return `The 24-hour window closes ${formatDayAndTime(windowEnd, now)}. Choose an earlier time, or use an approved template.`;
+    return `The 24-hour window closes ${formatInlineTime(windowEnd, now)}. Choose an earlier time, or use an approved template.`;
   return undefined;
 }
