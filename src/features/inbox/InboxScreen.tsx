@@ -116,7 +116,7 @@ function SearchEverythingRow({ search }: { search: string }) {
     <ListRow
       leading={<Avatar icon={Search} />}
       title={`Search everything for “${search}”`}
-      description="Contacts, texts, team chats and transcripts"
+      description="Contacts, chats and transcripts"
       onPress={() => router.push({ pathname: '/search', params: { text: search } })}
     />
   );
@@ -140,7 +140,7 @@ function EmptyInbox({ filter, search }: { filter: InboxFilter; search: string })
       title="No conversations yet — start one with +"
       description={
         businessNumber
-          ? `Clients can text and call you at ${formatPhoneNumber(businessNumber)}.`
+          ? `Clients can text and call you at\n${formatPhoneNumber(businessNumber)}.`
           : undefined
       }
       action={{ label: 'Text a client', onPress: openNewConversation }}

@@ -148,7 +148,7 @@ export function TemplateForm({ template, isAdmin, onSaved }: TemplateFormProps) 
           control={form.control}
           name="approvedName"
           label="Approved name on the chat network"
-          hint="Optional. If the network has approved this exact wording, enter its name there. Advisors can then send it outside the 24-hour window."
+          hint="Optional. The name under which the network approved this exact wording. Advisors can then send it outside the 24-hour window."
           autoCapitalize="none"
           autoCorrect={false}
         />

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
@@ -20,13 +20,20 @@ import { useDraftAttachments, useIsPreparingAttachments } from './useDraftAttach
 export function DraftAttachments({ threadId }: { threadId: string }) {
   const attachments = useDraftAttachments(threadId);
   const isPreparing = useIsPreparingAttachments(threadId);
+  const listRef = useRef<ScrollView>(null);
   if (attachments.length === 0 && !isPreparing) return null;
   return (
     <ScrollView
+      ref={listRef}
+      // Keeps the latest attachment in view.
+      onContentSizeChange={() => listRef.current?.scrollToEnd()}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       contentContainerStyle={styles.listContent}
     >
+      {attachments.map((attachment) => (
+        <DraftAttachment key={attachment.id} attachment={attachment} />
+      ))}
       {isPreparing && (
         <Row role="status" style={styles.preparing}>
           <ActivityIndicator aria-hidden />
@@ -35,9 +42,6 @@ export function DraftAttachments({ threadId }: { threadId: string }) {
           </Text>
         </Row>
       )}
-      {attachments.map((attachment) => (
-        <DraftAttachment key={attachment.id} attachment={attachment} />
-      ))}
     </ScrollView>
   );
 }
@@ -93,7 +97,7 @@ function VisualDraft({ attachment }: { attachment: LocalAttachment }) {
 }
 
 const styles = StyleSheet.create({
-  list: { maxHeight: 168 },
+  list: { maxHeight: 184 },
   listContent: { gap: spacing.xs, padding: spacing.xs },
   preparing: { padding: spacing.sm },
   attachment: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.input },

@@ -11,7 +11,7 @@ import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/placeholders';
 import { AreModalsHiddenContext } from '@/components/ui/modalVisibility';
-import { Text } from '@/components/ui/Text';
+import { HeaderTextGroup, Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 import { ColorSchemeContext } from '@/theme/useColors';
 
@@ -37,13 +37,13 @@ export function MediaViewer({ attachment, onClose }: MediaViewerProps) {
         <GestureHandlerRootView
           style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
         >
-          <View style={styles.header}>
+          <HeaderTextGroup style={styles.header}>
             <IconButton icon={X} label="Close" onPress={onClose} />
             <Text role="heading" variant="title">
               {title}
             </Text>
             <IconButton icon={Share} label="Share" disabled={isSharing} onPress={shareAttachment} />
-          </View>
+          </HeaderTextGroup>
           {/* A toast would be hidden behind this modal. */}
           {errorMessage && <Banner icon={CircleAlert} color="accentDanger" title={errorMessage} />}
           <View style={styles.content}>
@@ -59,13 +59,13 @@ function ViewerContent({ attachment }: { attachment: Attachment }) {
   const { data: uris, isError, refetch } = useAttachmentUris(attachment);
   const [hasImageFailed, setHasImageFailed] = useState(false);
   if (hasImageFailed || (isError && !uris)) {
-    const retry = () => refetch().then(() => setHasImageFailed(false));
+    const reloadAttachment = () => refetch().then(() => setHasImageFailed(false));
     return (
       <EmptyState
         icon={CircleAlert}
         title="Couldn’t load this"
         description="Check your connection and try again."
-        action={{ label: 'Retry', onPress: retry }}
+        action={{ label: 'Retry', onPress: reloadAttachment }}
       />
     );
   }

@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
   },
   disabledInput: { paddingBottom: 10 },
   notices: { gap: spacing.xs, paddingHorizontal: spacing.md },
-  toolbar: { flexDirection: 'row', alignItems: 'flex-end' },
+  toolbar: { flexDirection: 'row', alignItems: 'flex-end', marginTop: 2 },
   tools: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

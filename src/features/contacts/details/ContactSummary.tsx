@@ -44,11 +44,17 @@ export function ContactSummary({ contact }: { contact: ContactResponse }) {
           <Button
             icon={MessageSquare}
             label="Text"
+            variant={contact.optedOut ? 'secondary' : 'primary'}
             disabled={isPending}
             style={styles.action}
             onPress={() => startConversation({ phones })}
           />
-          <CallButton party={contact} label="Call" variant="secondary" style={styles.action} />
+          <CallButton
+            party={contact}
+            label="Call"
+            variant={contact.optedOut ? 'primary' : 'secondary'}
+            style={styles.action}
+          />
           {contact.chatNetworkId ? (
             <Button
               icon={MessageCircle}
@@ -67,7 +73,7 @@ export function ContactSummary({ contact }: { contact: ContactResponse }) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center' },
-  name: { marginTop: spacing.xs },
+  name: { alignSelf: 'stretch', marginTop: spacing.xs },
   actions: { rowGap: spacing.sm },
   action: { flexGrow: 1 },
 });
