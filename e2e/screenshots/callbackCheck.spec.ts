@@ -1,8 +1,15 @@
 import { callSimulator, CLIENT_PHONE, sendClientText } from '../support/api';
 import { allowMicrophone, freezeClock } from '../support/calls';
 import { createContact } from '../support/contacts';
-import { expect, getButton, getText, openApp, test } from '../support/fixtures';
-import { captureScreen, captureSheet } from './capture';
+import { expect, getButton, getMessageField, getText, openApp, test } from '../support/fixtures';
+import { captureScreen, captureSheet, openSeededConversation } from './capture';
+
+test('callback check', async ({ page }) => {
+  await openSeededConversation(page, 'Victor Ionescu');
+  await getMessageField(page).fill('I guarantee a call');
+  await expect(getButton(page, 'Call to verify')).toBeVisible();
+  await captureScreen(page, 'callback-check');
+});
 
 test('callback check after the call', async ({ page, advisor }) => {
   await createContact(advisor, { name: 'Margaret Okafor', phone: CLIENT_PHONE });

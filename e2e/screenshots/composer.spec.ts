@@ -8,6 +8,7 @@ import {
   test,
 } from '../support/fixtures';
 import { captureScreen, captureSheet, openSeededApp, openSeededConversation } from './capture';
+import { disableLongTimers } from './timers';
 
 test('templates', async ({ page }) => {
   await openSeededApp(page, '/templates');
@@ -17,6 +18,20 @@ test('templates', async ({ page }) => {
   await getButton(page, /^Annual review/).click();
   await expect(getText(page, 'Edit template')).toBeVisible();
   await captureScreen(page, 'template-editor');
+
+  await getButton(page, 'Delete template').click();
+  await captureSheet(page, 'template-delete');
+
+  await disableLongTimers(page);
+  await getMessageField(page).fill('Hi {first_name}');
+  await getButton(page, 'Send to contacts').click();
+  await captureScreen(page, 'template-unsaved-toast');
+});
+
+test('deleted template', async ({ page, advisor }) => {
+  await openApp(page, advisor, `/templates/${crypto.randomUUID()}`);
+  await expect(getText(page, 'This template was deleted')).toBeVisible();
+  await captureScreen(page, 'template-deleted');
 });
 
 test('first template', async ({ page, advisor }) => {
@@ -62,6 +77,21 @@ test('composer', async ({ page }) => {
   await getButton(page, 'Edit').click();
   await expect(getButton(page, 'Cancel message')).toBeVisible();
   await captureScreen(page, 'scheduled-message');
+
+  await getButton(page, 'Cancel message').click();
+  await captureSheet(page, 'scheduled-message-cancel');
+});
+
+test('scheduling offline, at a time that has passed', async ({ page, context, advisor }) => {
+  await openNewConversation(page, advisor);
+  await getMessageField(page).fill('Did the forms arrive?');
+  await context.setOffline(true);
+  await getButton(page, 'Schedule message').click();
+  await getButton(page, /^Send at: .*M$/).click();
+  await page.getByLabel('Send at, time').fill('00:00');
+  await getButton(page, /^Send at: .*M$/).click();
+  await getButton(page, 'Schedule').click();
+  await captureSheet(page, 'composer-schedule-offline');
 });
 
 test('variables without a value', async ({ page, advisor }) => {
@@ -71,10 +101,17 @@ test('variables without a value', async ({ page, advisor }) => {
 
   await getButton(page, 'Insert meeting link').click();
   await captureSheet(page, 'composer-booking-link');
+
+  await getButton(page, 'Insert template').click();
+  await expect(getText(page, 'No templates yet')).toBeVisible();
+  await captureSheet(page, 'composer-templates-empty');
 });
 
 test('meeting link', async ({ page }) => {
   await openSeededApp(page, '/settings/booking-link');
   await expect(getButton(page, 'Remove link')).toBeVisible();
   await captureScreen(page, 'booking-link');
+
+  await getButton(page, 'Remove link').click();
+  await captureSheet(page, 'booking-link-remove');
 });

@@ -20,6 +20,14 @@ import {
   openSeededConversation,
 } from './capture';
 
+const SERVER_ERROR = { status: 500, json: { message: 'Something went wrong. Try again.' } };
+
+async function scheduleMessage(page, text) {
+  await getMessageField(page).fill(text);
+  await getButton(page, 'Schedule message').click();
+  await getButton(page, 'Schedule').click();
+}
+
 test('conversation', async ({ page, context }) => {
   await openSeededConversation(page, 'Margaret Okafor');
   await captureScreen(page, 'conversation');
@@ -42,6 +50,51 @@ test('empty conversation, then a failed text', async ({ page, advisor }) => {
   await sendMessage(page, 'Your statement is ready.');
   await expect(getText(page, 'Failed')).toBeVisible();
   await captureScreen(page, 'conversation-failed');
+
+  await getMessageField(page).fill(LONG_TEXT.repeat(7));
+  await captureScreen(page, 'composer-too-long');
+});
+
+test('texts that the server refused or a STOP canceled', async ({ page, advisor }) => {
+  await openNewConversation(page, advisor);
+  await scheduleMessage(page, 'A reminder about Thursday at 2.');
+  await expect(getText(page, /^Scheduled /)).toBeVisible();
+  await sendClientText(advisor, 'STOP');
+  await sendClientText(advisor, 'START');
+  await page.route('**/messages', (route) => route.fulfill(SERVER_ERROR));
+  await sendMessage(page, 'Welcome back!');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'conversation-not-sent');
+});
+
+test('older messages', async ({ page, advisor }) => {
+  for (let index = 1; index <= 40; index += 1) await sendClientText(advisor, `Question ${index}`);
+  await openNewConversation(page, advisor);
+  await getText(page, 'Question 40').hover();
+  await page.mouse.wheel(0, -900);
+  await expect(getButton(page, 'Jump to latest')).toBeVisible();
+  await captureScreen(page, 'conversation-scrolled');
+});
+
+test('blocked contact', async ({ page, advisor }) => {
+  const { id, participantContactIds } = await startConversation(advisor);
+  await advisor.callApi('POST', `/contacts/${participantContactIds[0]}/block`);
+  await openApp(page, advisor, `/conversations/${id}`);
+  await expect(getText(page, 'Contact is blocked.')).toBeVisible();
+  await captureScreen(page, 'conversation-blocked');
+});
+
+test('group that is too large to text', async ({ page, advisor }) => {
+  await callSimulator('POST', '/inbound-messages', {
+    from: CLIENT_PHONE,
+    to: advisor.businessNumber,
+    groupNumbers: Array.from({ length: 11 }, (_, index) => `+164655501${10 + index}`).join(),
+    body: 'The reunion is on June 12!',
+  });
+  await openApp(page, advisor);
+  await getText(page, 'The reunion is on June 12!').click();
+  await expect(getText(page, 'This group is too large to text')).toBeVisible();
+  await captureScreen(page, 'conversation-large-group');
 });
 
 test('conversation while loading', async ({ page, advisor }) => {
@@ -81,6 +134,15 @@ test('new conversation and group', async ({ page }) => {
   await captureScreen(page, 'new-group');
 });
 
+test('new conversation without contacts', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/conversations/new');
+  await expect(getText(page, 'No contacts yet')).toBeVisible();
+  await captureScreen(page, 'new-conversation-empty');
+
+  await page.getByRole('searchbox').fill(CLIENT_PHONE);
+  await captureScreen(page, 'new-conversation-number');
+});
+
 test('group', async ({ page }) => {
   await openSeededConversation(page, 'Linda', 'Linda and Tom Becker');
   await captureScreen(page, 'conversation-group');
@@ -107,28 +169,6 @@ test('closed 24-hour window', async ({ page }) => {
     .click();
   await expect(getButton(page, 'Send now')).toBeVisible();
   await captureSheet(page, 'conversation-approved-template');
-});
-
-test('request to verify by phone', async ({ page }) => {
-  await openSeededConversation(page, 'Victor Ionescu');
-  await getMessageField(page).fill('I guarantee a call');
-  await expect(getButton(page, 'Call to verify')).toBeVisible();
-  await captureScreen(page, 'conversation-callback-check');
-
-  await getButton(page, 'Dismiss').click();
-  await captureSheet(page, 'conversation-callback-dismissal');
-});
-
-test('request to confirm after a call', async ({ page }) => {
-  await page.route('**/callback-checks*', async (route) => {
-    const response = await route.fetch();
-    const checks = await response.json();
-    for (const check of checks.items) check.isCalledBack = true;
-    await route.fulfill({ response, json: checks });
-  });
-  await openSeededConversation(page, 'Victor Ionescu');
-  await expect(getButton(page, 'Client confirmed')).toBeVisible();
-  await captureScreen(page, 'conversation-callback-confirmation');
 });
 
 for (const [contactName, name] of [

@@ -1,7 +1,15 @@
 import { startConversation } from '../support/api';
-import { expect, getButton, getText, openApp, test } from '../support/fixtures';
+import {
+  expect,
+  getButton,
+  getText,
+  openApp,
+  openNewConversation,
+  test,
+} from '../support/fixtures';
 import { attachFile, recordVideo, startAudioRecording } from '../support/media';
-import { captureScreen, openSeededApp } from './capture';
+import { captureScreen, captureSheet, openSeededApp, openSeededConversation } from './capture';
+import { disableLongTimers } from './timers';
 
 const STATEMENT = {
   name: 'Q4 statement.pdf',
@@ -41,4 +49,39 @@ test('photo viewer and denied camera', async ({ page }) => {
   await getButton(page, /^Record video/).click();
   await expect(getButton(page, 'Not now')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'media-camera-denied');
+});
+
+test('denied microphone', async ({ page, advisor }) => {
+  await openNewConversation(page, advisor);
+  await getButton(page, 'Record audio').click();
+  await captureSheet(page, 'media-microphone-denied');
+});
+
+test('upload in progress, then canceled', async ({ page, advisor }) => {
+  await page.route('**/media?*', () => {});
+  await openNewConversation(page, advisor);
+  await attachFile(page, 'File', STATEMENT);
+  await disableLongTimers(page);
+  await getButton(page, 'Send').click();
+  await expect(getText(page, /^Uploading/)).toBeVisible();
+  await captureScreen(page, 'media-uploading');
+
+  await getButton(page, 'Cancel upload').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'media-upload-canceled');
+});
+
+test('audio that has started', async ({ page }) => {
+  await openSeededConversation(page, 'Priya Nair');
+  await page.getByRole('slider').click();
+  await expect(getButton(page, 'Speed 1×')).toBeVisible();
+  await captureScreen(page, 'media-audio-started');
+});
+
+test('photo that cannot be loaded', async ({ page }) => {
+  await page.route('**/media/*/links', (route) => route.abort());
+  await openSeededConversation(page, 'Helen Brandt');
+  await getButton(page, 'View photo').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'media-viewer-error');
 });

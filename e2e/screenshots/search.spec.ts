@@ -1,7 +1,7 @@
 import { expect, getButton, getText, longPress, test } from '../support/fixtures';
 import { captureScreen, openSeededApp } from './capture';
 
-test('search', async ({ page }) => {
+test('search', async ({ page, context }) => {
   await openSeededApp(page, '/search');
   const searchField = page.getByRole('searchbox', { name: 'Search everything' });
   await expect(searchField).toBeVisible();
@@ -15,6 +15,11 @@ test('search', async ({ page }) => {
   await searchField.fill('zeppelin');
   await expect(getText(page, /^No results/)).toBeVisible();
   await captureScreen(page, 'search-no-results');
+
+  await context.setOffline(true);
+  await searchField.fill('rollover');
+  await expect(getText(page, 'Not saved on this phone')).toBeVisible();
+  await captureScreen(page, 'search-offline');
 });
 
 for (const [filter, text, name] of [
