@@ -3,8 +3,10 @@ import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { StatusLabel } from '@/components/ui/Badge';
-import { getTint, radius, spacing } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
+
+const BORDER_WIDTH = 1.5;
 
 /** The id of the search result that opened this screen, from the route's parameters. */
 export function useHighlightedId(): string | undefined {
@@ -19,10 +21,7 @@ export function Highlight({
   const colors = useColors();
   if (!isActive) return children;
   return (
-    <View
-      testID="highlight"
-      style={[styles.frame, { backgroundColor: getTint(colors.accentInfo) }]}
-    >
+    <View testID="highlight" style={[styles.frame, { borderColor: colors.accentInfo }]}>
       <StatusLabel icon={Search} color="accentInfo" label="Search result" />
       <View>{children}</View>
     </View>
@@ -34,7 +33,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginHorizontal: -spacing.sm,
     marginVertical: spacing.xs,
-    padding: spacing.sm,
+    padding: spacing.sm - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radius.card,
   },
 });
