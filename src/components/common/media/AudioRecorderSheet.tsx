@@ -16,6 +16,7 @@ import { spacing } from '@/theme/tokens';
 
 import { releaseAudioFocus, requestAudioFocus } from './audioFocus';
 import { formatPlaybackTime, resampleWaveform } from './format';
+import { useAutoLockPrevention } from './useAutoLockPrevention';
 import { MAX_AUDIO_DURATION_MS } from './useDraftAttachments';
 import { BAR_PITCH, Waveform } from './Waveform';
 
@@ -42,6 +43,7 @@ export function AudioRecorderSheet({ onRecorded, onHidden }: AudioRecorderSheetP
   const [isOpen, setIsOpen] = useState(true);
   const [durationMs, setDurationMs] = useState(0);
   const [levels, setLevels] = useState<number[]>([]);
+  useAutoLockPrevention(isOpen);
 
   async function stopRecording(shouldKeep: boolean) {
     if (!isOpen) return;

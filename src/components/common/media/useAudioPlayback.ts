@@ -10,6 +10,7 @@ import { createStore, useStore } from 'zustand';
 import { showToast } from '@/components/ui/toasts';
 
 import { releaseAudioFocus, requestAudioFocus } from './audioFocus';
+import { useAutoLockPrevention } from './useAutoLockPrevention';
 
 const UPDATE_INTERVAL_MS = 100;
 const NEXT_RATES: Record<number, number> = { 1: 1.5, 1.5: 2, 2: 1 };
@@ -31,8 +32,10 @@ export interface AudioPlayback {
 export function useAudioPlayback(fetchUri: FetchUri): AudioPlayback {
   const [controller] = useState(() => new PlaybackController());
   useEffect(() => controller.releasePlayer, [controller]);
+  const state = useStore(controller.store);
+  useAutoLockPrevention(state.isPlaying);
   return {
-    ...useStore(controller.store),
+    ...state,
     play: () => void controller.play(fetchUri),
     pause: controller.pause,
     seekTo: controller.seekTo,
