@@ -129,6 +129,15 @@ def test_size_limit_counts_decompressed_bytes():
         client.send_request("GET", PUBLIC_URL, max_response_bytes=1000)
 
 
+def test_stacked_encodings_are_refused():
+    content = gzip.compress(gzip.compress(b"x"))
+    headers = {"Content-Encoding": "gzip, gzip"}
+    client = create_client(lambda request: httpx.Response(200, content=content, headers=headers))
+
+    with pytest.raises(ProviderError, match="Content-Encoding"):
+        client.send_request("GET", PUBLIC_URL)
+
+
 def test_response_that_never_ends_times_out():
     async def stream_content():
         yield b"x"

@@ -1,3 +1,5 @@
+from sqlalchemy import select
+
 from ledgerline.core.database import Base
 
 
@@ -11,3 +13,8 @@ def delete_all_rows(engine):
         for name in connection.exec_driver_sql(used_tables_query).scalars().all():
             connection.exec_driver_sql(f"DELETE FROM `{name}`")
         connection.exec_driver_sql("SET foreign_key_checks = 1")
+
+
+def can_lock_row(transaction, model, row_id):
+    statement = select(model.id).filter_by(id=row_id).with_for_update(skip_locked=True)
+    return transaction.session.scalar(statement) is not None

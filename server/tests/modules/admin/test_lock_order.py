@@ -6,7 +6,6 @@ A deactivation that waits for the first of those locks while it holds a later on
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import select
 from sqlalchemy.exc import OperationalError
 
 from ledgerline.core.actor import Actor
@@ -14,6 +13,7 @@ from ledgerline.modules.accounts.models import User
 from ledgerline.modules.admin import members
 from ledgerline.modules.contacts import service as contacts
 from ledgerline.modules.contacts.models import Contact
+from tests.support.database import can_lock_row
 from tests.support.messaging import CLIENT_PHONE, OTHER_CLIENT_PHONE
 
 FIRST_CONTACT_ID, SECOND_CONTACT_ID = UUID(int=1), UUID(int=2)
@@ -38,11 +38,6 @@ def send_transaction(runtime, admin, advisor, teammate):
             members.deactivate_member(deactivation, actor, advisor.user.id, teammate.user.id)
         deactivation.connection.exec_driver_sql("SET innodb_lock_wait_timeout = DEFAULT")
         yield send_transaction
-
-
-def can_lock_row(transaction, model, row_id):
-    statement = select(model.id).filter_by(id=row_id).with_for_update(skip_locked=True)
-    return transaction.session.scalar(statement) is not None
 
 
 def test_waiting_deactivation_holds_no_later_contact(send_transaction):

@@ -4,10 +4,14 @@ from uuid import uuid4
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
-from ledgerline.modules.accounts.models import Role
+from ledgerline.core.actor import Actor
+from ledgerline.modules.accounts.models import Role, User
+from ledgerline.modules.admin import members
+from ledgerline.modules.admin.schemas import UpdateMemberRequest
 from tests.support.accounts import create_member, get_json
 from tests.support.compliance import list_audit_descriptions
 from tests.support.concurrency import run_concurrently
+from tests.support.database import can_lock_row
 from tests.support.members import deactivate_member, post_deactivation, put_member
 from tests.support.messaging import receive_text
 
@@ -121,6 +125,17 @@ def test_two_admins_cannot_demote_each_other_at_once(client, team, admin):
     )
 
     assert sorted(each["role"] for each in admin.list_all("/teammates")) == ["admin", "member"]
+
+
+def test_demotion_locks_the_admin_who_remains(client, runtime, team, admin):
+    other_user = create_member(client, team, role=Role.ADMIN).user
+    actor = Actor(admin.user.id, team.id, uuid4(), is_admin=True)
+    request = UpdateMemberRequest.model_validate(NEW_MEMBER)
+
+    with runtime.begin() as transaction, runtime.begin() as other_transaction:
+        members.update_member(transaction, actor, other_user.id, request)
+
+        assert not can_lock_row(other_transaction, User, admin.user.id)
 
 
 def test_deactivation_closes_the_members_open_socket(admin, advisor):

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.accounts import get_json
+from tests.support.calls import start_active_call
 from tests.support.members import deactivate_member
 from tests.support.receptionist import REASON, REPLIES, reach_receptionist
 from tests.support.summaries import fetch_transcript
@@ -24,6 +25,22 @@ def test_successor_can_read_the_transcript_of_the_message(admin, advisor, teamma
     deactivate_member(admin, advisor, teammate)
 
     assert REASON in [line["text"] for line in fetch_transcript(call, teammate)["segments"]]
+
+
+def test_successor_cannot_play_a_call_that_the_member_took_part_in(
+    admin, advisor, teammate, run_workers
+):
+    call = start_active_call(advisor)
+    call.toggle("record")
+    call.transfer(admin, "cold")
+    for action, member in (("hang-up", advisor), ("decline", admin), ("decline", advisor)):
+        call.post(action, member)
+    call.hang_up_as_client()
+    run_workers()
+
+    deactivate_member(admin, advisor, teammate)
+
+    assert call.fetch(teammate)["recordingStatus"] is None
 
 
 def test_handled_message_is_not_reassigned(admin, advisor, teammate):

@@ -137,6 +137,12 @@ def test_move_to_cell_requires_a_verified_number(advisor):
     assert start_active_call(advisor).post("move-to-cell").json()["code"] == "cell_not_verified"
 
 
+def test_move_to_cell_refuses_a_country_that_is_no_longer_allowed(advisor):
+    set_cell_number(advisor, "+442079460958")
+
+    assert start_active_call(advisor).post("move-to-cell").json()["code"] == "country_not_allowed"
+
+
 def test_move_to_cell_dials_the_cell(advisor):
     assert start_move_to_cell(advisor).get_cell_leg().dial.callee_number == CELL_NUMBER
 

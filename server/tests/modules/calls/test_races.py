@@ -1,6 +1,8 @@
 from functools import partial
 
+from ledgerline.modules.calls.changes import change_call
 from ledgerline.modules.calls.engine_events import handle_event
+from ledgerline.modules.calls.models import Call
 from ledgerline.providers.voice import events
 from ledgerline.providers.voice.events import EndReason
 from tests.support.accounts import get_json, sign_in_device
@@ -12,6 +14,7 @@ from tests.support.calls import (
     start_active_call,
 )
 from tests.support.concurrency import run_concurrently
+from tests.support.database import can_lock_row
 
 
 def prepare_client_hang_up(call):
@@ -30,6 +33,13 @@ def run_during_audio_setup(call, monkeypatch, action):
 
 def list_status_codes(responses):
     return sorted(response.status_code for response in responses)
+
+
+def test_call_is_locked_while_it_changes(advisor, runtime):
+    call = start_active_call(advisor)
+
+    with change_call(runtime, call.id), runtime.begin() as other_transaction:
+        assert not can_lock_row(other_transaction, Call, call.id)
 
 
 def test_both_sides_hanging_up_ends_the_call_once(advisor):

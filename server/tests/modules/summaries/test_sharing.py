@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import uuid4
 
 import pytest
@@ -71,6 +72,14 @@ def test_approval_of_text_that_has_since_changed_is_refused(call, crm):
 
     assert approve_summary(call, "crm", body=seen_body).json()["code"] == "summary_changed"
     assert fetch_summary(call)["status"] == "draft"
+
+
+def test_summary_without_a_draft_cannot_be_approved(advisor, runtime):
+    runtime.providers = replace(runtime.providers, language_model=None)
+
+    response = approve_summary(make_summarized_call(advisor), body="Written by the advisor")
+
+    assert response.json()["code"] == "not_a_draft"
 
 
 def test_concurrent_approvals_share_once(call, crm, carrier, run_workers):
