@@ -33,3 +33,10 @@ def test_missing_secret_key_stops_the_process_and_is_named(monkeypatch):
 
     with pytest.raises(SystemExit, match="SECRET_KEY: Field required"):
         load_settings(Settings)
+
+
+def test_list_setting_that_is_not_json_stops_the_process_and_is_named(monkeypatch):
+    monkeypatch.setenv("CALL_COUNTRY_CODES", "1,44")
+
+    with pytest.raises(SystemExit, match=r"call_country_codes.*must be JSON"):
+        load_settings(Settings)

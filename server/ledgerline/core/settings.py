@@ -4,7 +4,7 @@ import os
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import Field, SecretStr, ValidationError
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsError
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
@@ -37,6 +37,8 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
             for detail in error.errors()
         ]
         raise SystemExit("\n".join(lines)) from None
+    except SettingsError as error:
+        raise SystemExit(f"{error}: the value must be JSON") from None
 
 
 def load_optional_settings(settings_class: type[SettingsT]) -> SettingsT | None:
