@@ -39,7 +39,8 @@ def lock_contacts(transaction: Transaction, *conditions: ColumnElement[bool]) ->
 
 def lock_contact_rows(transaction: Transaction, contact_ids: Collection[UUID]) -> None:
     """Lock in id order. The caller reads the contacts again before it relies on their consent."""
-    statement = select(Contact.id).where(Contact.id.in_(contact_ids))
+    # For only `id`, MySQL can choose a full index scan, which waits for every other contact's lock.
+    statement = select(Contact.version).where(Contact.id.in_(contact_ids))
     transaction.session.execute(statement.order_by(Contact.id).with_for_update())
 
 

@@ -78,8 +78,7 @@ def receive_message(transaction: Transaction, inbound: InboundMessage) -> None:
         _archive_unshown_message(transaction, owner, message_id, inbound, "automated sender")
         return
 
-    phones = {phone} | _get_participant_phones(owner, inbound)
-    participants = _get_or_create_participants(transaction, owner, phones)
+    participants = _get_or_create_participants(transaction, owner, inbound, phone)
     contact = next(participant for participant in participants if participant.phone == phone)
     _record_consent(transaction, owner, inbound, keyword)
     contact = contacts.lock_contact(transaction, contact.id)
@@ -179,14 +178,16 @@ def _list_sender_phones(
 
 
 def _get_or_create_participants(
-    transaction: Transaction, owner: User, phones: set[str]
+    transaction: Transaction, owner: User, inbound: InboundMessage, sender_phone: str
 ) -> list[Contact]:
-    participants = [
-        contacts.get_or_create_contact(transaction, owner, phone) for phone in sorted(phones)
-    ]
+    phones = sorted({sender_phone} | _get_participant_phones(owner, inbound))
+    participants = [contacts.get_or_create_contact(transaction, owner, phone) for phone in phones]
     if len(participants) > 1:
-        # Together, because two members who write at once would each lock themselves first.
-        contacts.lock_contacts(transaction, Contact.id.in_(item.id for item in participants))
+        # In one statement, because concurrent texts would otherwise lock them in different orders.
+        # A STOP or START also locks the teammates' contacts of the sender.
+        is_participant = Contact.id.in_(contact.id for contact in participants)
+        is_sender = (Contact.team_id == owner.team_id) & (Contact.phone == sender_phone)
+        contacts.lock_contacts(transaction, is_participant | is_sender)
     return participants
 
 

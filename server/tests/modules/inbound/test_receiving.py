@@ -1,3 +1,5 @@
+from functools import partial
+
 from ledgerline.modules.messaging.models import Channel
 from tests.support.concurrency import run_concurrently
 from tests.support.inbound import receive_message
@@ -35,6 +37,22 @@ def test_concurrent_first_texts_share_one_conversation(advisor):
     run_concurrently(*[lambda: receive_text(advisor, "Hello")] * 4)
 
     assert [item["unreadCount"] for item in advisor.list_all("/conversations")] == [4]
+
+
+def test_concurrent_stops_in_a_group_with_two_advisors_do_not_deadlock(advisor, teammate):
+    phones = [CLIENT_PHONE, OTHER_CLIENT_PHONE]
+    deliveries = [
+        partial(receive_message, member, "STOP", sender=phone, group_recipients=phones)
+        for member in (advisor, teammate)
+        for phone in phones
+    ]
+    conversations = [start_conversation(member, *phones) for member in (advisor, teammate)]
+
+    for _ in range(3):
+        run_concurrently(*deliveries)
+
+    assert len(list_messages(advisor, conversations[0])) == 6
+    assert len(list_messages(teammate, conversations[1])) == 6
 
 
 def test_text_from_a_short_code_is_archived(advisor, archiver, run_workers):
