@@ -7,7 +7,7 @@ from PIL import ExifTags, Image
 
 from dev.sample_media import PDF, create_audio, create_photo, create_video
 from ledgerline.core.errors import InvalidInputError
-from ledgerline.modules.media import uploads
+from ledgerline.modules.media import service, uploads
 from ledgerline.modules.media.tasks import delete_unattached_uploads
 from tests.support.accounts import get_json
 from tests.support.concurrency import run_concurrently
@@ -156,3 +156,12 @@ def test_upload_that_is_never_sent_is_deleted_after_a_week(advisor, runtime, clo
 
     assert advisor.get(f"/media/{media['id']}").status_code == 404
     assert list(runtime.settings.storage_directory.rglob(f"{media['id']}*")) == []
+
+
+def test_clients_file_is_kept_even_if_its_message_was_not_stored(runtime, clock):
+    media = uploads.store_inbound_media(runtime, PDF, "Statement.pdf")
+    clock.advance(days=8)
+
+    delete_unattached_uploads(runtime)
+
+    assert service.read_content(runtime, media) == PDF

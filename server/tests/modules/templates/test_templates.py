@@ -17,6 +17,12 @@ def test_member_lists_own_and_team_templates_by_name(advisor, teammate, admin):
     assert [item["name"] for item in advisor.list_all("/templates")] == ["Annual review", "Welcome"]
 
 
+def test_team_template_is_not_listed_in_another_firm(admin, other_firm_admin):
+    create_template(admin, scope="team")
+
+    assert other_firm_admin.list_all("/templates") == []
+
+
 def test_member_cannot_create_a_team_template(advisor):
     assert post_template(advisor, scope="team").status_code == 403
 
