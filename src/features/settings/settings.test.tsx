@@ -82,3 +82,14 @@ test('the chosen appearance survives a restart', async () => {
 
   expect(services.setSystemColorScheme).toHaveBeenLastCalledWith('dark');
 });
+
+test('a slow save does not close a screen that was opened in the meantime', async () => {
+  server.on('PATCH /me', () => new Promise((resolve) => setTimeout(resolve, 5000, server.user)));
+  await openApp('/settings/profile');
+  await pressButton('Save');
+
+  act(() => services.push.tapNotification('/settings/devices'));
+  await advanceTime(5000);
+
+  expect(screen.getByRole('heading', { name: 'Signed-in devices' })).toBeVisible();
+});
