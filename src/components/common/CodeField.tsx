@@ -21,7 +21,7 @@ export function CodeField({ ref, error, onFilled }: CodeFieldProps) {
         ref={ref}
         numberOfDigits={6}
         onFilled={onFilled}
-        focusColor={colors.textPrimary}
+        focusColor={error ? colors.accentDanger : colors.textPrimary}
         textInputProps={{ 'aria-label': 'Six-digit code' }}
         theme={{
           containerStyle: { gap: spacing.sm },

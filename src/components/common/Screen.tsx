@@ -10,6 +10,9 @@ import { useIsOffline } from '@/sync/connection';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
+/** Keeps a focused field's hint or error above the keyboard too. */
+const MIN_KEYBOARD_CLEARANCE = 96;
+
 interface ScreenProps {
   /** A TabHeader or a StackHeader. */
   header?: ReactNode;
@@ -48,12 +51,18 @@ export function ScrollScreen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [actionBarHeight, setActionBarHeight] = useState(0);
+  // The bar rides on the keyboard, and grows when its buttons stack.
+  const keyboardClearance = Math.max(
+    MIN_KEYBOARD_CLEARANCE,
+    actionBarHeight - insets.bottom + spacing.xxl,
+  );
   const bottomInset = actions ? 0 : insets.bottom;
   return (
     <Screen background={background} {...props}>
       <View style={[styles.separator, isScrolled && { backgroundColor: colors.separator }]} />
       <KeyboardAwareScrollView
-        bottomOffset={96}
+        bottomOffset={keyboardClearance}
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}
@@ -61,7 +70,10 @@ export function ScrollScreen({
         {children}
       </KeyboardAwareScrollView>
       {actions && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={({ nativeEvent }) => setActionBarHeight(nativeEvent.layout.height)}
+        >
           <ActionBar>{actions}</ActionBar>
         </KeyboardStickyView>
       )}

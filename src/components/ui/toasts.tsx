@@ -13,7 +13,7 @@ import { Text } from './Text';
 
 const DURATION_MS = { success: 2500, error: 6000 };
 /** Clears a screen's header, so that its title and buttons stay readable. */
-const TOP_OFFSET = 68;
+const TOP_OFFSET = 62;
 
 interface Toast {
   message: string;
