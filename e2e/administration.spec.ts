@@ -27,7 +27,7 @@ test('an admin takes an empty firm to its first archived text', async ({ page, b
   await page.getByLabel('Journaling address').fill('elm@archive.example.com');
   await page.getByLabel('Sender address').fill('ledgerline@example.com');
   await page.getByLabel('SMTP server').fill('journal.example.com');
-  await getButton(page, 'Test connection').click();
+  await getButton(page, 'Send a test').click();
   await expect(getText(page, 'The archiver accepted a test')).toBeVisible();
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Connected')).toBeVisible();

@@ -7,6 +7,11 @@ export function formatPhoneNumber(phone: string): string {
   return parsed.countryCallingCode === '1' ? parsed.formatNational() : parsed.formatInternational();
 }
 
+/** Applies `formatPhoneNumber` to each E.164 number in `text`. */
+export function formatPhoneNumbersInText(text: string): string {
+  return text.replace(/\+\d{8,15}\b/g, formatPhoneNumber);
+}
+
 /** Returns `text` in E.164, or undefined if it is not a complete number. */
 export function parsePhoneNumber(text: string): string | undefined {
   const parsed = parsePhoneNumberFromString(text, { defaultCountry: 'US', extract: false });

@@ -1,10 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { BusinessHours, TeamResponse } from '@/api/generated';
+import { ScrollScreen } from '@/components/common/Screen';
 import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
 import { Section, SectionRow, SwitchRow } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toasts';
 import { pickTimezone } from '@/features/account/pickTimezone';
 import { formatTimezone } from '@/features/account/timezones';
@@ -18,6 +20,8 @@ interface HoursValues {
 }
 
 interface HoursFormProps {
+  header: ReactNode;
+  description: string;
   initialValues: HoursValues;
   /** Given for a user's own hours, which can follow this team's. */
   team?: TeamResponse;
@@ -25,28 +29,41 @@ interface HoursFormProps {
   saveHours(values: HoursValues): Promise<unknown>;
 }
 
-export function HoursForm({ initialValues, team, timezoneFooter, saveHours }: HoursFormProps) {
+export function HoursForm({
+  header,
+  description,
+  initialValues,
+  team,
+  timezoneFooter,
+  saveHours,
+}: HoursFormProps) {
   const [changes, setChanges] = useState<Partial<HoursValues>>({});
   const values = { ...initialValues, ...changes };
-  const change = (newChanges: Partial<HoursValues>) => setChanges({ ...changes, ...newChanges });
-  const save = useMutation({ mutationFn: saveHours, onSuccess: () => showToast('Hours saved') });
+  const changeValues = (newChanges: Partial<HoursValues>) =>
+    setChanges({ ...changes, ...newChanges });
+  const saving = useMutation({ mutationFn: saveHours, onSuccess: () => showToast('Hours saved') });
   const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
-  const isFinished = save.isSuccess;
-  useFormExit({ isDirty, isFinished });
+  useFormExit({ isDirty, isFinished: saving.isSuccess });
 
   async function changeTimezone() {
     const timezone = await pickTimezone(values.timezone);
-    if (timezone) change({ timezone });
+    if (timezone) changeValues({ timezone });
   }
 
+  const saveButton = (
+    <Button label="Save" isBusy={saving.isPending} onPress={() => saving.mutate(values)} />
+  );
   return (
-    <>
+    <ScrollScreen header={header} actions={saveButton}>
+      <Text variant="secondary" color="textSecondary">
+        {description}
+      </Text>
       {team && (
         <Section>
           <SwitchRow
             label="Use the team’s hours"
             isOn={values.followsTeam}
-            onChange={(followsTeam) => change({ followsTeam })}
+            onChange={(followsTeam) => changeValues({ followsTeam })}
           />
         </Section>
       )}
@@ -61,7 +78,7 @@ export function HoursForm({ initialValues, team, timezoneFooter, saveHours }: Ho
           title="Weekly hours"
           footer="A day can have several ranges, and the last can run past midnight."
           hours={values.businessHours}
-          onChange={(businessHours) => change({ businessHours })}
+          onChange={(businessHours) => changeValues({ businessHours })}
         />
       )}
       <Section footer={timezoneFooter}>
@@ -71,7 +88,6 @@ export function HoursForm({ initialValues, team, timezoneFooter, saveHours }: Ho
           onPress={changeTimezone}
         />
       </Section>
-      <Button label="Save" isBusy={save.isPending} onPress={() => save.mutate(values)} />
-    </>
+    </ScrollScreen>
   );
 }

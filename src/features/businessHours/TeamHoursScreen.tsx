@@ -1,10 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { setTeamHours } from '@/api/generated';
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/ui/headers';
-import { Text } from '@/components/ui/Text';
 import { currentTeamQuery } from '@/features/account/queries';
 
 import { HoursForm } from './HoursForm';
@@ -12,28 +11,29 @@ import { HoursForm } from './HoursForm';
 export function TeamHoursScreen() {
   const queryClient = useQueryClient();
   const teamQuery = useQuery(currentTeamQuery);
+  const team = teamQuery.data;
+  const header = <StackHeader title="Team hours" />;
+  if (!team) {
+    return (
+      <ScrollScreen header={header}>
+        <QueryPlaceholder query={teamQuery} />
+      </ScrollScreen>
+    );
+  }
   return (
-    <ScrollScreen header={<StackHeader title="Team hours" />}>
-      <Text variant="secondary" color="textSecondary">
-        Outside these hours, texts get each advisor’s auto reply, and the receptionist answers for
-        everyone without hours of their own.
-      </Text>
-      <QueryContent query={teamQuery}>
-        {(team) => (
-          <HoursForm
-            initialValues={{
-              businessHours: team.businessHours,
-              timezone: team.timezone,
-              followsTeam: false,
-            }}
-            timezoneFooter="The hours follow daylight saving time in this time zone."
-            saveHours={async ({ businessHours, timezone }) => {
-              const savedTeam = await setTeamHours({ body: { businessHours, timezone } });
-              queryClient.setQueryData(currentTeamQuery.queryKey, savedTeam);
-            }}
-          />
-        )}
-      </QueryContent>
-    </ScrollScreen>
+    <HoursForm
+      header={header}
+      description="Outside these hours, texts get each advisor’s auto reply, and the receptionist answers for everyone without hours of their own."
+      initialValues={{
+        businessHours: team.businessHours,
+        timezone: team.timezone,
+        followsTeam: false,
+      }}
+      timezoneFooter="The hours follow daylight saving time in this time zone."
+      saveHours={async ({ businessHours, timezone }) => {
+        const savedTeam = await setTeamHours({ body: { businessHours, timezone } });
+        queryClient.setQueryData(currentTeamQuery.queryKey, savedTeam);
+      }}
+    />
   );
 }

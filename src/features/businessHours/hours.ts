@@ -21,7 +21,7 @@ export const WORKDAYS = WEEKDAYS.slice(0, 5);
 
 const DEFAULT_RANGE: TimeRange = { start: '09:00', end: '17:00' };
 
-export function isOvernight({ start, end }: TimeRange): boolean {
+function isOvernight({ start, end }: TimeRange): boolean {
   return end < start;
 }
 

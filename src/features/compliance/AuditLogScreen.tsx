@@ -18,6 +18,7 @@ import { EmptyState } from '@/components/ui/placeholders';
 import { Text } from '@/components/ui/Text';
 import { formatTime } from '@/lib/dates';
 import { buildDayRows } from '@/lib/dayRows';
+import { formatPhoneNumbersInText } from '@/lib/phoneNumbers';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
@@ -73,7 +74,7 @@ function AuditRow({ entry }: { entry: AuditEntryResponse }) {
           </Text>
         </Row>
         <Text variant="secondary" color="textSecondary">
-          {entry.description}
+          {formatPhoneNumbersInText(entry.description)}
         </Text>
       </View>
     </View>

@@ -73,6 +73,15 @@ test('an admin is offered no decision on their own message', async () => {
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
 });
 
+test('the queue opens on Escalated when nothing else is waiting', async () => {
+  server.on('GET /admin/flagged-messages/counts', () => ({ openCount: 0, escalatedCount: 1 }));
+  await renderApp(server, { path: '/admin' });
+
+  await pressButton(/1 escalated/);
+
+  expect(screen.getByRole('radio', { name: 'Escalated' })).toBeChecked();
+});
+
 test('an expired export is built again with the same scope', async () => {
   const expired = { ...EXPORT_SCOPE, id: 'export-1', status: 'expired', createdAt: '2027-01-01' };
   server.on('GET /admin/exports/:id', () => expired);
@@ -82,4 +91,15 @@ test('an expired export is built again with the same scope', async () => {
   await pressButton('Build it again');
 
   expect(server.listRequests('POST /admin/exports')[0].body).toMatchObject(EXPORT_SCOPE);
+});
+
+test('the audit log formats phone numbers', async () => {
+  const entry = { id: 'entry-1', category: 'read', createdAt: '2027-01-13T14:00:00Z' };
+  server.on('GET /admin/audit-entries', () =>
+    buildPage([{ ...entry, description: 'Read a message from +12125550134' }]),
+  );
+
+  await renderApp(server, { path: '/admin/audit-log' });
+
+  expect(await screen.findByText('Read a message from (212) 555-0134')).toBeVisible();
 });

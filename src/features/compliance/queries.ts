@@ -19,11 +19,13 @@ const PROGRESS_INTERVAL_MS = 1000;
 
 export const complianceKeys = { reviewQueue: ['reviewQueue'], exports: ['exports'] };
 
+/** Polled while on screen, since flagging a message has no event. */
 export const reviewCountsQuery = queryOptions({
   ...TEMPORARY_QUERY,
   queryKey: [...complianceKeys.reviewQueue, 'counts'],
   queryFn: ({ signal }) => getReviewCounts({ signal }),
   staleTime: 0,
+  refetchInterval: 15_000,
 });
 
 export function createReviewQueueQuery(status: ReviewStatus) {

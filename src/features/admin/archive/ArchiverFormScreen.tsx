@@ -14,7 +14,7 @@ import {
   type SaveArchiverConnectionRequest,
 } from '@/api/generated';
 import { showFormError } from '@/components/common/forms';
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { useFormExit } from '@/components/common/useFormExit';
 import { Banner } from '@/components/ui/Banner';
@@ -34,14 +34,14 @@ const SECURITY_OPTIONS = [
   { value: 'tls', label: 'TLS', description: 'Usually port 465' },
 ];
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
+const TITLE = 'Archiver connection';
 
 export function ArchiverFormScreen() {
   const connectionQuery = useQuery(archiverConnectionQuery);
+  if (connectionQuery.data) return <ArchiverForm connection={connectionQuery.data.connection} />;
   return (
-    <ScrollScreen header={<StackHeader title="Archiver connection" />}>
-      <QueryContent query={connectionQuery}>
-        {({ connection }) => <ArchiverForm connection={connection} />}
-      </QueryContent>
+    <ScrollScreen header={<StackHeader title={TITLE} />}>
+      <QueryPlaceholder query={connectionQuery} />
     </ScrollScreen>
   );
 }
@@ -76,13 +76,8 @@ function ArchiverForm({ connection }: { connection: ArchiverSettings | null }) {
     [form, resetTest],
   );
 
-  return (
+  const actions = (
     <>
-      <Text variant="secondary" color="textSecondary">
-        Ledgerline emails each record to your archiver’s journaling address. Your archiver’s setup
-        guide lists these details.
-      </Text>
-      <ArchiverFields control={form.control} hasSavedPassword={Boolean(connection?.username)} />
       {connectionTest.isSuccess && (
         <Banner icon={CircleCheck} color="accentSuccess" title="The archiver accepted a test" />
       )}
@@ -96,7 +91,7 @@ function ArchiverForm({ connection }: { connection: ArchiverSettings | null }) {
       )}
       <ButtonRow>
         <Button
-          label="Test connection"
+          label="Send a test"
           variant="secondary"
           isBusy={connectionTest.isPending}
           onPress={form.handleSubmit((values) => connectionTest.mutate(values))}
@@ -108,6 +103,15 @@ function ArchiverForm({ connection }: { connection: ArchiverSettings | null }) {
         />
       </ButtonRow>
     </>
+  );
+  return (
+    <ScrollScreen header={<StackHeader title={TITLE} />} actions={actions}>
+      <Text variant="secondary" color="textSecondary">
+        Ledgerline emails each record to your archiver’s journaling address. Your archiver’s setup
+        guide lists these details.
+      </Text>
+      <ArchiverFields control={form.control} hasSavedPassword={Boolean(connection?.username)} />
+    </ScrollScreen>
   );
 }
 

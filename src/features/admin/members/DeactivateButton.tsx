@@ -35,25 +35,31 @@ export function DeactivateButton({ member, onDeactivated }: DeactivateButtonProp
   if (!candidates.some(({ role }) => role === 'admin')) {
     return (
       <Text variant="caption" color="textSecondary" align="center">
-        A firm needs an admin. Make someone else one before you step down.
+        You’re the only admin. Add another before you step down.
       </Text>
     );
   }
 
   async function confirmDeactivation() {
     const contacts = formatCount(member.contactCount, 'contact');
+    const hasContacts = member.contactCount > 0;
     const number = formatPhoneNumber(member.businessNumber ?? '');
     const successorId = await pickOption(
       `Who takes over from ${member.name}?`,
       candidates.map(({ id, name, email }) => ({ value: id, label: name, description: email })),
       null,
-      `They get ${contacts}, the conversations, and all texts and calls to ${number}.`,
+      hasContacts
+        ? `They get ${contacts}, the conversations, and all texts and calls to ${number}.`
+        : `They get all texts and calls to ${number}.`,
     );
     const successor = candidates.find(({ id }) => id === successorId);
     if (!successor) return;
+    const effects = `${member.name} is signed out everywhere. Their automations pause and their scheduled texts are canceled.`;
     const isConfirmed = await confirmAction({
       title: `Deactivate ${member.name}?`,
-      message: `They’re signed out everywhere, their automations pause and their scheduled texts are canceled. Moving ${contacts} to ${successor.name} can’t be undone.`,
+      message: hasContacts
+        ? `${effects} Moving ${contacts} to ${successor.name} can’t be undone.`
+        : effects,
       confirmLabel: 'Deactivate and reassign',
       isDestructive: true,
     });

@@ -4,6 +4,7 @@ import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
 import { releaseForwardedNumber, type MemberResponse } from '@/api/generated';
 import { confirmAction } from '@/components/ui/dialogs';
 import { Section, SectionRow } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { formatPhoneNumber } from '@/lib/phoneNumbers';
 
 import { cacheMember } from './queries';
@@ -17,8 +18,8 @@ export function ForwardedNumbers({ member }: { member: MemberResponse }) {
 
   async function confirmRelease(phone: string) {
     const isConfirmed = await confirmAction({
-      title: `Stop forwarding ${formatPhoneNumber(phone)}?`,
-      message: 'Texts and calls to it will reach no one, and won’t be archived.',
+      title: 'Stop forwarding this number?',
+      message: `Texts and calls to ${formatPhoneNumber(phone)} will reach no one, and won’t be archived.`,
       confirmLabel: 'Stop forwarding',
       isDestructive: true,
     });
@@ -33,7 +34,11 @@ export function ForwardedNumbers({ member }: { member: MemberResponse }) {
           key={phone}
           icon={PhoneForwarded}
           label={formatPhoneNumber(phone)}
-          value="Remove"
+          value={
+            <Text variant="secondary" font="medium" color="accentDanger">
+              Remove
+            </Text>
+          }
           hasChevron={false}
           disabled={release.isPending}
           onPress={() => confirmRelease(phone)}

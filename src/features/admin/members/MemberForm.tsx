@@ -13,12 +13,15 @@ import {
   type UpdateMemberRequest,
 } from '@/api/generated';
 import { showFormError } from '@/components/common/forms';
+import { ScrollScreen } from '@/components/common/Screen';
 import { useFormExit } from '@/components/common/useFormExit';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormChoiceField } from '@/components/ui/FormChoiceField';
+import { StackHeader } from '@/components/ui/headers';
 import { FormTextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toasts';
+import { useCurrentUserId } from '@/features/account/queries';
 import { emailAddressSchema, personNameSchema } from '@/features/account/schemas';
 import { formatPhoneNumber, parsePhoneNumber } from '@/lib/phoneNumbers';
 
@@ -28,7 +31,7 @@ import { cacheMember } from './queries';
 
 const ROLE_OPTIONS = [
   { value: 'member', label: 'Member', description: 'Texts, calls and chats.' },
-  { value: 'admin', label: 'Admin', description: 'Also manages members and firm settings.' },
+  { value: 'admin', label: 'Admin', description: 'Also runs settings and compliance.' },
 ];
 
 const memberSchema = z.object({
@@ -68,9 +71,20 @@ export function MemberForm({ member }: { member?: MemberResponse }) {
   });
   useFormExit({ isDirty: form.formState.isDirty, isFinished: saving.isSuccess || isDeactivated });
 
+  const pronoun = member?.id === useCurrentUserId() ? 'you' : 'them';
   const saveLabel = member?.isActive ? 'Save' : 'Reactivate';
+  const saveButton = (
+    <Button
+      label={member ? saveLabel : 'Add to team'}
+      isBusy={saving.isPending}
+      onPress={form.handleSubmit((values) => saving.mutate(values))}
+    />
+  );
   return (
-    <>
+    <ScrollScreen
+      header={<StackHeader title={member?.name ?? 'New member'} />}
+      actions={saveButton}
+    >
       {member?.isActive === false && (
         <Banner
           icon={UserX}
@@ -90,7 +104,9 @@ export function MemberForm({ member }: { member?: MemberResponse }) {
         control={form.control}
         name="email"
         label="Work email"
-        hint={member?.isActive ? 'Changing it signs them out.' : 'They sign in with this address.'}
+        hint={
+          member?.isActive ? `Changing it signs ${pronoun} out.` : 'They sign in with this address.'
+        }
         inputMode="email"
         autoCapitalize="none"
         autoComplete="off"
@@ -102,7 +118,7 @@ export function MemberForm({ member }: { member?: MemberResponse }) {
         label="Business number"
         hint={
           member?.isActive
-            ? 'If you change it, the old number still reaches them.'
+            ? `If you change it, the old number still reaches ${pronoun}.`
             : 'One of the numbers that your firm has from its carrier.'
         }
         inputMode="tel"
@@ -110,14 +126,9 @@ export function MemberForm({ member }: { member?: MemberResponse }) {
       />
       <FormChoiceField control={form.control} name="role" label="Role" options={ROLE_OPTIONS} />
       {member && <ForwardedNumbers member={member} />}
-      <Button
-        label={member ? saveLabel : 'Add to team'}
-        isBusy={saving.isPending}
-        onPress={form.handleSubmit((values) => saving.mutate(values))}
-      />
       {member?.isActive && (
         <DeactivateButton member={member} onDeactivated={() => setIsDeactivated(true)} />
       )}
-    </>
+    </ScrollScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/ui/headers';
 
@@ -8,18 +8,15 @@ import { MemberForm } from './MemberForm';
 import { createMemberQuery } from './queries';
 
 export function NewMemberScreen() {
-  return (
-    <ScrollScreen header={<StackHeader title="New member" />}>
-      <MemberForm />
-    </ScrollScreen>
-  );
+  return <MemberForm />;
 }
 
 export function MemberScreen({ userId }: { userId: string }) {
   const memberQuery = useQuery(createMemberQuery(userId));
+  if (memberQuery.data) return <MemberForm member={memberQuery.data} />;
   return (
-    <ScrollScreen header={<StackHeader title={memberQuery.data?.name ?? 'Member'} />}>
-      <QueryContent query={memberQuery}>{(member) => <MemberForm member={member} />}</QueryContent>
+    <ScrollScreen header={<StackHeader title="Member" />}>
+      <QueryPlaceholder query={memberQuery} />
     </ScrollScreen>
   );
 }

@@ -34,7 +34,9 @@ export function MembersScreen() {
       <QueryContent query={membersQuery}>
         {(members) => (
           <FlatList
-            data={[...members].sort((first, second) => +second.isActive - +first.isActive)}
+            data={[...members].sort(
+              (first, second) => Number(second.isActive) - Number(first.isActive),
+            )}
             renderItem={({ item }) => <MemberRow member={item} />}
             contentContainerStyle={{ paddingBottom: insets.bottom }}
           />

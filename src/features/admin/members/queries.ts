@@ -2,6 +2,7 @@ import { queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import { getMember, type MemberResponse } from '@/api/generated';
 import { teammatesQuery } from '@/features/account/queries';
+import { updateCachedQueries } from '@/sync/cacheUpdates';
 import { TEMPORARY_QUERY } from '@/sync/pagedQuery';
 
 /** Never reused, so that the form cannot start from a stale copy and save it back. */
@@ -15,6 +16,7 @@ export function createMemberQuery(userId: string) {
 }
 
 export function cacheMember(queryClient: QueryClient, member: MemberResponse): void {
-  queryClient.setQueryData(createMemberQuery(member.id).queryKey, member);
+  // Not setQueryData, which would create a missing query with the default, unlimited gcTime.
+  updateCachedQueries(queryClient, createMemberQuery(member.id).queryKey, () => member);
   void queryClient.invalidateQueries({ queryKey: teammatesQuery.queryKey });
 }

@@ -134,7 +134,7 @@ function ScopeSection({ item }: ExportProps) {
   return (
     <Section
       title="Covers"
-      footer={`Requested by ${getMemberName(item.requestedById)}, ${formatDayAndTime(item.createdAt)}`}
+      footer={`Requested by ${getMemberName(item.requestedById)} · ${formatDayAndTime(item.createdAt)}`}
     >
       <SectionRow label="Client" value={formatClient(item)} />
       <SectionRow

@@ -80,8 +80,15 @@ export function NewExportScreen() {
     if (creation.isSuccess) router.replace(`/admin/exports/${exportId}`);
   }, [creation.isSuccess, exportId]);
 
+  const createButton = (
+    <Button
+      label="Create export"
+      isBusy={creation.isPending}
+      onPress={form.handleSubmit((values) => creation.mutate(values))}
+    />
+  );
   return (
-    <ScrollScreen header={<StackHeader title="New export" />}>
+    <ScrollScreen header={<StackHeader title="New export" />} actions={createButton}>
       <ScopeFields control={form.control} />
       {DATE_FIELDS.map(({ name, label }) => (
         <Controller
@@ -103,11 +110,6 @@ export function NewExportScreen() {
         You get one ZIP file with messages, attachments, recordings, consent history and the review
         log. Deleted and blocked conversations are included. Days follow your firm’s time zone.
       </Text>
-      <Button
-        label="Create export"
-        isBusy={creation.isPending}
-        onPress={form.handleSubmit((values) => creation.mutate(values))}
-      />
     </ScrollScreen>
   );
 }

@@ -47,7 +47,7 @@ export function TermBadges({ terms }: { terms: readonly string[] }) {
   return terms.map((term) => <Badge key={term} icon={Flag} color="accentWarning" label={term} />);
 }
 
-/** The advisor's messages are on the right. */
+/** As in a conversation, the advisor's messages are dark and on the right. */
 export function ConversationExcerpt({ context }: Pick<MessageContextProps, 'context'>) {
   return (
     <Column gap="sm">
@@ -63,7 +63,7 @@ export function ConversationExcerpt({ context }: Pick<MessageContextProps, 'cont
 
 function ContextMessage({ message }: { message: ContextMessageResponse }) {
   const colors = useColors();
-  const variant = message.isFlagged ? 'strong' : 'muted';
+  const variant = message.isInbound ? 'muted' : 'strong';
   const alignment = message.isInbound ? 'flex-start' : 'flex-end';
   return (
     <Column gap="xs" style={{ alignItems: alignment }}>
@@ -79,7 +79,7 @@ function ContextMessage({ message }: { message: ContextMessageResponse }) {
       )}
       <Row justify={alignment} style={styles.footer}>
         <MessageTime>
-          {`${message.isInbound ? 'Received' : 'Sent'} ${formatDayAndTime(message.occurredAt)}`}
+          {`${message.isInbound ? 'Received' : 'Sent'} · ${formatDayAndTime(message.occurredAt)}`}
         </MessageTime>
         {message.isFlagged && <Badge icon={Flag} color="accentWarning" label="Flagged" />}
       </Row>

@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -15,7 +15,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/placeholders';
 import { formatListTime } from '@/lib/dates';
 
-import { createReviewQueueQuery } from '../queries';
+import { createReviewQueueQuery, reviewCountsQuery } from '../queries';
 import { useMemberNames } from '../useMemberNames';
 import { getParties, REVIEW_STATUSES } from './labels';
 import { TermBadges } from './MessageContext';
@@ -31,7 +31,9 @@ const EMPTY_TITLES: Record<ReviewStatus, string> = {
 };
 
 export function ReviewQueueScreen() {
-  const [status, setStatus] = useState<ReviewStatus>('open');
+  const counts = useQueryClient().getQueryData(reviewCountsQuery.queryKey);
+  const hasOnlyEscalated = counts?.openCount === 0 && counts.escalatedCount > 0;
+  const [status, setStatus] = useState<ReviewStatus>(hasOnlyEscalated ? 'escalated' : 'open');
   const queueQuery = useInfiniteQuery(createReviewQueueQuery(status));
   const subtitle = <StatusLabel label="What you read here is logged" />;
   return (

@@ -82,8 +82,8 @@ function DecisionSection({ review: { flaggedMessage, permission } }: { review: R
         <Banner
           icon={Info}
           color="accentWarning"
-          title="This is your own message"
-          description="As the only admin you can review it. The log will say so."
+          title="This is your own conversation"
+          description="As the only admin you can review it. It’s logged as a self-review."
         />
       )}
       <DecisionForm flagged={flaggedMessage} />

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { FlaggedMessageResponse, ReviewStatus } from '@/api/generated';
 import type { StatusProps } from '@/components/ui/Badge';
-import { formatPhoneNumber } from '@/lib/phoneNumbers';
+import { formatPhoneNumbersInText } from '@/lib/phoneNumbers';
 import { joinNames } from '@/lib/text';
 
 export const REVIEW_STATUSES: Record<ReviewStatus, Required<StatusProps>> = {
@@ -14,9 +14,7 @@ export const REVIEW_STATUSES: Record<ReviewStatus, Required<StatusProps>> = {
 };
 
 export function getParties(flagged: FlaggedMessageResponse, advisorName: string) {
-  const clients = joinNames(
-    flagged.clientLabels.map((label) => (isPhoneNumber(label) ? formatPhoneNumber(label) : label)),
-  );
+  const clients = formatPhoneNumbersInText(joinNames(flagged.clientLabels));
   return flagged.isInbound
     ? {
         sender: clients,
