@@ -1,3 +1,5 @@
+import { matchesSearch } from '@/lib/text';
+
 const MAX_MATCH_COUNT = 30;
 
 const US_TIMEZONE_NAMES: Record<string, string> = {
@@ -23,9 +25,8 @@ export function searchTimezones(
   search: string,
   currentTimezone: string,
 ): string[] {
-  const term = search.trim().toLowerCase();
-  if (!term) return [...new Set([...Object.keys(US_TIMEZONE_NAMES), currentTimezone])];
+  if (!search.trim()) return [...new Set([...Object.keys(US_TIMEZONE_NAMES), currentTimezone])];
   return timezones
-    .filter((timezone) => formatTimezone(timezone).toLowerCase().includes(term))
+    .filter((timezone) => matchesSearch(formatTimezone(timezone), search))
     .slice(0, MAX_MATCH_COUNT);
 }
