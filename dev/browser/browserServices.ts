@@ -28,19 +28,14 @@ export function createBrowserServices(): Services {
   );
   return {
     apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:8000`,
-
     biometrics: {
       isAvailable: async () => true,
       authenticate: async (promptMessage) => window.confirm(promptMessage),
     },
-
     capturePermissions,
-
     // `recordVideo` already records at the final bit rate.
     compressVideo: async (uri) => uri,
-
     callAudio: createBrowserCallAudio(),
-
     connectivity: {
       subscribe(listener) {
         const notifyListener = () => listener(navigator.onLine);
@@ -51,29 +46,19 @@ export function createBrowserServices(): Services {
         return () => subscription.abort();
       },
     },
-
     dateTimePicker,
-
     deviceName: 'Browser preview',
-
     fileStorage,
-
     mediaPicker: { ...mediaPicker, recordVideo },
-
     openAuthSession,
-
     openSocket: (url, token) => new WebSocket(url, ['bearer', token]),
-
     push: createFakePushService(JSON.parse(localStorage.getItem(PUSH_SCRIPT_KEY) ?? '{}')),
-
     setSystemColorScheme() {},
-
     secureStorage: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
       deleteItem: async (key) => localStorage.removeItem(key),
     },
-
     systemCalls: fakeSystemCalls,
   };
 }

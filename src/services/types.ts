@@ -21,36 +21,21 @@ export interface Connectivity {
 /** Everything that depends on the device. An entry point passes an implementation to `Root`. */
 export interface Services {
   apiUrl: string;
-
   biometrics: Biometrics;
-
   callAudio: CallAudio;
-
   capturePermissions: CapturePermissions;
-
   compressVideo: CompressVideo;
-
   connectivity: Connectivity;
-
   dateTimePicker: DateTimePickerService;
-
   deviceName: string | null;
-
   fileStorage: FileStorage;
-
   mediaPicker: MediaPicker;
-
   /** Opens `url` in the system browser. Resolves to the URL that it returns to, or null. */
   openAuthSession(url: string, returnUrl: string): Promise<string | null>;
-
   openSocket(url: string, token: string): WebSocket;
-
   push: PushService;
-
   secureStorage: SecureStorage;
-
   /** Sets the scheme of what the system draws in the app, such as the keyboard. */
   setSystemColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
-
   systemCalls: SystemCalls;
 }

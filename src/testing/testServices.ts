@@ -11,11 +11,8 @@ export function createTestServices(server) {
   return {
     ...createMediaServices(),
     ...createSettingsServices(),
-
     apiUrl: API_URL,
-
     callAudio: createTestCallAudio(),
-
     connectivity: {
       subscribe(listener) {
         connectivityListeners.add(listener);
@@ -27,19 +24,14 @@ export function createTestServices(server) {
         connectivityListeners.forEach((listener) => listener(value));
       },
     },
-
     dateTimePicker,
-
     deviceName: 'Test phone',
-
     openSocket: server.openSocket,
-
     secureStorage: {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => void secureItems.set(key, value),
       deleteItem: async (key) => void secureItems.delete(key),
     },
-
     systemCalls: createTestSystemCalls(),
   };
 }

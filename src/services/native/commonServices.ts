@@ -16,25 +16,15 @@ import { openSocket } from './socket';
 export function createCommonNativeServices() {
   return {
     biometrics,
-
     capturePermissions,
-
     connectivity: createConnectivity(),
-
     dateTimePicker: createDateTimePicker(),
-
     deviceName: Device.modelName,
-
     fileStorage: createFileStorage(),
-
     mediaPicker,
-
     openAuthSession,
-
     openSocket,
-
     secureStorage,
-
     setSystemColorScheme: Appearance.setColorScheme,
   } satisfies Partial<Services>;
 }
