@@ -1,4 +1,4 @@
-import { callSimulator } from './support/api';
+import { callApi, callSimulator } from './support/api';
 import { expect, getButton, getText, openApp, test } from './support/fixtures';
 
 test('an advisor signs in with the emailed code and reaches the Inbox', async ({
@@ -23,4 +23,13 @@ test('a revoked session returns to Sign in', async ({ page, advisor }) => {
   await advisor.callApi('POST', '/auth/sign-out');
 
   await expect(page.getByLabel('Work email')).toBeVisible();
+});
+
+test('the open simulator shows the code that was just sent', async ({ page, advisor }) => {
+  await page.goto(`${process.env.E2E_API_URL}/dev/`);
+
+  await callApi('POST', '/auth/request-code', { email: advisor.email });
+
+  const [email] = await callSimulator('GET', `/emails?to=${advisor.email}`);
+  await expect(page.getByRole('status')).toHaveText(email.text.match(/\d{6}/)[0]);
 });

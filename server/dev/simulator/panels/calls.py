@@ -61,7 +61,7 @@ class SimulatedCall(ApiModel):
 def call_advisor(
     runtime: CurrentRuntime, store: CurrentStore, request: InboundCallRequest
 ) -> CallReference:
-    """Call as a client. Outside business hours the receptionist answers, and gets `replies`."""
+    """Call as a client. Outside business hours the receptionist answers, and gets the replies."""
     engine = FakeVoiceEngine(store)
     call_id = engine.start_inbound_call(runtime, request.caller, request.to).call_id
     for reply in request.replies:
@@ -90,6 +90,7 @@ def list_live_calls(store: CurrentStore) -> list[SimulatedCall]:
 
 @router.post("/calls/client-answers", status_code=HTTPStatus.NO_CONTENT)
 def answer_as_client(runtime: CurrentRuntime, store: CurrentStore, request: CallReference) -> None:
+    """Here and below, an empty call id means the newest live call."""
     handle_event(runtime, events.PhoneAnswered(*_get_client_leg(store, request)))
 
 

@@ -41,7 +41,7 @@ def send_client_message(runtime: CurrentRuntime, request: InboundMessageRequest)
     receive_message_with_files(runtime, inbound, files)
 
 
-@router.get("/outbound-mms")
+@router.get("/outbound-mms", summary="List Outbound MMS")
 def list_outbound_mms(store: CurrentStore) -> list[CarrierMms]:
     """The group texts and pictures that the carrier received, oldest first."""
     return FakeMmsGateway(store).list_messages()

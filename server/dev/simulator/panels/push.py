@@ -12,6 +12,6 @@ def list_sent_alerts(store: CurrentStore) -> list[SentAlert]:
     return FakePushGateway(store).list_alerts()
 
 
-@router.get("/voip-pushes")
+@router.get("/voip-pushes", summary="List Sent VoIP Pushes")
 def list_sent_voip_pushes(store: CurrentStore) -> list[SentVoipPush]:
     return FakePushGateway(store).list_voip_pushes()

@@ -14,6 +14,7 @@ from ledgerline.providers.sso.protocol import Identity
 SIGN_IN_PAGE = """<!doctype html>
 <html lang="en">
 <meta name="viewport" content="width=device-width">
+<link rel="icon" href="data:,">
 <title>Test identity provider</title>
 <form action="approve" style="display: grid; gap: 12px; padding: 24px; font: 16px system-ui">
   <h1>Test identity provider</h1>
