@@ -1,5 +1,6 @@
 import { callSimulator, createFirm, sendClientText } from '../support/api';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
+import { connectCrm } from '../support/summaries';
 import { captureScreen, captureSheet, LONG_NAME, openSeededApp } from './capture';
 
 async function openAndCapture(page, buttonName, expectedText, screenshotName) {
@@ -16,6 +17,39 @@ test('admin settings', async ({ page }) => {
   await captureSheet(page, 'admin-region');
   await openAndCapture(page, /^Archiver/, 'Last success', 'admin-archiver');
   await openAndCapture(page, /^Connection/, 'SMTP server', 'admin-archiver-connection');
+  await openAndCapture(
+    page,
+    'Send a test',
+    'The archiver accepted a test',
+    'admin-archiver-test-passed',
+  );
+  await callSimulator('PUT', '/archiver', { isRefusing: true });
+  await openAndCapture(page, 'Send a test', 'The test failed', 'admin-archiver-test-failed');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Disconnect archiver').click();
+  await captureSheet(page, 'admin-archiver-disconnect');
+});
+
+test('CRM', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/admin/crm');
+  await expect(getText(page, 'Not connected')).toBeVisible();
+  await captureScreen(page, 'admin-crm-empty');
+
+  const settings = await connectCrm(advisor);
+  const failure = {
+    isSyncing: false,
+    lastError: 'The CRM didn’t respond.',
+    pendingNoteCount: 2,
+    failedNoteCount: 1,
+  };
+  await page.route(`${process.env.E2E_API_URL}/admin/crm`, (route) =>
+    route.fulfill({ json: { connection: { ...settings.connection, ...failure } } }),
+  );
+  await page.reload();
+  await expect(getText(page, 'Not syncing')).toBeVisible();
+  await captureScreen(page, 'admin-crm-failing');
+  await getButton(page, 'Disconnect CRM').click();
+  await captureSheet(page, 'admin-crm-disconnect');
 });
 
 test('admin settings for a member', async ({ page }) => {
@@ -27,6 +61,7 @@ test('admin settings for a member', async ({ page }) => {
 test('members', async ({ page }) => {
   const names = ['Alex Morgan', 'Jordan Park', 'Sam Rivera', 'Sofia Alvarez'];
   const [admin, successor, formerMember, member] = await createFirm(names);
+  await sendClientText(successor, 'Hello');
   await member.callApi('PATCH', '/me', { name: LONG_NAME });
   await admin.callApi('POST', `/admin/members/${formerMember.id}/deactivate`, {
     successorId: successor.id,
@@ -39,6 +74,14 @@ test('members', async ({ page }) => {
   await openAndCapture(page, /^Jordan Park/, 'Forwarded numbers', 'admin-member');
   await getButton(page, 'Deactivate').click();
   await captureSheet(page, 'admin-member-successor');
+  await getButton(page, 'Deactivate').click();
+  await page.getByRole('radio', { name: /^Alex Morgan/ }).click();
+  await expect(getButton(page, 'Deactivate and reassign')).toBeVisible();
+  await captureSheet(page, 'admin-member-deactivate');
+  await getButton(page, /Remove$/).click();
+  await captureSheet(page, 'admin-member-stop-forwarding');
+  await getButton(page, 'Back').click();
+  await openAndCapture(page, /^Alex Morgan/, 'Changing it signs you out.', 'admin-member-self');
   await getButton(page, 'Back').click();
   await getButton(page, 'Add member').click();
   await openAndCapture(page, 'Add to team', 'Enter a name.', 'admin-member-new');
@@ -62,4 +105,8 @@ test('alerts', async ({ page, advisor }) => {
   await expect(getButton(page, 'Check the archiver')).toBeVisible();
   await captureScreen(page, 'inbox-alerts');
   await openAndCapture(page, 'Check the archiver', 'Retry', 'admin-archiver-failing');
+  await openApp(page, advisor, '/more');
+  await expect(getText(page, '1 not archived')).toBeVisible();
+  await captureScreen(page, 'more-alert');
+  await openAndCapture(page, /^Admin Settings/, 'Failing', 'admin-alert');
 });

@@ -18,6 +18,18 @@ test('review', async ({ page }) => {
   await page.getByText(/never approved/).click();
   await expect(getText(page, 'Review history')).toBeVisible();
   await captureScreen(page, 'review-escalated');
+  await getButton(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Approved' }).click();
+  await page.getByText(/^Treasuries/).click();
+  await expect(getText(page, 'Review history')).toBeVisible();
+  await captureScreen(page, 'review-approved');
+});
+
+test('message for another admin to review', async ({ page }) => {
+  await openSeededApp(page, '/admin/review', 'sofia@example.com');
+  await getButton(page, /misled me/).click();
+  await expect(getText(page, 'Another admin reviews this one')).toBeVisible();
+  await captureScreen(page, 'review-own-message');
 });
 
 test('own message with a photo and a long text', async ({ page, advisor }) => {
@@ -50,6 +62,8 @@ test('review terms', async ({ page }) => {
   await openSeededApp(page, '/admin/review-terms');
   await expect(getButton(page, 'Remove guarantee')).toBeVisible();
   await captureScreen(page, 'review-terms');
+  await getButton(page, 'Remove guarantee').click();
+  await captureSheet(page, 'review-term-remove');
 });
 
 test('callback check', async ({ page }) => {
@@ -85,7 +99,7 @@ test('export without a file', async ({ page, advisor }) => {
   const request = { id: randomUUID(), startDate: '2026-01-01', endDate: '2026-12-31' };
   const created = await advisor.callApi('POST', '/admin/exports', request);
   // The server passes through these states too quickly, or only after days.
-  for (const status of ['building', 'failed']) {
+  for (const status of ['building', 'failed', 'expired']) {
     const json = { ...created, status, recordCount: 12_480, writtenCount: 4500 };
     await page.route(`${process.env.E2E_API_URL}/admin/exports/${request.id}`, (route) =>
       route.fulfill({ json }),

@@ -7,17 +7,25 @@ test('more and settings', async ({ page }) => {
   await openSeededApp(page, '/more');
   await expect(getText(page, 'Admin Settings')).toBeVisible();
   await captureScreen(page, 'more');
+  await getButton(page, /^Alex Morgan/).click();
+  await captureSheet(page, 'more-status');
   await getButton(page, 'Settings').click();
   await expect(getText(page, 'Connected')).toBeVisible();
   await captureScreen(page, 'settings');
   await getButton(page, /^Appearance/).click();
   await captureSheet(page, 'settings-appearance');
+  await getButton(page, 'Sign out').click();
+  await captureSheet(page, 'settings-sign-out');
+  await captureScreen(page, 'settings-end');
   await getButton(page, /^Profile/).click();
   await expect(getText(page, 'Time zone')).toBeVisible();
   await captureScreen(page, 'settings-profile');
   await getButton(page, /^Time zone/).click();
   await expect(getText(page, 'Hawaii (Honolulu)')).toBeVisible();
   await captureSheet(page, 'settings-timezone');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Alexandra');
+  await getButton(page, 'Back').click();
+  await captureSheet(page, 'discard-changes');
 });
 
 test('denied notifications and a long name', async ({ page, advisor }) => {

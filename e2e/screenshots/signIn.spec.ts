@@ -1,3 +1,4 @@
+import { callSimulator } from '../support/api';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 import { captureScreen } from './capture';
 
@@ -16,4 +17,9 @@ test('sign in', async ({ page }) => {
   await page.getByLabel('Six-digit code').fill('123');
   await expect(getText(page, 'Check your email')).toBeVisible();
   await captureScreen(page, 'sign-in-code');
+
+  const [email] = await callSimulator('GET', '/emails?to=alex@example.com');
+  await page.getByLabel('Six-digit code').fill(email.text.includes('000000') ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-wrong-code');
 });
