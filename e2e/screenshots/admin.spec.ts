@@ -13,6 +13,8 @@ test('admin settings', async ({ page }) => {
   await openSeededApp(page, '/admin');
   await expect(getText(page, 'Harbor Point Wealth')).toBeVisible();
   await captureScreen(page, 'admin');
+  await openAndCapture(page, /^Team templates/, 'Annual review', 'admin-templates');
+  await getButton(page, 'Back').click();
   await getButton(page, /^Default region/).click();
   await captureSheet(page, 'admin-region');
   await openAndCapture(page, /^Archiver/, 'Last success', 'admin-archiver');

@@ -66,7 +66,7 @@ function TeamSection() {
         icon={FileText}
         label="Team templates"
         value={templates?.length.toLocaleString('en-US')}
-        onPress={() => router.push('/templates')}
+        onPress={() => router.push('/templates?scope=team')}
       />
     </Section>
   );

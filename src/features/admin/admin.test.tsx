@@ -73,3 +73,17 @@ test('the review count follows a message that is flagged while Admin Settings is
 
   expect(screen.getByText('1 to review')).toBeVisible();
 });
+
+test('a template written under Team templates is shared with the team', async () => {
+  server.on('GET /templates', () => buildPage([]));
+  server.on('POST /templates', ({ body }) => body);
+  await renderApp(server, { path: '/admin' });
+  await pressButton(/^Team templates/);
+  await pressButton('New template');
+  await typeText('Name', 'Welcome');
+  await typeText('Message', 'Welcome aboard!');
+
+  await pressButton(/^Save/);
+
+  expect(server.listRequests('POST /templates')[0].body.scope).toBe('team');
+});

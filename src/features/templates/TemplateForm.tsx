@@ -47,10 +47,17 @@ interface TemplateFormProps {
   /** Undefined for a new template. */
   template?: TemplateResponse;
   isAdmin: boolean;
+  /** For a new template. */
+  isInitiallyShared?: boolean;
   onSaved?(template: TemplateResponse): void;
 }
 
-export function TemplateForm({ template, isAdmin, onSaved }: TemplateFormProps) {
+export function TemplateForm({
+  template,
+  isAdmin,
+  isInitiallyShared = false,
+  onSaved,
+}: TemplateFormProps) {
   const queryClient = useQueryClient();
   const [newId] = useState(randomUUID);
   const form = useForm({
@@ -58,7 +65,7 @@ export function TemplateForm({ template, isAdmin, onSaved }: TemplateFormProps) 
     defaultValues: {
       name: template?.name ?? '',
       body: template?.body ?? '',
-      isShared: template?.scope === 'team',
+      isShared: template ? template.scope === 'team' : isInitiallyShared,
       approvedName: template?.approvedName ?? '',
     },
   });

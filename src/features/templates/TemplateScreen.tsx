@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 
-import type { TemplateResponse } from '@/api/generated';
+import type { TemplateResponse, TemplateScope } from '@/api/generated';
 import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { Banner } from '@/components/ui/Banner';
@@ -19,7 +20,14 @@ import { TemplatePreview } from './TemplatePreview';
 
 export function NewTemplateScreen() {
   const isAdmin = useQuery(currentUserQuery).data?.role === 'admin';
-  return <TemplateForm isAdmin={isAdmin} onSaved={useSetCreatedTemplate()} />;
+  const { scope } = useLocalSearchParams<{ scope?: TemplateScope }>();
+  return (
+    <TemplateForm
+      isAdmin={isAdmin}
+      isInitiallyShared={isAdmin && scope === 'team'}
+      onSaved={useSetCreatedTemplate()}
+    />
+  );
 }
 
 export function TemplateScreen({ templateId }: { templateId: string }) {

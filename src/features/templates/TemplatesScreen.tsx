@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 
+import type { TemplateScope } from '@/api/generated';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { IconButton } from '@/components/ui/Button';
@@ -12,9 +13,14 @@ import { EmptyState } from '@/components/ui/placeholders';
 import { templatesQuery } from './queries';
 import { TemplateSections } from './TemplateSections';
 
+/** With the route parameter `scope`, lists and creates only templates of that scope. */
 export function TemplatesScreen() {
-  const query = useQuery(templatesQuery);
-  const openNewTemplate = () => router.push('/templates/new');
+  const { scope } = useLocalSearchParams<{ scope?: TemplateScope }>();
+  const query = useQuery({
+    ...templatesQuery,
+    select: (templates) => templates.filter((template) => !scope || template.scope === scope),
+  });
+  const openNewTemplate = () => router.push({ pathname: '/templates/new', params: { scope } });
   const addButton = (
     <IconButton icon={Plus} label="New template" variant="primary" onPress={openNewTemplate} />
   );
