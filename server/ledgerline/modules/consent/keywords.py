@@ -4,6 +4,8 @@ import re
 import unicodedata
 from enum import Enum, auto
 
+from ledgerline.modules.consent.phrases import is_opt_out_request
+
 
 class Keyword(Enum):
     STOP = auto()
@@ -38,40 +40,6 @@ GREETING = re.compile(r"^(hi|hey|hello)( \w+)?,")
 # "STOP! Don't send the wire" is an instruction, and the advisor must be able to answer it.
 TRANSACTION_WORDS = re.compile(r"\b(wire|transfer|trade|order|payment|withdrawal|shares)s?\b")
 
-ME = r"(me|us|this number)"
-TEXTS = r"((any|all|these|the|your|more|further) )*(texts|text messages|messages|communications?)"
-PERMANENTLY = r"( again| anymore| any more| no more| ever| from you|$)"
-# These count in any sentence or clause. The FCC treats any reasonable wording as a revocation.
-OPT_OUT_PHRASES = [
-    r"(stop|quit) (calling (and |or )?)?(texting|messaging|contacting|spamming|bothering me)",
-    rf"(stop|quit|cancel|end|cease) ((sending|receiving|getting|with) ({ME} )?)?{TEXTS}",
-    rf"(stop|cease) all contact|stop sending {ME} (these|this|(this )?stuff)$",
-    r"^stop (im |i am )?(not interested|wrong number)|(not interested|wrong number) stop$",
-    r"(dont|never) (you )?(ever )?((call|email|or) )*(text|message|contact)( (call|email|or))*"
-    rf" {ME}{PERMANENTLY}",
-    rf"(^dont text|(dont|never) send ({ME} )?{TEXTS}|no (more|further) {TEXTS}){PERMANENTLY}",
-    rf"(dont|no longer) (want|wish) (to (get|receive) )?{TEXTS}{PERMANENTLY}",
-    rf"dont (want|wish) (to be (texted|contacted)|you (to text|texting) {ME}){PERMANENTLY}",
-    rf"^unsub(scribe)?$|unsubscribe ({ME}|from {TEXTS})|(want|like) to (unsubscribe|opt out)$",
-    rf"opt (me )?out of {TEXTS}|opt me out$|im opting out$",
-    r"(revoke|withdraw) (my )?consent($| to (receive|be texted|be contacted))",
-    rf"(remove|take) ({ME}|my number|my name) (from|off|off of) (your|this|the) "
-    r"(texts|(texting|text|contact|mailing) list|(list|contacts|system)( now| immediately)?$)",
-    r"(remove|delete|lose) (my|this) number$|^leave me alone$",
-]
-OPT_OUT_PHRASE = re.compile(rf"\b({'|'.join(OPT_OUT_PHRASES)})\b")
-# A sentence or clause with one of these negates, reports or limits the phrase.
-NON_REQUESTS = [
-    r"(dont|never|wont) (ever |want you to )?(stop|quit|unsubscribe|remove|take|delete|lose)",
-    r"(ill|i will|i should|i (need|have|had) to) (stop|quit) (texting|messaging|sending)",
-    r"did \w+ (stop|quit|delete|lose)",
-    r"(tell|ask|get) (?!you|this|it |again)(\w+ ){1,3}to (stop|quit)",
-    r"(you|they|he|she) (dont|never) (ever )?(call|text|message|contact|send)",
-    r"(got|have|had|are|were) no more",
-    r"(stop|cancel) (the )?(texts|messages) from (?!you|this number)\w+",
-    r"(me|us) (again )?(before(?! i )|after(?! this$)|until|during|so early|so late|on weekends)",
-]
-NON_REQUEST = re.compile(rf"\b({'|'.join(NON_REQUESTS)})\b")
 # A phone sends a reaction as a text that quotes the advisor's own message.
 REACTION = re.compile(
     r"(liked|loved|disliked|laughed at|emphasized|questioned|reacted \S+ to|removed [\w ]+ from)"
@@ -107,9 +75,7 @@ def _contains_opt_out(text: str) -> bool:
     has_standalone_keyword = any(map(STANDALONE_KEYWORD.fullmatch, sentences + clauses[:1]))
     if has_standalone_keyword and not TRANSACTION_WORDS.search(text):
         return True
-    return any(
-        OPT_OUT_PHRASE.search(part) and not NON_REQUEST.search(part) for part in sentences + clauses
-    )
+    return any(map(is_opt_out_request, sentences + clauses))
 
 
 def _split_text(text: str, separator: re.Pattern[str]) -> list[str]:

@@ -1,6 +1,9 @@
+import re
+
 import pytest
 
 from ledgerline.modules.consent.keywords import Keyword, detect_keyword
+from ledgerline.modules.consent.phrases import EXCEPTION_PATTERNS, OPT_OUT_PATTERNS
 
 
 @pytest.mark.parametrize(
@@ -29,7 +32,7 @@ from ledgerline.modules.consent.keywords import Keyword, detect_keyword
         *["Don‘t text me again", "Don't txt me", "I don't want to be contacted"],
         *["I don't want you texting me", "Stop texting me before I report you"],
         *["You need to stop texting me", "I told you to stop texting me"],
-        "I need to stop these texts",
+        *["I need to stop these texts", "Enough with the texts!"],
         *["Tell your office to stop texting me", "How do I stop these texts?"],
     ],
 )
@@ -81,6 +84,11 @@ def test_text_is_an_opt_out(body):
 )
 def test_ordinary_text_has_no_keyword(body):
     assert detect_keyword(body) is None
+
+
+@pytest.mark.parametrize(("example", "pattern"), (OPT_OUT_PATTERNS | EXCEPTION_PATTERNS).items())
+def test_pattern_matches_its_example(example, pattern):
+    assert re.search(pattern, example)
 
 
 @pytest.mark.parametrize("body", ["Start", "UNSTOP", "start!"])
