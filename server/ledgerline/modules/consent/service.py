@@ -73,6 +73,7 @@ def opt_out_in_bulk(transaction: Transaction, locked_contacts: list[Contact], re
     """Publish only the contacts that have a conversation; the caller announces the rest."""
     for contact in locked_contacts:
         contact.opted_out_by_advisor = True
+        contact.version += 1
         _record_advisor_change(transaction, contact, ConsentAction.OPTED_OUT, reason)
     participant_ids = set(
         transaction.session.scalars(

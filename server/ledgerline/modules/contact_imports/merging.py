@@ -10,11 +10,8 @@ _FILLED_ATTRIBUTES = ("name", "first_name", "birthday", "anniversary", "chat_net
 
 
 def has_additions(row: ParsedRow | ContactImportRow, contact: Contact) -> bool:
-    return adds_opt_out(row, contact) or bool(_list_empty_attributes(row, contact))
-
-
-def adds_opt_out(row: ParsedRow | ContactImportRow, contact: Contact) -> bool:
-    return row.opted_out and not contact.opted_out_by_advisor
+    adds_opt_out = row.opted_out and not contact.opted_out_by_advisor
+    return adds_opt_out or bool(_list_empty_attributes(row, contact))
 
 
 def fill_contact(row: ContactImportRow, contact: Contact) -> None:

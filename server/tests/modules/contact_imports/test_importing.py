@@ -11,6 +11,7 @@ from tests.support.concurrency import run_concurrently
 from tests.support.contact_imports import generate_csv, post_csv, upload_csv
 from tests.support.contacts import add_contact, post_consent
 from tests.support.messaging import (
+    create_contact,
     get_message,
     get_only_contact,
     receive_text,
@@ -138,6 +139,14 @@ def test_import_keeps_a_block(advisor, import_csv):
 
 def test_do_not_text_on_any_row_of_a_number_opts_it_out(advisor, import_csv):
     import_csv("Name,Phone,Do Not Text\nMargaret,2125550134,\nSam,2125550134,Yes")
+
+    assert get_only_contact(advisor)["optedOut"]
+
+
+def test_do_not_text_on_a_rejected_row_opts_the_existing_contact_out(advisor, import_csv):
+    create_contact(advisor)
+
+    import_csv("Phone,Birthday,Do Not Text\n2125550134,sometime in May,Yes")
 
     assert get_only_contact(advisor)["optedOut"]
 
