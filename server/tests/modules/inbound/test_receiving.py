@@ -55,6 +55,14 @@ def test_concurrent_stops_in_a_group_with_two_advisors_do_not_deadlock(advisor, 
     assert len(list_messages(teammate, conversations[1])) == 6
 
 
+def test_concurrent_first_stops_to_two_advisors_do_not_deadlock(advisor, teammate):
+    members = (advisor, teammate)
+
+    run_concurrently(*(partial(receive_text, member, "STOP") for member in members))
+
+    assert [get_only_contact(member)["optedOut"] for member in members] == [True, True]
+
+
 def test_text_from_a_short_code_is_archived(advisor, archiver, run_workers):
     receive_text(advisor, "Your package shipped", sender="69877")
     run_workers()
