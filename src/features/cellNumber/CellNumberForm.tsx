@@ -8,7 +8,7 @@ import { showFormError } from '@/components/common/forms';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Layout';
 import { FormTextField } from '@/components/ui/TextField';
-import { parsePhoneNumber } from '@/lib/phoneNumbers';
+import { formatPhoneNumber, parsePhoneNumber } from '@/lib/phoneNumbers';
 
 const schema = z.object({
   phone: z
@@ -18,12 +18,17 @@ const schema = z.object({
 });
 
 interface CellNumberFormProps {
+  /** E.164. */
+  initialPhone?: string;
   onCodeSent(phone: string): void;
   onCancel?(): void;
 }
 
-export function CellNumberForm({ onCodeSent, onCancel }: CellNumberFormProps) {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { phone: '' } });
+export function CellNumberForm({ initialPhone, onCodeSent, onCancel }: CellNumberFormProps) {
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { phone: initialPhone ? formatPhoneNumber(initialPhone) : '' },
+  });
   const codeRequest = useMutation({
     mutationFn: (body: z.output<typeof schema>) => requestCellCode({ body }),
     onSuccess: ({ phone }) => onCodeSent(phone),

@@ -37,12 +37,12 @@ export function CellNumberScreen() {
 
 function CellNumberSteps({ cellNumber }: { cellNumber: string | null }) {
   const queryClient = useQueryClient();
-  const [isChanging, setIsChanging] = useState(false);
+  const [step, setStep] = useState<'overview' | 'number' | 'code'>('overview');
   const [unverifiedNumber, setUnverifiedNumber] = useState<string>();
 
   function applyChange(user: UserResponse) {
     queryClient.setQueryData(currentUserQuery.queryKey, user);
-    setIsChanging(false);
+    setStep('overview');
     setUnverifiedNumber(undefined);
     showToast(user.cellNumber ? 'Cell number verified' : 'Cell number removed');
   }
@@ -59,20 +59,24 @@ function CellNumberSteps({ cellNumber }: { cellNumber: string | null }) {
     if (isConfirmed) removal.mutate();
   }
 
-  if (unverifiedNumber) {
+  if (step === 'code' && unverifiedNumber) {
     return (
       <CellCodeForm
         phone={unverifiedNumber}
         onVerified={applyChange}
-        onChangeNumber={() => setUnverifiedNumber(undefined)}
+        onChangeNumber={() => setStep('number')}
       />
     );
   }
-  if (!cellNumber || isChanging) {
+  if (!cellNumber || step === 'number') {
     return (
       <CellNumberForm
-        onCodeSent={setUnverifiedNumber}
-        onCancel={cellNumber ? () => setIsChanging(false) : undefined}
+        initialPhone={unverifiedNumber}
+        onCodeSent={(phone) => {
+          setUnverifiedNumber(phone);
+          setStep('code');
+        }}
+        onCancel={cellNumber ? () => setStep('overview') : undefined}
       />
     );
   }
@@ -83,7 +87,7 @@ function CellNumberSteps({ cellNumber }: { cellNumber: string | null }) {
         label={formatPhoneNumber(cellNumber)}
         value={<Badge icon={BadgeCheck} color="accentSuccess" label="Verified" />}
       />
-      <SectionRow icon={Pencil} label="Change number" onPress={() => setIsChanging(true)} />
+      <SectionRow icon={Pencil} label="Change number" onPress={() => setStep('number')} />
       <SectionRow
         icon={Trash2}
         label="Remove number"
