@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getErrorMessage } from '@/api/errors';
 import { closeDialog } from '@/components/ui/dialogs';
 import { showToast } from '@/components/ui/toasts';
 import { useServices } from '@/services/context';
@@ -22,8 +23,8 @@ function showCallScreen(): void {
   router.navigate(ACTIVE_CALL_PATH);
 }
 
-function showError(message: string): void {
-  showToast(message, 'error');
+function showError(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
 }
 
 /** Places and receives calls for the signed-in user, and shows the return bar above `children`. */

@@ -238,6 +238,35 @@ describe('an active call', () => {
     expect(routes.call.ownLeg.isMuted).toBe(true);
   });
 
+  test('stays in the app when the move to the cell is canceled', async () => {
+    const cellLeg = buildCallLeg({ kind: 'phone', status: 'ringing' });
+    server.on('POST /calls/:id/move-to-cell/cancel', () =>
+      routes.changeCall({ cellLeg: { ...cellLeg, status: 'ended', endReason: 'hung_up' } }),
+    );
+    await startActiveCall();
+    await changeCall({ cellLeg });
+
+    await pressButton('Cancel move');
+
+    expect(screen.getByRole('button', { name: 'Move to cell' })).toBeEnabled();
+  });
+
+  test('returns to the client when the transfer is canceled', async () => {
+    const transfer = { fromUserId: server.user.id, toName: 'Jordan Park', status: 'ringing' };
+    server.on('POST /calls/:id/transfer/cancel', () =>
+      routes.changeCall({
+        state: 'active',
+        transfer: { ...transfer, status: 'ended', endReason: 'hung_up' },
+      }),
+    );
+    await startActiveCall();
+    await changeCall({ state: 'transferring', transfer });
+
+    await pressButton('Cancel transfer');
+
+    expect(screen.getByRole('button', { name: 'Hold' })).toBeEnabled();
+  });
+
   test('closes its keypad on Android’s back', async () => {
     await startActiveCall();
     const addListener = jest.spyOn(BackHandler, 'addEventListener');

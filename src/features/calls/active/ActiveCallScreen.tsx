@@ -22,8 +22,9 @@ import { CallControls } from './CallControls';
 import { CallFooter } from './CallFooter';
 import { CallIdentity } from './CallIdentity';
 import { CallProgress } from './CallProgress';
-import { hasPendingHandoff } from './callStatus';
+import { hasJoinedCall, hasPendingHandoff } from './callStatus';
 import { InCallKeypad } from './InCallKeypad';
+import { TransferSheet } from './TransferSheet';
 
 /** The incoming, active and just-ended call. It is dark in both themes. */
 export function ActiveCallScreen() {
@@ -55,8 +56,9 @@ export function ActiveCallScreen() {
 
 function CallContent({ current }: { current: CurrentCall }) {
   const [isKeypadRequested, setIsKeypadRequested] = useState(false);
-  const { phase, call } = current;
-  const hasControls = phase === 'connecting' || phase === 'connected' || phase === 'reconnecting';
+  const [isTransferOpen, setIsTransferOpen] = useState(false);
+  const { call } = current;
+  const hasControls = hasJoinedCall(current);
   const isKeypadOpen = hasControls && isKeypadRequested;
   const hasProgress = hasControls && hasPendingHandoff(current);
   const closeKeypad = () => setIsKeypadRequested(false);
@@ -72,10 +74,19 @@ function CallContent({ current }: { current: CurrentCall }) {
         {hasProgress && call && <CallProgress call={call} />}
         {isKeypadOpen && <InCallKeypad callId={current.id} />}
         {hasControls && !isKeypadOpen && (
-          <CallControls current={current} onOpenKeypad={() => setIsKeypadRequested(true)} />
+          <CallControls
+            current={current}
+            onOpenKeypad={() => setIsKeypadRequested(true)}
+            onOpenTransfer={() => setIsTransferOpen(true)}
+          />
         )}
       </ScrollView>
       <CallFooter current={current} onCloseKeypad={isKeypadOpen ? closeKeypad : undefined} />
+      <TransferSheet
+        callId={current.id}
+        isOpen={hasControls && isTransferOpen}
+        onClose={() => setIsTransferOpen(false)}
+      />
     </>
   );
 }

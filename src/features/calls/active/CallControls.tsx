@@ -18,15 +18,15 @@ import { useCallController } from '../session/context';
 import type { CurrentCall } from '../session/currentCall';
 import { canChangeCall, hasPendingHandoff } from './callStatus';
 import { RoundButton } from './RoundButton';
-import { TransferSheet } from './TransferSheet';
 import { useCallRequest } from './useCallRequest';
 
 interface CallControlsProps {
   current: CurrentCall;
   onOpenKeypad(): void;
+  onOpenTransfer(): void;
 }
 
-export function CallControls({ current, onOpenKeypad }: CallControlsProps) {
+export function CallControls({ current, onOpenKeypad, onOpenTransfer }: CallControlsProps) {
   const controller = useCallController();
   const { id, call, isMuted, isSpeakerOn } = current;
   const hold = useMutation({ mutationFn: (isOn: boolean) => controller.setHeld(id, isOn) });
@@ -79,18 +79,24 @@ export function CallControls({ current, onOpenKeypad }: CallControlsProps) {
           onPress={() => hold.mutate(!isHolding)}
         />
         <RecordButton callId={id} isRecording={call?.isRecording === true} disabled={isLocked} />
-        <TransferButton callId={id} disabled={isLocked || isInternal} />
+        <RoundButton
+          icon={PhoneForwarded}
+          label="Transfer"
+          disabled={isLocked || isInternal}
+          onPress={onOpenTransfer}
+        />
       </View>
     </Column>
   );
 }
 
-interface ControlProps {
+interface RecordButtonProps {
   callId: string;
+  isRecording: boolean;
   disabled: boolean;
 }
 
-function RecordButton({ callId, isRecording, disabled }: ControlProps & { isRecording: boolean }) {
+function RecordButton({ callId, isRecording, disabled }: RecordButtonProps) {
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
   const recording = useCallRequest((isOn: boolean) =>
     setCallRecording({ path: { call_id: callId }, body: { isOn } }),
@@ -121,21 +127,6 @@ function RecordButton({ callId, isRecording, disabled }: ControlProps & { isReco
         </Text>
         <Button icon={CircleDot} label="Start recording" onPress={startRecording} />
       </Sheet>
-    </>
-  );
-}
-
-function TransferButton({ callId, disabled }: ControlProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <RoundButton
-        icon={PhoneForwarded}
-        label="Transfer"
-        disabled={disabled}
-        onPress={() => setIsOpen(true)}
-      />
-      <TransferSheet callId={callId} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

@@ -6,12 +6,12 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { moveCallToCell } from '@/api/generated';
+import { cancelCallTransfer, cancelMoveToCell, moveCallToCell } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { currentUserQuery } from '@/features/account/queries';
+import { currentUserQuery, useCurrentUserId } from '@/features/account/queries';
 import { playHaptic } from '@/lib/haptics';
 import { radius, spacing } from '@/theme/tokens';
 import { ColorSchemeContext } from '@/theme/useColors';
@@ -67,8 +67,10 @@ export function CallFooter({ current, onCloseKeypad }: CallFooterProps) {
           onPress={onCloseKeypad}
           style={styles.pill}
         />
+      ) : hasPendingHandoff(current) ? (
+        <CancelHandoffButton current={current} />
       ) : (
-        !hasPendingHandoff(current) && <MoveToCellButton current={current} />
+        <MoveToCellButton current={current} />
       )}
       {/* The light theme's red, which is the one that people know from a phone. */}
       <ColorSchemeContext value="light">
@@ -107,6 +109,24 @@ function JoinButtons({ isIncoming }: { isIncoming: boolean }) {
         onPress={joinCall}
       />
     </View>
+  );
+}
+
+/** It replaces Move to cell, so that a double tap there cannot land on End call. */
+function CancelHandoffButton({ current: { id, call } }: { current: CurrentCall }) {
+  const userId = useCurrentUserId();
+  const isMoving = call?.cellLeg?.status === 'ringing';
+  const cancelHandoff = isMoving ? cancelMoveToCell : cancelCallTransfer;
+  const cancellation = useCallRequest(() => cancelHandoff({ path: { call_id: id } }));
+  if (!isMoving && call?.transfer?.fromUserId !== userId) return null;
+  return (
+    <Button
+      label={isMoving ? 'Cancel move' : 'Cancel transfer'}
+      variant="secondary"
+      disabled={cancellation.isPending}
+      onPress={() => cancellation.mutate()}
+      style={styles.pill}
+    />
   );
 }
 

@@ -11,15 +11,16 @@ import { spacing } from '@/theme/tokens';
 import { useIsSpaceLimited } from '../sizes';
 import { getPartyName } from '../labels';
 import type { CurrentCall } from '../session/currentCall';
-import { getStatusText } from './callStatus';
+import { getStatusText, hasJoinedCall } from './callStatus';
 import { CallTimer } from './CallTimer';
 
 /** Who is on the call, its state and its timer. */
 export function CallIdentity({ current, isCompact }: { current: CurrentCall; isCompact: boolean }) {
-  const { party, call, phase, outcome } = current;
+  const { party, call, phase, notice, outcome } = current;
   const status = getStatusText(current);
+  const noticeColor = status === notice ? 'accentWarning' : 'textSecondary';
   const isSpaceLimited = useIsSpaceLimited();
-  const hasAvatar = !isCompact && (!isSpaceLimited || phase === 'incoming' || phase === 'ended');
+  const hasAvatar = !isCompact && (!isSpaceLimited || !hasJoinedCall(current));
   return (
     <HeaderTextGroup style={[styles.identity, hasAvatar && styles.spaced]}>
       {hasAvatar && <Avatar name={party.name} size={96} />}
@@ -29,7 +30,7 @@ export function CallIdentity({ current, isCompact }: { current: CurrentCall; isC
         </CompactText>
         <Row justify="center" aria-live="polite">
           {status && (
-            <Text color={outcome?.isFailure ? 'accentDanger' : 'textSecondary'} align="center">
+            <Text color={outcome?.isFailure ? 'accentDanger' : noticeColor} align="center">
               {status}
             </Text>
           )}

@@ -4,15 +4,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  cancelCallTransfer,
-  cancelMoveToCell,
-  completeCallTransfer,
-  type CallResponse,
-  type CallTransferResponse,
-} from '@/api/generated';
+import { completeCallTransfer, type CallResponse } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
 import { Card, Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -24,79 +17,52 @@ import { useCallRequest } from './useCallRequest';
 /** The transfer or the move to the cell that is in progress. */
 export function CallProgress({ call: { id, transfer, cellLeg } }: { call: CallResponse }) {
   const userId = useCurrentUserId();
-  if (cellLeg?.status === 'ringing') return <CellProgress callId={id} />;
-  if (!transfer) return null;
-  if (transfer.fromUserId === userId) return <TransferProgress callId={id} transfer={transfer} />;
-  return (
-    <Progress
-      icon={PhoneForwarded}
-      title={`Talking with ${transfer.fromName}`}
-      description="The client is on hold until the transfer is completed."
-    />
-  );
-}
-
-function CellProgress({ callId }: { callId: string }) {
-  const cancellation = useCallRequest(() => cancelMoveToCell({ path: { call_id: callId } }));
-  return (
-    <Progress
-      icon={Smartphone}
-      title="Ringing your cell…"
-      description="Answer it and press 1. You stay connected here until then."
-    >
-      <Button
-        label="Cancel"
-        variant="secondary"
-        isBusy={cancellation.isPending}
-        onPress={() => cancellation.mutate()}
+  const completion = useCallRequest(() => completeCallTransfer({ path: { call_id: id } }));
+  if (cellLeg?.status === 'ringing') {
+    return (
+      <ProgressCard
+        icon={Smartphone}
+        title="Ringing your cell…"
+        description="Answer it and press 1. You stay connected here until then."
       />
-    </Progress>
-  );
-}
-
-interface TransferProgressProps {
-  callId: string;
-  transfer: CallTransferResponse;
-}
-
-function TransferProgress({ callId, transfer }: TransferProgressProps) {
-  const path = { call_id: callId };
-  const cancellation = useCallRequest(() => cancelCallTransfer({ path }));
-  const completion = useCallRequest(() => completeCallTransfer({ path }));
+    );
+  }
+  if (!transfer) return null;
+  if (transfer.fromUserId !== userId) {
+    return (
+      <ProgressCard
+        icon={PhoneForwarded}
+        title={`Talking with ${transfer.fromName}`}
+        description="The client is on hold until the transfer is completed."
+      />
+    );
+  }
   const isConsulting = transfer.status !== 'ringing';
   return (
-    <Progress
+    <ProgressCard
       icon={PhoneForwarded}
       title={isConsulting ? `Talking with ${transfer.toName}` : `Ringing ${transfer.toName}…`}
       description="The client is on hold and can’t hear you."
     >
-      <Button
-        label="Cancel"
-        aria-label="Cancel transfer"
-        variant="secondary"
-        isBusy={cancellation.isPending}
-        onPress={() => cancellation.mutate()}
-      />
       {isConsulting && (
         <Button
-          label="Complete"
-          aria-label="Complete transfer"
+          label="Complete transfer"
           isBusy={completion.isPending}
           onPress={() => completion.mutate()}
         />
       )}
-    </Progress>
+    </ProgressCard>
   );
 }
 
-interface ProgressProps {
+interface ProgressCardProps {
   icon: LucideIcon;
   title: string;
   description: string;
   children?: ReactNode;
 }
 
-function Progress({ icon, title, description, children }: ProgressProps) {
+function ProgressCard({ icon, title, description, children }: ProgressCardProps) {
   return (
     <Card style={styles.card}>
       <View role="alert" style={styles.summary}>
@@ -108,7 +74,7 @@ function Progress({ icon, title, description, children }: ProgressProps) {
           </Text>
         </Column>
       </View>
-      {children && <ButtonRow>{children}</ButtonRow>}
+      {children}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { HeaderTextGroup, Text } from '@/components/ui/Text';
 import { MIN_TARGET_SIZE, spacing, type ColorName } from '@/theme/tokens';
 import { ColorSchemeContext, useColors } from '@/theme/useColors';
 
@@ -36,30 +36,28 @@ export function ReturnToCallBar({ current, onPress }: { current: CurrentCall; on
       role="button"
       aria-label={`Return to call with ${name}${status ? `, ${status}` : ''}`}
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.bar,
-        { backgroundColor, paddingTop: top, minHeight: top + MIN_TARGET_SIZE },
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [{ backgroundColor, paddingTop: top }, pressed && styles.pressed]}
     >
       <StatusBar style={scheme === 'dark' ? 'dark' : 'light'} />
-      <Icon icon={hasEnded ? PhoneOff : liveIcon} size={17} color="textInverse" />
-      <Text
-        variant="secondary"
-        font="semibold"
-        color="textInverse"
-        numberOfLines={1}
-        style={styles.name}
-      >
-        {name}
-      </Text>
-      {status ? (
-        <Text variant="secondary" color="textInverse" align="right" style={styles.status}>
-          {status}
+      <HeaderTextGroup style={styles.bar}>
+        <Icon icon={hasEnded ? PhoneOff : liveIcon} size={17} color="textInverse" />
+        <Text
+          variant="secondary"
+          font="semibold"
+          color="textInverse"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
         </Text>
-      ) : (
-        <CallTimer current={current} variant="secondary" color="textInverse" />
-      )}
+        {status ? (
+          <Text variant="secondary" color="textInverse" align="right" style={styles.status}>
+            {status}
+          </Text>
+        ) : (
+          <CallTimer current={current} variant="secondary" color="textInverse" />
+        )}
+      </HeaderTextGroup>
     </Pressable>
   );
 }
@@ -69,7 +67,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
   },
   pressed: { opacity: 0.85 },
   name: { flex: 1 },

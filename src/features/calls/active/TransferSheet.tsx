@@ -13,7 +13,7 @@ import {
 } from '@/api/generated';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge, StatusLabel } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -21,9 +21,9 @@ import { EmptyState } from '@/components/ui/placeholders';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { FieldError } from '@/components/ui/TextField';
-import { PRESENCE_STATUSES } from '@/features/account/presence';
 import { teammatesQuery, useCurrentUserId } from '@/features/account/queries';
 import { listActiveColleagues } from '@/features/team/directory';
+import { TeammateStatus } from '@/features/team/TeammateStatus';
 import { spacing } from '@/theme/tokens';
 
 import { useCallRequest } from './useCallRequest';
@@ -85,7 +85,8 @@ function TeammateList({ teammates, onSelect }: TeammateListProps) {
   // Ordered by name and not by presence, so that a row does not move under the user's finger.
   return (
     <View style={styles.list}>
-      {teammates.map(({ id, name, presence }) => {
+      {teammates.map((teammate) => {
+        const { id, name, presence } = teammate;
         const isUnreachable = UNREACHABLE_PRESENCES.includes(presence);
         return (
           <ListRow
@@ -94,7 +95,7 @@ function TeammateList({ teammates, onSelect }: TeammateListProps) {
             title={name}
             footer={
               <>
-                <StatusLabel {...PRESENCE_STATUSES[presence]} />
+                <TeammateStatus teammate={teammate} />
                 {isUnreachable && <Badge label="Can’t take a transfer" />}
               </>
             }
@@ -127,10 +128,7 @@ function TransferKinds({ callId, teammate, onStarted }: TransferKindsProps) {
   return (
     <>
       <Section>
-        <SectionRow
-          label={teammate.name}
-          value={<StatusLabel {...PRESENCE_STATUSES[teammate.presence]} />}
-        />
+        <SectionRow label={teammate.name} value={<TeammateStatus teammate={teammate} />} />
       </Section>
       <Section>
         <SectionRow

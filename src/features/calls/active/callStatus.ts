@@ -4,16 +4,23 @@ import { formatPlaybackTime } from '@/components/common/media/format';
 import type { CurrentCall } from '../session/currentCall';
 
 /** Returns the call's state in words, or undefined while the two parties simply talk. */
-export function getStatusText({ phase, call, outcome }: CurrentCall): string | undefined {
+export function getStatusText(current: CurrentCall): string | undefined {
+  const { phase, call, notice, outcome } = current;
   if (phase === 'ended') return outcome?.title;
   if (phase === 'incoming') return getIncomingText(call);
   if (phase === 'connecting') return 'Connecting…';
   if (phase === 'reconnecting') return 'Reconnecting…';
   if (phase === 'disconnected') return 'Call interrupted';
+  if (notice && !hasPendingHandoff(current)) return notice;
   if (call?.state === 'ringing') return 'Ringing…';
   if (call?.isHeldByOtherParty) return 'You’re on hold';
   if (call?.state === 'on_hold' || call?.state === 'transferring') return 'On hold';
   return undefined;
+}
+
+/** Returns whether this device has the call's audio, or is connecting it. */
+export function hasJoinedCall({ phase }: CurrentCall): boolean {
+  return phase === 'connecting' || phase === 'connected' || phase === 'reconnecting';
 }
 
 /** Returns whether the server accepts hold, record, digits, transfer and Move to cell. */

@@ -100,12 +100,19 @@ describe('an outgoing call', () => {
     expect(systemCalls.reportConnected).toHaveBeenCalled();
   });
 
-  test('that the server refuses shows its reason and releases the microphone', async () => {
+  test('that the server refuses shows its reason', async () => {
     server.on('POST /calls', () => buildErrorResponse(409, 'Finish your current call first.'));
 
     await placeCall();
 
     expect(getCurrent().outcome.description).toBe('Finish your current call first.');
+  });
+
+  test('that the server refuses releases the microphone', async () => {
+    server.on('POST /calls', () => buildErrorResponse(409, 'Finish your current call first.'));
+
+    await placeCall();
+
     expect(callAudio.connections[0].isClosed).toBe(true);
   });
 
@@ -251,6 +258,11 @@ describe('a connected call', () => {
     await changeCall({ movedToCell: true, ownLeg: buildCallLeg({ kind: 'phone' }) });
 
     expect(callAudio.connections[0].isClosed).toBe(true);
+  });
+
+  test('is not hung up when it has moved to the cell', async () => {
+    await changeCall({ movedToCell: true, ownLeg: buildCallLeg({ kind: 'phone' }) });
+
     expect(countRequests('POST /calls/:id/hang-up')).toBe(0);
   });
 

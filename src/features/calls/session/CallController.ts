@@ -24,12 +24,13 @@ import { leaveCall } from './leaveCall';
 import { CALL_ENDED, CONNECTION_LOST, describeFailedHandoff, findOutcome } from './outcomes';
 
 const OUTCOME_DURATION_MS = 1500;
+const NOTICE_DURATION_MS = 10_000;
 
 interface CallControllerOptions {
   services: Pick<Services, 'callAudio' | 'systemCalls'>;
   queryClient: QueryClient;
   showCallScreen(): void;
-  showError(message: string): void;
+  showError(error: unknown): void;
 }
 
 interface ConnectionPlan {
@@ -41,6 +42,7 @@ interface ConnectionPlan {
 export class CallController {
   private audio?: AudioSession;
   private dismissTimer?: ReturnType<typeof setTimeout>;
+  private noticeTimer?: ReturnType<typeof setTimeout>;
   private pendingDigits: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly options: CallControllerOptions) {}
@@ -138,7 +140,7 @@ export class CallController {
   sendDigits(callId: string, digits: string): void {
     this.pendingDigits = this.pendingDigits
       .then(() => api.sendCallDigits({ path: { call_id: callId }, body: { digits } }))
-      .catch((error: unknown) => this.reportError(error));
+      .catch(this.options.showError);
   }
 
   private async connectCall(
@@ -207,7 +209,7 @@ export class CallController {
       this.reportIfConnected();
       this.sendMuteState();
       const failure = ongoing.call && describeFailedHandoff(ongoing.call, call);
-      if (failure) this.options.showError(failure);
+      if (failure) this.showNotice(failure);
     }
   }
 
@@ -222,8 +224,7 @@ export class CallController {
     if (event.type === 'answered') this.joinCall();
     if (event.type === 'ended') this.hangUp();
     if (event.type === 'muted') this.setMuted(event.isOn);
-    if (event.type === 'held')
-      this.setHeld(event.callId, event.isOn).catch((error: unknown) => this.reportError(error));
+    if (event.type === 'held') this.setHeld(event.callId, event.isOn).catch(this.options.showError);
     if (event.type === 'digits') this.sendDigits(event.callId, event.digits);
   }
 
@@ -249,6 +250,7 @@ export class CallController {
   private endCall(outcome: CallOutcome | null, reason: SystemEndReason): void {
     const ongoing = getOngoingCall();
     if (!ongoing) return;
+    clearTimeout(this.noticeTimer);
     this.audio?.close();
     this.audio = undefined;
     setIsCallInProgress(false);
@@ -275,13 +277,15 @@ export class CallController {
       (error: unknown) => {
         if (ongoing.isMuted || getOngoingCall()?.id !== ongoing.id) return;
         this.setMuted(true);
-        this.reportError(error);
+        this.options.showError(error);
       },
     );
   }
 
-  private reportError(error: unknown): void {
-    this.options.showError(getErrorMessage(error));
+  private showNotice(notice: string): void {
+    clearTimeout(this.noticeTimer);
+    this.updateCall({ notice });
+    this.noticeTimer = setTimeout(() => this.updateCall({ notice: undefined }), NOTICE_DURATION_MS);
   }
 
   private updateCall(changes: Partial<CurrentCall>): void {

@@ -22,6 +22,8 @@ export interface CurrentCall {
   call: CallResponse | null;
   isMuted: boolean;
   isSpeakerOn: boolean;
+  /** Set for a few seconds after a transfer or a move to the cell has failed. */
+  notice?: string;
   /** Set in the `ended` phase. */
   outcome?: CallOutcome;
 }
