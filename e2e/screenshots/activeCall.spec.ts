@@ -1,14 +1,18 @@
+import { randomUUID } from 'node:crypto';
+
 import { callSimulator, CLIENT_PHONE, createFirm } from '../support/api';
 import {
   answerCall,
   connectCall,
   dialNumber,
+  freezeClock,
   ringMember,
   verifyCellNumber,
 } from '../support/calls';
 import { createContact } from '../support/contacts';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 import { captureScreen, captureSheet, LONG_NAME } from './capture';
+import { disableLongTimers } from './timers';
 
 test('incoming and active call', async ({ page, advisor }) => {
   await createContact(advisor, { name: 'Priya Nair', phone: CLIENT_PHONE });
@@ -34,6 +38,12 @@ test('incoming and active call', async ({ page, advisor }) => {
   await captureScreen(page, 'call-keypad');
   await getButton(page, 'Minimize call').click();
   await captureScreen(page, 'call-return-bar');
+
+  await getButton(page, 'Dialer').click();
+  await disableLongTimers(page);
+  await getButton(page, /Priya Nair.*555-0134/).click();
+  await expect(getText(page, 'End your current call first.')).toBeVisible();
+  await captureScreen(page, 'dialer-during-call');
 });
 
 test('outgoing call with a long name', async ({ page, advisor }) => {
@@ -81,6 +91,25 @@ test('transfer', async ({ page }) => {
   await teammate.callApi('POST', `/calls/${callId}/answer`, { offerSdp: 'v=0' });
   await expect(getButton(page, 'Complete transfer')).toBeVisible();
   await captureScreen(page, 'call-transfer-consulting');
+});
+
+test('transfer from a teammate', async ({ page }) => {
+  const [advisor, teammate] = await createFirm(['Alex Morgan', 'Jordan Park']);
+  await createContact(teammate, { name: 'Margaret Okafor', phone: CLIENT_PHONE });
+  await openApp(page, advisor, '/calls');
+  await freezeClock();
+  const callId = randomUUID();
+  await teammate.callApi('POST', '/calls', { id: callId, phone: CLIENT_PHONE, offerSdp: 'v=0' });
+  await callSimulator('POST', '/calls/client-answers', { callId });
+  await teammate.callApi('PUT', `/calls/${callId}/record`, { isOn: true });
+  const transfer = { teammateId: advisor.id, kind: 'warm' };
+  await teammate.callApi('POST', `/calls/${callId}/transfer`, transfer);
+  await expect(getButton(page, 'Answer')).toBeVisible();
+  await captureScreen(page, 'call-transfer-incoming');
+
+  await answerCall(page);
+  await expect(getText(page, 'Talking with Jordan Park')).toBeVisible();
+  await captureScreen(page, 'call-transfer-receiving');
 });
 
 test('busy line', async ({ page, advisor }) => {

@@ -1,6 +1,7 @@
 import { callSimulator } from '../support/api';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 import { captureScreen, captureSheet, openSeededApp } from './capture';
+import { disableLongTimers } from './timers';
 
 test.afterEach(() => callSimulator('PUT', '/calendar-service', {}));
 
@@ -57,4 +58,12 @@ test('calendar that is not connected, and then fails to sync', async ({ page, ad
   await getButton(page, 'Check connection').click();
   await expect(getButton(page, 'Sync now')).toBeVisible();
   await captureScreen(page, 'calendar-settings');
+  await getButton(page, 'Disconnect calendar').click();
+  await captureSheet(page, 'calendar-disconnect');
+
+  await callSimulator('PUT', '/calendar-service', {});
+  await disableLongTimers(page);
+  await getButton(page, 'Sync now').click();
+  await expect(getText(page, 'Calendar is up to date')).toBeVisible();
+  await captureScreen(page, 'calendar-synced');
 });

@@ -1,8 +1,9 @@
-import { advanceClock, callSimulator, createFirm } from '../support/api';
-import { connectCall, verifyCellNumber } from '../support/calls';
+import { advanceClock, callSimulator, CLIENT_PHONE, createFirm } from '../support/api';
+import { allowMicrophone, connectCall, freezeClock, verifyCellNumber } from '../support/calls';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 import { makeRecordedCall, waitForSummaryStatus } from '../support/summaries';
 import { captureScreen } from './capture';
+import { disableLongTimers } from './timers';
 
 test.afterEach(() => callSimulator('PUT', '/model-servers', {}));
 
@@ -15,12 +16,44 @@ test('reconnecting call', async ({ page, advisor }) => {
   await captureScreen(page, 'call-reconnecting');
 });
 
+test('call that outlived the app', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/dialer');
+  const callId = await connectCall(page, advisor);
+  await openApp(page, advisor, '/calls');
+  await callSimulator('POST', '/calls/app-loses-connection', { callId });
+  await expect(getText(page, 'Call interrupted')).toBeVisible();
+  await captureScreen(page, 'call-interrupted-bar');
+
+  await getButton(page, /^Return to call/).click();
+  await expect(getButton(page, 'Rejoin')).toBeVisible();
+  await captureScreen(page, 'call-interrupted');
+});
+
+test('call that could not be placed', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/dialer');
+  await allowMicrophone(page);
+  await page.route(`${process.env.E2E_API_URL}/calls`, (route) => route.abort());
+  await page.getByRole('textbox', { name: 'Phone number' }).fill(CLIENT_PHONE);
+  await getButton(page, 'Call').click();
+  await expect(getText(page, 'Call failed')).toBeVisible();
+  await captureScreen(page, 'call-failed');
+});
+
+test('recording that could not be loaded', async ({ page, advisor }) => {
+  const callId = await makeRecordedCall(advisor);
+  await page.route(`${process.env.E2E_API_URL}/calls/${callId}/*`, (route) => route.abort());
+  await openApp(page, advisor, `/calls/${callId}`);
+  await expect(getText(page, 'Couldn’t load the recording')).toBeVisible();
+  await captureScreen(page, 'call-detail-error');
+});
+
 test('cell that did not answer', async ({ page, advisor }) => {
   await verifyCellNumber(advisor);
   await openApp(page, advisor, '/dialer');
   await connectCall(page, advisor);
   await getButton(page, 'Move to cell').click();
   await expect(getText(page, 'Ringing your cell…')).toBeVisible();
+  await disableLongTimers(page);
   await advanceClock(1);
   await expect(page.getByText('Your cell didn’t answer')).toBeVisible();
   await captureScreen(page, 'call-cell-failed');
@@ -34,6 +67,7 @@ test('declined transfer', async ({ page }) => {
   await getButton(page, /Jordan Park/).click();
   await getButton(page, /Warm transfer/).click();
   await expect(getButton(page, /^Cancel/)).toBeVisible();
+  await disableLongTimers(page);
   await teammate.callApi('POST', `/calls/${callId}/decline`);
   await expect(page.getByText('Jordan Park didn’t take the call')).toBeVisible();
   await captureScreen(page, 'call-transfer-declined');
@@ -41,7 +75,10 @@ test('declined transfer', async ({ page }) => {
 
 test('call that could not be transcribed', async ({ page, advisor }) => {
   await callSimulator('PUT', '/model-servers', { isTranscriptionFailing: true });
+  await freezeClock();
   await openApp(page, advisor, `/calls/${await makeRecordedCall(advisor)}`);
+  await expect(page.getByRole('progressbar', { name: /^Transcribing/ })).toBeVisible();
+  await captureScreen(page, 'transcript-generating');
 
   // Each jump passes the delay before the next attempt.
   await expect(async () => {

@@ -1,4 +1,5 @@
 import { advanceClock, callSimulator } from '../support/api';
+import { ringMember, waitForRecordingMode } from '../support/calls';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 import {
   connectCrm,
@@ -7,6 +8,7 @@ import {
   waitForSummaryStatus,
 } from '../support/summaries';
 import { captureScreen, captureSheet, openSeededApp } from './capture';
+import { disableLongTimers } from './timers';
 
 test.afterEach(async () => {
   await callSimulator('PUT', '/model-servers', {});
@@ -27,6 +29,11 @@ test('draft summary', async ({ page }) => {
 
   await getButton(page, 'Edit').click();
   await captureScreen(page, 'summary-edit');
+  await page.getByRole('textbox', { name: 'Summary' }).clear();
+  await getButton(page, 'Save draft').click();
+  await captureScreen(page, 'summary-edit-invalid');
+  await getButton(page, 'Cancel').click();
+  await captureSheet(page, 'summary-edit-discard');
 });
 
 test('shared summary and transcript', async ({ page }) => {
@@ -36,6 +43,8 @@ test('shared summary and transcript', async ({ page }) => {
   await getButton(page, 'Pause').click();
   await expect(getButton(page, /current line.*reduce risk/)).toBeVisible();
   await captureScreen(page, 'summary-shared');
+  await getButton(page, 'Share elsewhere').click();
+  await captureSheet(page, 'summary-share-elsewhere');
 });
 
 test('note that the CRM refused', async ({ page, advisor }) => {
@@ -79,6 +88,37 @@ test('receptionist messages', async ({ page }) => {
   await getButton(page, /Helen Brandt/).click();
   await expect(getButton(page, /^Receptionist, 0:00/)).toBeVisible();
   await captureScreen(page, 'receptionist-detail');
+});
+
+test('callers who left no message', async ({ page, advisor }) => {
+  for (const phone of ['+12125550171', '+12125550172', '+12125550173']) {
+    const callId = await ringMember(advisor, phone);
+    await advisor.callApi('POST', `/calls/${callId}/decline`);
+    await waitForRecordingMode(callId, 'receptionist');
+    await callSimulator('POST', '/calls/client-hangs-up', { callId });
+  }
+  await openApp(page, advisor, '/calls');
+  await expect(getText(page, 'Hung up without leaving a message.')).toHaveCount(2);
+  await expect(getButton(page, 'See more messages')).toBeAttached();
+  await captureScreen(page, 'receptionist-hung-up');
+
+  await disableLongTimers(page);
+  await getButton(page, 'Mark handled').first().click();
+  await expect(page.getByText(/^Marked handled/)).toBeVisible();
+  await captureScreen(page, 'receptionist-handled');
+});
+
+test('receptionist settings without model servers', async ({ page, advisor }) => {
+  const settings = await advisor.callApi('GET', '/admin/receptionist');
+  const json = { ...settings, isSpeechConnected: false, isTranscriptionConnected: false };
+  await page.route(`${process.env.E2E_API_URL}/admin/receptionist`, (route) =>
+    route.fulfill({ json }),
+  );
+  await openApp(page, advisor, '/admin/receptionist');
+  await page.getByRole('textbox', { name: 'Greeting' }).fill('Hello {first_name}');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText(/can go in braces/)).toBeVisible();
+  await captureScreen(page, 'admin-receptionist-not-connected');
 });
 
 test('receptionist settings', async ({ page, advisor }) => {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { callSimulator, CLIENT_PHONE } from '../support/api';
+import { verifyCellNumber } from '../support/calls';
 import { createContact } from '../support/contacts';
 import { expect, getButton, getText, longPress, openApp, test } from '../support/fixtures';
 import { captureScreen, captureSheet, LONG_NAME, openSeededApp } from './capture';
+import { disableLongTimers } from './timers';
 
 test('call history and detail', async ({ page }) => {
   await openSeededApp(page, '/calls');
@@ -18,6 +20,17 @@ test('call history and detail', async ({ page }) => {
   await captureScreen(page, 'call-detail');
 });
 
+test('call detail offline', async ({ page }) => {
+  await openSeededApp(page, '/calls');
+  const row = getButton(page, /Summary draft/);
+  await expect(row).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(getText(page, 'Offline')).toBeVisible();
+  await row.click();
+  await expect(getText(page, 'The recording needs a connection')).toBeVisible();
+  await captureScreen(page, 'call-detail-offline');
+});
+
 test('empty call history', async ({ page, advisor }) => {
   await openApp(page, advisor, '/calls');
   await expect(getText(page, 'No calls yet')).toBeVisible();
@@ -25,6 +38,9 @@ test('empty call history', async ({ page, advisor }) => {
   await page.getByRole('radio', { name: 'Messages' }).click();
   await expect(getText(page, 'No messages')).toBeVisible();
   await captureScreen(page, 'receptionist-empty');
+  await page.getByRole('radio', { name: 'To review' }).click();
+  await expect(getText(page, 'No summaries to review')).toBeVisible();
+  await captureScreen(page, 'calls-filter-empty');
 });
 
 test('unrecorded call with a long name', async ({ page, advisor }) => {
@@ -61,4 +77,17 @@ test('call in a conversation', async ({ page }) => {
   await getText(page, 'Margaret Okafor').click();
   await expect(getButton(page, /^Call: Outgoing/)).toBeAttached();
   await captureScreen(page, 'conversation-call');
+});
+
+test('removing the cell number', async ({ page, advisor }) => {
+  await verifyCellNumber(advisor);
+  await openApp(page, advisor, '/settings/cell-number');
+  await getButton(page, 'Remove number').click();
+  await captureSheet(page, 'cell-number-remove');
+
+  await getButton(page, 'Remove number').click();
+  await disableLongTimers(page);
+  await getButton(page, 'Remove').click();
+  await expect(getText(page, 'Cell number removed')).toBeVisible();
+  await captureScreen(page, 'cell-number-removed');
 });

@@ -5,6 +5,7 @@ import { createChat, sendChatMessage } from '../support/chats';
 import {
   expect,
   getButton,
+  getMessageField,
   getText,
   longPress,
   openApp,
@@ -69,13 +70,57 @@ test('long names and messages', async ({ page }) => {
   await page.context().setOffline(true);
   await sendMessage(page, 'Expect them by noon.');
   await captureScreen(page, 'team-chat-offline');
+  await getMessageField(page).fill('One more thing');
+  await getButton(page, 'Back').click();
+  await expect(getText(page, 'Waiting to send')).toBeVisible();
+  await captureScreen(page, 'team-unsent');
+});
+
+test('new chat, and deleting a message', async ({ page }) => {
+  const [advisor, teammate] = await createFirm(['Alex Morgan', 'Jordan Park']);
+  const chat = await createChat(advisor, 'channel', 'operations', [teammate]);
+  await openApp(page, advisor, `/chats/${chat.id}`);
+  await expect(getText(page, 'No messages yet')).toBeVisible();
+  await captureScreen(page, 'team-chat-empty');
+
+  await sendChatMessage(advisor, chat, 'Wrong channel');
+  await longPress(getText(page, 'Wrong channel'));
+  await captureScreen(page, 'team-own-message-menu');
+  await getButton(page, 'Delete').click();
+  await expect(getButton(page, 'Delete message')).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'team-message-delete');
+  await getButton(page, 'Delete message').click();
+
+  const root = await sendChatMessage(teammate, chat, 'Who covers the phones on Friday?');
+  await longPress(getText(page, root.body));
+  await getButton(page, 'Reply in thread').click();
+  await expect(getText(page, 'No replies yet')).toBeVisible();
+  await getMessageField(page).fill('I can take');
+  await captureScreen(page, 'team-thread-empty');
+  await getButton(page, 'Back').click();
+  await sendChatMessage(teammate, chat, 'Only the morning is open.', root.id);
+  await expect(getButton(page, 'Jordan replied in a thread')).toBeVisible();
+  await captureScreen(page, 'team-chat-new-reply');
+});
+
+test('direct message with a deactivated teammate', async ({ page }) => {
+  const [advisor, teammate] = await createFirm(['Alex Morgan', 'Jordan Park']);
+  const chat = await createChat(advisor, 'dm', null, [teammate]);
+  await sendChatMessage(teammate, chat, 'My handover notes are in the CRM.');
+  const deactivation = { successorId: advisor.id };
+  await advisor.callApi('POST', `/admin/members/${teammate.id}/deactivate`, deactivation);
+  await openApp(page, advisor, `/chats/${chat.id}`);
+  await expect(getText(page, 'My handover notes are in the CRM.')).toBeVisible();
+  await captureScreen(page, 'team-chat-deactivated');
+  await getButton(page, 'Chat details').click();
+  await captureScreen(page, 'team-direct-details');
 });
 
 test('team thread', async ({ page }) => {
   await openClientServiceChannel(page);
   await getButton(page, /^2 replies/).click();
   await expect(getText(page, 'Does that affect the Becker transfer?')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Message', exact: true }).pressSequentially('Thanks @r');
+  await getMessageField(page).pressSequentially('Thanks @r');
   await expect(getButton(page, 'Mention Renee Dubois')).toBeVisible();
   await captureScreen(page, 'team-thread');
 });
@@ -89,7 +134,10 @@ test('chat details', async ({ page }) => {
   await getButton(page, 'Rename').click();
   await captureSheet(page, 'team-rename');
   await getButton(page, /^Marcus Chen/).click();
-  await captureSheet(page, 'team-member-menu');
+  await captureScreen(page, 'team-member-menu');
+  await getButton(page, 'Remove from group').click();
+  await expect(getButton(page, 'Remove')).toBeVisible();
+  await captureSheet(page, 'team-member-remove');
   await getButton(page, 'Leave group').click();
   await captureSheet(page, 'team-leave');
   await getButton(page, 'Add members').click();
@@ -114,4 +162,7 @@ test('channels', async ({ page }) => {
   await openSeededApp(page, '/chats/channels');
   await expect(getText(page, 'operations')).toBeVisible();
   await captureScreen(page, 'team-channels');
+  await page.getByRole('searchbox').fill('tax');
+  await expect(getText(page, 'No matching channels')).toBeVisible();
+  await captureScreen(page, 'team-channels-no-match');
 });
