@@ -39,36 +39,34 @@ export function TeammateBar({
 
   return (
     <View>
-      <View style={styles.bar}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
-          {onShowToday && <Chip label="Today" onPress={onShowToday} />}
-          {teammates.length > 0 && (
-            <Chip
-              icon={Plus}
-              label="Teammate"
-              aria-label="Add teammate"
-              onPress={() =>
-                pickTeammates({ teammates, initialIds: selectedIds, onChange: onChangeSelection })
-              }
-            />
-          )}
-          {selectedTeammates.map(({ id, name }) => (
-            <Chip
-              key={id}
-              icon={X}
-              label={name}
-              aria-label={`Remove ${name}`}
-              isSelected
-              onPress={() => onChangeSelection(toggleSelection(selectedIds, id))}
-            />
-          ))}
-        </ScrollView>
-        {canSync && <SyncButton />}
-      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {onShowToday && <Chip label="Today" onPress={onShowToday} />}
+        {teammates.length > 0 && (
+          <Chip
+            icon={Plus}
+            label="Teammate"
+            aria-label="Add teammate"
+            onPress={() =>
+              pickTeammates({ teammates, initialIds: selectedIds, onChange: onChangeSelection })
+            }
+          />
+        )}
+        {selectedTeammates.map(({ id, name }) => (
+          <Chip
+            key={id}
+            icon={X}
+            label={name}
+            aria-label={`Remove ${name}`}
+            isSelected
+            onPress={() => onChangeSelection(toggleSelection(selectedIds, id))}
+          />
+        ))}
+        <View style={styles.sync}>{canSync && <SyncButton />}</View>
+      </ScrollView>
       {freeTime && <FreeTimeLabel {...freeTime} onShowTime={onShowTime} />}
     </View>
   );
@@ -98,7 +96,7 @@ function FreeTimeLabel({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
-  chips: { gap: spacing.sm, paddingLeft: spacing.lg },
+  chips: { flexGrow: 1, gap: spacing.sm, paddingLeft: spacing.lg, paddingBottom: spacing.xs },
+  sync: { marginLeft: 'auto', justifyContent: 'center' },
   freeTime: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -61,7 +61,13 @@ export function MessageCard({ message, onOpen }: MessageCardProps) {
         <Touchable onPress={onOpen}>
           <Column gap="sm">
             <MessageFields message={message} />
-            <StatusLabel icon={CirclePlay} label="Recording and transcript" color="accentInfo" />
+            {message.status !== 'empty' && (
+              <StatusLabel
+                icon={CirclePlay}
+                label={message.status === 'audio_only' ? 'Recording' : 'Recording and transcript'}
+                color="accentInfo"
+              />
+            )}
           </Column>
         </Touchable>
       ) : (
@@ -92,6 +98,8 @@ export function MessageCard({ message, onOpen }: MessageCardProps) {
 function MessageFields({ message }: { message: ReceptionistMessageResponse }) {
   const { callerName, callerNumber, callbackNumber, urgency, status } = message;
   const missingReason = MISSING_REASONS[status];
+  // Without a name, the card's title is already the caller's number.
+  const titleNumber = callerName ? null : callerNumber;
   return (
     <Column gap="sm">
       <Row>
@@ -112,8 +120,10 @@ function MessageFields({ message }: { message: ReceptionistMessageResponse }) {
         <Text variant="secondary" color={missingReason ? 'textSecondary' : 'textPrimary'}>
           {missingReason ?? message.reason}
         </Text>
-        {callbackNumber && <LabeledNumber label="Call back on" phone={callbackNumber} />}
-        {callerNumber && callerNumber !== callbackNumber && (
+        {callbackNumber && callbackNumber !== titleNumber && (
+          <LabeledNumber label="Call back on" phone={callbackNumber} />
+        )}
+        {callerNumber && !titleNumber && callerNumber !== callbackNumber && (
           <LabeledNumber label="Called from" phone={callerNumber} />
         )}
       </Column>

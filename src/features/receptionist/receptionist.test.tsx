@@ -37,6 +37,15 @@ describe('a receptionist message', () => {
     expect(server.listRequests('POST /calls')[0].body.phone).toBe(message.callbackNumber);
   });
 
+  test('offers no recording if the caller said nothing', async () => {
+    server.on('GET /receptionist-messages', () => buildPage([{ ...message, status: 'empty' }]));
+
+    await renderApp(server, { path: '/calls' });
+
+    await screen.findByText('Hung up without leaving a message.');
+    expect(screen.queryByText(/^Recording/)).toBeNull();
+  });
+
   test('leaves the top of Calls once it is handled', async () => {
     const handledMessage = { ...message, handled: true, version: 2 };
     server.on('PUT /receptionist-messages/:id/handled', () => handledMessage);

@@ -45,9 +45,7 @@ export function DestinationPicker({ summary, clientName, onShare }: DestinationP
             {...DESTINATION_LABELS[destination]}
             description={
               unavailableReason ??
-              (destination === 'crm'
-                ? `Filed under ${clientName}`
-                : `Sent to ${clientName} in your conversation`)
+              (destination === 'crm' ? `Files it under ${clientName}` : `Sends it to ${clientName}`)
             }
             isSelected={selection.includes(destination)}
             disabled={unavailableReason !== null}

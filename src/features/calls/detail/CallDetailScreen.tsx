@@ -7,6 +7,7 @@ import { StackHeader } from '@/components/ui/headers';
 import { CallMessage } from '@/features/receptionist/messageLists';
 import { SummaryCard } from '@/features/summaries/SummaryCard';
 import { TranscriptSection } from '@/features/transcripts/TranscriptSection';
+import { useIsOffline } from '@/sync/connection';
 import { spacing } from '@/theme/tokens';
 
 import { createCallQuery } from '../queries';
@@ -17,6 +18,7 @@ import { RecordingCard, useRecordingPlayback } from './RecordingCard';
 export function CallDetailScreen({ callId }: { callId: string }) {
   const callQuery = useQuery(createCallQuery(useQueryClient(), callId));
   const playback = useRecordingPlayback(callId);
+  const isOffline = useIsOffline();
   const call = callQuery.data;
   if (!call) {
     return (
@@ -25,19 +27,18 @@ export function CallDetailScreen({ callId }: { callId: string }) {
       </ScrollScreen>
     );
   }
-  // The player does not scroll, so that Pause is in reach from any line of the transcript.
+  const recording = <RecordingCard call={call} playback={playback} />;
+  // A playable recording does not scroll, so that Pause is in reach from any transcript line.
+  const isPinned = call.recordingStatus === 'ready' && !isOffline;
   const header = (
     <>
       <CallDetailHeader call={call} />
-      {call.recordingStatus && (
-        <View style={styles.recording}>
-          <RecordingCard call={call} playback={playback} />
-        </View>
-      )}
+      {isPinned && <View style={styles.recording}>{recording}</View>}
     </>
   );
   return (
     <ScrollScreen header={header}>
+      {!isPinned && recording}
       <CallMessage call={call} />
       <SummaryCard call={call} />
       <TranscriptSection call={call} playback={playback} />
@@ -47,5 +48,5 @@ export function CallDetailScreen({ callId }: { callId: string }) {
 }
 
 const styles = StyleSheet.create({
-  recording: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  recording: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

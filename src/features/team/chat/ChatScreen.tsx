@@ -14,6 +14,7 @@ import { Chip } from '@/components/ui/Chips';
 import { StackHeader } from '@/components/ui/headers';
 import { CallButton } from '@/features/calls/CallButton';
 import { formatCount } from '@/lib/text';
+import { spacing } from '@/theme/tokens';
 
 import { findDirectTeammate, getChatTitle, getShortName, useDirectory } from '../directory';
 import { getThreadHref } from '../navigation';
@@ -89,4 +90,6 @@ function NewReplyNotice({ chat, seenSequence }: { chat: ChatResponse; seenSequen
   );
 }
 
-const styles = StyleSheet.create({ notice: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  notice: { alignItems: 'center', paddingHorizontal: spacing.md },
+});

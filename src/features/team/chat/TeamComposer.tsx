@@ -45,7 +45,7 @@ export function TeamComposer({ chat, rootId, autoFocus }: TeamComposerProps) {
     <MentionComposer
       chatId={chat.id}
       text={draft}
-      placeholder={isDeactivated ? 'This teammate is no longer on your team' : placeholder}
+      placeholder={isDeactivated ? `${audience} is no longer on your team` : placeholder}
       autoFocus={autoFocus && !isDeactivated}
       isDisabled={isDeactivated}
       isSendBlocked={isPreparing}

@@ -127,7 +127,7 @@ function MemberSection({ chat }: { chat: ChatResponse }) {
   async function confirmRemoval({ id, name }: TeammateResponse) {
     const isConfirmed = await confirmAction({
       title: `Remove ${name}?`,
-      message: `They stop receiving this ${chat.type}’s messages at once. What they wrote stays.`,
+      message: `They lose this ${chat.type} and its history at once. What they wrote stays.`,
       confirmLabel: 'Remove',
       isDestructive: true,
     });
