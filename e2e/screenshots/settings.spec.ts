@@ -1,6 +1,14 @@
 import { signInMember } from '../support/api';
 import { verifyCellNumber } from '../support/calls';
-import { expect, getButton, getText, openApp, test } from '../support/fixtures';
+import {
+  expect,
+  getButton,
+  getText,
+  openApp,
+  openNewConversation,
+  sendMessage,
+  test,
+} from '../support/fixtures';
 import { captureScreen, captureSheet, LONG_NAME, openSeededApp } from './capture';
 
 test('more and settings', async ({ page }) => {
@@ -62,6 +70,27 @@ test('cell number', async ({ page, advisor }) => {
   await getButton(page, 'Send code').click();
   await expect(getButton(page, 'Send a new code')).toBeVisible();
   await captureScreen(page, 'cell-number-code');
+});
+
+test('overlapping hours, with the time picker open', async ({ page, advisor }) => {
+  await openApp(page, advisor, '/admin/hours');
+  await getButton(page, /^Monday/).click();
+  await getButton(page, 'Add hours').click();
+  await getButton(page, 'Opens: 6:00 PM').click();
+  await page.getByLabel('Opens, time').fill('16:00');
+  await expect(getText(page, 'These hours overlap.')).toBeVisible();
+  await captureScreen(page, 'hours-overlap');
+});
+
+test('signing out with an unsent message', async ({ page, context, advisor }) => {
+  await openNewConversation(page, advisor);
+  await expect(getButton(page, 'Send')).toBeVisible();
+  await context.setOffline(true);
+  await sendMessage(page, 'See you Thursday');
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await getButton(page, 'Sign out').click();
+  await captureSheet(page, 'settings-sign-out-unsent');
 });
 
 test('app lock', async ({ page }) => {

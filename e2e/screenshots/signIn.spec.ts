@@ -23,3 +23,15 @@ test('sign in', async ({ page }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in-wrong-code');
 });
+
+test('unreachable server', async ({ page, context }) => {
+  await openApp(page, null);
+  await page.getByLabel('Work email').fill('alex@example.com');
+  await expect(getButton(page, 'Sign in with SSO')).toBeVisible();
+  await context.setOffline(true);
+  await getButton(page, 'Email me a code').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await getButton(page, 'Sign in with SSO').click();
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await captureScreen(page, 'sign-in-unreachable');
+});
