@@ -28,6 +28,7 @@ WHOLE_TEXT_KEYWORDS = {
         "opt out",
         "optout",
         "remove me",
+        "dont text",
     },
     Keyword.START: {"start", "unstop"},
     Keyword.HELP: {"help"},
@@ -66,7 +67,7 @@ def detect_keyword(body: str) -> Keyword | None:
 
 def _normalize_text(body: str) -> str:
     text = IGNORED_CHARACTER.sub("", unicodedata.normalize("NFKC", body).casefold())
-    return text.replace("do not", "dont").replace("txt", "text").strip()
+    return re.sub(r"\bdo\s+not\b", "dont", text).replace("txt", "text").strip()
 
 
 def _contains_opt_out(text: str) -> bool:
@@ -75,7 +76,7 @@ def _contains_opt_out(text: str) -> bool:
     has_standalone_keyword = any(map(STANDALONE_KEYWORD.fullmatch, sentences + clauses[:1]))
     if has_standalone_keyword and not TRANSACTION_WORDS.search(text):
         return True
-    return any(map(is_opt_out_request, sentences + clauses))
+    return any(is_opt_out_request(part, text) for part in sentences + clauses)
 
 
 def _split_text(text: str, separator: re.Pattern[str]) -> list[str]:

@@ -3,7 +3,11 @@ import re
 import pytest
 
 from ledgerline.modules.consent.keywords import Keyword, detect_keyword
-from ledgerline.modules.consent.phrases import EXCEPTION_PATTERNS, OPT_OUT_PATTERNS
+from ledgerline.modules.consent.phrases import (
+    AMBIGUOUS_PATTERNS,
+    EXCEPTION_PATTERNS,
+    OPT_OUT_PATTERNS,
+)
 
 
 @pytest.mark.parametrize(
@@ -34,6 +38,16 @@ from ledgerline.modules.consent.phrases import EXCEPTION_PATTERNS, OPT_OUT_PATTE
         *["You need to stop texting me", "I told you to stop texting me"],
         *["I need to stop these texts", "Enough with the texts!"],
         *["Tell your office to stop texting me", "How do I stop these texts?"],
+        *["I told you don't text me again", "I told you do not text me", "Do  not text me"],
+        *["Stop the texts from now on", "Stop the messages from coming to my phone"],
+        *["Stop the messages from this company", "Stop messages from Alex"],
+        *["Tell Alex to stop texting me", "Please get them to stop texting me"],
+        *["Stop texting me I have no more money", "I did say stop texting me"],
+        *["You won't stop texting me", "I wish you would stop spamming me"],
+        *["Can you cancel these texts?", "Cease all communication with me"],
+        *["I want no further communication", "Don't text anymore", "Delete this number"],
+        *["Not interested. I want to opt out", "Take me off the list"],
+        *["I moved my 401k. Take me off your list", "I moved my 401k, stop texting me"],
     ],
 )
 def test_text_is_an_opt_out(body):
@@ -78,6 +92,30 @@ def test_text_is_an_opt_out(body):
         "I revoke my consent to the trade",
         "Remove me from the joint account",
         "I wish the IRS would leave me alone",
+        "On my end the texts look fine",
+        "Did you get my year-end messages?",
+        "Thanks for the year-end communication",
+        "I called the IRS but no further communication",
+        "Please stop all contact with my ex-husband",
+        "Cease all communication with my son about this account",
+        "I don't want any communication from you to go to my wife",
+        "How do I stop receiving communications from Schwab?",
+        "Can I opt out of the messages from Vanguard?",
+        "I might stop receiving texts while abroad",
+        "I hope the IRS will stop bothering me",
+        "I wish Fidelity would stop spamming me",
+        "I don't want to opt out",
+        "I don't want to stop getting your texts",
+        "Don't cancel the texts",
+        "I never send text messages",
+        "Don't text, I'm driving",
+        "I always lose this number",
+        "That's my old landline, please delete this number",
+        "They auto-enrolled me in the 401(k) and I want to opt out",
+        "Got the letter about the class action. I'm opting out",
+        "I can't make the dinner, take us off the list",
+        "Please take me off the mailing list for the paper statements",
+        "I withdraw my consent to receive electronic statements",
         "Yes",
         "",
     ],
@@ -86,7 +124,9 @@ def test_ordinary_text_has_no_keyword(body):
     assert detect_keyword(body) is None
 
 
-@pytest.mark.parametrize(("example", "pattern"), (OPT_OUT_PATTERNS | EXCEPTION_PATTERNS).items())
+@pytest.mark.parametrize(
+    ("example", "pattern"), (OPT_OUT_PATTERNS | AMBIGUOUS_PATTERNS | EXCEPTION_PATTERNS).items()
+)
 def test_pattern_matches_its_example(example, pattern):
     assert re.search(pattern, example)
 
