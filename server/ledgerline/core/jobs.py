@@ -114,6 +114,12 @@ def enqueue_job(
         transaction.due_job_ids.append(job.id)
 
 
+def has_started_job(transaction: Transaction, job_type: JobType, subject_id: UUID) -> bool:
+    """Return whether a job of `job_type` on `subject_id` is running or waits for a retry."""
+    statement = select(Job.id).filter_by(name=job_type.name, subject_id=subject_id)
+    return transaction.connection.scalar(statement.where(Job.attempt_count > 0)) is not None
+
+
 def get_retry_delay(attempt_count: int) -> timedelta:
     """Return the exponential backoff after `attempt_count` failed attempts."""
     return min(timedelta(seconds=2 ** min(attempt_count, 20)), MAX_RETRY_DELAY)

@@ -55,6 +55,9 @@ def assemble_recording(runtime: Runtime, call_id: UUID) -> None:
             select(RecordingSegment).filter_by(call_id=call_id).order_by(RecordingSegment.sequence)
         ).all()
     new_sequences = [segment.sequence for segment in segments if not segment.is_assembled]
+    if recording.duration_ms and not any(segment.is_assembled for segment in segments):
+        # The tracks are the only copy of the deleted segments. A later segment stays in storage.
+        return
     if new_sequences:
         segment_keys = [_get_segment_key(call_id, segment.sequence) for segment in segments]
         _write_tracks(runtime, recording, segment_keys)

@@ -2,7 +2,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from ledgerline.core.jobs import handle_job, run_periodically
+from ledgerline.core.jobs import enqueue_job, handle_job, has_started_job, run_periodically
 from ledgerline.core.runtime import Runtime
 from ledgerline.core.transaction import Transaction
 from ledgerline.modules.archive import service as archive
@@ -11,6 +11,8 @@ from ledgerline.modules.calls.changes import change_call
 from ledgerline.modules.calls.milestones import Milestone
 from ledgerline.modules.calls.models import Call, Recording
 from ledgerline.modules.contacts import service as contacts
+
+ASSEMBLY_POLL_INTERVAL = timedelta(seconds=30)
 
 for milestone in Milestone:
     handle_job(milestone.value)(partial(milestones.run_subscribers, milestone))
@@ -29,6 +31,12 @@ def assemble_recording(runtime: Runtime, call_id: UUID) -> None:
 
 @handle_job(recordings.FINISH_RECORDING_JOB)
 def finish_recording(runtime: Runtime, call_id: UUID) -> None:
+    with runtime.begin() as transaction:
+        # That job may have listed fewer segments, and its tracks would overwrite this job's.
+        if has_started_job(transaction, state_machine.ASSEMBLE_RECORDING_JOB, call_id):
+            run_at = transaction.now + ASSEMBLY_POLL_INTERVAL
+            enqueue_job(transaction, recordings.FINISH_RECORDING_JOB, call_id, run_at=run_at)
+            return
     recordings.assemble_recording(runtime, call_id)
     recordings.delete_assembled_segments(runtime, call_id)
 

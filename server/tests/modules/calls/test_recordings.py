@@ -7,7 +7,7 @@ from ledgerline.modules.archive.schemas import RecordContent
 from ledgerline.modules.calls import recordings
 from ledgerline.modules.calls.engine_events import handle_event
 from ledgerline.providers.voice import events
-from ledgerline.providers.voice.audio import SAMPLE_RATE, decode_audio
+from ledgerline.providers.voice.audio import SAMPLE_RATE, decode_audio, encode_audio
 from ledgerline.providers.voice.protocol import Side
 from tests.support.accounts import get_json
 from tests.support.calls import make_recorded_call, start_active_call
@@ -21,6 +21,27 @@ def list_archived_recordings(runtime):
     statement = select(ArchiveRecord.content).filter_by(source_type="call_recording")
     with runtime.read() as transaction:
         return list(map(RecordContent.model_validate_json, transaction.session.scalars(statement)))
+
+
+def report_one_second(runtime, call, sequence):
+    tracks = dict.fromkeys(Side, np.zeros(SAMPLE_RATE, np.int16).tobytes())
+    handle_event(runtime, events.AudioRecorded(call.id, sequence, tracks))
+
+
+def hang_up_without_call_closed(runtime, advisor, segment_count):
+    call = start_active_call(advisor)
+    call.toggle("record")
+    for sequence in range(segment_count):
+        report_one_second(runtime, call, sequence)
+    call.engine.set_reachable(False)
+    call.post("hang-up")
+    return call
+
+
+def read_track_seconds(runtime, call):
+    """Return the duration of each side's track, in whole seconds."""
+    tracks = [decode_audio(recordings.read_track(runtime, call.id, side)) for side in Side]
+    return [len(track) // SAMPLE_RATE for track in tracks]
 
 
 def test_link_serves_audio_of_the_stated_duration(advisor, client, run_workers):
@@ -123,23 +144,53 @@ def test_audio_captured_before_an_engine_failure_is_kept(advisor, clock, run_wor
 def test_audio_that_arrives_after_the_assembly_is_archived(
     advisor, runtime, clock, run_workers, early_segment_count
 ):
-    call = start_active_call(advisor)
-    call.toggle("record")
-    tracks = dict.fromkeys(Side, np.zeros(SAMPLE_RATE, np.int16).tobytes())
-    for sequence in range(early_segment_count):
-        handle_event(runtime, events.AudioRecorded(call.id, sequence, tracks))
-    call.engine.set_reachable(False)
-    call.post("hang-up")
+    call = hang_up_without_call_closed(runtime, advisor, early_segment_count)
     clock.advance(minutes=15)
     run_workers()
 
-    handle_event(runtime, events.AudioRecorded(call.id, early_segment_count, tracks))
+    report_one_second(runtime, call, early_segment_count)
     handle_event(runtime, events.CallClosed(call.id))
     run_workers()
 
     segment_count = early_segment_count + 1
     assert fetch_recording(call)["durationMs"] == segment_count * 1000
     assert len(list_archived_recordings(runtime)) == segment_count
+
+
+def test_slow_assembly_does_not_overwrite_audio_that_arrived_during_it(
+    advisor, runtime, clock, run_workers, monkeypatch
+):
+    call = hang_up_without_call_closed(runtime, advisor, segment_count=1)
+
+    def finish_call_and_encode_audio(*arguments, **options):
+        monkeypatch.setattr(recordings, "encode_audio", encode_audio)
+        audio = encode_audio(*arguments, **options)
+        report_one_second(runtime, call, 1)
+        handle_event(runtime, events.CallClosed(call.id))
+        run_workers()
+        return audio
+
+    monkeypatch.setattr(recordings, "encode_audio", finish_call_and_encode_audio)
+
+    for _ in range(2):
+        clock.advance(minutes=15)
+        run_workers()
+
+    assert read_track_seconds(runtime, call) == [2, 2]
+
+
+def test_late_audio_does_not_replace_tracks_whose_segments_are_deleted(
+    advisor, runtime, clock, run_workers
+):
+    call = hang_up_without_call_closed(runtime, advisor, segment_count=3)
+    handle_event(runtime, events.CallClosed(call.id))
+    run_workers()
+
+    report_one_second(runtime, call, 3)
+    clock.advance(minutes=15)
+    run_workers()
+
+    assert read_track_seconds(runtime, call) == [3, 3]
 
 
 def test_transfer_target_cannot_play_the_owners_recording(advisor, teammate, run_workers):
