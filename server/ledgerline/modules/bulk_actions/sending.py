@@ -44,7 +44,10 @@ def send_texts(
         document = transaction.session.get_one(BulkSend, request.id).document
         return BulkSendResponse.model_validate_json(document)
     locked_contacts = contacts.lock_contacts(transaction, _build_recipient_filter(actor, request))
-    recipients = {contact.phone: contact for contact in locked_contacts}
+    # A contact can be reassigned during the wait for its lock.
+    recipients = {
+        contact.phone: contact for contact in locked_contacts if contact.owner_id == actor.user_id
+    }
     plan = _plan_texts(transaction, actor, request, recipients)
     if plan.template_version != request.template_version:
         raise ConflictError("template_changed", "This template was just edited. Check it again.")

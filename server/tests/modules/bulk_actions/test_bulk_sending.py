@@ -3,8 +3,10 @@ from uuid import uuid4
 
 import pytest
 
+from ledgerline.modules.contacts import service as contacts
 from tests.support.accounts import get_json
 from tests.support.concurrency import run_concurrently
+from tests.support.members import deactivate_member
 from tests.support.messaging import (
     CLIENT_PHONE,
     OTHER_CLIENT_PHONE,
@@ -59,6 +61,23 @@ def test_name_is_sent_as_the_preview_showed_it(advisor, template):
     get_json(advisor.post("/bulk-sends", json=build_request(template, [CLIENT_PHONE])))
 
     assert list_texts(advisor) == [("Hi {advisor_name}", "queued")]
+
+
+def test_contact_reassigned_during_the_send_is_not_texted_as_the_successor(
+    admin, advisor, teammate, template, monkeypatch
+):
+    lock_contact_rows = contacts.lock_contact_rows
+
+    def deactivate_advisor_and_lock_rows(transaction, contact_ids):
+        monkeypatch.setattr(contacts, "lock_contact_rows", lock_contact_rows)
+        deactivate_member(admin, advisor, teammate)
+        lock_contact_rows(transaction, contact_ids)
+
+    monkeypatch.setattr(contacts, "lock_contact_rows", deactivate_advisor_and_lock_rows)
+
+    advisor.post("/bulk-sends", json=build_request(template))
+
+    assert list_texts(teammate) == []
 
 
 def test_preview_sends_nothing(advisor, template):
