@@ -1,5 +1,7 @@
 """Weekly opening hours, in the wall-clock time of a timezone."""
 
+import json
+import re
 from datetime import datetime
 from typing import Annotated, Self
 from zoneinfo import ZoneInfo
@@ -68,4 +70,10 @@ class BusinessHoursType(TypeDecorator[BusinessHours]):
         return None if value is None else value.model_dump()
 
     def process_result_value(self, value: object, dialect: Dialect) -> BusinessHours | None:
-        return None if value is None else BusinessHours.model_validate(value)
+        if value is None:
+            return None
+        document = json.dumps(value, ensure_ascii=False)
+        if not document.isascii():
+            # A stored time can have another script's digits, which TimeOfDay refuses.
+            document = re.sub(r"\d", lambda digit: str(int(digit[0])), document)
+        return BusinessHours.model_validate_json(document)

@@ -5,6 +5,7 @@ import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 from pydantic import ValidationError
+from sqlalchemy import JSON, type_coerce, update
 
 from ledgerline.core.business_hours import (
     DEFAULT_BUSINESS_HOURS,
@@ -12,6 +13,8 @@ from ledgerline.core.business_hours import (
     BusinessHours,
     TimeRange,
 )
+from ledgerline.modules.accounts.models import Team
+from tests.support.accounts import get_json
 from tests.support.time_strategies import (
     MINUTES_PER_DAY,
     format_minute,
@@ -59,6 +62,14 @@ def test_hours_follow_daylight_saving_time(day, expected_is_open):
 def test_malformed_time_of_day_is_refused(start):
     with pytest.raises(ValidationError):
         TimeRange(start=start, end="17:00")
+
+
+def test_stored_time_with_another_scripts_digits_is_read_as_ascii(runtime, advisor):
+    hours = {day: [{"start": "0\u0669:00", "end": "17:00"}] for day in WEEKDAYS}
+    with runtime.begin() as transaction:
+        transaction.connection.execute(update(Team).values(business_hours=type_coerce(hours, JSON)))
+
+    assert get_json(advisor.get("/team"))["businessHours"]["monday"][0]["start"] == "09:00"
 
 
 @seed(20270113)
