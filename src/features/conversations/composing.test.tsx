@@ -80,6 +80,14 @@ describe('templates', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(/^Hi Margaret/);
   });
 
+  test('a slash command cannot be sent as a text', async () => {
+    await openConversation();
+
+    await typeText('Message', '/ann');
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
   test('a variable without a value is named and blocks sending', async () => {
     await openConversation({ contacts: [buildContact({ name: null, firstName: null })] });
 

@@ -40,7 +40,9 @@ function DeliveryBadge({ conversationId }: { conversationId: string }) {
   if (entries.some((entry) => entry.errorMessage))
     return <Badge icon={CircleAlert} color="accentDanger" label="Not sent" />;
   if (entries.length > 0) return <Badge icon={Hourglass} label="Waiting to send" />;
-  const latestMessage = messagesQuery.data?.find(({ status }) => status !== 'scheduled');
+  const latestMessage = messagesQuery.data?.find(
+    ({ status }) => status !== 'scheduled' && status !== 'canceled',
+  );
   return (
     latestMessage?.status === 'failed' && <Badge {...getFailedStatus(latestMessage.statusReason)} />
   );

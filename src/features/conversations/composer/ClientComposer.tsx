@@ -20,11 +20,13 @@ import { DraftNotices } from './DraftNotices';
 import { LargeGroupNotice } from './LargeGroupNotice';
 import { TemplateSuggestions } from './TemplateSuggestions';
 import { useClientDraft } from './useClientDraft';
+import { useTemplateSuggestions } from './useTemplateSuggestions';
 
 const PLACEHOLDERS = { sms: 'Text message', chat_network: 'Chat message' };
 
 export function ClientComposer({ conversation }: { conversation: ConversationResponse }) {
   const draft = useClientDraft(conversation);
+  const suggestions = useTemplateSuggestions(draft.text);
   const isPreparing = useIsPreparingAttachments(conversation.id);
   const isWindowClosed = useIsWindowClosed(conversation);
   const lacksConsent = !conversation.contacts.every(canBeMessaged);
@@ -32,7 +34,7 @@ export function ClientComposer({ conversation }: { conversation: ConversationRes
   if (isWindowClosed && !lacksConsent)
     return <ClosedWindowNotice conversation={conversation} values={draft.values} />;
 
-  const isSendBlocked = draft.missingVariables.length > 0 || isPreparing;
+  const isSendBlocked = draft.missingVariables.length > 0 || suggestions.length > 0 || isPreparing;
   const hasContent = draft.text.trim() !== '' || draft.hasAttachments;
 
   async function scheduleDraft() {
@@ -46,7 +48,7 @@ export function ClientComposer({ conversation }: { conversation: ConversationRes
       {lacksConsent ? (
         <ConsentBanner contacts={conversation.contacts} />
       ) : (
-        <TemplateSuggestions draft={draft} />
+        <TemplateSuggestions templates={suggestions} draft={draft} />
       )}
       <Composer
         text={draft.text}
