@@ -1,14 +1,6 @@
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 import { captureScreen, LONG_NAME } from './capture';
-
-/** Drops the page's timers of 2 s and more, so that a toast stays while it is captured. */
-function disableLongTimers(page) {
-  return page.evaluate(() => {
-    const startTimer = window.setTimeout;
-    window.setTimeout = (callback, delayMs) =>
-      delayMs >= 2000 ? 0 : startTimer(callback, delayMs);
-  });
-}
+import { disableLongTimers } from './timers';
 
 // A page of its own, because the fixture's page fails a test that logs an error.
 test('crash', async ({ context, advisor }) => {

@@ -1,4 +1,5 @@
-import { createTemplate } from '../support/automations';
+import { sendClientText } from '../support/api';
+import { createTemplate, setTestDayTime } from '../support/automations';
 import { createContact } from '../support/contacts';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
 import { captureScreen, captureSheet, openSeededApp } from './capture';
@@ -46,20 +47,22 @@ test('automation that texts many clients on one day', async ({ page, advisor }) 
   await captureScreen(page, 'automation-large-run');
 });
 
-test('team hours', async ({ page }) => {
-  await openSeededApp(page, '/admin/hours');
-  await getButton(page, /^Monday/).click();
-  await getButton(page, 'Add hours').click();
-  await expect(getButton(page, 'Done')).toBeInViewport({ ratio: 1 });
-  await captureScreen(page, 'hours-day');
+test('automation that skipped a contact', async ({ page, advisor }) => {
+  const template = await createTemplate(advisor, 'Closed', 'Hi {first_name}, we’re closed.');
+  await setTestDayTime(20);
+  await advisor.callApi('POST', '/automations', {
+    id: crypto.randomUUID(),
+    type: 'business_hours_reply',
+    templateId: template.id,
+    sendTime: '09:00',
+    enabled: true,
+  });
+  await sendClientText(advisor, 'Are you in?');
+  await openApp(page, advisor, '/automations');
+  await expect(getText(page, '1 skipped')).toBeVisible();
+  await captureScreen(page, 'automations-skipped');
 
-  await getButton(page, 'Done').click();
-  await expect(getButton(page, /^Monday.*6:00 PM/)).toBeVisible();
-  await captureScreen(page, 'hours-team');
-});
-
-test('own hours', async ({ page, advisor }) => {
-  await openApp(page, advisor, '/settings/hours');
-  await expect(getText(page, 'Team hours')).toBeVisible();
-  await captureScreen(page, 'hours-own');
+  await getButton(page, /^After-hours reply/).click();
+  await getText(page, 'No first name').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'automation-skipped');
 });

@@ -87,9 +87,10 @@ test('scheduling offline, at a time that has passed', async ({ page, context, ad
   await getMessageField(page).fill('Did the forms arrive?');
   await context.setOffline(true);
   await getButton(page, 'Schedule message').click();
-  await getButton(page, /^Send at: .*M$/).click();
-  await page.getByLabel('Send at, time').fill('00:00');
-  await getButton(page, /^Send at: .*M$/).click();
+  const dateButton = getButton(page, /^Send at: .*\d$/);
+  await dateButton.click();
+  await page.getByLabel('Send at, date').fill('2026-01-05');
+  await dateButton.click();
   await getButton(page, 'Schedule').click();
   await captureSheet(page, 'composer-schedule-offline');
 });

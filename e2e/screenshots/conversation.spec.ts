@@ -67,6 +67,15 @@ test('texts that the server refused or a STOP canceled', async ({ page, advisor 
   await captureScreen(page, 'conversation-not-sent');
 });
 
+test('scheduled message that is canceled while open', async ({ page, advisor }) => {
+  await openNewConversation(page, advisor);
+  await scheduleMessage(page, 'A reminder about Thursday at 2.');
+  await getButton(page, 'Edit').click();
+  await sendClientText(advisor, 'STOP');
+  await expect(getButton(page, 'Save')).toBeDisabled();
+  await captureScreen(page, 'scheduled-message-canceled');
+});
+
 test('older messages', async ({ page, advisor }) => {
   for (let index = 1; index <= 40; index += 1) await sendClientText(advisor, `Question ${index}`);
   await openNewConversation(page, advisor);

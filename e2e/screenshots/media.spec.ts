@@ -34,6 +34,10 @@ test('recording and sending attachments', async ({ page, context, advisor }) => 
   await getButton(page, 'Send').click();
   await expect(getText(page, 'Delivered')).toBeVisible();
   await captureScreen(page, 'media-sent');
+
+  await page.getByRole('slider').click();
+  await expect(getButton(page, 'Speed 1×')).toBeVisible();
+  await captureScreen(page, 'media-audio-started');
 });
 
 test('photo viewer and denied camera', async ({ page }) => {
@@ -69,13 +73,6 @@ test('upload in progress, then canceled', async ({ page, advisor }) => {
   await getButton(page, 'Cancel upload').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'media-upload-canceled');
-});
-
-test('audio that has started', async ({ page }) => {
-  await openSeededConversation(page, 'Priya Nair');
-  await page.getByRole('slider').click();
-  await expect(getButton(page, 'Speed 1×')).toBeVisible();
-  await captureScreen(page, 'media-audio-started');
 });
 
 test('photo that cannot be loaded', async ({ page }) => {
