@@ -140,7 +140,7 @@ function EmptyInbox({ filter, search }: { filter: InboxFilter; search: string })
       title="No conversations yet — start one with +"
       description={
         businessNumber
-          ? `Clients can text and call you at\n${formatPhoneNumber(businessNumber)}.`
+          ? `Clients can reach you at\n${formatPhoneNumber(businessNumber)}.`
           : undefined
       }
       action={{ label: 'Text a client', onPress: openNewConversation }}

@@ -6,6 +6,7 @@ import { MessageBubble } from '@/components/common/messages/MessageBubble';
 import { StatusLabel } from '@/components/ui/Badge';
 import { showMenu } from '@/components/ui/dialogs';
 import { Card, Column } from '@/components/ui/Layout';
+import { SectionHeading } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { currentUserQuery } from '@/features/account/queries';
 import { countSmsSegments } from '@/lib/smsSegments';
@@ -21,9 +22,7 @@ export function TemplatePreview({ body }: { body: string }) {
   const text = fillVariables(body.trim(), values);
   return (
     <Column gap="sm">
-      <Text role="heading" variant="secondary" font="medium" color="textSecondary">
-        Preview for a client named {EXAMPLE_FIRST_NAME}
-      </Text>
+      <SectionHeading>Preview for a client named {EXAMPLE_FIRST_NAME}</SectionHeading>
       <Card>
         {text ? (
           <MessageBubble

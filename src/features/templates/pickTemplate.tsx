@@ -71,7 +71,7 @@ function TemplatePicker({
         <Button
           label="New template"
           icon={Plus}
-          variant="secondary"
+          variant={templates.length === 0 ? 'primary' : 'secondary'}
           onPress={() => onClose('create')}
         />
       )}

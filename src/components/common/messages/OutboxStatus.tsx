@@ -4,11 +4,18 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import { StatusLabel } from '@/components/ui/Badge';
 import { InlineButton } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
 import { retryOutboxEntry, type OutboxEntry } from '@/sync/outbox';
 import { useUploadStore } from '@/sync/uploads';
 
+interface OutboxStatusProps {
+  entry: OutboxEntry;
+  /** Adds Edit to a refused entry. */
+  onEdit?(): void;
+}
+
 /** The footer of a message that the server has not confirmed. */
-export function OutboxStatus({ entry }: { entry: OutboxEntry }) {
+export function OutboxStatus({ entry, onEdit }: OutboxStatusProps) {
   const upload = useUploadStore((uploads) => uploads[entry.id]);
   if (upload) {
     return (
@@ -26,7 +33,11 @@ export function OutboxStatus({ entry }: { entry: OutboxEntry }) {
         color="accentDanger"
         label={`Failed. ${entry.errorMessage}`}
       />
-      <InlineButton label="Retry" onPress={() => retryOutboxEntry(entry.id)} />
+      {/* The gap keeps the buttons' touch targets from overlapping. */}
+      <Row gap="lg">
+        <InlineButton label="Retry" onPress={() => retryOutboxEntry(entry.id)} />
+        {onEdit && <InlineButton label="Edit" onPress={onEdit} />}
+      </Row>
     </>
   );
 }

@@ -3,7 +3,6 @@ import { createCopyItem, createDeleteEntryItem } from '@/components/common/messa
 import { MessageBubble } from '@/components/common/messages/MessageBubble';
 import { OutboxStatus } from '@/components/common/messages/OutboxStatus';
 import { StatusLabel } from '@/components/ui/Badge';
-import { InlineButton } from '@/components/ui/Button';
 import { showMenu } from '@/components/ui/dialogs';
 import { draftStore, saveDraft } from '@/sync/drafts';
 import { unlistEntry, type OutboxEntry } from '@/sync/outbox';
@@ -32,10 +31,7 @@ export function UnsentMessage({ entry }: { entry: OutboxEntry<ClientMessagePaylo
       footer={
         <>
           {scheduledFor && <StatusLabel label={`For ${formatInlineTime(scheduledFor)}`} />}
-          <OutboxStatus entry={entry} />
-          {entry.errorMessage && (
-            <InlineButton label="Edit" onPress={() => returnToComposer(entry)} />
-          )}
+          <OutboxStatus entry={entry} onEdit={() => returnToComposer(entry)} />
         </>
       }
       onOpenMenu={openMenu}
