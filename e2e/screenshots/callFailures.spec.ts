@@ -1,7 +1,7 @@
 import { advanceClock, callSimulator, CLIENT_PHONE, createFirm } from '../support/api';
 import { allowMicrophone, connectCall, freezeClock, verifyCellNumber } from '../support/calls';
 import { expect, getButton, getText, openApp, test } from '../support/fixtures';
-import { makeRecordedCall, waitForSummaryStatus } from '../support/summaries';
+import { fetchSummary, makeRecordedCall, waitForSummaryStatus } from '../support/summaries';
 import { captureScreen } from './capture';
 import { disableLongTimers } from './timers';
 
@@ -45,6 +45,35 @@ test('recording that could not be loaded', async ({ page, advisor }) => {
   await openApp(page, advisor, `/calls/${callId}`);
   await expect(getText(page, 'Couldn’t load the recording')).toBeVisible();
   await captureScreen(page, 'call-detail-error');
+});
+
+for (const [recordingStatus, label] of [
+  ['processing', 'Preparing the recording…'],
+  ['empty', 'No audio was recorded'],
+]) {
+  test(`recording that is ${recordingStatus}`, async ({ page, advisor }) => {
+    const callId = await makeRecordedCall(advisor);
+    await waitForSummaryStatus(advisor, callId, 'draft');
+    const call = await advisor.callApi('GET', `/calls/${callId}`);
+    await page.route(`${process.env.E2E_API_URL}/calls/${callId}`, (route) =>
+      route.fulfill({ json: { ...call, recordingStatus } }),
+    );
+    await openApp(page, advisor, `/calls/${callId}`);
+    await expect(getText(page, label)).toBeVisible();
+    await captureScreen(page, `call-recording-${recordingStatus}`);
+  });
+}
+
+test('summary without a language model', async ({ page, advisor }) => {
+  const callId = await makeRecordedCall(advisor);
+  await waitForSummaryStatus(advisor, callId, 'draft');
+  const summary = { ...(await fetchSummary(advisor, callId)), status: 'not_connected' };
+  await page.route(`${process.env.E2E_API_URL}/calls/${callId}/summary`, (route) =>
+    route.fulfill({ json: { summary } }),
+  );
+  await openApp(page, advisor, `/calls/${callId}`);
+  await expect(page.getByText(/connected a service for summaries/)).toBeVisible();
+  await captureScreen(page, 'summary-not-connected');
 });
 
 test('cell that did not answer', async ({ page, advisor }) => {

@@ -20,17 +20,28 @@ interface Toast {
   kind: keyof typeof DURATION_MS;
 }
 
-const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const useToastStore = create<{ toast: Toast | null; barHeight: number }>(() => ({
+  toast: null,
+  barHeight: 0,
+}));
 
 export function showToast(message: string, kind: Toast['kind'] = 'success'): void {
   AccessibilityInfo.announceForAccessibility(message);
   useToastStore.setState({ toast: { message, kind } });
 }
 
+/** Moves toasts down while a bar of `barHeight` is mounted above every screen's header. */
+export function useToastOffset(barHeight: number): void {
+  useEffect(() => {
+    useToastStore.setState({ barHeight });
+    return () => useToastStore.setState({ barHeight: 0 });
+  }, [barHeight]);
+}
+
 export function ToastHost() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { toast } = useToastStore();
+  const { toast, barHeight } = useToastStore();
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(
@@ -41,7 +52,7 @@ export function ToastHost() {
   }, [toast]);
   if (!toast) return null;
   return (
-    <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.container, { top: insets.top + barHeight + TOP_OFFSET }]}>
       <View role="status" style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
         <Icon
           icon={toast.kind === 'error' ? CircleAlert : CircleCheck}

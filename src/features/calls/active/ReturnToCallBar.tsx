@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { HeaderTextGroup, Text } from '@/components/ui/Text';
+import { useToastOffset } from '@/components/ui/toasts';
 import { MIN_TARGET_SIZE, spacing, type ColorName } from '@/theme/tokens';
 import { ColorSchemeContext, useColors } from '@/theme/useColors';
 
@@ -26,6 +27,7 @@ export function ReturnToCallBar({ current, onPress }: { current: CurrentCall; on
   const colors = useColors();
   const scheme = use(ColorSchemeContext);
   const { top } = useSafeAreaInsets();
+  useToastOffset(MIN_TARGET_SIZE);
   const name = getPartyName(current.party);
   const status = getStatusText(current);
   const hasEnded = current.phase === 'ended';
