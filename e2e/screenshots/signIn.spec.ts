@@ -35,3 +35,21 @@ test('unreachable server', async ({ page, context }) => {
   await expect(page.getByRole('alert')).toHaveCount(2);
   await captureScreen(page, 'sign-in-unreachable');
 });
+
+test('refused single sign-on', async ({ page }) => {
+  await openApp(page, null);
+  const popupOpening = page.waitForEvent('popup');
+  await getButton(page, 'Sign in with SSO').click();
+  const popup = await popupOpening;
+  await popup.evaluate(() => opener.postMessage('ledgerline://sign-in?error=access_denied', '*'));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-sso-refused');
+});
+
+test('session that the server ended', async ({ page, advisor }) => {
+  await openApp(page, advisor);
+  await expect(getButton(page, 'Text a client')).toBeVisible();
+  await advisor.callApi('POST', '/auth/sign-out');
+  await expect(getText(page, 'You were signed out')).toBeVisible();
+  await captureScreen(page, 'sign-in-expired');
+});

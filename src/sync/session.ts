@@ -12,9 +12,15 @@ export interface Session {
 interface SessionState {
   isRestored: boolean;
   session: Session | null;
+  /** Whether the server, and not the user, ended the last session. */
+  hasExpired: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ isRestored: false, session: null }));
+export const useSessionStore = create<SessionState>(() => ({
+  isRestored: false,
+  session: null,
+  hasExpired: false,
+}));
 
 export async function restoreSession(storage: SecureStorage): Promise<void> {
   // An unreadable keychain means signing in again; the outbox is stored elsewhere.
@@ -31,9 +37,14 @@ export async function startSession(storage: SecureStorage, session: Session): Pr
 }
 
 /** Returns to Sign in. The user's outbox and drafts stay for their next sign-in. */
-export async function endSession(storage: SecureStorage): Promise<void> {
-  useSessionStore.setState({ session: null });
+export async function endSession(storage: SecureStorage, hasExpired = false): Promise<void> {
+  useSessionStore.setState({ session: null, hasExpired });
   await storage.deleteItem(SESSION_KEY);
+}
+
+/** Ends a session that the server refuses. A refusal that follows a sign-out is ignored. */
+export function expireSession(storage: SecureStorage): void {
+  if (getSessionToken()) void endSession(storage, true);
 }
 
 export function getSessionToken(): string | undefined {

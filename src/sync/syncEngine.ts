@@ -11,7 +11,7 @@ import { draftStore } from './drafts';
 import { EventSocket, type ServerEvent } from './eventSocket';
 import { OutboxSender, outboxStore, type OutboxKind } from './outbox';
 import { restoreCache, saveCache } from './persistedCache';
-import { endSession, useSessionStore, type Session } from './session';
+import { expireSession, useSessionStore, type Session } from './session';
 
 const CACHE_WRITE_DELAY_MS = 1000;
 
@@ -62,7 +62,7 @@ function startSync(
       open: (query) => services.openSocket(socketUrl + query, session.token),
       onEvent: (event) => modules.forEach((module) => module.handleEvent?.(event, queryClient)),
       onReset: () => refetchCachedQueries(queryClient),
-      onUnauthorized: () => void endSession(services.secureStorage),
+      onUnauthorized: () => expireSession(services.secureStorage),
       onConnectionChange(isServerReachable) {
         useConnectionStore.setState({ isServerReachable });
         if (!isServerReachable) return;

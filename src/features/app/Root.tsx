@@ -5,7 +5,7 @@ import { configureApi } from '@/api/client';
 import { restoreDeviceSettings } from '@/features/settings/deviceSettings';
 import { ServicesContext } from '@/services/context';
 import type { Services } from '@/services/types';
-import { endSession, getSessionToken, restoreSession } from '@/sync/session';
+import { expireSession, getSessionToken, restoreSession } from '@/sync/session';
 
 interface RootProps {
   services: Services;
@@ -19,7 +19,7 @@ export function Root({ services, routes, initialPath }: RootProps) {
     configureApi({
       apiUrl: services.apiUrl,
       getToken: getSessionToken,
-      onUnauthorized: () => void endSession(services.secureStorage),
+      onUnauthorized: () => expireSession(services.secureStorage),
     });
     // The settings come first, so that no screen shows before the app lock.
     void restoreDeviceSettings().then(() => restoreSession(services.secureStorage));

@@ -1,14 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import LogOut from 'lucide-react-native/icons/log-out';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { getErrorMessage, isTransientError } from '@/api/errors';
 import { requestCode } from '@/api/generated';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
+import { useSessionStore } from '@/sync/session';
 
 import { SsoButton } from './SsoButton';
 
@@ -20,6 +23,7 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
+  const hasSessionExpired = useSessionStore((state) => state.hasExpired);
   const form = useForm({
     resolver: zodResolver(emailSchema),
     defaultValues: { email: initialEmail },
@@ -41,6 +45,14 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         </Text>
       </Column>
       <Column>
+        {hasSessionExpired && (
+          <Banner
+            icon={LogOut}
+            color="accentWarning"
+            title="You were signed out"
+            description="Sign in again to continue. Your drafts and unsent messages are kept."
+          />
+        )}
         <FormTextField
           control={form.control}
           name="email"

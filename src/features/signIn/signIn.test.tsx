@@ -62,6 +62,14 @@ test('a request without a response offers Retry after 15 seconds', async () => {
   expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
 });
 
+test('a 401 is explained on the sign-in screen', async () => {
+  server.on('GET /conversations', () => buildErrorResponse(401, 'Sign in again to continue.'));
+
+  await renderApp(server);
+
+  expect(await screen.findByText('You were signed out')).toBeVisible();
+});
+
 test('a 401 returns to Sign in', async () => {
   server.on('GET /conversations', () => buildErrorResponse(401, 'Sign in again to continue.'));
 
