@@ -144,5 +144,7 @@ def _describe_export(transaction: Transaction, export: Export) -> str:
     advisor_id = export.advisor_id
     advisor = accounts.get_user(transaction, advisor_id).name if advisor_id else "all advisors"
     team_chats = ", with team chats" if export.includes_team_chats else ""
-    dates = f"{export.start_date} to {export.end_date}"
+    dates = " to ".join(
+        f"{day:%b} {day.day}, {day.year}" for day in (export.start_date, export.end_date)
+    )
     return f"an export of {client} and {advisor}, {dates}{team_chats}"
