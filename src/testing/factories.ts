@@ -47,6 +47,7 @@ export function buildConversation({ contacts = [buildContact()], ...overrides } 
     lastMessageAt: '2027-01-13T14:00:00Z',
     lastMessagePreview: 'See you Thursday',
     lastMessageDirection: 'in',
+    lastMessageStatusReason: null,
     lastInboundAt: '2027-01-13T14:00:00Z',
     nextScheduledFor: null,
     unreadCount: 0,

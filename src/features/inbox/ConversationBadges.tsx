@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
@@ -7,12 +6,11 @@ import { Badge, StatusLabel } from '@/components/ui/Badge';
 import { CallbackBadge } from '@/features/callbackChecks/CallbackBadge';
 import { OptedOutBadge } from '@/features/contacts/ContactRow';
 import {
-  getFailedStatus,
   getScheduledStatus,
+  getUndeliveredStatus,
 } from '@/features/conversations/history/deliveryStatus';
 import { CHANNEL_LABELS } from '@/features/conversations/labels';
 import { clientMessageKind } from '@/features/conversations/outbox';
-import { createMessagesQuery } from '@/features/conversations/queries';
 import { useOutboxEntries } from '@/sync/outbox';
 
 export function ConversationBadges({ conversation }: { conversation: ConversationResponse }) {
@@ -25,25 +23,17 @@ export function ConversationBadges({ conversation }: { conversation: Conversatio
         <Badge {...getScheduledStatus(conversation.nextScheduledFor)} />
       )}
       {conversation.contacts.some((contact) => contact.optedOut) && <OptedOutBadge />}
-      <DeliveryBadge conversationId={conversation.id} />
+      <DeliveryBadge conversation={conversation} />
     </>
   );
 }
 
-/** Shows that the outbox holds a message, or that the latest cached message failed. */
-function DeliveryBadge({ conversationId }: { conversationId: string }) {
-  const entries = useOutboxEntries(clientMessageKind, conversationId);
-  const messagesQuery = useInfiniteQuery({
-    ...createMessagesQuery(conversationId),
-    enabled: false,
-  });
+/** Shows that the outbox holds a message, or that the last message failed or was canceled. */
+function DeliveryBadge({ conversation }: { conversation: ConversationResponse }) {
+  const entries = useOutboxEntries(clientMessageKind, conversation.id);
   if (entries.some((entry) => entry.errorMessage))
     return <Badge icon={CircleAlert} color="accentDanger" label="Not sent" />;
   if (entries.length > 0) return <Badge icon={Hourglass} label="Waiting to send" />;
-  const latestMessage = messagesQuery.data?.find(
-    ({ status }) => status !== 'scheduled' && status !== 'canceled',
-  );
-  return (
-    latestMessage?.status === 'failed' && <Badge {...getFailedStatus(latestMessage.statusReason)} />
-  );
+  const reason = conversation.lastMessageStatusReason;
+  return reason && <Badge {...getUndeliveredStatus(reason)} />;
 }

@@ -131,6 +131,8 @@ def _merge_conversation(duplicate: Conversation, kept: Conversation) -> None:
         kept.last_message_at is None or duplicate.last_message_at > kept.last_message_at
     ):
         kept.last_message_at = duplicate.last_message_at
+        kept.last_message_id = duplicate.last_message_id
+        kept.last_message_status_reason = duplicate.last_message_status_reason
         kept.last_message_preview = duplicate.last_message_preview
         kept.last_message_direction = duplicate.last_message_direction
     inbound_times = filter(None, [kept.last_inbound_at, duplicate.last_inbound_at])

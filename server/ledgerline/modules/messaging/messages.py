@@ -105,9 +105,9 @@ def set_last_message(
     transaction: Transaction, conversation: Conversation, message: Message
 ) -> None:
     conversation.last_message_at = transaction.now
-    preview = " ".join(message.body.split()) or media.describe_attachments(message.attachments)
-    conversation.last_message_preview = preview[:PREVIEW_LENGTH]
+    conversation.last_message_id = message.id
     conversation.last_message_direction = message.direction
+    _update_preview(conversation, message)
 
 
 def update_delivery_status(
@@ -134,3 +134,14 @@ def publish_message_change(
     message.version += 1
     event = MessageStatusEvent(message=serialize_message(message))
     transaction.publish(conversation.team_id, event, audience=[conversation.owner_id])
+    if message.id == conversation.last_message_id and _update_preview(conversation, message):
+        conversations.publish_conversation(transaction, conversation)
+
+
+def _update_preview(conversation: Conversation, message: Message) -> bool:
+    """Copy what the Inbox shows of the last message, and return whether that changed."""
+    text = " ".join(message.body.split()) or media.describe_attachments(message.attachments)
+    previous_values = (conversation.last_message_preview, conversation.last_message_status_reason)
+    values = (text[:PREVIEW_LENGTH], message.status_reason)
+    conversation.last_message_preview, conversation.last_message_status_reason = values
+    return values != previous_values

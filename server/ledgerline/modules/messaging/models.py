@@ -94,8 +94,11 @@ class Conversation(Base):
     participant_key: Mapped[str] = mapped_column(String(64))
     # NULL until the first message; such a conversation is not listed in the Inbox.
     last_message_at: Mapped[datetime | None]
+    last_message_id: Mapped[UUID | None]
     last_message_preview: Mapped[str] = mapped_column(String(PREVIEW_LENGTH), default="")
     last_message_direction: Mapped[MessageDirection | None]
+    # Not NULL while the last message is failed or canceled.
+    last_message_status_reason: Mapped[StatusReason | None]
     last_inbound_at: Mapped[datetime | None]
     next_scheduled_for: Mapped[datetime | None]
     unread_count: Mapped[int] = mapped_column(default=0)

@@ -52,6 +52,8 @@ class ConversationResponse(ApiModel):
     last_message_at: datetime | None
     last_message_preview: str
     last_message_direction: MessageDirection | None
+    # Not null while the last message is failed or canceled.
+    last_message_status_reason: StatusReason | None
     last_inbound_at: datetime | None
     next_scheduled_for: datetime | None
     unread_count: int

@@ -1,5 +1,8 @@
+from uuid import uuid4
+
 import pytest
 
+from dev.fakes.carrier import CarrierMode
 from tests.support.messaging import (
     CLIENT_PHONE,
     OTHER_CLIENT_PHONE,
@@ -16,6 +19,19 @@ def list_inbox_phones(member, **parameters):
     return [
         item["contacts"][0]["phone"] for item in member.list_all("/conversations", **parameters)
     ]
+
+
+def get_only_conversation(member):
+    [conversation] = member.list_all("/conversations")
+    return conversation
+
+
+@pytest.fixture
+def failed_message(advisor, carrier, run_workers):
+    carrier.set_mode(CarrierMode.UNREACHABLE)
+    message = send_message(advisor, start_conversation(advisor))
+    run_workers()
+    return message
 
 
 def test_messages_with_one_timestamp_page_without_gaps_or_repeats(advisor):
@@ -102,3 +118,44 @@ def test_message_newer_than_the_read_mark_stays_unread(advisor, clock):
     )
 
     assert response.json()["unreadCount"] == 1
+
+
+@pytest.mark.usefixtures("failed_message")
+def test_failure_of_the_last_message_is_published_with_its_conversation(advisor):
+    conversation = advisor.list_events("conversation.updated")[-1]["conversation"]
+
+    assert conversation["lastMessageStatusReason"] == "gateway_unavailable"
+
+
+def test_retry_clears_the_conversations_failure(advisor, failed_message):
+    advisor.post(f"/messages/{failed_message['id']}/retry", json={"id": str(uuid4())})
+
+    assert get_only_conversation(advisor)["lastMessageStatusReason"] is None
+
+
+def test_failure_of_an_earlier_message_leaves_the_preview(advisor, carrier, run_workers):
+    carrier.set_mode(CarrierMode.UNREACHABLE)
+    send_message(advisor, start_conversation(advisor))
+    receive_text(advisor, "Later")
+
+    run_workers()
+
+    conversation = get_only_conversation(advisor)
+    assert conversation["lastMessagePreview"] == "Later"
+    assert conversation["lastMessageStatusReason"] is None
+
+
+def test_canceled_first_message_is_marked_in_the_inbox(advisor):
+    message = schedule_message(advisor, start_conversation(advisor))
+
+    advisor.post(f"/messages/{message['id']}/cancel")
+
+    assert get_only_conversation(advisor)["lastMessageStatusReason"] == "canceled_by_advisor"
+
+
+def test_edit_of_a_scheduled_first_message_changes_the_preview(advisor):
+    message = schedule_message(advisor, start_conversation(advisor), "Draft")
+
+    advisor.put(f"/messages/{message['id']}", json=message | {"body": "Final"})
+
+    assert get_only_conversation(advisor)["lastMessagePreview"] == "Final"

@@ -15,6 +15,8 @@ import { formatInlineTime } from '../scheduling/sendTimes';
 
 type Delivery = Pick<MessageResponse, 'status' | 'statusReason'>;
 
+const CANCELED_STATUS: StatusProps = { icon: Ban, label: 'Canceled' };
+
 export const STATUS_EXPLANATIONS: Record<StatusReason, string | null> = {
   carrier_rejected: 'It couldn’t be delivered.',
   gateway_unavailable: 'Texting was unavailable.',
@@ -34,10 +36,18 @@ export function getScheduledStatus(scheduledFor: string): StatusProps {
   };
 }
 
-export function getFailedStatus(statusReason: StatusReason | null): StatusProps {
-  return statusReason === 'unconfirmed'
-    ? { icon: CircleQuestionMark, color: 'accentWarning', label: 'Not confirmed' }
-    : { icon: CircleAlert, color: 'accentDanger', label: 'Failed' };
+/** For a message that failed or was canceled, which its reason tells apart. */
+export function getUndeliveredStatus(statusReason: StatusReason | null): StatusProps {
+  switch (statusReason) {
+    case 'opted_out':
+    case 'canceled_by_advisor':
+    case 'client_replied':
+      return CANCELED_STATUS;
+    case 'unconfirmed':
+      return { icon: CircleQuestionMark, color: 'accentWarning', label: 'Not confirmed' };
+    default:
+      return { icon: CircleAlert, color: 'accentDanger', label: 'Failed' };
+  }
 }
 
 /** In a group, returns each state with the recipients that are in it. */
@@ -73,9 +83,9 @@ function getDeliveryStatus({ status, statusReason }: Delivery): StatusProps | nu
     case 'delivered':
       return { icon: CheckCheck, label: 'Delivered' };
     case 'canceled':
-      return { icon: Ban, label: 'Canceled' };
+      return CANCELED_STATUS;
     case 'failed':
-      return getFailedStatus(statusReason);
+      return getUndeliveredStatus(statusReason);
     case 'received':
     case 'scheduled':
       return null;
