@@ -39,6 +39,11 @@ def list_context(transaction: Transaction, flagged: FlaggedMessage) -> list[Cont
     later_messages = transaction.session.scalars(
         later.order_by(Message.occurred_at).limit(NEIGHBOR_COUNT)
     ).all()
+    context_messages = sorted(
+        [*earlier_messages, message, *later_messages],
+        # An auto reply has the timestamp of the message that it answers.
+        key=lambda each: (each.occurred_at, each.direction is MessageDirection.OUT),
+    )
     return [
         ContextMessageResponse(
             id=each.id,
@@ -48,5 +53,5 @@ def list_context(transaction: Transaction, flagged: FlaggedMessage) -> list[Cont
             attachments=[MediaResponse.model_validate(item) for item in each.attachments],
             occurred_at=each.occurred_at,
         )
-        for each in [*reversed(earlier_messages), message, *later_messages]
+        for each in context_messages
     ]

@@ -4,6 +4,7 @@ import pytest
 
 from ledgerline.modules.accounts.models import Role
 from tests.support.accounts import create_member, get_json
+from tests.support.automations import create_automation
 from tests.support.compliance import (
     list_audit_descriptions,
     list_flagged_messages,
@@ -94,6 +95,17 @@ def test_context_has_neighbors_and_no_unsent_message(advisor, admin, flagged, cl
     context = fetch_review(admin, flagged)["context"]
 
     assert [item["body"] for item in context] == [flagged["body"], "Really?"]
+
+
+def test_context_lists_an_auto_reply_after_the_text_that_it_answers(advisor, admin, clock):
+    create_automation(advisor, "business_hours_reply", "We are closed")
+    clock.advance(hours=10)
+    receive_text(advisor, "This is a complaint")
+    [flagged] = admin.list_all("/admin/flagged-messages")
+
+    context = fetch_review(admin, flagged)["context"]
+
+    assert [item["body"] for item in context] == ["This is a complaint", "We are closed"]
 
 
 def test_opening_a_message_is_logged(admin, flagged):

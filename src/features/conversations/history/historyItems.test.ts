@@ -15,3 +15,13 @@ test('a call goes between the messages before and after it', () => {
 
   expect(items.map(({ id }) => id)).toEqual(['before', 'call', 'after']);
 });
+
+test('an auto reply follows the text that it answers, although both have one timestamp', () => {
+  const conversation = buildConversation();
+  const text = buildMessage(conversation, { direction: 'in', status: 'received' });
+  const reply = buildMessage(conversation, { kind: 'auto_reply' });
+
+  const items = buildHistoryItems([text, reply], [], []);
+
+  expect(items.map(({ id }) => id)).toEqual([text.id, reply.id]);
+});

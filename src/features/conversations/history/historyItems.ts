@@ -22,12 +22,22 @@ export function buildHistoryItems(
   const pastItems = [
     ...messages.filter(({ status }) => status !== 'scheduled').map(createMessageItem),
     ...calls.map(createCallItem),
-  ].sort((first, second) => Date.parse(first.occurredAt) - Date.parse(second.occurredAt));
+  ].sort(compareItems);
   return [
     ...pastItems,
     ...entries.filter(({ id }) => !confirmedIds.has(id)).map(createUnsentItem),
     ...messages.filter(({ status }) => status === 'scheduled').map(createMessageItem),
   ];
+}
+
+/** A client's message has the timestamp of the auto reply or cancellation that it causes. */
+function compareItems(first: HistoryItem, second: HistoryItem): number {
+  const differenceMs = Date.parse(first.occurredAt) - Date.parse(second.occurredAt);
+  return differenceMs || Number(isInbound(second)) - Number(isInbound(first));
+}
+
+function isInbound(item: HistoryItem): boolean {
+  return item.type === 'message' && item.message.direction === 'in';
 }
 
 function createMessageItem(message: MessageResponse): HistoryItem {
