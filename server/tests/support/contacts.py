@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from tests.support.accounts import get_json
-from tests.support.messaging import CLIENT_PHONE
+from tests.support.messaging import CLIENT_PHONE, get_only_contact
 
 
 def post_contact(member, **fields):
@@ -19,3 +19,7 @@ def put_contact(member, contact, **changes):
 
 def post_consent(member, contact, action, **body):
     return member.post(f"/contacts/{contact['id']}/{action}", json=body or None)
+
+
+def edit_only_contact(member, **fields):
+    get_json(put_contact(member, get_only_contact(member), **fields))

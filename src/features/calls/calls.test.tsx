@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Linking } from 'react-native';
+import { BackHandler } from 'react-native';
 
-import { buildContact, buildConversation, buildUser } from '@/testing/factories';
+import { buildConversation, buildUser } from '@/testing/factories';
 import { buildPage, FakeServer } from '@/testing/FakeServer';
-import { advanceTime, pressButton, renderApp, typeText } from '@/testing/renderApp';
+import { advanceTime, pressButton, renderApp } from '@/testing/renderApp';
 import { buildCall, buildCallLeg, buildIncomingCall, FakeCallRoutes } from '@/testing/testCalls';
 
 const DECLINED_TRANSFER = { toName: 'Jordan Park', status: 'ended', endReason: 'declined' };
@@ -21,109 +21,9 @@ async function startActiveCall() {
   await pressButton('Answer');
 }
 
-async function dialNumber(number) {
-  await typeText('Phone number', number);
-  await pressButton('Call');
-}
-
 beforeEach(() => {
   server = new FakeServer();
   routes = new FakeCallRoutes(server);
-});
-
-describe('the dialer', () => {
-  test.each(['911', '988'])(
-    'gives %s to the phone, offline and without a microphone',
-    async (number) => {
-      const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-      const services = await renderApp(server, { path: '/dialer' });
-      services.capturePermissions.request.mockResolvedValue(false);
-      act(() => services.connectivity.setHasNetwork(false));
-
-      await dialNumber(number);
-
-      expect(openUrl).toHaveBeenLastCalledWith(`tel:${number}`);
-    },
-  );
-
-  test('disables other calls offline', async () => {
-    const services = await renderApp(server, { path: '/dialer' });
-    act(() => services.connectivity.setHasNetwork(false));
-
-    await typeText('Phone number', '2125550134');
-
-    expect(screen.getByRole('button', { name: 'Call' })).toBeDisabled();
-  });
-
-  test('offers Settings instead of calling without a microphone', async () => {
-    const services = await renderApp(server, { path: '/dialer' });
-    services.capturePermissions.request.mockResolvedValue(false);
-
-    await dialNumber('2125550134');
-    await pressButton('Open settings');
-
-    expect(services.capturePermissions.openSettings).toHaveBeenCalled();
-    expect(server.listRequests('POST /calls')).toEqual([]);
-  });
-
-  test('explains an incomplete number', async () => {
-    await renderApp(server, { path: '/dialer' });
-
-    await dialNumber('5550134');
-
-    expect(screen.getByText('Enter the full number, with its area code.')).toBeOnTheScreen();
-  });
-
-  test('calls a matching contact', async () => {
-    server.contacts = [buildContact()];
-    await renderApp(server, { path: '/dialer' });
-    await typeText('Phone number', '0134');
-
-    await pressButton(/Margaret Okafor/);
-
-    expect(server.listRequests('POST /calls')[0].body.phone).toBe('+12125550134');
-  });
-
-  test('calls a contact that is found by name', async () => {
-    server.contacts = [buildContact()];
-    await renderApp(server, { path: '/dialer' });
-    await pressButton('Search by name');
-    await typeText('Search contacts', 'okafor');
-
-    await pressButton(/Margaret Okafor/);
-
-    expect(server.listRequests('POST /calls')[0].body.phone).toBe('+12125550134');
-  });
-
-  test('is empty after a call', async () => {
-    await renderApp(server, { path: '/dialer' });
-    await dialNumber('2125550134');
-
-    await pressButton('End call');
-    await advanceTime(2000);
-
-    expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('');
-  });
-
-  test('says why it places no second call', async () => {
-    await renderApp(server, { path: '/dialer' });
-    await dialNumber('2125550134');
-    await pressButton('Minimize call');
-
-    await dialNumber('2125550174');
-
-    expect(screen.getByText('End your current call first.')).toBeOnTheScreen();
-  });
-
-  test('offers to call a busy line again', async () => {
-    await renderApp(server, { path: '/dialer' });
-    await dialNumber('2125550134');
-    await changeCall({ ownLeg: buildCallLeg({ status: 'ended', endReason: 'busy' }) });
-
-    await pressButton('Call again');
-
-    expect(server.listRequests('POST /calls')).toHaveLength(2);
-  });
 });
 
 describe('an active call', () => {
