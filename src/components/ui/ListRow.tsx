@@ -7,7 +7,7 @@ import { useColors } from '@/theme/useColors';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { SectionHeading } from './Section';
+import { SectionTitle } from './Section';
 import { Text } from './Text';
 
 interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
@@ -90,7 +90,7 @@ export function ListHeading({ title, icon }: { title: string; icon?: LucideIcon 
   return (
     <Row gap="xs" style={styles.heading}>
       {icon && <Icon icon={icon} size={14} color="textSecondary" />}
-      <SectionHeading>{title}</SectionHeading>
+      <SectionTitle>{title}</SectionTitle>
     </Row>
   );
 }

@@ -25,7 +25,7 @@ interface SectionProps {
 export function Section({ title, footer, children }: SectionProps) {
   return (
     <Column gap="sm">
-      {title ? <SectionHeading>{title}</SectionHeading> : null}
+      {title ? <SectionTitle>{title}</SectionTitle> : null}
       <Card style={styles.card}>
         <View style={styles.rows}>{children}</View>
       </Card>
@@ -38,7 +38,7 @@ export function Section({ title, footer, children }: SectionProps) {
   );
 }
 
-export function SectionHeading({ children }: { children: ReactNode }) {
+export function SectionTitle({ children }: { children: ReactNode }) {
   return (
     <Text role="heading" variant="secondary" font="medium" color="textSecondary">
       {children}

@@ -14,7 +14,7 @@ import { Chip, ChipRow } from '@/components/ui/Chips';
 import { confirmAction } from '@/components/ui/dialogs';
 import { StackHeader } from '@/components/ui/headers';
 import { Card } from '@/components/ui/Layout';
-import { SectionHeading } from '@/components/ui/Section';
+import { SectionTitle } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toasts';
@@ -96,9 +96,9 @@ function TermChips({ terms }: { terms: string[] }) {
 
   return (
     <Card>
-      <SectionHeading>
+      <SectionTitle>
         {terms.length > 0 ? formatCount(terms.length, 'term') : 'No terms, so nothing is flagged'}
-      </SectionHeading>
+      </SectionTitle>
       <ChipRow>
         {terms.map((term) => (
           <Chip

@@ -6,7 +6,7 @@ import { MessageBubble } from '@/components/common/messages/MessageBubble';
 import { StatusLabel } from '@/components/ui/Badge';
 import { showMenu } from '@/components/ui/dialogs';
 import { Card, Column } from '@/components/ui/Layout';
-import { SectionHeading } from '@/components/ui/Section';
+import { SectionTitle } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { currentUserQuery } from '@/features/account/queries';
 import { countSmsSegments } from '@/lib/smsSegments';
@@ -22,7 +22,7 @@ export function TemplatePreview({ body }: { body: string }) {
   const text = fillVariables(body.trim(), values);
   return (
     <Column gap="sm">
-      <SectionHeading>Preview for a client named {EXAMPLE_FIRST_NAME}</SectionHeading>
+      <SectionTitle>Preview for a client named {EXAMPLE_FIRST_NAME}</SectionTitle>
       <Card>
         {text ? (
           <MessageBubble

@@ -7,7 +7,7 @@ import { getBubbleSurface, getBubbleTextColor } from '@/components/common/messag
 import { MessageTime } from '@/components/common/messages/MessageBubble';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Column, Row } from '@/components/ui/Layout';
-import { SectionHeading } from '@/components/ui/Section';
+import { SectionTitle } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { formatDayAndTime } from '@/lib/dates';
 import { radius, spacing } from '@/theme/tokens';
@@ -51,7 +51,7 @@ export function TermBadges({ terms }: { terms: readonly string[] }) {
 export function ConversationExcerpt({ context }: Pick<MessageContextProps, 'context'>) {
   return (
     <Column gap="sm">
-      <SectionHeading>In the conversation</SectionHeading>
+      <SectionTitle>In the conversation</SectionTitle>
       <Card>
         {context.map((message) => (
           <ContextMessage key={message.id} message={message} />
