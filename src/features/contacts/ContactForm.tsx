@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { ContactResponse } from '@/api/generated';
-import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
+import { showFormError } from '@/components/common/forms';
 import { ScrollScreen } from '@/components/common/Screen';
+import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/TextField';
 
@@ -46,12 +47,11 @@ export function ContactForm({
     onSuccess: (savedContact) => cacheContact(queryClient, savedContact),
     onError: (error) => showFormError(form, error),
   });
-  useDiscardConfirmation(form.formState.isDirty && !saving.isSuccess);
-  // An effect, so that the discard confirmation is off before the screen closes.
-  const handleSaved = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (saving.data) handleSaved(saving.data);
-  }, [saving.data]);
+  useFormExit({
+    isDirty: form.formState.isDirty,
+    isFinished: saving.isSuccess,
+    leaveScreen: () => saving.data && onSaved(saving.data),
+  });
 
   const lockHint = contact && getLockHint(contact);
   const isChatNetworkIdLocked = Boolean(lockHint && contact?.chatNetworkId);

@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { randomUUID } from 'node:crypto';
 
 import { buildUser } from '@/testing/factories';
@@ -103,6 +104,23 @@ test('a member who did not create the chat cannot remove others', async () => {
 
   expect(await screen.findByText('Direct message')).toBeOnTheScreen();
   expect(screen.queryByText('Remove from channel')).toBeNull();
+});
+
+test('a slowly created channel does not replace a screen that opened later', async () => {
+  const server = createServer();
+  server.on(
+    'POST /chats',
+    ({ body }) => new Promise((resolve) => setTimeout(resolve, 5000, buildChat(body))),
+  );
+  await renderApp(server, { path: '/chats/new-channel' });
+  await typeText('Name', 'taxes');
+  await pressButton('Create channel');
+
+  act(() => router.push('/settings'));
+  await advanceTime(5000);
+
+  expect(server.listRequests('POST /chats')).toHaveLength(1);
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
 test('a suggested mention is sent as the full name', async () => {

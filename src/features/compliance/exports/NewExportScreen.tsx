@@ -8,13 +8,14 @@ import { router } from 'expo-router';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import User from 'lucide-react-native/icons/user';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Controller, useController, useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createExport } from '@/api/generated';
-import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
+import { showFormError } from '@/components/common/forms';
 import { ScrollScreen } from '@/components/common/Screen';
+import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { StackHeader } from '@/components/ui/headers';
@@ -75,10 +76,11 @@ export function NewExportScreen() {
     onSuccess: () => refetchCachedQueries(queryClient, complianceKeys.exports),
     onError: (error) => showFormError(form, error),
   });
-  useDiscardConfirmation(form.formState.isDirty && !creation.isSuccess);
-  useEffect(() => {
-    if (creation.isSuccess) router.replace(`/admin/exports/${exportId}`);
-  }, [creation.isSuccess, exportId]);
+  useFormExit({
+    isDirty: form.formState.isDirty,
+    isFinished: creation.isSuccess,
+    leaveScreen: () => router.replace(`/admin/exports/${exportId}`),
+  });
 
   const createButton = (
     <Button

@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { addChatMembers, type ChatResponse } from '@/api/generated';
 import { KeyboardAvoidingArea } from '@/components/common/KeyboardAvoidingArea';
 import { Screen } from '@/components/common/Screen';
+import { useFormExit } from '@/components/common/useFormExit';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { navigateBack, StackHeader } from '@/components/ui/headers';
+import { StackHeader } from '@/components/ui/headers';
 import { Text } from '@/components/ui/Text';
 import { toggleSelection } from '@/lib/selection';
 import { formatCount } from '@/lib/text';
@@ -22,6 +23,7 @@ export function AddMembersScreen({ chat }: { chat: ChatResponse }) {
       addChatMembers({ path: { chat_id: chat.id }, body: { memberIds } }),
     onSuccess: (changedChat) => updateChat(queryClient, changedChat),
   });
+  useFormExit({ isDirty: selectedIds.length > 0, isFinished: addition.isSuccess });
   return (
     <Screen header={<StackHeader title="Add members" />}>
       <KeyboardAvoidingArea>
@@ -40,7 +42,7 @@ export function AddMembersScreen({ chat }: { chat: ChatResponse }) {
             }
             disabled={selectedIds.length === 0}
             isBusy={addition.isPending}
-            onPress={() => addition.mutate(selectedIds, { onSuccess: navigateBack })}
+            onPress={() => addition.mutate(selectedIds)}
           />
         </ActionBar>
       </KeyboardAvoidingArea>

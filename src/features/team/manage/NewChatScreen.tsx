@@ -2,15 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { createChat } from '@/api/generated';
-import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
+import { showFormError } from '@/components/common/forms';
 import { KeyboardAvoidingArea } from '@/components/common/KeyboardAvoidingArea';
 import { Screen } from '@/components/common/Screen';
+import { useFormExit } from '@/components/common/useFormExit';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/headers';
@@ -56,10 +57,11 @@ export function NewChatScreen({ type }: { type: keyof typeof CHAT_TYPES }) {
     onSuccess: (chat) => addChat(queryClient, chat),
     onError: (error) => showFormError(form, error),
   });
-  useDiscardConfirmation(form.formState.isDirty && !creation.isSuccess);
-  useEffect(() => {
-    if (creation.isSuccess) router.replace(getChatHref(id));
-  }, [creation.isSuccess, id]);
+  useFormExit({
+    isDirty: form.formState.isDirty,
+    isFinished: creation.isSuccess,
+    leaveScreen: () => router.replace(getChatHref(id)),
+  });
 
   const memberList = (
     <TeammateList
