@@ -1,12 +1,11 @@
 import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 
 import { startConversation, type Channel, type ConversationResponse } from '@/api/generated';
 
 import { cacheConversation } from './cache';
-import { getConversationHref } from './navigation';
 import { listCachedConversations } from './queries';
+import { useOpenConversation } from './useOpenConversation';
 
 interface Recipients {
   /** E.164 numbers. */
@@ -17,6 +16,7 @@ interface Recipients {
 /** Opens the conversation with the given recipients, creating it if needed. */
 export function useStartConversation(navigationMethod: 'push' | 'replace' = 'push') {
   const queryClient = useQueryClient();
+  const openConversation = useOpenConversation(navigationMethod);
   return useMutation({
     async mutationFn({ phones, channel = 'sms' }: Recipients) {
       const cachedConversation = findCachedConversation(queryClient, phones, channel);
@@ -25,7 +25,7 @@ export function useStartConversation(navigationMethod: 'push' | 'replace' = 'pus
       cacheConversation(queryClient, conversation);
       return conversation;
     },
-    onSuccess: ({ id }) => router[navigationMethod](getConversationHref(id)),
+    onSuccess: ({ id }) => openConversation(id),
   });
 }
 

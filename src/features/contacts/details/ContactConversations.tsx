@@ -1,16 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 
 import { listConversations } from '@/api/generated';
 import { Section, SectionRow } from '@/components/ui/Section';
 import { CHANNEL_LABELS, getConversationTitle } from '@/features/conversations/labels';
-import { getConversationHref } from '@/features/conversations/navigation';
 import { conversationKeys } from '@/features/conversations/queries';
+import { useOpenConversation } from '@/features/conversations/useOpenConversation';
 import { formatListTime } from '@/lib/dates';
 import { fetchAllPages, TEMPORARY_QUERY } from '@/sync/pagedQuery';
 
 export function ContactConversations({ contactId }: { contactId: string }) {
+  const openConversation = useOpenConversation();
   const { data: conversations } = useQuery({
     ...TEMPORARY_QUERY,
     queryKey: [...conversationKeys.searches, { contactId }],
@@ -33,7 +33,7 @@ export function ContactConversations({ contactId }: { contactId: string }) {
             label={label}
             value={lastMessageAt && formatListTime(lastMessageAt)}
             description={lastMessagePreview}
-            onPress={() => router.push(getConversationHref(id))}
+            onPress={() => openConversation(id)}
           />
         );
       })}
