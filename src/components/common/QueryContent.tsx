@@ -2,10 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 
 import { ApiError, getErrorMessage } from '@/api/errors';
 import { EmptyState, SkeletonRows } from '@/components/ui/placeholders';
+
+/** The loading state that matches the surrounding screen's layout. */
+export const SkeletonContext = createContext<ReactNode>(<SkeletonRows />);
 
 type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
   refetch(): unknown;
@@ -18,6 +21,7 @@ interface QueryPlaceholderProps {
 
 /** The offline, error or loading state of a query that has no data. */
 export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps) {
+  const screenSkeleton = use(SkeletonContext);
   if (query.isPaused) {
     return (
       <EmptyState
@@ -39,7 +43,7 @@ export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps) {
       />
     );
   }
-  return skeleton ?? <SkeletonRows />;
+  return skeleton ?? screenSkeleton;
 }
 
 interface QueryContentProps<Data> {

@@ -6,12 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
+import { SkeletonCards } from '@/components/ui/placeholders';
 import { useIsOffline } from '@/sync/connection';
 import { spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
+import { SkeletonContext } from './QueryContent';
+
 /** Keeps a focused field's hint or error above the keyboard too. */
 const MIN_KEYBOARD_CLEARANCE = 96;
+const SKELETON = <SkeletonCards />;
 
 interface ScreenProps {
   /** A TabHeader or a StackHeader. */
@@ -67,7 +71,7 @@ export function ScrollScreen({
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}
       >
-        {children}
+        <SkeletonContext value={SKELETON}>{children}</SkeletonContext>
       </KeyboardAwareScrollView>
       {actions && (
         <KeyboardStickyView

@@ -6,10 +6,15 @@ import { useColors } from '@/theme/useColors';
 
 import { Avatar } from './Avatar';
 import { Button } from './Button';
-import { Column } from './Layout';
+import { Card, Column, Row } from './Layout';
 import { Text } from './Text';
 
 const SKELETON_WIDTHS = ['45%', '60%', '35%', '55%', '40%', '50%'] as const;
+/** The width of each row's label, by card. */
+const SKELETON_CARDS = [
+  ['45%', '60%', '35%'],
+  ['55%', '40%'],
+] as const;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -54,10 +59,30 @@ export function SkeletonRows() {
   );
 }
 
+export function SkeletonCards() {
+  const fill = { backgroundColor: useColors().controlFill };
+  return (
+    <Column gap="lg" role="progressbar" aria-label="Loading">
+      {SKELETON_CARDS.map((widths, index) => (
+        <Card key={index} style={styles.skeletonCard}>
+          {widths.map((width) => (
+            <Row key={width} justify="space-between">
+              <View style={[styles.skeletonLine, fill, { width }]} />
+              <View style={[styles.skeletonLine, fill, styles.skeletonValue]} />
+            </Row>
+          ))}
+        </Card>
+      ))}
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   emptyState: { alignItems: 'center', paddingHorizontal: spacing.xl, paddingVertical: 64 },
   skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   skeletonAvatar: { width: 44, height: 44, borderRadius: radius.pill },
+  skeletonCard: { gap: spacing.xxl, paddingVertical: spacing.xl },
+  skeletonValue: { width: '15%' },
   skeletonLines: { flex: 1 },
   skeletonLine: { height: 12, borderRadius: radius.badge },
 });

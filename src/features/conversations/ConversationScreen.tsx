@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { SkeletonBubbles } from '@/components/common/messages/SkeletonBubbles';
 import { ThreadLayout } from '@/components/common/messages/ThreadLayout';
 import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
@@ -17,7 +18,7 @@ export function ConversationScreen({ conversationId }: { conversationId: string 
   if (!conversation) {
     return (
       <Screen header={<StackHeader title="Conversation" hasSeparator />}>
-        <QueryPlaceholder query={conversationQuery} />
+        <QueryPlaceholder query={conversationQuery} skeleton={<SkeletonBubbles hasBottomInset />} />
       </Screen>
     );
   }

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import type { ChatResponse } from '@/api/generated';
+import { SkeletonBubbles } from '@/components/common/messages/SkeletonBubbles';
 import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/ui/headers';
@@ -30,7 +31,7 @@ export function ChatLoader({ chatId, children }: ChatLoaderProps) {
           action={{ label: 'Go to Team', onPress: () => router.dismissTo('/team') }}
         />
       ) : (
-        <QueryPlaceholder query={chatQuery} />
+        <QueryPlaceholder query={chatQuery} skeleton={<SkeletonBubbles hasBottomInset />} />
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
@@ -10,10 +11,16 @@ const BUBBLES = [
   { width: '42%', height: 40, alignSelf: 'flex-end' },
 ] as const;
 
-export function SkeletonBubbles() {
+/** `hasBottomInset` is for a screen that has no composer yet. */
+export function SkeletonBubbles({ hasBottomInset }: { hasBottomInset?: boolean }) {
+  const insets = useSafeAreaInsets();
   const fill = { backgroundColor: useColors().controlFill };
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.list}>
+    <View
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.list, hasBottomInset && { marginBottom: insets.bottom }]}
+    >
       {BUBBLES.map((bubble) => (
         <View key={bubble.width} style={[styles.bubble, fill, bubble]} />
       ))}
