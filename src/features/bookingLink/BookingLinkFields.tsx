@@ -1,14 +1,9 @@
-import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 
 import type { useBookingLinkForm } from './useBookingLinkForm';
 
-export function BookingLinkFields({
-  form,
-  isSaving,
-  saveLink,
-}: ReturnType<typeof useBookingLinkForm>) {
+export function BookingLinkFields({ form, saveLink }: ReturnType<typeof useBookingLinkForm>) {
   return (
     <>
       <Text color="textSecondary">
@@ -26,7 +21,6 @@ export function BookingLinkFields({
         returnKeyType="done"
         onSubmitEditing={saveLink}
       />
-      <Button label="Save" isBusy={isSaving} onPress={saveLink} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useDiscardConfirmation } from '@/components/common/forms';
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/dialogs';
@@ -12,12 +12,14 @@ import { currentUserQuery } from '@/features/account/queries';
 import { BookingLinkFields } from './BookingLinkFields';
 import { useBookingLinkForm } from './useBookingLinkForm';
 
+const HEADER = <StackHeader title="Meeting link" />;
+
 export function BookingLinkScreen() {
+  const userQuery = useQuery(currentUserQuery);
+  if (userQuery.data) return <BookingLinkEditor savedLink={userQuery.data.bookingLink} />;
   return (
-    <ScrollScreen header={<StackHeader title="Meeting link" />}>
-      <QueryContent query={useQuery(currentUserQuery)}>
-        {({ bookingLink }) => <BookingLinkEditor savedLink={bookingLink} />}
-      </QueryContent>
+    <ScrollScreen header={HEADER}>
+      <QueryPlaceholder query={userQuery} />
     </ScrollScreen>
   );
 }
@@ -38,12 +40,13 @@ function BookingLinkEditor({ savedLink }: { savedLink: string | null }) {
     if (isConfirmed) editor.removeLink();
   }
 
+  const saveButton = <Button label="Save" isBusy={editor.isSaving} onPress={editor.saveLink} />;
   return (
-    <>
+    <ScrollScreen header={HEADER} actions={saveButton}>
       <BookingLinkFields {...editor} />
       {savedLink ? (
         <Button label="Remove link" variant="secondaryDanger" onPress={confirmRemoval} />
       ) : null}
-    </>
+    </ScrollScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { Button } from '@/components/ui/Button';
 import { showDialog } from '@/components/ui/dialogs';
 
 import { BookingLinkFields } from './BookingLinkFields';
@@ -11,5 +12,11 @@ export function promptBookingLink(): Promise<string | null | undefined> {
 }
 
 function BookingLinkPrompt({ onSaved }: { onSaved(link: string | null): void }) {
-  return <BookingLinkFields {...useBookingLinkForm('', onSaved)} />;
+  const editor = useBookingLinkForm('', onSaved);
+  return (
+    <>
+      <BookingLinkFields {...editor} />
+      <Button label="Save" isBusy={editor.isSaving} onPress={editor.saveLink} />
+    </>
+  );
 }

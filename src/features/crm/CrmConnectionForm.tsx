@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -10,6 +11,7 @@ import {
   type CrmSettingsResponse,
 } from '@/api/generated';
 import { showFormError, useDiscardConfirmation } from '@/components/common/forms';
+import { ScrollScreen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormTextField } from '@/components/ui/TextField';
@@ -28,12 +30,22 @@ const connectionSchema = z.object({
 });
 
 interface CrmConnectionFormProps {
+  header: ReactNode;
+  statusSection: ReactNode;
   /** Undefined while no CRM is connected. */
   savedUrl: string | undefined;
   onSaved(settings: CrmSettingsResponse): void;
+  /** Shown below the fields. */
+  children: ReactNode;
 }
 
-export function CrmConnectionForm({ savedUrl, onSaved }: CrmConnectionFormProps) {
+export function CrmConnectionForm({
+  header,
+  statusSection,
+  savedUrl,
+  onSaved,
+  children,
+}: CrmConnectionFormProps) {
   const form = useForm({
     resolver: zodResolver(connectionSchema),
     defaultValues: { url: savedUrl ?? '', apiKey: '' },
@@ -54,8 +66,24 @@ export function CrmConnectionForm({ savedUrl, onSaved }: CrmConnectionFormProps)
     onError: (error) => showFormError(form, error),
   });
 
+  const actions = (
+    <ButtonRow>
+      <Button
+        label="Test connection"
+        variant="secondary"
+        isBusy={checking.isPending}
+        onPress={form.handleSubmit((request) => checking.mutate(request))}
+      />
+      <Button
+        label={savedUrl ? 'Save' : 'Connect'}
+        isBusy={saving.isPending}
+        onPress={form.handleSubmit((request) => saving.mutate(request))}
+      />
+    </ButtonRow>
+  );
   return (
-    <>
+    <ScrollScreen header={header} actions={actions}>
+      {statusSection}
       <FormTextField
         control={form.control}
         name="url"
@@ -76,19 +104,7 @@ export function CrmConnectionForm({ savedUrl, onSaved }: CrmConnectionFormProps)
         autoComplete="off"
         autoCorrect={false}
       />
-      <ButtonRow>
-        <Button
-          label="Test connection"
-          variant="secondary"
-          isBusy={checking.isPending}
-          onPress={form.handleSubmit((request) => checking.mutate(request))}
-        />
-        <Button
-          label={savedUrl ? 'Save' : 'Connect'}
-          isBusy={saving.isPending}
-          onPress={form.handleSubmit((request) => saving.mutate(request))}
-        />
-      </ButtonRow>
-    </>
+      {children}
+    </ScrollScreen>
   );
 }

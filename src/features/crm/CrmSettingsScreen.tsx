@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { disconnectCrm, startCrmSync, type CrmSettingsResponse } from '@/api/generated';
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -40,34 +40,38 @@ export function CrmSettingsScreen() {
     if (isConfirmed) disconnecting.mutate();
   }
 
+  const header = <StackHeader title="CRM" />;
+  if (!query.data) {
+    return (
+      <ScrollScreen header={header}>
+        <QueryPlaceholder query={query} />
+      </ScrollScreen>
+    );
+  }
+  const { connection } = query.data;
+  const statusSection = connection ? (
+    <CrmStatusSection connection={connection} onSync={() => syncing.mutate()} />
+  ) : (
+    <Section footer="Connect your CRM to keep contacts in step both ways and to file approved call summaries as notes.">
+      <SectionRow label="Status" value={<Badge {...getCrmConnectionStatus(null)} />} />
+    </Section>
+  );
   return (
-    <ScrollScreen header={<StackHeader title="CRM" />}>
-      <QueryContent query={query}>
-        {({ connection }) => (
-          <>
-            {connection ? (
-              <CrmStatusSection connection={connection} onSync={() => syncing.mutate()} />
-            ) : (
-              <Section footer="Connect your CRM to keep contacts in step both ways and to file approved call summaries as notes.">
-                <SectionRow label="Status" value={<Badge {...getCrmConnectionStatus(null)} />} />
-              </Section>
-            )}
-            <CrmConnectionForm
-              key={connection?.url}
-              savedUrl={connection?.url}
-              onSaved={cacheSettings}
-            />
-            {connection && (
-              <Button
-                label="Disconnect CRM"
-                variant="secondaryDanger"
-                isBusy={disconnecting.isPending}
-                onPress={confirmDisconnecting}
-              />
-            )}
-          </>
-        )}
-      </QueryContent>
-    </ScrollScreen>
+    <CrmConnectionForm
+      key={connection?.url}
+      header={header}
+      statusSection={statusSection}
+      savedUrl={connection?.url}
+      onSaved={cacheSettings}
+    >
+      {connection && (
+        <Button
+          label="Disconnect CRM"
+          variant="secondaryDanger"
+          isBusy={disconnecting.isPending}
+          onPress={confirmDisconnecting}
+        />
+      )}
+    </CrmConnectionForm>
   );
 }

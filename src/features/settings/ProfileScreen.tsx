@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { updateCurrentUser, type UpdateProfileRequest, type UserResponse } from '@/api/generated';
 import { showFormError } from '@/components/common/forms';
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { ScrollScreen } from '@/components/common/Screen';
 import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
@@ -20,12 +20,14 @@ import { formatTimezone } from '@/features/account/timezones';
 import { formatPhoneNumber } from '@/lib/phoneNumbers';
 
 const profileSchema = z.object({ name: personNameSchema, timezone: z.string() });
+const HEADER = <StackHeader title="Profile" />;
 
 export function ProfileScreen() {
   const userQuery = useQuery(currentUserQuery);
+  if (userQuery.data) return <ProfileForm user={userQuery.data} />;
   return (
-    <ScrollScreen header={<StackHeader title="Profile" />}>
-      <QueryContent query={userQuery}>{(user) => <ProfileForm user={user} />}</QueryContent>
+    <ScrollScreen header={HEADER}>
+      <QueryPlaceholder query={userQuery} />
     </ScrollScreen>
   );
 }
@@ -52,8 +54,15 @@ function ProfileForm({ user }: { user: UserResponse }) {
     if (chosenTimezone) form.setValue('timezone', chosenTimezone, { shouldDirty: true });
   }
 
+  const saveButton = (
+    <Button
+      label="Save"
+      isBusy={saving.isPending}
+      onPress={form.handleSubmit((values) => saving.mutate(values))}
+    />
+  );
   return (
-    <>
+    <ScrollScreen header={HEADER} actions={saveButton}>
       <FormTextField
         control={form.control}
         name="name"
@@ -69,11 +78,6 @@ function ProfileForm({ user }: { user: UserResponse }) {
         <SectionRow label="Email" value={user.email} />
         <SectionRow label="Business number" value={formatPhoneNumber(user.businessNumber ?? '')} />
       </Section>
-      <Button
-        label="Save"
-        isBusy={saving.isPending}
-        onPress={form.handleSubmit((values) => saving.mutate(values))}
-      />
-    </>
+    </ScrollScreen>
   );
 }
