@@ -18,6 +18,7 @@ import { useDraftAttachments, useIsPreparingAttachments } from './useDraftAttach
 
 /** For the `header` of a Composer: the attachments to review or remove before sending. */
 export function DraftAttachments({ threadId }: { threadId: string }) {
+  const colors = useColors();
   const attachments = useDraftAttachments(threadId);
   const isPreparing = useIsPreparingAttachments(threadId);
   const listRef = useRef<ScrollView>(null);
@@ -36,7 +37,7 @@ export function DraftAttachments({ threadId }: { threadId: string }) {
       ))}
       {isPreparing && (
         <Row role="status" style={styles.preparing}>
-          <ActivityIndicator aria-hidden />
+          <ActivityIndicator aria-hidden color={colors.textSecondary} />
           <Text variant="secondary" color="textSecondary">
             Preparing attachment…
           </Text>

@@ -13,7 +13,7 @@ import { EmptyState } from '@/components/ui/placeholders';
 import { AreModalsHiddenContext } from '@/components/ui/modalVisibility';
 import { HeaderTextGroup, Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
-import { ColorSchemeContext } from '@/theme/useColors';
+import { ColorSchemeContext, useColors } from '@/theme/useColors';
 
 import { useAttachmentUris, useShareAttachment, type Attachment } from './attachment';
 import { VideoPlayer } from './VideoPlayer';
@@ -56,6 +56,7 @@ export function MediaViewer({ attachment, onClose }: MediaViewerProps) {
 }
 
 function ViewerContent({ attachment }: { attachment: Attachment }) {
+  const colors = useColors();
   const { data: uris, isError, refetch } = useAttachmentUris(attachment);
   const [hasImageFailed, setHasImageFailed] = useState(false);
   if (hasImageFailed || (isError && !uris)) {
@@ -69,7 +70,7 @@ function ViewerContent({ attachment }: { attachment: Attachment }) {
       />
     );
   }
-  if (!uris) return <ActivityIndicator aria-label="Loading" />;
+  if (!uris) return <ActivityIndicator aria-label="Loading" color={colors.textSecondary} />;
   if (attachment.kind === 'video') return <VideoPlayer uri={uris.url} />;
   return (
     <ZoomableImage

@@ -1,9 +1,11 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { CompactText } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 import { ColorSchemeContext } from '@/theme/useColors';
 
@@ -11,6 +13,12 @@ import { releaseAudioFocus, requestAudioFocus } from './audioFocus';
 
 /** Fills its parent, and starts playing when it mounts. */
 export function VideoPlayer({ uri }: { uri: string }) {
+  // A new key creates a new player, which loads `uri` again.
+  const [retryCount, setRetryCount] = useState(0);
+  return <Playback key={retryCount} uri={uri} onRetry={() => setRetryCount(retryCount + 1)} />;
+}
+
+function Playback({ uri, onRetry }: { uri: string; onRetry(): void }) {
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
@@ -30,9 +38,12 @@ export function VideoPlayer({ uri }: { uri: string }) {
     <View style={styles.frame}>
       {status === 'error' ? (
         <ColorSchemeContext value="dark">
-          <Text role="alert" variant="secondary" align="center" style={styles.error}>
-            Couldn’t play this video.
-          </Text>
+          <Column gap="sm" style={styles.error}>
+            <CompactText role="alert" variant="secondary" align="center">
+              Couldn’t play this video.
+            </CompactText>
+            <Button label="Retry" onPress={onRetry} />
+          </Column>
         </ColorSchemeContext>
       ) : (
         <VideoView player={player} nativeControls contentFit="contain" style={styles.video} />
@@ -44,5 +55,5 @@ export function VideoPlayer({ uri }: { uri: string }) {
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'center', backgroundColor: 'black' },
   video: { width: '100%', height: '100%' },
-  error: { padding: spacing.md },
+  error: { alignItems: 'center', padding: spacing.sm },
 });
