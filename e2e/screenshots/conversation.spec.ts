@@ -1,4 +1,11 @@
-import { callSimulator, CLIENT_PHONE, sendClientText, startConversation } from '../support/api';
+import {
+  advanceClock,
+  callSimulator,
+  CLIENT_PHONE,
+  listCarrierTexts,
+  sendClientText,
+  startConversation,
+} from '../support/api';
 import { createContact } from '../support/contacts';
 import {
   expect,
@@ -53,6 +60,16 @@ test('empty conversation, then a failed text', async ({ page, advisor }) => {
 
   await getMessageField(page).fill(LONG_TEXT.repeat(7));
   await captureScreen(page, 'composer-too-long');
+});
+
+test('text that the carrier never confirmed', async ({ page, advisor }) => {
+  await callSimulator('PUT', '/carrier', { mode: 'time_out' });
+  await openNewConversation(page, advisor);
+  await sendMessage(page, 'Your statement is ready.');
+  await expect.poll(() => listCarrierTexts(advisor)).toHaveLength(1);
+  await advanceClock(6);
+  await expect(getText(page, 'Not confirmed')).toBeVisible();
+  await captureScreen(page, 'conversation-not-confirmed');
 });
 
 test('texts that the server refused or a STOP canceled', async ({ page, advisor }) => {
@@ -178,6 +195,24 @@ test('closed 24-hour window', async ({ page }) => {
     .click();
   await expect(getButton(page, 'Send now')).toBeVisible();
   await captureSheet(page, 'conversation-approved-template');
+});
+
+test('approved template with a missing variable', async ({ page, advisor }) => {
+  await advisor.callApi('POST', '/templates', {
+    id: crypto.randomUUID(),
+    name: 'Annual review',
+    body: 'Hi {first_name}, it’s time for your annual review. Pick a slot: {booking_link}',
+    scope: 'team',
+    approvedName: 'annual_review',
+  });
+  const details = { name: 'Margaret Okafor', phone: CLIENT_PHONE, chatNetworkId: CLIENT_PHONE };
+  const contact = await createContact(advisor, details);
+  await openApp(page, advisor, `/contacts/${contact.id}`);
+  await getButton(page, 'Chat').click();
+  await getButton(page, /approved template/).click();
+  await getButton(page, /^Annual review/).click();
+  await expect(getButton(page, 'Add your meeting link')).toBeVisible();
+  await captureSheet(page, 'conversation-approved-template-missing-variable');
 });
 
 for (const [contactName, name] of [

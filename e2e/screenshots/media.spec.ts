@@ -7,7 +7,7 @@ import {
   openNewConversation,
   test,
 } from '../support/fixtures';
-import { attachFile, recordVideo, startAudioRecording } from '../support/media';
+import { attachFile, chooseFile, recordVideo, startAudioRecording } from '../support/media';
 import { captureScreen, captureSheet, openSeededApp, openSeededConversation } from './capture';
 import { disableLongTimers } from './timers';
 
@@ -16,6 +16,20 @@ const STATEMENT = {
   mimeType: 'application/pdf',
   buffer: Buffer.from('%PDF-1.4'.padEnd(184_000)),
 };
+
+function waitForPlayback(page) {
+  return page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+}
+
+async function playVideo(page) {
+  await getButton(page, /^Play video/).click();
+  await waitForPlayback(page);
+}
+
+async function failVideoPlayback(page) {
+  await page.locator('video').evaluate((video) => (video.src = 'data:video/mp4,'));
+  await expect(getText(page, 'Couldn’t play this video.')).toBeVisible();
+}
 
 test('recording and sending attachments', async ({ page, context, advisor }) => {
   await context.grantPermissions(['microphone', 'camera']);
@@ -81,4 +95,35 @@ test('photo that cannot be loaded', async ({ page }) => {
   await getButton(page, 'View photo').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'media-viewer-error');
+});
+
+test('attachment that is being prepared', async ({ page, advisor }) => {
+  await openNewConversation(page, advisor);
+  await attachFile(page, 'File', STATEMENT);
+  // The browser's file storage then never finishes saving the next file.
+  await page.evaluate(() => (Cache.prototype.put = () => new Promise(() => {})));
+  await chooseFile(page, 'File', STATEMENT);
+  await expect(getText(page, 'Preparing attachment…')).toBeVisible();
+  await captureScreen(page, 'media-preparing');
+});
+
+test('video in the viewer and in a message', async ({ page, context, advisor }) => {
+  await context.grantPermissions(['microphone', 'camera']);
+  await openNewConversation(page, advisor);
+  await recordVideo(page);
+  await playVideo(page);
+  await captureScreen(page, 'media-video-viewer');
+
+  await failVideoPlayback(page);
+  await captureScreen(page, 'media-video-viewer-error');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Send').click();
+  await expect(getText(page, 'Delivered')).toBeVisible();
+  await playVideo(page);
+  await failVideoPlayback(page);
+  await captureScreen(page, 'media-video-error');
+
+  await getButton(page, 'Retry').click();
+  await waitForPlayback(page);
 });

@@ -5,11 +5,15 @@ async function waitForDraft(page) {
   await expect(page.getByText('Preparing attachment…')).toBeHidden();
 }
 
-export async function attachFile(page, menuItem, file) {
+export async function chooseFile(page, menuItem, file) {
   await getButton(page, 'Attach').click();
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, new RegExp(`^${menuItem}`)).click();
   await (await chooser).setFiles(file);
+}
+
+export async function attachFile(page, menuItem, file) {
+  await chooseFile(page, menuItem, file);
   await waitForDraft(page);
 }
 
