@@ -123,6 +123,16 @@ test('a slowly created channel does not replace a screen that opened later', asy
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
+test('leaving Add members with a selection asks first', async () => {
+  const server = createServer([buildChat({ id: 'chat-1', memberIds: [buildUser().id] })]);
+  await renderApp(server, { path: '/chats/chat-1/add-members' });
+  await pressButton(/Jordan Park/, 'checkbox');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('a suggested mention is sent as the full name', async () => {
   const server = createServer();
   await renderApp(server, { path: '/chats/chat-1' });
