@@ -53,7 +53,13 @@ export function ToastHost() {
   if (!toast) return null;
   return (
     <View style={[styles.container, { top: insets.top + barHeight + TOP_OFFSET }]}>
-      <View role="status" style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
+      <View
+        role="status"
+        style={[
+          styles.toast,
+          { backgroundColor: colors.textPrimary, borderColor: colors.contentBackground },
+        ]}
+      >
         <Icon
           icon={toast.kind === 'error' ? CircleAlert : CircleCheck}
           size={18}
@@ -82,6 +88,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
+    // Separates the toast from a button or bubble of the same color beneath it.
+    borderWidth: 2,
     maxWidth: '100%',
   },
   message: { flexShrink: 1 },
