@@ -87,6 +87,7 @@ EXCEPTION_PATTERNS = {
         r"(?<!told )(?<!asked )(?<!to )(?<!can )(you|they|he|she) (dont|never) (ever )?"
         r"(call|text|message|contact|send)"
     ),
+    "my kids never text me": r"^(my|our) \w+ (dont|never) text (me|us)( anymore)?$",
     "i never send texts": r"(i|we) (dont|never) send",
     "i got no more messages": rf"(got|have|had|are|were) no more {TEXTS}",
     "stop the texts from my bank": (

@@ -79,6 +79,7 @@ def test_text_is_an_opt_out(body):
         "Liked “Tell me if I should stop texting so early”",
         "Removed a like from “All set. Stop. Relax.”",
         "You never text me",
+        "My kids never text me",
         "If you don't text me, I'll assume we're on",
         "Did you lose my number?",
         "My daughter won't stop texting me",
